@@ -1,0 +1,3 @@
+const mobileConfig = require('../mobile/tailwind.config');
+
+module.exports = { ...mobileConfig, content: ['../mobile/src/**/*.{ts,tsx}'] };

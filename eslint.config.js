@@ -1,0 +1,98 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const i18next = require('eslint-plugin-i18next');
+
+const DEVELOPMENT_IMPORTS = {
+  regex: '(^|/)(dev|test)/',
+  message: 'Release code must not import from dev/ or test/.',
+};
+
+const DEVICE_IMPORTS = {
+  group: [
+    'expo-*',
+    '!expo-font',
+    '!expo-image',
+    '!expo-linear-gradient',
+    '!expo-status-bar',
+    '@react-native-async-storage/*',
+    '@react-native-community/*',
+    '@react-native-firebase/*',
+    'react-native-nfc-manager',
+    'react-native-signature-canvas',
+    'react-native-webview',
+  ],
+  message: 'Only src/device may import a device library; use DeviceAdapters.',
+};
+
+const REACT_IMPORTS = {
+  regex: '^(react|react-native)$',
+  message: 'This layer must run without React.',
+};
+
+/** Forbids imports of `layers` (directories of mobile/src) and of `patterns` in `directory`. */
+function restrictImports(directory, layers, ...patterns) {
+  const layerImports = layers.map((layer) => ({
+    regex: `^@/${layer}/`,
+    message: `src/${directory} must not import from src/${layer}.`,
+  }));
+  return {
+    files: [`mobile/src/${directory}/**`],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [DEVELOPMENT_IMPORTS, ...layerImports, ...patterns] },
+      ],
+    },
+  };
+}
+
+const VIEW_LAYERS = ['screens', 'components'];
+
+module.exports = defineConfig([
+  globalIgnores(['**/*.gen.ts', '**/.expo', '**/dist', 'dev/.data', 'dev/.output', 'server']),
+  expoConfig,
+  {
+    // TypeScript reports these faults, and the rules would parse every imported package again.
+    rules: {
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['mobile/src/**/*.tsx'],
+    ignores: ['**/*.test.*'],
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: ['title', 'label', 'message', 'placeholder', 'accessibility(Label|Hint)'],
+          },
+        },
+      ],
+    },
+  },
+  restrictImports('**', [], DEVICE_IMPORTS),
+  restrictImports('components', ['screens'], DEVICE_IMPORTS),
+  restrictImports('hooks', ['screens'], DEVICE_IMPORTS),
+  restrictImports('device', ['screens', 'hooks', 'sync']),
+  restrictImports('sync', [...VIEW_LAYERS, 'hooks'], DEVICE_IMPORTS, REACT_IMPORTS),
+  restrictImports('api', [...VIEW_LAYERS, 'hooks', 'sync'], DEVICE_IMPORTS, REACT_IMPORTS),
+  restrictImports('lib', [...VIEW_LAYERS, 'hooks', 'sync', 'store'], DEVICE_IMPORTS, REACT_IMPORTS),
+]);
