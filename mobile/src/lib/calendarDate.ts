@@ -1,0 +1,55 @@
+import { addDays, addMonths, differenceInCalendarDays, isValid, lightFormat, parseISO } from 'date-fns';
+
+/** A date without a time or a zone, as `YYYY-MM-DD`. Two of them compare correctly as strings. */
+export type CalendarDate = string;
+
+const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+export function isCalendarDate(text: string): boolean {
+  return CALENDAR_DATE_PATTERN.test(text) && isValid(parseCalendarDate(text));
+}
+
+/** Returns local noon of `date`, which no daylight saving change moves to another day. */
+export function parseCalendarDate(date: CalendarDate): Date {
+  return parseISO(`${date}T12:00:00`);
+}
+
+/** The inverse of `parseCalendarDate`: reads `localDate` in the device's zone. */
+export function toCalendarDate(localDate: Date): CalendarDate {
+  return lightFormat(localDate, 'yyyy-MM-dd');
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+}
+
+/** Clamps to the end of the month: 31 August plus 6 months is 28 February. */
+export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return toCalendarDate(addMonths(parseCalendarDate(date), monthCount));
+}
+
+/** Negative when `end` is before `start`. */
+export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
+  return differenceInCalendarDays(parseCalendarDate(end), parseCalendarDate(start));
+}
+
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getDateFormatter(timeZone: string): Intl.DateTimeFormat {
+  let formatter = formattersByTimeZone.get(timeZone);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    formattersByTimeZone.set(timeZone, formatter);
+  }
+  return formatter;
+}
+
+/**
+ * Returns the date on which `instant` (a Date or RFC 3339 text) falls in the IANA zone `timeZone`. It reads date parts
+ * rather than a UTC offset, because Hermes lacks the `longOffset` zone name that time zone libraries depend on.
+ */
+export function getCalendarDateInZone(instant: Date | string, timeZone: string): CalendarDate {
+  const parts = getDateFormatter(timeZone).formatToParts(new Date(instant));
+  const getPart = (type: Intl.DateTimeFormatPartTypes) => parts.find((part) => part.type === type)?.value;
+  return `${getPart('year')}-${getPart('month')}-${getPart('day')}`;
+}
