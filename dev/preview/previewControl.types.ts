@@ -1,0 +1,43 @@
+import type { Barcode, NfcAvailability, NfcScanEnd, Reminder } from '../../mobile/src/device/types';
+
+/** Persisted in localStorage under `holdfast.preview.settings`; any subset may be stored. */
+export interface PreviewSettings {
+  isOffline: boolean;
+  nfcAvailability: NfcAvailability;
+  isCameraDenied: boolean;
+  areNotificationsDenied: boolean;
+  /** An ISO 8601 instant that the app's clock stays at, or null for the real time. */
+  fixedTime: string | null;
+  /** Null uses the browser's languages. The app reads it at start. */
+  languageTag: string | null;
+}
+
+export interface ExportedFile {
+  path: string;
+  base64: string;
+}
+
+/** Stands in for the user's hands and the phone's system settings in browser tests. */
+export interface PreviewControl {
+  getSettings(): PreviewSettings;
+  updateSettings(changes: Partial<PreviewSettings>): void;
+  isScanning(): boolean;
+  /** Throws if no NFC scan is running. */
+  tapTag(tagUid: string): void;
+  /** Throws if no NFC scan is running. */
+  endScan(outcome: NfcScanEnd['outcome']): void;
+  /** Throws if no barcode preview is mounted. */
+  scanBarcode(barcode: Barcode): void;
+  /** The PDFs opened since the page loaded, oldest first. */
+  getOpenedFiles(): Promise<ExportedFile[]>;
+  getSharedFiles(): Promise<(ExportedFile & { displayName: string })[]>;
+  getSharedTexts(): string[];
+  getScheduledReminders(): Reminder[];
+  tapReminder(reminderId: string): void;
+}
+
+declare global {
+  interface Window {
+    holdfastPreview: PreviewControl;
+  }
+}
