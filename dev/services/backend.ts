@@ -1,0 +1,58 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+
+import { startApiServer } from './apiServer';
+import { Inbox } from './inbox';
+import { findFreePort, LOOPBACK_HOST } from './network';
+import { startSmtpSink } from './smtpSink';
+
+export interface Backend {
+  apiUrl: string;
+  inbox: Inbox;
+  /** The lines that the server has logged so far. */
+  serverLog: readonly string[];
+  stop(): Promise<void>;
+}
+
+export function generateJwtSecret(): string {
+  return randomBytes(32).toString('hex');
+}
+
+/**
+ * Starts a real server and an SMTP sink for a test, on loopback, with an empty database that
+ * `stop` deletes. Call `buildServer` first.
+ */
+export async function startBackend(corsOrigins: string[] = []): Promise<Backend> {
+  const inbox = new Inbox();
+  const serverLog: string[] = [];
+  const dataDirectory = await mkdtemp(path.join(os.tmpdir(), 'holdfast-'));
+  const sink = await startSmtpSink((message) => inbox.addMessage(message));
+  const releaseResources = async () => {
+    await sink.stop();
+    await rm(dataDirectory, { recursive: true });
+  };
+
+  try {
+    const port = await findFreePort();
+    const server = await startApiServer({
+      host: LOOPBACK_HOST,
+      port,
+      dataDirectory,
+      jwtSecret: generateJwtSecret(),
+      smtpPort: sink.port,
+      corsOrigins,
+      onOutput: (line) => serverLog.push(line),
+    });
+    return {
+      apiUrl: `http://${LOOPBACK_HOST}:${port}`,
+      inbox,
+      serverLog,
+      stop: () => server.stop().then(releaseResources),
+    };
+  } catch (cause) {
+    await releaseResources();
+    throw new Error(`The backend did not start. Server log:\n${serverLog.join('\n')}`, { cause });
+  }
+}
