@@ -7,7 +7,7 @@ export async function printPdf(browser: Browser, html: string): Promise<Buffer> 
     await context.route('**/*', (route) => route.abort());
     const page = await context.newPage();
     await page.setContent(html);
-    return await page.pdf({ format: 'A4', printBackground: true });
+    return await page.pdf({ format: 'A4', preferCSSPageSize: true, printBackground: true });
   } finally {
     await context.close();
   }
