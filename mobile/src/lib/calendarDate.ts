@@ -1,4 +1,11 @@
-import { addDays, addMonths, differenceInCalendarDays, isValid, lightFormat, parseISO } from 'date-fns';
+import {
+  addDays,
+  addMonths,
+  differenceInCalendarDays,
+  isValid,
+  lightFormat,
+  parseISO,
+} from 'date-fns';
 
 /** A date without a time or a zone, as `YYYY-MM-DD`. Two of them compare correctly as strings. */
 export type CalendarDate = string;
@@ -38,7 +45,12 @@ const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 function getDateFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByTimeZone.get(timeZone);
   if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
     formattersByTimeZone.set(timeZone, formatter);
   }
   return formatter;
@@ -50,6 +62,7 @@ function getDateFormatter(timeZone: string): Intl.DateTimeFormat {
  */
 export function getCalendarDateInZone(instant: Date | string, timeZone: string): CalendarDate {
   const parts = getDateFormatter(timeZone).formatToParts(new Date(instant));
-  const getPart = (type: Intl.DateTimeFormatPartTypes) => parts.find((part) => part.type === type)?.value;
+  const getPart = (type: Intl.DateTimeFormatPartTypes) =>
+    parts.find((part) => part.type === type)?.value;
   return `${getPart('year')}-${getPart('month')}-${getPart('day')}`;
 }

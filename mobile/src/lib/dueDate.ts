@@ -13,8 +13,12 @@ interface DueDateFacts extends InspectionDates {
 }
 
 /** The later of the recorded inspection and the one from earlier paper history; undefined means "never inspected". */
-export function getLatestInspectedOn({ lastInspectedOn, priorInspectedOn }: InspectionDates): CalendarDate | undefined {
-  if (lastInspectedOn && priorInspectedOn) return lastInspectedOn > priorInspectedOn ? lastInspectedOn : priorInspectedOn;
+export function getLatestInspectedOn({
+  lastInspectedOn,
+  priorInspectedOn,
+}: InspectionDates): CalendarDate | undefined {
+  if (lastInspectedOn && priorInspectedOn)
+    return lastInspectedOn > priorInspectedOn ? lastInspectedOn : priorInspectedOn;
   return lastInspectedOn ?? priorInspectedOn ?? undefined;
 }
 

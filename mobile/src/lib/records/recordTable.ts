@@ -35,7 +35,9 @@ export class RecordTable<T extends IdentifiedRecord> {
   }
 
   static from<T extends IdentifiedRecord>(records: Iterable<T> = []): RecordTable<T> {
-    return new RecordTable<T>(new Array<RecordShard<T>>(SHARD_COUNT).fill(EMPTY_SHARD)).setMany(records);
+    return new RecordTable<T>(new Array<RecordShard<T>>(SHARD_COUNT).fill(EMPTY_SHARD)).setMany(
+      records,
+    );
   }
 
   /** Accepts an absent id, so that an optional reference such as `item.kitId` needs no guard. */

@@ -6,7 +6,11 @@ type Primitive = string | number | boolean;
  * Defines a selector that returns `select`'s result for each shard of a table, for the caller to merge. Call it once,
  * at module level. A shard is computed again only when it or `parameters` differ from its previous call.
  */
-export function createShardSelector<T extends IdentifiedRecord, Parameters extends Primitive[], Result>(
+export function createShardSelector<
+  T extends IdentifiedRecord,
+  Parameters extends Primitive[],
+  Result,
+>(
   select: (records: T[], ...parameters: Parameters) => Result,
 ): (table: RecordTable<T>, ...parameters: Parameters) => Result[] {
   const cache = new WeakMap<RecordShard<T>, { parameterKey: string; result: Result }>();
