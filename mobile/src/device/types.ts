@@ -15,8 +15,7 @@ export type NfcAvailability = 'available' | 'disabled' | 'unsupported';
 
 /** `randomUid`: the UID changes on every read (phones, bank cards), so it identifies nothing. */
 export type NfcTagRead =
-  | { outcome: 'tag'; tagUid: string }
-  | { outcome: 'randomUid' | 'readFailed' };
+  { outcome: 'tag'; tagUid: string } | { outcome: 'randomUid' | 'readFailed' };
 
 export interface NfcScanEnd {
   outcome: 'cancelled' | 'timeout' | 'busy' | 'readFailed' | 'disabled' | 'unsupported';
