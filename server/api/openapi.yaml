@@ -245,6 +245,8 @@ components:
         - validationFailed
         - unauthorized
         - forbidden
+        - membershipInactive
+        - requestTimeout
         - notFound
         - methodNotAllowed
         - payloadTooLarge
@@ -465,6 +467,7 @@ components:
         inviteCode: { type: string, nullable: true, description: Set while the status is invited }
         inviteExpiresAt: { type: string, format: date-time, nullable: true }
         createdAt: { type: string, format: date-time }
+        isEmailSent: { type: boolean, description: Only in the answer to an invite with an email }
     CompanyMembership:
       type: object
       required: [company, membership]
@@ -1159,7 +1162,7 @@ components:
         washLimit: { type: integer, minimum: 1, maximum: 1000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,max=1000' } }
         notes: { type: string, maxLength: 2000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=2000' } }
         photoRef: { type: string, format: uuid, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,uuid' } }
-        documents: { type: array, items: { $ref: '#/components/schemas/Document' }, maxItems: 20, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=20,dive' } }
+        documents: { type: array, items: { $ref: '#/components/schemas/Document' }, maxItems: 20, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=20,dive', gorm: 'serializer:json' } }
     ItemUpdatePayload:
       type: object
       additionalProperties: false
@@ -1195,7 +1198,7 @@ components:
         intervalMonths: { type: integer, minimum: 1, maximum: 60, x-oapi-codegen-extra-tags: { validate: 'min=1,max=60' } }
         locationNote: { type: string, maxLength: 2000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=2000' } }
         photoRef: { type: string, format: uuid, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,uuid' } }
-        documents: { type: array, items: { $ref: '#/components/schemas/Document' }, maxItems: 20, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=20,dive' } }
+        documents: { type: array, items: { $ref: '#/components/schemas/Document' }, maxItems: 20, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=20,dive', gorm: 'serializer:json' } }
     FallSystemUpdatePayload:
       type: object
       additionalProperties: false
@@ -1232,7 +1235,7 @@ components:
       required: [category, points]
       properties:
         category: { type: string, minLength: 1, maxLength: 60, x-oapi-codegen-extra-tags: { validate: 'notblank,max=60' } }
-        points: { type: array, items: { $ref: '#/components/schemas/ChecklistPoint' }, minItems: 1, maxItems: 100, x-oapi-codegen-extra-tags: { validate: 'min=1,max=100,dive' } }
+        points: { type: array, items: { $ref: '#/components/schemas/ChecklistPoint' }, minItems: 1, maxItems: 100, x-oapi-codegen-extra-tags: { validate: 'min=1,max=100,dive', gorm: 'serializer:json' } }
     ChecklistUpdatePayload:
       type: object
       additionalProperties: false
