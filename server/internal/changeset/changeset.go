@@ -1,0 +1,95 @@
+// Package changeset gives the changes of one transaction their sequence numbers, events and timestamp.
+package changeset
+
+import (
+	"encoding/json"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"holdfast/server/internal/instant"
+)
+
+// Changeset is one user's changes to one company in one transaction.
+type Changeset struct {
+	Tx        *gorm.DB
+	CompanyID string
+	UserID    string
+	// Now is the server's time for every change in the set.
+	Now          time.Time
+	lastSequence int64
+}
+
+// Event is an entry of a record's history.
+type Event struct {
+	TargetType string
+	TargetID   string
+	// TargetLabel names the target in the activity list, also after its deletion.
+	TargetLabel string
+	// UnitID is empty for a target that belongs to the whole company.
+	UnitID string
+	Kind   string
+	// At is when it happened. The zero value means the changeset's Now.
+	At time.Time
+	// Detail is the user's note.
+	Detail  string
+	Changes []FieldChange
+	// RelatedID is the other record involved, such as the inspection or the worker. It may be empty.
+	RelatedID string
+}
+
+// FieldChange is the old and new value of one field.
+type FieldChange struct {
+	Field    string `json:"field"`
+	OldValue any    `json:"oldValue"`
+	NewValue any    `json:"newValue"`
+}
+
+// Apply runs operation in the write transaction tx. It reads the company's sequence number once before, and stores
+// it once after. A number taken inside a savepoint that is rolled back leaves a harmless gap.
+func Apply(tx *gorm.DB, companyID, userID string, now time.Time, operation func(*Changeset) error) error {
+	var initialSequence int64
+	err := tx.Raw("SELECT last_sequence FROM companies WHERE id = ?", companyID).Row().Scan(&initialSequence)
+	if err != nil {
+		return fmt.Errorf("read last_sequence: %w", err)
+	}
+	changes := &Changeset{Tx: tx, CompanyID: companyID, UserID: userID, Now: now, lastSequence: initialSequence}
+	if err := operation(changes); err != nil {
+		return err
+	}
+	if changes.lastSequence == initialSequence {
+		return nil
+	}
+	return tx.Exec("UPDATE companies SET last_sequence = ? WHERE id = ?", changes.lastSequence, companyID).Error
+}
+
+// AllocateSequence returns the company's next sequence number, to store on a changed record.
+func (c *Changeset) AllocateSequence() int64 {
+	c.lastSequence++
+	return c.lastSequence
+}
+
+// RecordEvent appends event to the history.
+func (c *Changeset) RecordEvent(event Event) error {
+	if event.At.IsZero() {
+		event.At = c.Now
+	}
+	if event.Changes == nil {
+		event.Changes = []FieldChange{}
+	}
+	changesJSON, err := json.Marshal(event.Changes)
+	if err != nil {
+		return fmt.Errorf("encode event changes: %w", err)
+	}
+	id, err := uuid.NewV7()
+	if err != nil {
+		return err
+	}
+	return c.Tx.Exec(`INSERT INTO events (id, company_id, target_type, target_id, target_label, unit_id, kind, user_id,
+		at, received_at, detail, changes, related_id)
+		VALUES (?, ?, ?, ?, ?, nullif(?, ''), ?, ?, ?, ?, ?, ?, nullif(?, ''))`,
+		id.String(), c.CompanyID, event.TargetType, event.TargetID, event.TargetLabel, event.UnitID, event.Kind, c.UserID,
+		instant.Format(event.At), instant.Format(c.Now), event.Detail, string(changesJSON), event.RelatedID).Error
+}

@@ -1,0 +1,98 @@
+// Package policy decides what a member of a company may do, and to which records.
+package policy
+
+import (
+	"database/sql"
+	"errors"
+	"slices"
+
+	"gorm.io/gorm"
+
+	"holdfast/server/internal/apperror"
+)
+
+// Role is a member's role in one company.
+type Role string
+
+// The roles.
+const (
+	Admin     Role = "admin"
+	Manager   Role = "manager"
+	Inspector Role = "inspector"
+)
+
+// Permission names a group of operations. Every active member may read the records in their scope.
+type Permission string
+
+// The permissions.
+const (
+	// EditEquipment covers create, edit, delete, tag, inspect, quarantine, service and retire.
+	EditEquipment   Permission = "editEquipment"
+	AssignEquipment Permission = "assignEquipment"
+	EditWorkers     Permission = "editWorkers"
+	ReadWorkwear    Permission = "readWorkwear"
+	// IssueWorkwear covers issue, return and dismiss.
+	IssueWorkwear     Permission = "issueWorkwear"
+	EditStock         Permission = "editStock"
+	EditUnits         Permission = "editUnits"
+	EditChecklists    Permission = "editChecklists"
+	EditCompany       Permission = "editCompany"
+	ManageMembers     Permission = "manageMembers"
+	VoidAnyInspection Permission = "voidAnyInspection"
+)
+
+var rolesByPermission = map[Permission][]Role{
+	EditEquipment:     {Admin, Manager, Inspector},
+	AssignEquipment:   {Admin, Manager},
+	EditWorkers:       {Admin, Manager},
+	ReadWorkwear:      {Admin, Manager},
+	IssueWorkwear:     {Admin, Manager},
+	EditStock:         {Admin},
+	EditUnits:         {Admin},
+	EditChecklists:    {Admin},
+	EditCompany:       {Admin},
+	ManageMembers:     {Admin},
+	VoidAnyInspection: {Admin},
+}
+
+// Actor is a user acting through an active membership.
+type Actor struct {
+	UserID       string
+	CompanyID    string
+	MembershipID string
+	Role         Role
+	// BranchUnitID is the root of a manager's branch. It is empty for the other roles.
+	BranchUnitID string
+	ScopeCounter int64
+}
+
+// LoadActor returns the user's active membership of the company. Without one it returns a 403 error, whether or not
+// the company exists. Call it in the transaction that acts on the result.
+func LoadActor(tx *gorm.DB, userID, companyID string) (Actor, error) {
+	actor := Actor{UserID: userID, CompanyID: companyID}
+	err := tx.Raw(`SELECT id, role, coalesce(unit_id, ''), scope_counter FROM memberships
+		WHERE user_id = ? AND company_id = ? AND status = 'active'`, userID, companyID).
+		Row().Scan(&actor.MembershipID, &actor.Role, &actor.BranchUnitID, &actor.ScopeCounter)
+	if errors.Is(err, sql.ErrNoRows) {
+		return Actor{}, NewMembershipError()
+	}
+	return actor, err
+}
+
+// NewMembershipError returns the refusal for a caller without an active membership.
+func NewMembershipError() error {
+	return apperror.New(apperror.Forbidden, "membershipInactive", "caller has no active membership of this company")
+}
+
+// HasPermission reports whether the actor's role has permission.
+func (a Actor) HasPermission(permission Permission) bool {
+	return slices.Contains(rolesByPermission[permission], a.Role)
+}
+
+// RequirePermission returns a 403 error unless the actor's role has permission.
+func (a Actor) RequirePermission(permission Permission) error {
+	if !a.HasPermission(permission) {
+		return apperror.New(apperror.Forbidden, "forbidden", "role %s lacks permission %s", a.Role, permission)
+	}
+	return nil
+}
