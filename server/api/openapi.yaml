@@ -931,10 +931,11 @@ components:
         newValue: { type: string, nullable: true }
     Event:
       type: object
-      required: [id, companyId, targetType, targetId, targetLabel, kind, userId, actorName, at, receivedAt, detail, reason, changes, workerId, workerName, quantity, photoRef, inspection]
+      required: [id, companyId, mutationId, targetType, targetId, targetLabel, kind, userId, actorName, at, receivedAt, detail, reason, changes, workerId, workerName, quantity, photoRef, inspection]
       properties:
         id: { type: string, format: uuid }
         companyId: { type: string, format: uuid }
+        mutationId: { type: string, format: uuid, nullable: true }
         targetType: { $ref: '#/components/schemas/EventTargetType' }
         targetId: { type: string, format: uuid }
         targetLabel: { type: string }
