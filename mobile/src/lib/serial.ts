@@ -1,20 +1,22 @@
-export interface SerialIdentity {
-  manufacturer: string;
-  model: string;
-  serial: string;
-}
+import type { Item } from '@/api/types';
 
-/** Drops what uniqueness rules ignore: letter case and surrounding whitespace. */
-export function normalizeText(text: string): string {
-  return text.trim().toLowerCase();
+import { foldText } from './text';
+
+export type ModelIdentity = Pick<Item, 'manufacturer' | 'model'>;
+export type SerialIdentity = Pick<Item, 'manufacturer' | 'model' | 'serial'>;
+
+const KEY_SEPARATOR = '\u0000';
+
+export function getModelKey({ manufacturer, model }: ModelIdentity): string {
+  return foldText(manufacturer) + KEY_SEPARATOR + foldText(model);
 }
 
 /** Two items with the same key are the same physical item. */
-export function getSerialKey({ manufacturer, model, serial }: SerialIdentity): string {
-  return [manufacturer, model, serial].map(normalizeText).join('\u0000');
+export function getSerialKey(identity: SerialIdentity): string {
+  return getModelKey(identity) + KEY_SEPARATOR + foldText(identity.serial);
 }
 
-/** The form in which serials are searched and compared: labels print spaces that their codes omit. */
+/** The form in which serials are searched: labels print spaces that their codes omit. */
 export function compactSerial(serial: string): string {
-  return serial.replace(/\s/g, '').toLowerCase();
+  return foldText(serial.replace(/\s/g, ''));
 }

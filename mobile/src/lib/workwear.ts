@@ -1,0 +1,29 @@
+import type { WorkwearIssue, WorkwearStock } from '@/api/types';
+
+import type { CompanyRecords } from './companyRecords';
+import { foldText } from './text';
+
+type GarmentIdentity = Pick<WorkwearStock, 'garmentType' | 'size'>;
+
+/** How many garments of `issue` the worker still has. */
+export function getOutstandingQuantity(issue: WorkwearIssue): number {
+  return issue.quantity - issue.returnedQuantity - issue.dismissedQuantity;
+}
+
+export function getGarmentLabel({ garmentType, size }: GarmentIdentity): string {
+  return `${garmentType} · ${size}`;
+}
+
+/** Ignores letter case and surrounding spaces, as the uniqueness rule does. */
+export function findStockByGarment(
+  records: CompanyRecords,
+  { garmentType, size }: GarmentIdentity,
+): WorkwearStock | undefined {
+  return records.workwearStocks
+    .toArray()
+    .find(
+      (stock) =>
+        foldText(stock.garmentType) === foldText(garmentType) &&
+        foldText(stock.size) === foldText(size),
+    );
+}
