@@ -10,16 +10,18 @@ CREATE TABLE database_state (
 INSERT INTO database_state (id, epoch) VALUES (1, lower(hex(randomblob(16))));
 
 -- A deleted account keeps its row and name, because events and inspections refer to it. Its email is NULL.
+-- Mail uses language, or else sign_in_language: the phone's language at the last sign-in.
 CREATE TABLE users (
     id                       TEXT PRIMARY KEY,
     email                    TEXT UNIQUE,
-    name                     TEXT NOT NULL DEFAULT '',
-    firm                     TEXT NOT NULL DEFAULT '',
-    qualification            TEXT NOT NULL DEFAULT '',
+    name                     TEXT,
+    firm                     TEXT,
+    qualification            TEXT,
     qualification_expires_on TEXT,
-    language                 TEXT NOT NULL DEFAULT 'en',
+    language                 TEXT,
+    sign_in_language         TEXT NOT NULL,
     reminder_days            INTEGER NOT NULL DEFAULT 30,
-    is_weekly_email_enabled  INTEGER NOT NULL DEFAULT 1,
+    weekly_digest            INTEGER NOT NULL DEFAULT 1,
     created_at               TEXT NOT NULL,
     deleted_at               TEXT
 ) STRICT;
@@ -51,7 +53,7 @@ CREATE TABLE companies (
     name          TEXT NOT NULL,
     country       TEXT NOT NULL,
     time_zone     TEXT NOT NULL,
-    address       TEXT NOT NULL DEFAULT '',
+    address       TEXT,
     created_by    TEXT NOT NULL REFERENCES users (id),
     created_at    TEXT NOT NULL,
     version       INTEGER NOT NULL DEFAULT 1,
@@ -91,26 +93,34 @@ CREATE TABLE memberships (
     CHECK ((role = 'manager') = (unit_id IS NOT NULL))
 ) STRICT;
 CREATE UNIQUE INDEX memberships_active_by_user ON memberships (user_id, company_id) WHERE status = 'active';
+CREATE INDEX memberships_by_inviter ON memberships (invited_by, created_at);
 CREATE INDEX memberships_by_company ON memberships (company_id, status);
 
 -- position is the order of arrival. unit_id scopes the event once its target is deleted.
 CREATE TABLE events (
-    position     INTEGER PRIMARY KEY,
-    id           TEXT NOT NULL,
-    company_id   TEXT NOT NULL REFERENCES companies (id),
-    target_type  TEXT NOT NULL,
-    target_id    TEXT NOT NULL,
-    target_label TEXT NOT NULL,
-    unit_id      TEXT,
-    kind         TEXT NOT NULL,
-    user_id      TEXT NOT NULL REFERENCES users (id),
-    at           TEXT NOT NULL,
-    received_at  TEXT NOT NULL,
-    detail       TEXT NOT NULL,
-    changes      TEXT NOT NULL,
-    related_id   TEXT
+    position      INTEGER PRIMARY KEY,
+    id            TEXT NOT NULL,
+    company_id    TEXT NOT NULL REFERENCES companies (id),
+    target_type   TEXT NOT NULL,
+    target_id     TEXT NOT NULL,
+    target_label  TEXT NOT NULL,
+    unit_id       TEXT,
+    kind          TEXT NOT NULL,
+    user_id       TEXT NOT NULL REFERENCES users (id),
+    at            TEXT NOT NULL,
+    received_at   TEXT NOT NULL,
+    detail        TEXT,
+    reason        TEXT,
+    changes       TEXT NOT NULL,
+    worker_id     TEXT,
+    worker_name   TEXT,
+    quantity      INTEGER,
+    photo_ref     TEXT,
+    inspection_id TEXT,
+    mutation_id   TEXT
 ) STRICT;
 CREATE INDEX events_by_target ON events (target_id, at);
+CREATE INDEX events_by_worker ON events (worker_id, at) WHERE worker_id IS NOT NULL;
 CREATE INDEX events_by_company ON events (company_id, at);
 
 -- +goose StatementBegin

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"holdfast/server/api"
 	"holdfast/server/internal/instant"
 )
 
@@ -22,29 +23,27 @@ type Changeset struct {
 	lastSequence int64
 }
 
-// Event is an entry of a record's history.
+// Event is an entry of a record's history. An optional field with its zero value is stored as NULL.
 type Event struct {
-	TargetType string
+	TargetType api.EventTargetType
 	TargetID   string
 	// TargetLabel names the target in the activity list, also after its deletion.
 	TargetLabel string
 	// UnitID is empty for a target that belongs to the whole company.
 	UnitID string
-	Kind   string
+	Kind   api.EventKind
 	// At is when it happened. The zero value means the changeset's Now.
 	At time.Time
 	// Detail is the user's note.
-	Detail  string
-	Changes []FieldChange
-	// RelatedID is the other record involved, such as the inspection or the worker. It may be empty.
-	RelatedID string
-}
-
-// FieldChange is the old and new value of one field.
-type FieldChange struct {
-	Field    string `json:"field"`
-	OldValue any    `json:"oldValue"`
-	NewValue any    `json:"newValue"`
+	Detail       string
+	Changes      []api.EventChange
+	Reason       string
+	WorkerID     string
+	WorkerName   string
+	Quantity     int
+	PhotoRef     string
+	InspectionID string
+	MutationID   string
 }
 
 // Apply runs operation in the write transaction tx. It reads the company's sequence number once before, and stores
@@ -77,7 +76,7 @@ func (c *Changeset) RecordEvent(event Event) error {
 		event.At = c.Now
 	}
 	if event.Changes == nil {
-		event.Changes = []FieldChange{}
+		event.Changes = []api.EventChange{}
 	}
 	changesJSON, err := json.Marshal(event.Changes)
 	if err != nil {
@@ -88,8 +87,10 @@ func (c *Changeset) RecordEvent(event Event) error {
 		return err
 	}
 	return c.Tx.Exec(`INSERT INTO events (id, company_id, target_type, target_id, target_label, unit_id, kind, user_id,
-		at, received_at, detail, changes, related_id)
-		VALUES (?, ?, ?, ?, ?, nullif(?, ''), ?, ?, ?, ?, ?, ?, nullif(?, ''))`,
+		at, received_at, detail, reason, changes, worker_id, worker_name, quantity, photo_ref, inspection_id, mutation_id)
+		VALUES (?, ?, ?, ?, ?, nullif(?, ''), ?, ?, ?, ?, nullif(?, ''), nullif(?, ''), ?,
+		nullif(?, ''), nullif(?, ''), nullif(?, 0), nullif(?, ''), nullif(?, ''), nullif(?, ''))`,
 		id.String(), c.CompanyID, event.TargetType, event.TargetID, event.TargetLabel, event.UnitID, event.Kind, c.UserID,
-		instant.Format(event.At), instant.Format(c.Now), event.Detail, string(changesJSON), event.RelatedID).Error
+		instant.Format(event.At), instant.Format(c.Now), event.Detail, event.Reason, string(changesJSON),
+		event.WorkerID, event.WorkerName, event.Quantity, event.PhotoRef, event.InspectionID, event.MutationID).Error
 }

@@ -1,6 +1,9 @@
 package files
 
 import (
+	"database/sql"
+	"errors"
+
 	"gorm.io/gorm"
 
 	"holdfast/server/internal/policy"
@@ -41,11 +44,35 @@ func canReadFile(tx *gorm.DB, actor policy.Actor, fileID string) (bool, error) {
 		Where("id = ? AND company_id = ? AND uploaded_by = ?", fileID, actor.CompanyID, actor.UserID)
 	references := tx.Table("file_references").Select("1").
 		Where("company_id = ? AND file_id = ?", actor.CompanyID, fileID)
-	if actor.IsBranchLimited() {
-		references = references.Where("EXISTS (?)", tx.Table("record_scopes").Select("1").
-			Where("record_scopes.id = file_references.target_id").Scopes(actor.ScopeToBranch("record_scopes.unit_id")))
+	// An admin reads every reference. The other roles read those whose target is in their scope.
+	if canReadWorkwear := actor.HasPermission(policy.ReadWorkwear); actor.IsBranchLimited() || !canReadWorkwear {
+		readableTargets := tx.Table("record_scopes").Select("1").
+			Where("record_scopes.id = file_references.target_id AND (? OR NOT record_scopes.is_workwear)", canReadWorkwear).
+			Scopes(actor.ScopeToBranch("record_scopes.unit_id"))
+		references = references.Where("EXISTS (?)", readableTargets)
 	}
 	var isAllowed bool
 	err := tx.Raw("SELECT EXISTS (?) OR EXISTS (?)", uploads, references).Row().Scan(&isAllowed)
 	return isAllowed, err
+}
+
+// canUploadFile reports whether actor may supply the content of an absent file. That is the author of its first
+// reference, so that a reader of an inspection cannot supply its signature or photos.
+func canUploadFile(tx *gorm.DB, actor policy.Actor, fileID string) (bool, error) {
+	var authorID string
+	var isReport bool
+	err := tx.Raw(`SELECT author_id, is_report FROM file_references WHERE company_id = ? AND file_id = ?
+		ORDER BY position LIMIT 1`, actor.CompanyID, fileID).Row().Scan(&authorID, &isReport)
+	switch {
+	case errors.Is(err, sql.ErrNoRows):
+		return true, nil
+	case err != nil:
+		return false, err
+	case authorID == actor.UserID:
+		return true, nil
+	case isReport:
+		return canReadFile(tx, actor, fileID)
+	default:
+		return false, nil
+	}
 }

@@ -9,6 +9,7 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 
+	"holdfast/server/api"
 	"holdfast/server/internal/apperror"
 	"holdfast/server/internal/validation"
 )
@@ -56,7 +57,7 @@ func ReadBody(c *fiber.Ctx, maxByteCount int) ([]byte, error) {
 func ReadMultipartForm(c *fiber.Ctx, maxByteCount int) (*multipart.Form, error) {
 	contentLength := c.Request().Header.ContentLength()
 	if contentLength == chunkedContentLength {
-		return nil, apperror.New(apperror.LengthRequired, "malformedRequest", "a multipart request needs Content-Length")
+		return nil, apperror.New(apperror.LengthRequired, api.ErrorCodeMalformedRequest, "a multipart request needs Content-Length")
 	}
 	if contentLength > maxByteCount {
 		return nil, newTooLargeError(maxByteCount)
@@ -68,16 +69,16 @@ func ReadMultipartForm(c *fiber.Ctx, maxByteCount int) (*multipart.Form, error) 
 	if errors.Is(err, os.ErrDeadlineExceeded) || errors.Is(err, io.ErrUnexpectedEOF) {
 		return nil, newIncompleteBodyError()
 	}
-	return nil, apperror.New(apperror.Malformed, "malformedRequest", "body is not valid multipart/form-data")
+	return nil, apperror.New(apperror.Malformed, api.ErrorCodeMalformedRequest, "body is not valid multipart/form-data")
 }
 
 func newTooLargeError(maxByteCount int) error {
-	return apperror.New(apperror.TooLarge, "requestTooLarge", "body must have at most %d bytes", maxByteCount)
+	return apperror.New(apperror.TooLarge, api.ErrorCodePayloadTooLarge, "body must have at most %d bytes", maxByteCount)
 }
 
 // newIncompleteBodyError has a status that the app retries.
 func newIncompleteBodyError() error {
-	return apperror.New(apperror.Timeout, "requestTimeout", "body ended before it was complete")
+	return apperror.New(apperror.Timeout, api.ErrorCodeRequestTimeout, "body ended before it was complete")
 }
 
 // drainRequestBody keeps unread body bytes from being parsed as the next request on the connection.
@@ -100,7 +101,7 @@ func drainRequestBody(c *fiber.Ctx) error {
 // refuseEncodedBody stops compressed bodies, which could inflate past every limit.
 func refuseEncodedBody(c *fiber.Ctx) error {
 	if c.Get(fiber.HeaderContentEncoding) != "" {
-		return apperror.New(apperror.UnsupportedMedia, "malformedRequest", "Content-Encoding is not accepted on requests")
+		return apperror.New(apperror.UnsupportedMedia, api.ErrorCodeUnsupportedMediaType, "Content-Encoding is not accepted on requests")
 	}
 	return c.Next()
 }

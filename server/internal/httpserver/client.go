@@ -8,6 +8,7 @@ import (
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/limiter"
 
+	"holdfast/server/api"
 	"holdfast/server/internal/apperror"
 )
 
@@ -21,7 +22,7 @@ func NewClientRateLimiter(requestsPerMinute int) fiber.Handler {
 		Expiration:   time.Minute,
 		KeyGenerator: getClientKey,
 		LimitReached: func(*fiber.Ctx) error {
-			return apperror.New(apperror.RateLimited, "rateLimited",
+			return apperror.New(apperror.RateLimited, api.ErrorCodeRateLimited,
 				"this client exceeded %d requests per minute", requestsPerMinute)
 		},
 	})

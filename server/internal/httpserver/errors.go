@@ -6,6 +6,7 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 
+	"holdfast/server/api"
 	"holdfast/server/internal/apperror"
 	"holdfast/server/internal/database"
 )
@@ -28,12 +29,6 @@ var statusByKind = map[apperror.Kind]int{
 	apperror.StorageFull:      fiber.StatusInsufficientStorage,
 }
 
-type errorBody struct {
-	Code    string            `json:"code"`
-	Message string            `json:"message"`
-	Fields  map[string]string `json:"fields,omitempty"`
-}
-
 // GetStatus returns the HTTP status of err.
 func GetStatus(err *apperror.Error) int {
 	return statusByKind[err.Kind]
@@ -45,24 +40,24 @@ func ConvertError(err error) *apperror.Error {
 		return appErr
 	}
 	if database.IsStorageFull(err) {
-		return apperror.New(apperror.StorageFull, "storageFull", "the server's disk is full; nothing was stored")
+		return apperror.New(apperror.StorageFull, api.ErrorCodeStorageFull, "the server's disk is full; nothing was stored")
 	}
 	if fiberErr, ok := errors.AsType[*fiber.Error](err); ok {
 		return convertFiberError(fiberErr)
 	}
-	return apperror.New(apperror.Internal, "internal", "internal server error")
+	return apperror.New(apperror.Internal, api.ErrorCodeInternal, "internal server error")
 }
 
 func convertFiberError(err *fiber.Error) *apperror.Error {
 	switch err.Code {
 	case fiber.StatusNotFound:
-		return apperror.New(apperror.NotFound, "notFound", "no route has this path")
+		return apperror.New(apperror.NotFound, api.ErrorCodeNotFound, "no route has this path")
 	case fiber.StatusMethodNotAllowed:
-		return apperror.New(apperror.MethodNotAllowed, "notFound", "no route has this method and path")
+		return apperror.New(apperror.MethodNotAllowed, api.ErrorCodeMethodNotAllowed, "no route has this method and path")
 	case fiber.StatusRequestTimeout, fiber.StatusBadGateway: // Fiber reports a failed socket read as 502.
-		return apperror.New(apperror.Timeout, "requestTimeout", "request was not received in time")
+		return apperror.New(apperror.Timeout, api.ErrorCodeRequestTimeout, "request was not received in time")
 	default:
-		return apperror.New(apperror.Malformed, "malformedRequest", "request is not valid HTTP")
+		return apperror.New(apperror.Malformed, api.ErrorCodeMalformedRequest, "request is not valid HTTP")
 	}
 }
 
@@ -73,6 +68,10 @@ func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {
 		if status >= fiber.StatusInternalServerError {
 			logger.Error("request failed", "method", c.Method(), "route", c.Route().Path, "status", status, "error", err)
 		}
-		return c.Status(status).JSON(fiber.Map{"error": errorBody{appErr.Code, appErr.Message, appErr.Fields}})
+		detail := api.ErrorDetail{Code: appErr.Code, Message: appErr.Message}
+		if len(appErr.Fields) > 0 {
+			detail.Fields = &appErr.Fields
+		}
+		return c.Status(status).JSON(api.ErrorResponse{Error: detail})
 	}
 }

@@ -9,3 +9,8 @@ const layout = "2006-01-02T15:04:05.000Z"
 func Format(t time.Time) string {
 	return t.UTC().Format(layout)
 }
+
+// Parse reads text that Format wrote.
+func Parse(text string) (time.Time, error) {
+	return time.Parse(layout, text)
+}

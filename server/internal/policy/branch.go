@@ -3,6 +3,7 @@ package policy
 import (
 	"gorm.io/gorm"
 
+	"holdfast/server/api"
 	"holdfast/server/internal/apperror"
 )
 
@@ -13,7 +14,7 @@ const branchQuery = `WITH RECURSIVE branch(id) AS (
 
 // IsBranchLimited reports whether the actor sees only one branch of the company.
 func (a Actor) IsBranchLimited() bool {
-	return a.Role == Manager
+	return a.Role == api.RoleManager
 }
 
 // BuildBranchCondition returns an SQL condition, and its arguments, that holds when unitColumn is in the actor's
@@ -63,7 +64,7 @@ func (b Branch) ContainsUnit(unitID string) bool {
 // RequireUnit returns a 403 error unless ContainsUnit holds.
 func (b Branch) RequireUnit(unitID string) error {
 	if !b.ContainsUnit(unitID) {
-		return apperror.New(apperror.Forbidden, "outsideBranch", "record is outside the caller's branch")
+		return apperror.New(apperror.Forbidden, api.ErrorCodeForbidden, "record is outside the caller's branch")
 	}
 	return nil
 }

@@ -8,17 +8,8 @@ import (
 
 	"gorm.io/gorm"
 
+	"holdfast/server/api"
 	"holdfast/server/internal/apperror"
-)
-
-// Role is a member's role in one company.
-type Role string
-
-// The roles.
-const (
-	Admin     Role = "admin"
-	Manager   Role = "manager"
-	Inspector Role = "inspector"
 )
 
 // Permission names a group of operations. Every active member may read the records in their scope.
@@ -38,21 +29,25 @@ const (
 	EditChecklists    Permission = "editChecklists"
 	EditCompany       Permission = "editCompany"
 	ManageMembers     Permission = "manageMembers"
+	CreateRecall      Permission = "createRecall"
+	DeleteRecall      Permission = "deleteRecall"
 	VoidAnyInspection Permission = "voidAnyInspection"
 )
 
-var rolesByPermission = map[Permission][]Role{
-	EditEquipment:     {Admin, Manager, Inspector},
-	AssignEquipment:   {Admin, Manager},
-	EditWorkers:       {Admin, Manager},
-	ReadWorkwear:      {Admin, Manager},
-	IssueWorkwear:     {Admin, Manager},
-	EditStock:         {Admin},
-	EditUnits:         {Admin},
-	EditChecklists:    {Admin},
-	EditCompany:       {Admin},
-	ManageMembers:     {Admin},
-	VoidAnyInspection: {Admin},
+var rolesByPermission = map[Permission][]api.Role{
+	EditEquipment:     {api.RoleAdmin, api.RoleManager, api.RoleInspector},
+	AssignEquipment:   {api.RoleAdmin, api.RoleManager},
+	EditWorkers:       {api.RoleAdmin, api.RoleManager},
+	ReadWorkwear:      {api.RoleAdmin, api.RoleManager},
+	IssueWorkwear:     {api.RoleAdmin, api.RoleManager},
+	EditStock:         {api.RoleAdmin},
+	EditUnits:         {api.RoleAdmin},
+	EditChecklists:    {api.RoleAdmin},
+	EditCompany:       {api.RoleAdmin},
+	ManageMembers:     {api.RoleAdmin},
+	CreateRecall:      {api.RoleAdmin, api.RoleInspector},
+	DeleteRecall:      {api.RoleAdmin},
+	VoidAnyInspection: {api.RoleAdmin},
 }
 
 // Actor is a user acting through an active membership.
@@ -60,7 +55,7 @@ type Actor struct {
 	UserID       string
 	CompanyID    string
 	MembershipID string
-	Role         Role
+	Role         api.Role
 	// BranchUnitID is the root of a manager's branch. It is empty for the other roles.
 	BranchUnitID string
 	ScopeCounter int64
@@ -81,7 +76,7 @@ func LoadActor(tx *gorm.DB, userID, companyID string) (Actor, error) {
 
 // NewMembershipError returns the refusal for a caller without an active membership.
 func NewMembershipError() error {
-	return apperror.New(apperror.Forbidden, "membershipInactive", "caller has no active membership of this company")
+	return apperror.New(apperror.Forbidden, api.ErrorCodeMembershipInactive, "caller has no active membership of this company")
 }
 
 // HasPermission reports whether the actor's role has permission.
@@ -92,7 +87,7 @@ func (a Actor) HasPermission(permission Permission) bool {
 // RequirePermission returns a 403 error unless the actor's role has permission.
 func (a Actor) RequirePermission(permission Permission) error {
 	if !a.HasPermission(permission) {
-		return apperror.New(apperror.Forbidden, "forbidden", "role %s lacks permission %s", a.Role, permission)
+		return apperror.New(apperror.Forbidden, api.ErrorCodeForbidden, "role %s lacks permission %s", a.Role, permission)
 	}
 	return nil
 }

@@ -8,6 +8,7 @@ import (
 	"strings"
 	"unicode/utf8"
 
+	"holdfast/server/api"
 	"holdfast/server/internal/apperror"
 )
 
@@ -15,7 +16,7 @@ import (
 // trailing content and invalid UTF-8. Every error is an *apperror.Error.
 func DecodeJSON(data []byte, target any) error {
 	if !utf8.Valid(data) {
-		return apperror.New(apperror.Malformed, "malformedRequest", "body is not valid UTF-8")
+		return apperror.New(apperror.Malformed, api.ErrorCodeMalformedRequest, "body is not valid UTF-8")
 	}
 	decoder := json.NewDecoder(bytes.NewReader(data))
 	decoder.DisallowUnknownFields()
@@ -23,19 +24,19 @@ func DecodeJSON(data []byte, target any) error {
 		return convertDecodeError(err)
 	}
 	if _, err := decoder.Token(); !errors.Is(err, io.EOF) {
-		return apperror.New(apperror.Malformed, "malformedRequest", "body has content after the JSON value")
+		return apperror.New(apperror.Malformed, api.ErrorCodeMalformedRequest, "body has content after the JSON value")
 	}
 	return ValidateStruct(target)
 }
 
 func convertDecodeError(err error) error {
 	if typeErr, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && typeErr.Field != "" {
-		return apperror.NewInvalidField(typeErr.Field, "type", "%s has the wrong type, got %s", typeErr.Field, typeErr.Value)
+		return apperror.NewInvalidField(typeErr.Field, api.FieldErrorCodeInvalid, "%s has the wrong type, got %s", typeErr.Field, typeErr.Value)
 	}
 	// encoding/json has no error type for an unknown field.
 	if quotedName, ok := strings.CutPrefix(err.Error(), "json: unknown field "); ok {
 		name := strings.Trim(quotedName, `"`)
-		return apperror.NewInvalidField(name, "unknown", "%s is not a known field", name)
+		return apperror.NewInvalidField(name, api.FieldErrorCodeUnknownField, "%s is not a known field", name)
 	}
-	return apperror.New(apperror.Malformed, "malformedRequest", "body is not the expected JSON: %v", err)
+	return apperror.New(apperror.Malformed, api.ErrorCodeMalformedRequest, "body is not the expected JSON: %v", err)
 }

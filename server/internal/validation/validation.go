@@ -1,6 +1,6 @@
 // Package validation decodes JSON strictly and checks it against `validate` struct tags.
 //
-// Beside the validator's built-in tags there are `notblank` (not only white space) and `date` (YYYY-MM-DD).
+// Beside the validator's built-in tags there is `notblank` (not only white space).
 // A nullable.Nullable field is validated as a pointer that is nil when absent or null: start its tag with `omitnil`.
 package validation
 
@@ -14,6 +14,7 @@ import (
 	"github.com/go-playground/validator/v10/non-standard/validators"
 	"github.com/oapi-codegen/nullable"
 
+	"holdfast/server/api"
 	"holdfast/server/internal/apperror"
 )
 
@@ -28,11 +29,11 @@ func ValidateStruct(value any) error {
 	if !ok {
 		return err
 	}
-	result := apperror.New(apperror.Invalid, "validationFailed", "")
+	result := apperror.New(apperror.Invalid, api.ErrorCodeValidationFailed, "")
 	var messages []string
 	for _, fieldError := range fieldErrors[:min(len(fieldErrors), maxReportedFieldCount)] {
 		_, path, _ := strings.Cut(fieldError.Namespace(), ".")
-		result = result.WithField(path, fieldError.Tag())
+		result = result.WithField(path, getFieldErrorCode(fieldError))
 		messages = append(messages, describeFieldError(path, fieldError))
 	}
 	result.Message = strings.Join(messages, "; ")
@@ -46,7 +47,25 @@ func ValidateValue(name string, value any, tag string) error {
 	if !ok {
 		return err
 	}
-	return apperror.NewInvalidField(name, fieldErrors[0].Tag(), "%s", describeFieldError(name, fieldErrors[0]))
+	return apperror.NewInvalidField(name, getFieldErrorCode(fieldErrors[0]), "%s", describeFieldError(name, fieldErrors[0]))
+}
+
+func getFieldErrorCode(fieldError validator.FieldError) api.FieldErrorCode {
+	hasLength := fieldError.Kind() == reflect.String || fieldError.Kind() == reflect.Slice
+	switch tag := fieldError.Tag(); {
+	case tag == "required" || tag == "notblank" || fieldError.Value() == "":
+		return api.FieldErrorCodeRequired
+	case tag == "min" && hasLength:
+		return api.FieldErrorCodeTooShort
+	case tag == "max" && hasLength:
+		return api.FieldErrorCodeTooLong
+	case tag == "min" || tag == "max":
+		return api.FieldErrorCodeOutOfRange
+	case tag == "unique":
+		return api.FieldErrorCodeDuplicate
+	default:
+		return api.FieldErrorCodeInvalid
+	}
 }
 
 func describeFieldError(path string, fieldError validator.FieldError) string {
@@ -63,12 +82,10 @@ func newValidator() *validator.Validate {
 		name, _, _ := strings.Cut(field.Tag.Get("json"), ",")
 		return name
 	})
-	validate.RegisterAlias("date", "datetime=2006-01-02")
 	if err := validate.RegisterValidation("notblank", validators.NotBlank); err != nil {
 		panic(err)
 	}
 	registerNullable[string](validate)
-	registerNullable[int](validate)
 	return validate
 }
 

@@ -1,0 +1,103 @@
+package apitest
+
+import (
+	"net/http"
+	"regexp"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"holdfast/server/api"
+	"holdfast/server/internal/changeset"
+)
+
+// Object is a JSON object in a request.
+type Object = map[string]any
+
+var signInCodePattern = regexp.MustCompile(`(?m)^\d{6}$`)
+
+// Company is a company in Europe/Rome and its first admin.
+type Company struct {
+	ID    string
+	Admin *Client
+
+	server *Server
+}
+
+// RequestCode asks for a sign-in code and returns it from the mail.
+func (s *Server) RequestCode(email string) string {
+	s.t.Helper()
+	s.NewClient("").Post("/auth/request-code", Object{"email": email}).RequireStatus(http.StatusNoContent)
+	return s.GetLatestCode(email)
+}
+
+// GetLatestCode returns the sign-in code in the latest mail to email.
+func (s *Server) GetLatestCode(email string) string {
+	s.t.Helper()
+	messages := s.SMTP.ListMessages(email)
+	require.NotEmpty(s.t, messages, "no mail was sent to %s", email)
+	return signInCodePattern.FindString(messages[len(messages)-1].Text)
+}
+
+// SignIn signs in through the API and the emailed code.
+func (s *Server) SignIn(email string) *Client {
+	s.t.Helper()
+	response := s.NewClient("").Post("/auth/verify", Object{"email": email, "code": s.RequestCode(email)})
+	session := Decode[api.Session](response, http.StatusOK)
+	client := s.NewClient(session.Token)
+	client.UserID, client.Email = session.User.ID, email
+	return client
+}
+
+// SignInNewUser signs in with a new address, and sets the user's name.
+func (s *Server) SignInNewUser(name string) *Client {
+	s.t.Helper()
+	client := s.SignIn(uuid.NewString() + "@example.com")
+	client.Patch("/me", Object{"name": name}).RequireStatus(http.StatusOK)
+	return client
+}
+
+// CreateCompany creates "Test Co" with a new user, named "admin", as its admin.
+func (s *Server) CreateCompany() *Company {
+	s.t.Helper()
+	admin := s.SignInNewUser(string(api.RoleAdmin))
+	created := Decode[api.CompanyMembership](admin.Post("/companies", Object{
+		"id": uuid.NewString(), "name": "Test Co", "country": "IT", "timeZone": "Europe/Rome",
+	}), http.StatusCreated)
+	admin.MembershipID = created.Membership.ID
+	return &Company{ID: created.Company.ID, Admin: admin, server: s}
+}
+
+// Invite creates an invite. unitID is empty unless role is manager.
+func (c *Company) Invite(role api.Role, unitID string) api.Membership {
+	c.server.t.Helper()
+	request := Object{"companyId": c.ID, "role": role}
+	if unitID != "" {
+		request["unitId"] = unitID
+	}
+	return Decode[api.Membership](c.Admin.Post("/memberships", request), http.StatusCreated)
+}
+
+// AddMember lets a new user, named after role, join. unitID is empty unless role is manager.
+func (c *Company) AddMember(role api.Role, unitID string) *Client {
+	c.server.t.Helper()
+	invite := c.Invite(role, unitID)
+	member := c.server.SignInNewUser(string(role))
+	member.Post("/memberships/join", Object{"inviteCode": invite.InviteCode}).RequireStatus(http.StatusOK)
+	member.MembershipID = invite.ID
+	return member
+}
+
+// CreateUnit returns the id of a new department. parentID is empty for a root unit.
+func (c *Company) CreateUnit(name, parentID string) string {
+	c.server.t.Helper()
+	unitID := uuid.NewString()
+	require.NoError(c.server.t, c.server.DB.Write(c.server.t.Context(), func(tx *gorm.DB) error {
+		return changeset.Apply(tx, c.ID, c.Admin.UserID, c.server.Clock.Now(), func(changes *changeset.Changeset) error {
+			return tx.Exec(`INSERT INTO units (id, company_id, parent_id, name, kind, sequence)
+				VALUES (?, ?, nullif(?, ''), ?, 'department', ?)`, unitID, c.ID, parentID, name, changes.AllocateSequence()).Error
+		})
+	}))
+	return unitID
+}

@@ -1,0 +1,82 @@
+// Package app wires the services together and runs them.
+package app
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"net"
+	"time"
+
+	"github.com/gofiber/fiber/v2"
+	"github.com/jonboulle/clockwork"
+
+	"holdfast/server/api"
+	"holdfast/server/internal/account"
+	"holdfast/server/internal/auth"
+	"holdfast/server/internal/companies"
+	"holdfast/server/internal/config"
+	"holdfast/server/internal/database"
+	"holdfast/server/internal/files"
+	"holdfast/server/internal/httpserver"
+	"holdfast/server/internal/jobs"
+	"holdfast/server/internal/mail"
+)
+
+const (
+	smtpTimeout     = 10 * time.Second
+	shutdownTimeout = 25 * time.Second
+)
+
+// App is the whole server.
+type App struct {
+	DB   *database.DB
+	HTTP *fiber.App
+	Jobs []jobs.Job
+}
+
+// New opens the data directory and registers the routes. The caller closes DB.
+func New(ctx context.Context, settings config.Config, clock clockwork.Clock, logger *slog.Logger) (*App, error) {
+	sender, err := mail.NewSender(settings.SMTP, smtpTimeout)
+	if err != nil {
+		return nil, err
+	}
+	db, err := database.Open(ctx, settings.DataDir)
+	if err != nil {
+		return nil, err
+	}
+	fileService, err := files.NewService(db, clock, settings.DataDir, settings.CompanyFileQuotaMB)
+	if err != nil {
+		return nil, errors.Join(err, db.Close())
+	}
+	authService := auth.NewService(db, clock, sender, logger, settings.JWTSecret)
+
+	router := httpserver.New(settings, logger)
+	router.Get("/health", func(c *fiber.Ctx) error { return c.JSON(api.Health{Status: "ok"}) })
+	authService.RegisterPublicRoutes(router, settings.AuthRequestsPerMinute)
+
+	// Every route below requires a session.
+	router.Use(authService.NewMiddleware())
+	authService.RegisterRoutes(router)
+	account.NewService(db, clock).RegisterRoutes(router)
+	companies.NewService(db, clock, sender, logger).RegisterRoutes(router)
+	fileService.RegisterRoutes(router)
+	registerDomainRoutes(router, db, clock)
+
+	scheduledJobs := []jobs.Job{
+		{Name: "cleanup", Interval: time.Hour, Run: authService.DeleteExpired},
+	}
+	return &App{DB: db, HTTP: router, Jobs: scheduledJobs}, nil
+}
+
+// Serve answers requests on listener until ctx is cancelled, then waits for those in progress.
+func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	serveErrors := make(chan error, 1)
+	go func() { serveErrors <- a.HTTP.Listener(listener) }()
+	select {
+	case err := <-serveErrors:
+		return err
+	case <-ctx.Done():
+		return a.HTTP.ShutdownWithTimeout(shutdownTimeout)
+	}
+}

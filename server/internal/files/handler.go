@@ -1,0 +1,76 @@
+package files
+
+import (
+	"errors"
+	"io"
+	"net/url"
+
+	"github.com/gofiber/fiber/v2"
+
+	"holdfast/server/api"
+	"holdfast/server/internal/apperror"
+	"holdfast/server/internal/auth"
+	"holdfast/server/internal/httpserver"
+	"holdfast/server/internal/validation"
+)
+
+const multipartOverheadByteCount = 16 << 10
+
+type uploadFields struct {
+	CompanyID string `json:"companyId" validate:"uuid"`
+	ID        string `json:"id" validate:"uuid"`
+}
+
+// RegisterRoutes adds the file routes to a router that requires a session.
+func (s *Service) RegisterRoutes(router fiber.Router) {
+	router.Post("/files", s.handleUpload)
+	router.Get("/files/:fileRef", s.handleDownload)
+}
+
+func (s *Service) handleUpload(c *fiber.Ctx) error {
+	form, err := httpserver.ReadMultipartForm(c, MaxByteCount+multipartOverheadByteCount)
+	if appErr, ok := errors.AsType[*apperror.Error](err); ok && appErr.Kind == apperror.TooLarge {
+		return newFileTooLargeError()
+	}
+	if err != nil {
+		return err
+	}
+	values := url.Values(form.Value)
+	fields := uploadFields{CompanyID: values.Get("companyId"), ID: values.Get("id")}
+	if err := validation.ValidateStruct(fields); err != nil {
+		return err
+	}
+	parts := form.File["file"]
+	if len(parts) != 1 {
+		return apperror.NewInvalidField("file", api.FieldErrorCodeRequired, "expected 1 part named file, got %d", len(parts))
+	}
+	content, err := parts[0].Open()
+	if err != nil {
+		return err
+	}
+	defer content.Close()
+
+	err = s.uploadFile(c.UserContext(), upload{
+		userID: auth.GetUserID(c), companyID: fields.CompanyID, fileID: fields.ID,
+		content: io.NewSectionReader(content, 0, parts[0].Size),
+	})
+	if err != nil {
+		return err
+	}
+	return c.Status(fiber.StatusCreated).JSON(api.UploadedFile{FileRef: fields.ID})
+}
+
+func (s *Service) handleDownload(c *fiber.Ctx) error {
+	fileID := c.Params("fileRef")
+	if err := validation.ValidateValue("fileRef", fileID, "uuid"); err != nil {
+		return err
+	}
+	content, row, err := s.openFile(c.UserContext(), auth.GetUserID(c), fileID)
+	if err != nil {
+		return err
+	}
+	c.Set(fiber.HeaderContentType, row.ContentType)
+	c.Set(fiber.HeaderContentDisposition, "attachment")
+	// SendStream closes content. SendFile would cache handles and put paths in errors.
+	return c.SendStream(content, int(row.ByteCount))
+}

@@ -1,0 +1,62 @@
+package files
+
+import (
+	"crypto/rand"
+	"crypto/sha256"
+	"encoding/hex"
+	"errors"
+	"io"
+	"os"
+	"path/filepath"
+
+	"holdfast/server/internal/disk"
+)
+
+const (
+	// DirectoryName is the directory of stored files in the data directory.
+	DirectoryName     = "files"
+	stagingDirName    = "uploads"
+	shardSuffixLength = 2
+)
+
+// GetPath returns where the file with this UUID lives under dataDir. The directory is named after the last
+// characters, which are random in every UUID version.
+func GetPath(dataDir, fileID string) string {
+	return filepath.Join(dataDir, DirectoryName, fileID[len(fileID)-shardSuffixLength:], fileID)
+}
+
+// stagedFile is an upload that is on disk but not yet visible under its id.
+type stagedFile struct {
+	path      string
+	byteCount int64
+	sha256    string
+}
+
+// resetStagingDirectory removes the uploads that a crash interrupted.
+func resetStagingDirectory(dataDir string) error {
+	path := filepath.Join(dataDir, stagingDirName)
+	if err := os.RemoveAll(path); err != nil {
+		return err
+	}
+	return errors.Join(disk.CreateDirectory(path), disk.CreateDirectory(filepath.Join(dataDir, DirectoryName)))
+}
+
+func stageFile(dataDir string, content io.Reader) (stagedFile, error) {
+	path := filepath.Join(dataDir, stagingDirName, rand.Text())
+	hash := sha256.New()
+	byteCount, err := disk.WriteFile(path, io.TeeReader(content, hash))
+	return stagedFile{path: path, byteCount: byteCount, sha256: hex.EncodeToString(hash.Sum(nil))}, err
+}
+
+func (f stagedFile) publish(dataDir, fileID string) error {
+	path := GetPath(dataDir, fileID)
+	if err := disk.CreateDirectory(filepath.Dir(path)); err != nil {
+		return err
+	}
+	return disk.Rename(f.path, path)
+}
+
+// discard removes the file unless it was published. The next start removes it if this fails.
+func (f stagedFile) discard() {
+	_ = os.Remove(f.path)
+}
