@@ -1,0 +1,3 @@
+export type BatchParamList = Record<never, never>;
+
+export const batchRoutes = <></>;

@@ -1,0 +1,3 @@
+export type BulkParamList = Record<never, never>;
+
+export const bulkRoutes = <></>;

@@ -1,0 +1,3 @@
+export type ComplianceParamList = Record<never, never>;
+
+export const complianceRoutes = <></>;

@@ -1,0 +1,3 @@
+export type HandoverParamList = Record<never, never>;
+
+export const handoverRoutes = <></>;

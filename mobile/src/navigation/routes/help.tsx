@@ -1,0 +1,3 @@
+export type HelpParamList = Record<never, never>;
+
+export const helpRoutes = <></>;

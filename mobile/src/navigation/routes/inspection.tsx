@@ -1,0 +1,3 @@
+export type InspectionParamList = Record<never, never>;
+
+export const inspectionRoutes = <></>;

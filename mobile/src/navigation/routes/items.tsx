@@ -1,0 +1,3 @@
+export type ItemsParamList = Record<never, never>;
+
+export const itemsRoutes = <></>;

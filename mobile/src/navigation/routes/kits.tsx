@@ -1,0 +1,3 @@
+export type KitsParamList = Record<never, never>;
+
+export const kitsRoutes = <></>;

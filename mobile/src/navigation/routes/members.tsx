@@ -1,0 +1,3 @@
+export type MembersParamList = Record<never, never>;
+
+export const membersRoutes = <></>;

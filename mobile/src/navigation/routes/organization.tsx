@@ -1,0 +1,3 @@
+export type OrganizationParamList = Record<never, never>;
+
+export const organizationRoutes = <></>;

@@ -1,0 +1,3 @@
+export type SafetyParamList = Record<never, never>;
+
+export const safetyRoutes = <></>;

@@ -1,0 +1,5 @@
+export type ScanParamList = {
+  Scan: undefined;
+};
+
+export const scanRoutes = <></>;

@@ -1,0 +1,3 @@
+export type SettingsParamList = Record<never, never>;
+
+export const settingsRoutes = <></>;

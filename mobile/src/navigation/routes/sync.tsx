@@ -1,0 +1,3 @@
+export type SyncParamList = Record<never, never>;
+
+export const syncRoutes = <></>;

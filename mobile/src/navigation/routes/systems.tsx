@@ -1,0 +1,3 @@
+export type SystemsParamList = Record<never, never>;
+
+export const systemsRoutes = <></>;

@@ -1,0 +1,3 @@
+export type TransferParamList = Record<never, never>;
+
+export const transferRoutes = <></>;

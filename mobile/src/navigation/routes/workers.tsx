@@ -1,0 +1,3 @@
+export type WorkersParamList = Record<never, never>;
+
+export const workersRoutes = <></>;

@@ -1,0 +1,3 @@
+export type WorkwearParamList = Record<never, never>;
+
+export const workwearRoutes = <></>;
