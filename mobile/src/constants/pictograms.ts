@@ -153,7 +153,7 @@ const PATH_SEGMENTS: Record<string, string[]> = {
   ],
   kit: [
     drawRectangle(10, 12, 28, 31, 7),
-    'M18 12v-2a5 5 0 0 1 5-5h2a5 5 0 0 1 5 5v2M10 23h28M18 20v7M30 20v7M18 35h12',
+    'M18 12v-2a5 5 0 0 1 5-5h2a5 5 0 0 1 5 5v2M10 20c5 5 23 5 28 0M24 21v6M17 43V33h14v10M10 29H6v8h4M38 29h4v8h-4',
   ],
   garment: ['M17 8L4 16l5 9 5-2.5V41h20V22.5l5 2.5 5-9-13-8c-1 7-13 7-14 0z'],
 };

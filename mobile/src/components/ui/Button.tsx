@@ -41,8 +41,9 @@ export function Button({
       disabled={disabled || isLoading}
       onPress={() => onPress()}
       className={joinClassNames(
-        'flex-row items-center',
-        isLarge ? 'gap-3 rounded-control px-5 py-4' : smallClassName,
+        'flex-row items-center border',
+        variant !== 'secondary' && 'border-transparent',
+        isLarge ? 'gap-3 rounded-control px-5 py-[15px]' : smallClassName,
         isLarge && icon ? 'justify-between' : 'justify-center',
         appearance.className,
         className,

@@ -11,6 +11,9 @@ import { SurfaceContext } from '../surface';
 import { Text } from '../Text';
 import { useOverlayStore, type ToastMessage } from './overlay.store';
 
+/** Clears the tab bar and the action bar. */
+const BOTTOM_OFFSET = 96;
+
 /** Returns a function that briefly confirms an action. A failure needs a `Notice`, which stays. */
 export function useToast() {
   const store = useOverlayStore();
@@ -35,9 +38,9 @@ export function Toast({ message }: { message: ToastMessage }) {
   return (
     <View
       className="absolute left-0 right-0 items-center px-gutter"
-      style={{ top: insets.top + 12, pointerEvents: 'none' }}
+      style={{ bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: 'none' }}
     >
-      <SlideIn offset={-24}>
+      <SlideIn offset={24}>
         <View
           role="status"
           className="flex-row items-center gap-2 rounded-sheet border border-borderInverse bg-surfaceInverse py-3 pl-4 pr-5"
