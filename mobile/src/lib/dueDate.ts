@@ -5,10 +5,15 @@ interface InspectionDates {
   lastInspectedOn?: CalendarDate | null;
 }
 
-interface DueDateFacts extends InspectionDates {
+interface ItemDueFacts extends InspectionDates {
   createdOn: CalendarDate;
   firstUseOn?: CalendarDate | null;
   expiresOn?: CalendarDate | null;
+  intervalMonths: number;
+}
+
+interface FallSystemDueFacts extends InspectionDates {
+  installedOn: CalendarDate;
   intervalMonths: number;
 }
 
@@ -22,8 +27,14 @@ export function getLatestInspectedOn({
   return lastInspectedOn ?? priorInspectedOn ?? undefined;
 }
 
-export function computeNextDueOn(facts: DueDateFacts): CalendarDate {
-  const baseDate = getLatestInspectedOn(facts) ?? facts.firstUseOn ?? facts.createdOn;
-  const intervalEndsOn = addCalendarMonths(baseDate, facts.intervalMonths);
-  return facts.expiresOn && facts.expiresOn < intervalEndsOn ? facts.expiresOn : intervalEndsOn;
+/** One interval after the latest inspection, or else after first use, creation or installation; expiry caps it. */
+export function computeNextDueOn(facts: ItemDueFacts | FallSystemDueFacts): CalendarDate {
+  const isSystem = 'installedOn' in facts;
+  const startedOn = isSystem ? facts.installedOn : (facts.firstUseOn ?? facts.createdOn);
+  const expiresOn = isSystem ? null : facts.expiresOn;
+  const intervalEndsOn = addCalendarMonths(
+    getLatestInspectedOn(facts) ?? startedOn,
+    facts.intervalMonths,
+  );
+  return expiresOn && expiresOn < intervalEndsOn ? expiresOn : intervalEndsOn;
 }

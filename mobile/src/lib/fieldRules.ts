@@ -20,8 +20,9 @@ type ItemDates = Pick<
 >;
 type FallSystemDates = Pick<FallSystemCreatePayload, 'installedOn' | 'priorInspectedOn'>;
 
-export function checkRequiredText(text: string): FieldErrorCode | undefined {
-  return isBlank(text) ? 'required' : undefined;
+/** Undefined is a field that an update does not send, and passes. */
+export function checkRequiredText(text: string | undefined): FieldErrorCode | undefined {
+  return text !== undefined && isBlank(text) ? 'required' : undefined;
 }
 
 export function checkInteger(

@@ -81,6 +81,17 @@ export class RecordTable<T extends IdentifiedRecord> {
     return this.replaceShards(copies);
   }
 
+  /** Returns the ids that were added, replaced or deleted since `previous`, reading only the shards that differ. */
+  getChangedIds(previous: RecordTable<T>): string[] {
+    if (previous === this) return [];
+    return this.shards.flatMap((shard, shardIndex) => {
+      const previousShard = previous.shards[shardIndex] ?? EMPTY_SHARD;
+      if (shard === previousShard) return [];
+      const ids = new Set([...shard.keys(), ...previousShard.keys()]);
+      return [...ids].filter((id) => shard.get(id) !== previousShard.get(id));
+    });
+  }
+
   private getShardCopy(copies: Map<number, Map<string, T>>, id: string): Map<string, T> {
     const shardIndex = getShardIndex(id);
     let copy = copies.get(shardIndex);

@@ -1,0 +1,43 @@
+import type { Item, MutationEnvelope } from '@/api/types';
+import type { CompanyRecords } from '@/lib/companyRecords';
+
+import { openDefect } from './defects';
+import { patchRecords } from './recordWrites';
+import { clampToNow } from './time';
+import type { MutationContext } from './types';
+
+/** The item keeps its holder and unit. A kit that becomes empty loses its holder. */
+export function leaveKit(records: CompanyRecords, item: Item): CompanyRecords {
+  const updated = patchRecords(records, 'items', [item.id], { kitId: null });
+  const kit = records.kits.get(item.kitId);
+  if (!kit) return updated;
+  const memberIds = kit.memberIds.filter((id) => id !== item.id);
+  const holderWorkerId = memberIds.length > 0 ? kit.holderWorkerId : null;
+  return patchRecords(updated, 'kits', [kit.id], { memberIds, holderWorkerId });
+}
+
+/** A system that loses a component is out of service until it passes an inspection. */
+export function leaveSystem(
+  records: CompanyRecords,
+  item: Item,
+  mutation: MutationEnvelope,
+  context: MutationContext,
+): CompanyRecords {
+  if (!item.systemId) return records;
+  const updated = patchRecords(records, 'items', [item.id], { systemId: null });
+  return openDefect(updated, 'fallSystems', [item.systemId], {
+    id: mutation.id,
+    kind: 'componentRemoved',
+    at: clampToNow(mutation.occurredAt, context),
+    note: item.serial,
+  });
+}
+
+export function leaveKitAndSystem(
+  records: CompanyRecords,
+  item: Item,
+  mutation: MutationEnvelope,
+  context: MutationContext,
+): CompanyRecords {
+  return leaveSystem(leaveKit(records, item), item, mutation, context);
+}

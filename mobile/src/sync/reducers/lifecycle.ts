@@ -1,0 +1,99 @@
+import type { Defect, MutationByType } from '@/api/types';
+import type { CompanyRecords } from '@/lib/companyRecords';
+import type { Refusal } from '@/lib/refusal';
+
+import { openDefect, type EquipmentCollection } from './defects';
+import { leaveKitAndSystem } from './detach';
+import { checkExists, patchRecords, RECORD_NOT_FOUND } from './recordWrites';
+import { clampToNow, getMutationDate } from './time';
+import type { MutationContext, MutationHandlers } from './types';
+
+type QuarantineType = `${'item' | 'fallSystem' | 'kit'}.quarantine`;
+
+function toDefect(
+  { id, occurredAt, payload }: MutationByType[QuarantineType],
+  context: MutationContext,
+): Defect {
+  return {
+    id,
+    kind: payload.reason,
+    at: clampToNow(occurredAt, context),
+    note: payload.note ?? null,
+  };
+}
+
+function checkServiceable(
+  records: CompanyRecords,
+  collection: EquipmentCollection,
+  id: string,
+): Refusal | undefined {
+  const record = records[collection].get(id);
+  if (!record) return RECORD_NOT_FOUND;
+  return record.retiredOn ? { code: 'retired' } : undefined;
+}
+
+export const lifecycleHandlers: MutationHandlers<
+  QuarantineType | `${'item' | 'fallSystem'}.${'retire' | 'service'}`
+> = {
+  'item.retire': {
+    check: (records, { recordId }) => checkExists(records, 'items', recordId),
+    apply(records, mutation, context) {
+      const item = records.items.get(mutation.recordId);
+      if (!item || item.retiredOn) return records;
+      return patchRecords(leaveKitAndSystem(records, item, mutation, context), 'items', [item.id], {
+        retiredOn: getMutationDate(records, mutation, context),
+        holderWorkerId: null,
+      });
+    },
+  },
+
+  'fallSystem.retire': {
+    check: (records, { recordId }) => checkExists(records, 'fallSystems', recordId),
+    apply(records, mutation, context) {
+      const system = records.fallSystems.get(mutation.recordId);
+      if (!system || system.retiredOn) return records;
+      return patchRecords(records, 'fallSystems', [system.id], {
+        retiredOn: getMutationDate(records, mutation, context),
+      });
+    },
+  },
+
+  'item.quarantine': {
+    check: (records, { recordId }) => checkExists(records, 'items', recordId),
+    apply: (records, mutation, context) =>
+      openDefect(records, 'items', [mutation.recordId], toDefect(mutation, context)),
+  },
+
+  'fallSystem.quarantine': {
+    check: (records, { recordId }) => checkExists(records, 'fallSystems', recordId),
+    apply: (records, mutation, context) =>
+      openDefect(records, 'fallSystems', [mutation.recordId], toDefect(mutation, context)),
+  },
+
+  'kit.quarantine': {
+    check(records, { recordId }) {
+      const kit = records.kits.get(recordId);
+      if (!kit) return RECORD_NOT_FOUND;
+      return kit.memberIds.length === 0 ? { code: 'kitEmpty' } : undefined;
+    },
+    apply(records, mutation, context) {
+      const memberIds = records.kits.get(mutation.recordId)?.memberIds ?? [];
+      return openDefect(records, 'items', memberIds, toDefect(mutation, context));
+    },
+  },
+
+  'item.service': {
+    check: (records, { recordId }) => checkServiceable(records, 'items', recordId),
+    apply(records, { recordId, payload }) {
+      const item = records.items.get(recordId);
+      if (!item || payload.reason !== 'wash') return records;
+      return patchRecords(records, 'items', [recordId], { washCount: item.washCount + 1 });
+    },
+  },
+
+  'fallSystem.service': {
+    check: (records, { recordId }) => checkServiceable(records, 'fallSystems', recordId),
+    // Service is only an event. It never clears a defect.
+    apply: (records) => records,
+  },
+};

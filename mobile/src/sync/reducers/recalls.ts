@@ -1,0 +1,43 @@
+import type { Recall } from '@/api/types';
+import { removeRecords } from '@/lib/companyRecords';
+import { checkRecallFields, findRecalledItems } from '@/lib/recall';
+import { toFieldRefusal } from '@/lib/refusal';
+
+import { openDefect } from './defects';
+import { checkUnusedId, getIds, insertRecord } from './recordWrites';
+import { clampToNow } from './time';
+import type { MutationHandlers } from './types';
+
+export const recallHandlers: MutationHandlers<'recall.create' | 'recall.delete'> = {
+  'recall.create': {
+    check: (records, { recordId, payload }) =>
+      toFieldRefusal(checkRecallFields(payload)) ?? checkUnusedId(records, 'recalls', recordId),
+    apply(records, { recordId, occurredAt, payload }, context) {
+      if (records.recalls.has(recordId)) return records;
+      const recall: Recall = {
+        ...payload,
+        id: recordId,
+        companyId: context.companyId,
+        createdAt: clampToNow(occurredAt, context),
+        serialFrom: payload.serialFrom ?? null,
+        serialTo: payload.serialTo ?? null,
+        manufacturedFrom: payload.manufacturedFrom ?? null,
+        manufacturedTo: payload.manufacturedTo ?? null,
+        note: payload.note ?? null,
+      };
+      const affectedIds = getIds(findRecalledItems(records, recall).affected);
+      return openDefect(insertRecord(records, 'recalls', recall), 'items', affectedIds, {
+        id: recall.id,
+        kind: 'recall',
+        at: recall.createdAt,
+        note: recall.note,
+      });
+    },
+  },
+
+  // The defects stay open: only an inspection returns equipment to service.
+  'recall.delete': {
+    check: () => undefined,
+    apply: (records, { recordId }) => removeRecords(records, 'recalls', [recordId]),
+  },
+};
