@@ -158,7 +158,10 @@ export interface EmbeddedPdfViewProps {
   onError(error: Error): void;
 }
 
-/** iOS shows a PDF inside a screen of the app; Android hands it to another app. */
+/**
+ * iOS shows a PDF inside a screen of the app, and `View` fills its parent. Android hands it to
+ * another app, and `openPdf` resolves when the user comes back.
+ */
 export type PdfViewer =
   | { kind: 'embedded'; View: ComponentType<EmbeddedPdfViewProps> }
   | { kind: 'external'; openPdf(file: Omit<SharedFile, 'mimeType'>): Promise<void> };
@@ -223,8 +226,8 @@ export interface SecureStore {
 }
 
 /**
- * Every method can reject, and a rejected read does not mean "missing". Keep a value under
- * 500 KB: Android cannot read one over 1 MB on some phones. Batches are not atomic on iOS.
+ * Every method can reject, and a rejected read does not mean "missing". A value over 1 MB is
+ * refused, because some Android phones could not read it. Batches are not atomic on iOS.
  */
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;

@@ -1,6 +1,7 @@
+import { assertStorableValue } from '@/device/assertStorableValue';
 import type { KeyValueStore } from '@/device/types';
 
-/** The smallest cursor window among Android phones. A larger row is written but cannot be read. */
+/** The smallest cursor window among Android phones. A larger row cannot be read. */
 const ANDROID_MAX_READABLE_BYTES = 1024 * 1024;
 /** The size that app.config.ts gives the database. */
 const ANDROID_MAX_TOTAL_BYTES = 200 * 1024 * 1024;
@@ -25,7 +26,7 @@ function getEntryBytes(key: string, value: string | undefined): number {
   return value === undefined ? 0 : Buffer.byteLength(key) + Buffer.byteLength(value);
 }
 
-/** AsyncStorage with the weaknesses of both platforms. */
+/** The real adapter's behaviour, with the weaknesses of both platforms. */
 export function createFakeKeyValueStore({
   maxTotalBytes = ANDROID_MAX_TOTAL_BYTES,
 } = {}): FakeKeyValueStore {
@@ -46,6 +47,7 @@ export function createFakeKeyValueStore({
   }
 
   function writeEntry(key: string, value: string | undefined): void {
+    assertStorableValue(value ?? '');
     if (remainingWriteCount === 0) throw new Error('process was killed');
     if (isWriteFailing?.(key)) throw new Error(`write failed for key ${key}`);
     const addedBytes = getEntryBytes(key, value) - getEntryBytes(key, entries.get(key));

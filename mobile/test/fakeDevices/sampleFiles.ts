@@ -1,3 +1,4 @@
+import { getBase64Payload } from '@/device/dataUri';
 import type { PickedDocument, TemporaryFile } from '@/device/types';
 
 /** A 1 x 1 image. */
@@ -14,7 +15,7 @@ export function createTemporaryFile(content: Uint8Array | string): TemporaryFile
 
 export function readTemporaryFile(uri: string): Buffer {
   if (!uri.startsWith('data:')) throw new Error(`uri must be a data: URI, got ${uri}`);
-  return Buffer.from(uri.slice(uri.indexOf(',') + 1), 'base64');
+  return Buffer.from(getBase64Payload(uri), 'base64');
 }
 
 export function createPickedDocument(

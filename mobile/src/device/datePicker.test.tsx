@@ -1,0 +1,89 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { OverlayProvider } from '@/components/ui';
+import '@/i18n';
+
+import { AndroidDatePicker, IosDatePicker } from './datePicker';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** `getPickerProps` returns what the native picker was given. */
+const PLATFORMS = [
+  {
+    platform: 'iOS',
+    DatePicker: IosDatePicker,
+    getPickerProps: () => screen.UNSAFE_getByType('DateTimePicker').props,
+    confirm: () => fireEvent.press(screen.getByRole('button', { name: 'Done' })),
+    cancel: () => fireEvent.press(screen.getByRole('button', { name: 'Close' })),
+  },
+  {
+    platform: 'Android',
+    DatePicker: AndroidDatePicker,
+    getPickerProps: () => jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0],
+    confirm() {},
+    cancel: () => jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0].onDismiss(),
+  },
+];
+
+function renderPicker(DatePicker, props = {}) {
+  const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
+  render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <OverlayProvider>
+        <DatePicker title="First use" initialDate="2027-01-15" {...callbacks} {...props} />
+      </OverlayProvider>
+    </SafeAreaInsetsContext>,
+  );
+  return callbacks;
+}
+
+describe.each(PLATFORMS)('on $platform', ({ DatePicker, getPickerProps, confirm, cancel }) => {
+  test.each([0, 23])('confirming returns the local date of an instant at hour %d', (hour) => {
+    const { onConfirm } = renderPicker(DatePicker);
+
+    act(() => getPickerProps().onValueChange({}, new Date(2027, 0, 1, hour, 30)));
+    confirm();
+
+    expect(onConfirm.mock.calls).toEqual([['2027-01-01']]);
+  });
+
+  test('cancelling confirms no date', () => {
+    const { onConfirm, onCancel } = renderPicker(DatePicker);
+
+    cancel();
+
+    expect([onCancel.mock.calls.length, onConfirm.mock.calls.length]).toEqual([1, 0]);
+  });
+
+  test('the picker opens on the maximum date when the initial date is after it', () => {
+    renderPicker(DatePicker, { maximumDate: '2026-12-31' });
+
+    expect(getPickerProps().value).toEqual(new Date(2026, 11, 31, 12));
+  });
+
+  test('the picker never gets a reversed range, on which it would throw', () => {
+    renderPicker(DatePicker, { minimumDate: '2027-02-01', maximumDate: '2027-01-20' });
+
+    const { minimumDate, maximumDate } = getPickerProps();
+    expect(minimumDate < maximumDate).toBe(true);
+  });
+});
+
+test('unmounting closes the Android dialog without a callback', () => {
+  const { onCancel } = renderPicker(AndroidDatePicker);
+  const { onDismiss } = jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0];
+  jest.mocked(DateTimePickerAndroid.dismiss).mockImplementationOnce(onDismiss);
+
+  screen.unmount();
+
+  expect(DateTimePickerAndroid.dismiss).toHaveBeenLastCalledWith('date');
+  expect(onCancel).not.toHaveBeenCalled();
+});

@@ -1,0 +1,23 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { imagePicker } from './imagePicker';
+
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+test('pickImage gets a JPEG from iOS, which returns HEIC by default', async () => {
+  jest.mocked(launchImageLibraryAsync).mockImplementation(async (options) => {
+    const isCompatible = options.preferredAssetRepresentationMode === 'compatible';
+    return { canceled: false, assets: [{ uri: isCompatible ? 'photo.jpg' : 'photo.heic' }] };
+  });
+
+  expect(await imagePicker.pickImage()).toEqual({ uri: 'photo.jpg' });
+});
+
+test('pickImage returns null on cancel', async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await imagePicker.pickImage()).toBeNull();
+});
