@@ -22,10 +22,11 @@ export interface PreviewControl {
   getSettings(): PreviewSettings;
   updateSettings(changes: Partial<PreviewSettings>): void;
   isScanning(): boolean;
-  /** Throws if no NFC scan is running. */
+  /** `tapTag`, `failRead` and `endScan` throw if no NFC scan is running. */
   tapTag(tagUid: string): void;
-  /** Throws if no NFC scan is running. */
+  failRead(outcome: 'randomUid' | 'readFailed'): void;
   endScan(outcome: NfcScanEnd['outcome']): void;
+  isScanningBarcodes(): boolean;
   /** Throws if no barcode preview is mounted. */
   scanBarcode(barcode: Barcode): void;
   /** The PDFs opened since the page loaded, oldest first. */
