@@ -1,0 +1,31 @@
+export { DataProvider } from './DataProvider';
+export {
+  useCompany,
+  useCompanyId,
+  useCompanyRecords,
+  useCompanyView,
+  useCompanyViews,
+  useRole,
+  useToday,
+  useTodayByCompanyId,
+} from './useCompany';
+export { useDraft, useDrafts } from './useDraft';
+export { useEnqueue, useRefusal } from './useEnqueue';
+export { useErrorMessage } from './useErrorMessage';
+export { useFiles, useFileUri } from './useFiles';
+export { useCompanyQuery, useEvents, useInspection, useInspectionBatch } from './useHistory';
+export {
+  useApi,
+  useSession,
+  useSessionActions,
+  useSignedInSession,
+  useSyncEngine,
+  useUser,
+} from './useSession';
+export {
+  useRefresh,
+  useResolutions,
+  useSyncStatus,
+  useWaitingEntries,
+  useWaitingUploads,
+} from './useSyncStatus';

@@ -1,0 +1,49 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
+import type { TemporaryFile } from '@/device/types';
+import type { FileSource } from '@/sync/files/localFiles';
+
+import { useCompanyId } from './useCompany';
+import { useSyncEngine } from './useSession';
+
+const PHOTO_MAX_SIDE_PIXELS = 1600;
+
+/** An imported file is uploaded once a saved mutation names its `fileRef`. */
+export function useFiles() {
+  const companyId = useCompanyId();
+  const { files } = useSyncEngine();
+  const { photoResizer } = useDeviceAdapters();
+  return useMemo(
+    () => ({
+      importFile: files.importFile,
+      /** Re-encodes a camera or gallery picture as a JPEG of moderate size, and imports that. */
+      importPhoto: async ({ uri }: TemporaryFile) =>
+        files.importFile(await photoResizer.resizeToJpeg(uri, PHOTO_MAX_SIDE_PIXELS), {
+          kind: 'image',
+        }),
+      findFile: files.findFile,
+      fetchFile: (fileRef: string) => files.fetchFile(companyId, fileRef),
+      saveGeneratedFile: (fileRef: string, source: FileSource) =>
+        files.saveGeneratedFile(companyId, fileRef, source),
+    }),
+    [files, companyId, photoResizer],
+  );
+}
+
+/** The local URI of an image, downloaded if needed. A failed download is tried again on reconnect. */
+export function useFileUri(fileRef: string | null | undefined) {
+  const { findFile, fetchFile } = useFiles();
+  const { fileStore } = useDeviceAdapters();
+  const localFile = fileRef ? findFile(fileRef) : undefined;
+  const { data, isLoading, error, refetch } = useQuery({
+    queryKey: ['file', fileRef],
+    queryFn: fileRef && !localFile ? () => fetchFile(fileRef) : skipToken,
+    staleTime: 0,
+    gcTime: 0,
+  });
+  const path = (localFile ?? data)?.path;
+  const uri = useMemo(() => path && fileStore.getUri(path), [fileStore, path]);
+  return { uri, isLoading, error, retry: refetch };
+}

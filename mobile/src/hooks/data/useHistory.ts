@@ -1,0 +1,118 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { HoldfastApi } from '@/api/holdfastApi';
+import type { EventPage } from '@/api/types';
+import { getCompanyQueryKey } from '@/sync/queryCache';
+import {
+  findLocalInspection,
+  findLocalInspectionBatch,
+  mergeLocalEvents,
+  type EventFilter,
+  type LocalHistorySources,
+  type WithSyncState,
+} from '@/sync/view/localHistory';
+
+import { useCompanyId, useCompanyView } from './useCompany';
+import { useApi, useSyncEngine, useUser } from './useSession';
+
+/** A server read that is cached for offline use, fetched again after a pull and purged with the company. */
+export function useCompanyQuery<Data>(
+  keyParts: readonly unknown[],
+  fetchData: (api: HoldfastApi, companyId: string) => Promise<Data>,
+  { isEnabled = true } = {},
+) {
+  const api = useApi();
+  const companyId = useCompanyId();
+  return useQuery({
+    queryKey: getCompanyQueryKey(companyId, ...keyParts),
+    queryFn: () => fetchData(api, companyId),
+    enabled: isEnabled,
+  });
+}
+
+function useLocalHistorySources(): LocalHistorySources {
+  const user = useUser();
+  const view = useCompanyView((companyView) => companyView);
+  const { outboxStore, retentionStore } = useSyncEngine();
+  const outboxEntries = useStore(outboxStore, (state) => state.entries);
+  const retainedEntries = useStore(retentionStore, (state) => state.entries);
+  return useMemo(
+    () => ({ user, view, outboxEntries, retainedEntries }),
+    [user, view, outboxEntries, retainedEntries],
+  );
+}
+
+/** The server's events merged with the user's unsent ones, newest first. */
+export function useEvents(eventFilter: EventFilter) {
+  const api = useApi();
+  const companyId = useCompanyId();
+  const sources = useLocalHistorySources();
+  const filter = useShallow((value: EventFilter) => value)(eventFilter);
+  const query = useInfiniteQuery({
+    queryKey: getCompanyQueryKey(companyId, 'events', filter),
+    queryFn: ({ pageParam }) =>
+      api.listEvents({ ...filter, companyId, cursor: pageParam ?? undefined }),
+    initialPageParam: null as EventPage['nextCursor'],
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  const { data, hasNextPage } = query;
+  const events = useMemo(
+    () =>
+      mergeLocalEvents(sources, filter, {
+        events: data?.pages.flatMap((page) => page.events) ?? [],
+        hasMore: hasNextPage,
+      }),
+    [sources, filter, data, hasNextPage],
+  );
+  return {
+    events,
+    /** False while `events` holds only this phone's work, because no page was ever fetched. */
+    hasServerEvents: data !== undefined,
+    isLoading: query.isLoading,
+    error: query.error,
+    hasMore: hasNextPage,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore: () => void query.fetchNextPage({ cancelRefetch: false }),
+    retry: () => void query.refetch(),
+  };
+}
+
+/** Prefers the server's copy, which knows about a void, and falls back on the user's own. */
+function useDetail<Detail>(
+  name: string,
+  id: string,
+  findLocal: (sources: LocalHistorySources, id: string) => WithSyncState<Detail> | undefined,
+  fetchDetail: (api: HoldfastApi) => Promise<Detail>,
+) {
+  const sources = useLocalHistorySources();
+  const local = useMemo(() => findLocal(sources, id), [findLocal, sources, id]);
+  const isEnabled = !local || local.syncState === 'synced';
+  const { data, isLoading, error, refetch } = useCompanyQuery([name, id], fetchDetail, {
+    isEnabled,
+  });
+  const detail = useMemo<WithSyncState<Detail> | undefined>(
+    () => (data && isEnabled ? { ...data, syncState: 'synced' } : local),
+    [data, isEnabled, local],
+  );
+  return {
+    detail,
+    isLoading: !detail && isLoading,
+    error: detail ? null : error,
+    retry: () => void refetch(),
+  };
+}
+
+export function useInspection(inspectionId: string) {
+  return useDetail('inspection', inspectionId, findLocalInspection, (api) =>
+    api.getInspection(inspectionId),
+  );
+}
+
+export function useInspectionBatch(batchId: string) {
+  return useDetail('inspectionBatch', batchId, findLocalInspectionBatch, (api) =>
+    api.getInspectionBatch(batchId),
+  );
+}

@@ -1,0 +1,37 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { HoldfastApi } from '@/api/holdfastApi';
+import type { CompanyMembership, User } from '@/api/types';
+import type { SyncEngine } from '@/sync/engine';
+
+/** The services of one sign-in. They stop working when it ends. */
+export interface UserServices {
+  api: HoldfastApi;
+  engine: SyncEngine;
+}
+
+export interface SignedInSession {
+  status: 'profileMissing' | 'noCompany' | 'ready';
+  user: User;
+  memberships: readonly CompanyMembership[];
+  /** Null only while `memberships` is empty. */
+  companyId: string | null;
+  services: UserServices;
+}
+
+export type SessionState =
+  | { status: 'loading' }
+  | { status: 'storageError' }
+  /** `expiredEmail` is set when the server, not the user, ended the session. */
+  | { status: 'signedOut'; expiredEmail: string | null }
+  | SignedInSession;
+
+export type SessionStore = StoreApi<SessionState>;
+
+export function createSessionStore(): SessionStore {
+  return createStore<SessionState>(() => ({ status: 'loading' }));
+}
+
+export function isSignedIn(session: SessionState): session is SignedInSession {
+  return 'user' in session;
+}

@@ -1,0 +1,27 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { DataErrorCode } from '@/sync/errorCode';
+
+export type SyncLane = 'push' | 'upload' | 'pull';
+
+export interface SyncStatusState {
+  /** The phone reports no connection, or the last request got no answer. */
+  isOffline: boolean;
+  runningLanes: Partial<Record<SyncLane, boolean>>;
+  /** The `errors` key of each lane's last run, if that failed. */
+  errorCodes: Partial<Record<SyncLane, DataErrorCode>>;
+  /** The end of the last complete pull. */
+  lastSyncedAt: string | null;
+}
+
+export type SyncStatusStore = StoreApi<SyncStatusState>;
+
+export function createSyncStatusStore(
+  initialState: Pick<SyncStatusState, 'isOffline' | 'lastSyncedAt'>,
+): SyncStatusStore {
+  return createStore<SyncStatusState>(() => ({
+    ...initialState,
+    runningLanes: {},
+    errorCodes: {},
+  }));
+}

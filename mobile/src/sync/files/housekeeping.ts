@@ -1,0 +1,96 @@
+import { ApiError } from '@/api/ApiError';
+import type { Clock } from '@/device/types';
+import type { CompanyRecords } from '@/lib/companyRecords';
+
+import type { Outbox } from '../outbox/outbox';
+import type { Retention } from '../outbox/retention';
+import { getFileRefs } from '../reducers';
+import { runIndependently } from '../runIndependently';
+import type { CompanyView } from '../view/companyView';
+import type { LocalFiles } from './localFiles';
+import type { UploadQueue } from './uploadQueue';
+
+function listDocumentRefs({ items, fallSystems }: CompanyRecords): Set<string> {
+  const fileRefs = new Set<string>();
+  for (const table of [items, fallSystems]) {
+    for (const { documents } of table.toArray()) {
+      for (const { fileRef } of documents) fileRefs.add(fileRef);
+    }
+  }
+  return fileRefs;
+}
+
+/** The files that a scan leads to, which are worth keeping for offline use. */
+function listRecordFileRefs(records: CompanyRecords): string[] {
+  const equipment = [
+    ...records.items.toArray(),
+    ...records.fallSystems.toArray(),
+    ...records.kits.toArray(),
+  ];
+  const otherRefs = equipment.flatMap(({ photoRef, lastInspection }) => [
+    photoRef,
+    lastInspection?.reportRef,
+  ]);
+  return [
+    ...listDocumentRefs(records),
+    ...otherRefs.filter((fileRef) => typeof fileRef === 'string'),
+  ];
+}
+
+/** Returns a function that downloads the attached PDFs which the phone lacks, each distinct file once. */
+export function createDocumentPrefetcher(
+  localFiles: LocalFiles,
+  isCompanyActive: (companyId: string) => boolean,
+) {
+  const completeRecords = new WeakSet<CompanyRecords>();
+
+  async function prefetchCompany({ companyId, records }: CompanyView): Promise<void> {
+    if (completeRecords.has(records)) return;
+    let isComplete = true;
+    for (const fileRef of listDocumentRefs(records)) {
+      if (!isCompanyActive(companyId)) return;
+      try {
+        await localFiles.fetchFile(companyId, fileRef);
+      } catch (error) {
+        // Its author may not have uploaded it yet; the next pull tries again.
+        if (!(error instanceof ApiError) || error.status === null) throw error;
+        isComplete = false;
+      }
+    }
+    if (isComplete) completeRecords.add(records);
+  }
+
+  return (views: readonly CompanyView[]) => runIndependently(views, prefetchCompany);
+}
+
+interface CleanupServices {
+  outbox: Outbox;
+  retention: Retention;
+  uploadQueue: UploadQueue;
+  localFiles: LocalFiles;
+  clock: Clock;
+}
+
+/** Drops expired retained entries, then the files that no entry, upload, draft or record needs. */
+export async function removeUnusedData(
+  { outbox, retention, uploadQueue, localFiles, clock }: CleanupServices,
+  views: readonly CompanyView[],
+): Promise<void> {
+  const now = clock.now().toISOString();
+  await retention.remove((await retention.load()).filter(({ expiresAt }) => expiresAt <= now));
+
+  const entries = [...outbox.getEntries(), ...retention.store.getState().entries];
+  const unsentUploads = uploadQueue.listUploads().filter(({ state }) => state !== 'uploaded');
+  const referencedRefs = new Set([
+    ...entries.flatMap(({ mutation }) => getFileRefs(mutation)),
+    ...unsentUploads.map(({ fileRef }) => fileRef),
+    ...views.flatMap(({ records }) => listRecordFileRefs(records)),
+  ]);
+  await localFiles.deleteUnreferencedFiles((fileRef) => referencedRefs.has(fileRef));
+  await uploadQueue.remove(
+    uploadQueue
+      .listUploads()
+      .filter(({ fileRef, state }) => state === 'uploaded' && !localFiles.findFile(fileRef))
+      .map(({ fileRef }) => fileRef),
+  );
+}

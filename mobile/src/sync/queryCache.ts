@@ -1,0 +1,113 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+
+import type { UserStorage } from './storage/userStorage';
+
+const FORMAT_VERSION = 1;
+const STORAGE_KEY = 'client';
+const COMPANY_KEY_ROOT = 'company';
+const STALE_TIME_MS = 30_000;
+
+/** Leaves room under the storage limit for the escaping that nesting the text in JSON adds. */
+const MAX_PERSISTED_BYTES = 240_000;
+
+/** Queries under this key are persisted, refetched after a pull and purged with the company. */
+export function getCompanyQueryKey(companyId: string, ...parts: unknown[]): unknown[] {
+  return [COMPANY_KEY_ROOT, companyId, ...parts];
+}
+
+/** Keeps the most recently fetched queries that fit. */
+function serializeWithinLimit(client: PersistedClient): string {
+  const encoder = new TextEncoder();
+  let remainingBytes = MAX_PERSISTED_BYTES;
+  const queries = [...client.clientState.queries]
+    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    // A failed refetch leaves the data valid, and its error would not survive JSON.
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    }))
+    .filter((query) => {
+      const byteCount = encoder.encode(JSON.stringify(query)).length;
+      if (byteCount > remainingBytes) return false;
+      remainingBytes -= byteCount;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+export interface QueryCache {
+  queryClient: QueryClient;
+  /** Resolves when the queries on screen have been fetched again. */
+  invalidateCompany(companyId: string): Promise<void>;
+  purgeCompany(companyId: string): Promise<void>;
+  /** Fetches again the queries on screen whose last attempt failed. */
+  refetchFailedQueries(): Promise<void>;
+  close(): void;
+}
+
+/** An unreadable cache starts empty: everything in it can be fetched again. */
+export async function openQueryCache(
+  storage: UserStorage,
+  reportError: (error: unknown) => void,
+): Promise<QueryCache> {
+  const cacheStorage = storage.openNamespace<string>('queries', FORMAT_VERSION);
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // The connectivity hint can be a minute stale, so the request itself decides.
+      queries: { networkMode: 'always', retry: false, gcTime: Infinity, staleTime: STALE_TIME_MS },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  const persister = createAsyncStoragePersister({
+    key: STORAGE_KEY,
+    storage: {
+      getItem: cacheStorage.read,
+      setItem: cacheStorage.write,
+      removeItem: (key) => cacheStorage.removeMany([key]),
+    },
+    serialize: serializeWithinLimit,
+    retry({ error }) {
+      reportError(error);
+      return undefined;
+    },
+  });
+
+  await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(reportError);
+  const stopPersisting = persistQueryClientSubscribe({
+    queryClient,
+    persister,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        queryKey[0] === COMPANY_KEY_ROOT && state.data !== undefined,
+      shouldDehydrateMutation: () => false,
+    },
+  });
+
+  return {
+    queryClient,
+    invalidateCompany: (companyId) =>
+      queryClient.invalidateQueries({ queryKey: getCompanyQueryKey(companyId) }),
+    async purgeCompany(companyId) {
+      const queryKey = getCompanyQueryKey(companyId);
+      queryClient.removeQueries({ queryKey, type: 'inactive' });
+      void queryClient.resetQueries({ queryKey });
+      // The persister writes up to a second later, and the app may be killed before that.
+      await persister.removeClient();
+    },
+    refetchFailedQueries: () =>
+      queryClient.refetchQueries({
+        type: 'active',
+        predicate: ({ state }) => state.status === 'error',
+      }),
+    close() {
+      stopPersisting();
+      queryClient.clear();
+    },
+  };
+}

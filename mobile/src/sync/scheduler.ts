@@ -1,0 +1,129 @@
+import { ApiError } from '@/api/ApiError';
+import type { AppLifecycle, Connectivity, Unsubscribe } from '@/device/types';
+import type { SyncLane, SyncStatusStore } from '@/store/syncStatus.store';
+
+import { getErrorCode } from './errorCode';
+import { createSyncLoop, type SyncLoop } from './syncLoop';
+
+const POLL_INTERVAL_MS = 60_000;
+
+export interface SchedulerTasks extends Record<SyncLane | 'prefetch', () => Promise<void>> {
+  /** Makes the next pull cover every company. */
+  markAllCompaniesStale(): void;
+  /** Runs at start, on foreground and on reconnect. */
+  resume(): Promise<void>;
+}
+
+export interface Scheduler {
+  /** Turns on the triggers: writes, foreground, reconnect, the poll and retries. */
+  start(): void;
+  stop(): void;
+  /** Runs the lanes soon, if the scheduler is started. */
+  requestRun(...lanes: (SyncLane | 'prefetch')[]): void;
+  /** Pushes, then pulls every company. Never rejects: failures show in the status store. */
+  syncRecords(): Promise<void>;
+  /** Uploads, and downloads attached documents. Never rejects. */
+  syncFiles(): Promise<void>;
+}
+
+interface SchedulerOptions {
+  tasks: SchedulerTasks;
+  statusStore: SyncStatusStore;
+  connectivity: Connectivity;
+  appLifecycle: AppLifecycle;
+  reportError(error: unknown): void;
+}
+
+/** Decides when each lane runs. The lanes fail and back off independently. */
+export function createScheduler({
+  tasks,
+  statusStore,
+  connectivity,
+  appLifecycle,
+  reportError,
+}: SchedulerOptions): Scheduler {
+  let unsubscribes: Unsubscribe[] | undefined;
+
+  function createLane(lane: SyncLane): SyncLoop {
+    return createSyncLoop(async () => {
+      statusStore.setState(({ runningLanes }) => ({
+        runningLanes: { ...runningLanes, [lane]: true },
+      }));
+      const errorCode = await tasks[lane]().then(
+        () => undefined,
+        (error: unknown) => {
+          reportError(error);
+          if (error instanceof ApiError)
+            statusStore.setState({ isOffline: error.kind === 'network' });
+          return getErrorCode(error);
+        },
+      );
+      statusStore.setState(({ runningLanes, errorCodes }) => ({
+        runningLanes: { ...runningLanes, [lane]: false },
+        errorCodes: { ...errorCodes, [lane]: errorCode },
+      }));
+      return errorCode === undefined;
+    });
+  }
+
+  const loops = {
+    push: createLane('push'),
+    upload: createLane('upload'),
+    pull: createLane('pull'),
+    // Every pull asks for it again, so it needs no retries of its own.
+    prefetch: createSyncLoop(() =>
+      tasks
+        .prefetch()
+        .catch(reportError)
+        .then(() => true),
+    ),
+  };
+  const lanes = [loops.push, loops.upload, loops.pull];
+
+  function resume(): void {
+    tasks.markAllCompaniesStale();
+    for (const lane of lanes) void lane.run();
+    tasks.resume().catch(reportError);
+  }
+
+  function poll(): void {
+    if (!appLifecycle.isForeground()) return;
+    tasks.markAllCompaniesStale();
+    for (const lane of lanes) lane.runUnlessBackingOff();
+  }
+
+  return {
+    start() {
+      const pollTimer = setInterval(poll, POLL_INTERVAL_MS);
+      unsubscribes = [
+        () => clearInterval(pollTimer),
+        appLifecycle.subscribe((isForeground) => {
+          if (isForeground) resume();
+        }),
+        connectivity.subscribe((isOnline) => {
+          statusStore.setState({ isOffline: !isOnline });
+          if (isOnline) resume();
+        }),
+      ];
+      for (const lane of lanes) lane.setRetryEnabled(true);
+      resume();
+    },
+    stop() {
+      for (const unsubscribe of unsubscribes ?? []) unsubscribe();
+      unsubscribes = undefined;
+      for (const lane of lanes) lane.setRetryEnabled(false);
+    },
+    requestRun(...names) {
+      if (!unsubscribes) return;
+      for (const name of names) void loops[name].run();
+    },
+    async syncRecords() {
+      await loops.push.run();
+      tasks.markAllCompaniesStale();
+      await loops.pull.run();
+    },
+    async syncFiles() {
+      await Promise.all([loops.upload.run(), loops.prefetch.run()]);
+    },
+  };
+}

@@ -1,0 +1,185 @@
+import type { ApiFactory } from '@/api/holdfastApi';
+import type {
+  CreateCompanyRequest,
+  Language,
+  Me,
+  Session,
+  UpdateProfileRequest,
+} from '@/api/types';
+import { createSessionStore, type SessionStore } from '@/store/session.store';
+
+import { createMutex } from '../mutex';
+import { createTokenStorage, type StoredToken } from './tokenStorage';
+import { openUserSession, type SessionDevices, type UserSession } from './userSession';
+
+/** An action that calls the server rejects with an `ApiError` and changes nothing. */
+export interface SessionActions {
+  /** Reads the stored session; call it again to leave `storageError`. */
+  restoreSession(): Promise<void>;
+  requestCode(email: string, language?: Language): Promise<void>;
+  verifyCode(email: string, code: string): Promise<void>;
+  updateProfile(changes: UpdateProfileRequest): Promise<void>;
+  /** Keep `id` the same across attempts, so that a lost answer cannot create two companies. */
+  createCompany(request: CreateCompanyRequest): Promise<void>;
+  joinCompany(inviteCode: string): Promise<void>;
+  switchCompany(companyId: string): Promise<void>;
+  /** Fetches the profile and the memberships again. */
+  refreshAccount(): Promise<void>;
+  /** Works offline. Unsent work and drafts stay for this user's next sign-in. */
+  signOut(): Promise<void>;
+  /** Also erases this user's data from the phone, unsent work included. */
+  deleteAccount(): Promise<void>;
+}
+
+export interface SessionManager {
+  store: SessionStore;
+  actions: SessionActions;
+  /** Stops all activity and leaves the stored session as it is. */
+  close(): Promise<void>;
+}
+
+interface SessionManagerOptions {
+  createApi: ApiFactory;
+  devices: SessionDevices;
+  /** When false, nothing syncs unless the engine's `syncRecords` or `syncFiles` is called. */
+  shouldSyncAutomatically?: boolean;
+}
+
+export function createSessionManager({
+  createApi,
+  devices,
+  shouldSyncAutomatically = true,
+}: SessionManagerOptions): SessionManager {
+  const { crashReporter, reminderScheduler, fileStore } = devices;
+  const store = createSessionStore();
+  const tokenStorage = createTokenStorage(devices);
+  // One session opens or closes at a time, so two never use the same storage.
+  const runExclusive = createMutex();
+  let userSession: UserSession | undefined;
+  // A code is single-use, so its answer is kept for a retry if a later step of the sign-in fails.
+  let verification: { email: string; code: string; session: Session } | undefined;
+
+  function createApiWithToken(token: string | null) {
+    return createApi({ getToken: () => token, onUnauthorized: () => undefined }, fileStore);
+  }
+
+  function getUserSession(): UserSession {
+    if (!userSession) throw new Error('This action needs a signed-in user');
+    return userSession;
+  }
+
+  function publishSession(): void {
+    if (userSession) store.setState(userSession.getState(), true);
+  }
+
+  async function openSession(storedToken: StoredToken | undefined, freshMe?: Me): Promise<void> {
+    const session: UserSession | undefined =
+      storedToken &&
+      (await openUserSession({
+        storedToken,
+        freshMe,
+        createApi,
+        tokenStorage,
+        devices,
+        onChange: publishSession,
+        onUnauthorized: () => void endSession(session, 'expired'),
+      }));
+    userSession = session;
+    crashReporter.setUserId(session?.getState().user.id ?? null);
+    store.setState(session?.getState() ?? { status: 'signedOut', expiredEmail: null }, true);
+    if (shouldSyncAutomatically) session?.services.engine.start();
+  }
+
+  function endSession(
+    session: UserSession | undefined,
+    reason: 'expired' | 'signedOut' | 'deleted',
+  ): Promise<void> {
+    return runExclusive(async () => {
+      if (!session || session !== userSession) return;
+      const { email } = session.getState().user;
+      const token = session.getToken();
+      // The server already refuses the token, unless the user is the one who ends the session.
+      if (reason === 'signedOut') await session.removeToken();
+      else await session.removeToken().catch(crashReporter.recordError);
+
+      userSession = undefined;
+      store.setState(
+        { status: 'signedOut', expiredEmail: reason === 'expired' ? email : null },
+        true,
+      );
+      if (reason === 'signedOut')
+        createApiWithToken(token)
+          .signOut()
+          .catch(() => undefined);
+      await reminderScheduler.replaceReminders([]).catch(crashReporter.recordError);
+      await session.close({ shouldPurge: reason === 'signedOut' }).catch(crashReporter.recordError);
+      if (reason === 'deleted') await session.eraseData().catch(crashReporter.recordError);
+      crashReporter.setUserId(null);
+    });
+  }
+
+  const actions: SessionActions = {
+    restoreSession: () =>
+      runExclusive(async () => {
+        if (userSession) return;
+        store.setState({ status: 'loading' }, true);
+        try {
+          await openSession(await tokenStorage.readToken());
+        } catch (error) {
+          crashReporter.recordError(error);
+          store.setState({ status: 'storageError' }, true);
+        }
+      }),
+
+    requestCode: (email, language) => createApiWithToken(null).requestCode({ email, language }),
+
+    async verifyCode(email, code) {
+      if (verification?.email !== email || verification.code !== code) {
+        verification = {
+          email,
+          code,
+          session: await createApiWithToken(null).verifyCode({ email, code }),
+        };
+      }
+      const { token, user } = verification.session;
+      const me = await createApiWithToken(token).getMe();
+      await runExclusive(async () => {
+        if (!userSession) await openSession({ userId: user.id, token }, me);
+      });
+      verification = undefined;
+    },
+
+    updateProfile: async (changes) => getUserSession().updateProfile(changes),
+
+    async createCompany(request) {
+      const session = getUserSession();
+      await session.enterCompany(await session.services.api.createCompany(request));
+    },
+
+    async joinCompany(inviteCode) {
+      const session = getUserSession();
+      await session.enterCompany(await session.services.api.joinCompany({ inviteCode }));
+    },
+
+    switchCompany: async (companyId) => getUserSession().switchCompany(companyId),
+    refreshAccount: async () => getUserSession().refreshAccount(),
+    signOut: () => endSession(userSession, 'signedOut'),
+
+    async deleteAccount() {
+      const session = getUserSession();
+      await session.services.api.deleteMe();
+      await endSession(session, 'deleted');
+    },
+  };
+
+  return {
+    store,
+    actions,
+    close: () =>
+      runExclusive(async () => {
+        const session = userSession;
+        userSession = undefined;
+        await session?.close({ shouldPurge: false });
+      }),
+  };
+}

@@ -1,0 +1,145 @@
+import type { KeyValueStore } from '@/device/types';
+
+import { StorageError } from './StorageError';
+
+/** Android accepts a larger value, but some phones then fail on every read of it. */
+export const MAX_VALUE_BYTES = 500_000;
+
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+export function isWithinValueLimit(text: string): boolean {
+  return (
+    text.length * MAX_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES ||
+    new TextEncoder().encode(text).length <= MAX_VALUE_BYTES
+  );
+}
+
+/** The values of one stored format. Every method rejects with a `StorageError`. */
+export interface StorageNamespace<Value> {
+  listKeys(): Promise<string[]>;
+  read(key: string): Promise<Value | undefined>;
+  /** Rejects if a key is missing. */
+  readMany(keys: readonly string[]): Promise<Value[]>;
+  readAll(): Promise<Value[]>;
+  write(key: string, value: Value): Promise<void>;
+  /** Not atomic: after a rejection, any subset of `entries` may be stored. */
+  writeMany(entries: readonly (readonly [string, Value])[]): Promise<void>;
+  removeMany(keys: readonly string[]): Promise<void>;
+}
+
+/** One user's part of the key-value store: keys are `user/<userId>/<namespace>/<key>`. */
+export interface UserStorage {
+  openNamespace<Value>(name: string, formatVersion: number): StorageNamespace<Value>;
+  /** Refuses later writes and waits for running ones, so a late response cannot touch the next session's data. */
+  close(): Promise<void>;
+  /** Removes every key of this user. Works after `close`. */
+  erase(): Promise<void>;
+}
+
+interface Envelope<Value> {
+  version: number;
+  value: Value;
+}
+
+export function createUserStorage(keyValueStore: KeyValueStore, userId: string): UserStorage {
+  const userPrefix = `user/${userId}/`;
+  const runningWrites = new Set<Promise<void>>();
+  let isClosed = false;
+
+  async function listKeysWithPrefix(prefix: string): Promise<string[]> {
+    return (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
+  }
+
+  function openNamespace<Value>(name: string, formatVersion: number): StorageNamespace<Value> {
+    const prefix = `${userPrefix}${name}/`;
+
+    async function runRead<Result>(read: () => Promise<Result>): Promise<Result> {
+      try {
+        return await read();
+      } catch (cause) {
+        throw new StorageError('storageRead', `Reading namespace ${name} failed`, cause);
+      }
+    }
+
+    async function runWrite(write: () => Promise<void>): Promise<void> {
+      if (isClosed) throw new StorageError('storageWrite', `Namespace ${name} is closed`);
+      const runningWrite = write();
+      runningWrites.add(runningWrite);
+      try {
+        await runningWrite;
+      } catch (cause) {
+        throw new StorageError('storageWrite', `Writing namespace ${name} failed`, cause);
+      } finally {
+        runningWrites.delete(runningWrite);
+      }
+    }
+
+    function serializeValue(value: Value): string {
+      const text = JSON.stringify({ version: formatVersion, value } satisfies Envelope<Value>);
+      if (!isWithinValueLimit(text)) {
+        throw new StorageError(
+          'storageValueTooLarge',
+          `A value of namespace ${name} exceeds ${MAX_VALUE_BYTES} bytes`,
+        );
+      }
+      return text;
+    }
+
+    function parseValue(text: string | null): Value {
+      if (text === null) throw new Error('The key is missing');
+      const envelope: Envelope<Value> = JSON.parse(text);
+      if (envelope.version !== formatVersion) {
+        throw new Error(`version must be ${formatVersion}, got ${envelope.version}`);
+      }
+      return envelope.value;
+    }
+
+    function listKeys(): Promise<string[]> {
+      return runRead(async () =>
+        (await listKeysWithPrefix(prefix)).map((key) => key.slice(prefix.length)),
+      );
+    }
+
+    async function readMany(keys: readonly string[]): Promise<Value[]> {
+      if (keys.length === 0) return [];
+      return runRead(async () => {
+        const pairs = await keyValueStore.multiGet(keys.map((key) => prefix + key));
+        return pairs.map(([, text]) => parseValue(text));
+      });
+    }
+
+    async function writeMany(entries: readonly (readonly [string, Value])[]): Promise<void> {
+      if (entries.length === 0) return;
+      const pairs = entries.map(([key, value]) => [prefix + key, serializeValue(value)] as const);
+      await runWrite(() => keyValueStore.multiSet(pairs));
+    }
+
+    return {
+      listKeys,
+      read: (key) =>
+        runRead(async () => {
+          const text = await keyValueStore.getItem(prefix + key);
+          return text === null ? undefined : parseValue(text);
+        }),
+      readMany,
+      readAll: async () => readMany(await listKeys()),
+      write: (key, value) => writeMany([[key, value]]),
+      writeMany,
+      async removeMany(keys) {
+        if (keys.length > 0)
+          await runWrite(() => keyValueStore.multiRemove(keys.map((key) => prefix + key)));
+      },
+    };
+  }
+
+  return {
+    openNamespace,
+    async close() {
+      isClosed = true;
+      await Promise.allSettled(runningWrites);
+    },
+    async erase() {
+      await keyValueStore.multiRemove(await listKeysWithPrefix(userPrefix));
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export { createApiError } from './errors';
+export { createFakeServer, TEST_USER_EMAIL, type FakeServer } from './fakeServer';
+export { seedTestCompany, signInPhone, type CompanySeed } from './signedInPhone';
