@@ -64,6 +64,14 @@ describe('RecordTable', () => {
     expect(table.delete('unknown').setMany([])).toBe(table);
   });
 
+  it('lists the ids that were added, replaced or deleted', () => {
+    const table = RecordTable.from(createRecords(2_000));
+
+    const changed = table.setMany([{ id: 'record-5' }, { id: 'added' }]).delete('record-9');
+
+    expect(changed.getChangedIds(table).sort()).toEqual(['added', 'record-5', 'record-9']);
+  });
+
   it('spreads 50,000 sequential ids evenly over the shards', () => {
     const shardSizes = RecordTable.from(createRecords(50_000)).shards.map((shard) => shard.size);
 

@@ -1,0 +1,33 @@
+import { buildCompanyRecords, buildItem } from '../../test/builders';
+import { searchItems } from './itemSearch';
+
+function searchSerials(items, query) {
+  return searchItems(buildCompanyRecords({ items }), query).map(({ serial }) => serial);
+}
+
+describe('searchItems', () => {
+  it('ranks an exact serial, then a prefix, then a substring, then a model', () => {
+    const items = [
+      buildItem({ serial: 'A', model: 'X42' }),
+      ...['1-42', '420', '42', '77'].map((serial) => buildItem({ serial })),
+    ];
+
+    expect(searchSerials(items, '42')).toEqual(['42', '420', '1-42', 'A']);
+  });
+
+  it('ignores case and spaces in serials', () => {
+    expect(searchSerials([buildItem({ serial: '16 C 2368951 124' })], '16c2368 951')).toHaveLength(
+      1,
+    );
+  });
+
+  it('requires every word, in any order and field', () => {
+    const items = [buildItem({ serial: 'H-1' }), buildItem({ serial: 'H-2' })];
+
+    expect(searchSerials(items, 'h-2 SUMMIT altura')).toEqual(['H-2']);
+  });
+
+  it('matches nothing for a blank query', () => {
+    expect(searchSerials([buildItem()], '  ')).toEqual([]);
+  });
+});
