@@ -81,6 +81,9 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
+          callees: {
+            exclude: ['t', '(format|get|has|is|set)[A-Z].*', '.*(navigate|push|popTo|replace)'],
+          },
           'jsx-attributes': {
             include: ['title', 'label', 'message', 'placeholder', 'accessibility(Label|Hint)'],
           },
