@@ -20,7 +20,7 @@ const DATE_PATTERNS = {
   day: 'd',
 };
 
-interface FormatOptions {
+export interface FormatOptions {
   language: Language;
   /** The IANA zone in which instants are shown. */
   timeZone: string;

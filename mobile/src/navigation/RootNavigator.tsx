@@ -22,7 +22,7 @@ import { workersRoutes } from './routes/workers';
 import { workwearRoutes } from './routes/workwear';
 import { Stack } from './stack';
 
-export type SessionStage = 'signedOut' | 'profileMissing' | 'noCompany' | 'ready';
+type SessionStage = 'signedOut' | 'profileMissing' | 'noCompany' | 'ready';
 
 const ROUTES_BY_STAGE: Record<SessionStage, ReactElement> = {
   signedOut: signedOutRoutes,
@@ -57,8 +57,7 @@ const ROUTES_BY_STAGE: Record<SessionStage, ReactElement> = {
 export function RootNavigator({ stage }: { stage: SessionStage }) {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {/* A new key also removes the open screens whose route exists in both stages. */}
-      <Stack.Group navigationKey={stage}>{ROUTES_BY_STAGE[stage]}</Stack.Group>
+      {ROUTES_BY_STAGE[stage]}
     </Stack.Navigator>
   );
 }

@@ -1,3 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui';
+import { useSyncStatus } from '@/hooks/data';
+import { useFormats } from '@/i18n/useFormats';
+
+/** Says when work has not reached the server, or when the records may be out of date. */
 export function SyncBanner() {
-  return null;
+  const { t } = useTranslation('sync');
+  const { formatRecentInstant } = useFormats();
+  const { waitingCount, failedCount, failedUploadCount, isOffline, errorCode, lastSyncedAt } =
+    useSyncStatus();
+
+  if (failedCount > 0) {
+    return <Notice tone="danger" title={t('banner.failed', { count: failedCount })} />;
+  }
+  if (failedUploadCount > 0) {
+    return <Notice tone="danger" title={t('banner.failedUploads', { count: failedUploadCount })} />;
+  }
+
+  const waitingText = waitingCount > 0 && t('banner.waiting', { count: waitingCount });
+  if (isOffline || errorCode) {
+    const lastSyncedText =
+      lastSyncedAt && t('banner.lastSynced', { time: formatRecentInstant(lastSyncedAt) });
+    const title = [
+      t(isOffline ? 'banner.offline' : 'banner.failing'),
+      waitingText || lastSyncedText,
+    ]
+      .filter(Boolean)
+      .join(' · ');
+    return <Notice tone="warning" icon="cloud-offline-outline" title={title} />;
+  }
+  return waitingText && <Notice icon="cloud-upload-outline" title={waitingText} />;
 }

@@ -1,0 +1,91 @@
+import { useRef, useState } from 'react';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ApiError } from '@/api/ApiError';
+import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
+import { getRefusalMessage, type Refusal } from '@/lib/refusal';
+import { MutationRefusedError } from '@/sync/enqueue';
+import { getErrorCode } from '@/sync/errorCode';
+
+function getRefusal(error: unknown): Refusal | undefined {
+  if (error instanceof MutationRefusedError) return error.refusal;
+  return error instanceof ApiError ? error.failure : undefined;
+}
+
+/** Returns a function that turns anything that the data layer rejects with into the user's message. */
+export function useErrorMessage(): (error: unknown) => string {
+  const { t } = useTranslation('errors');
+  return (error) => {
+    const refusal = getRefusal(error);
+    return refusal ? getRefusalMessage(t, refusal) : t(getErrorCode(error));
+  };
+}
+
+/**
+ * Runs one asynchronous user action at a time, and keeps the message of its failure.
+ * `runAction` never rejects, and ignores a call while another action is running.
+ */
+export function useAction() {
+  const { crashReporter } = useDeviceAdapters();
+  const getErrorMessage = useErrorMessage();
+  const [isRunning, setIsRunning] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  // State changes too late to stop the second press of a double tap.
+  const isRunningRef = useRef(false);
+
+  async function runAction(action: () => Promise<unknown>): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    setErrorMessage(null);
+    try {
+      await action();
+    } catch (error) {
+      if (getErrorCode(error) === 'unknown') crashReporter.recordError(error);
+      setErrorMessage(getErrorMessage(error));
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return { runAction, isRunning, errorMessage };
+}
+
+/**
+ * Validates `form` and passes its values to `save`. When the save is refused, the errors of
+ * fields that have the same name in the payload and in the form are shown beside those fields.
+ */
+export function useFormSubmit<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  save: (values: Values) => Promise<unknown>,
+) {
+  const { runAction, isRunning, errorMessage } = useAction();
+
+  function isFormField(name: string): name is FieldPath<Values> {
+    return name in form.getValues();
+  }
+
+  function showFieldErrors(error: unknown): void {
+    let shouldFocus = true;
+    for (const [name, code] of Object.entries(getRefusal(error)?.fields ?? {})) {
+      if (!isFormField(name)) continue;
+      form.setError(name, { message: `errors:field.${code}` }, { shouldFocus });
+      shouldFocus = false;
+    }
+  }
+
+  function submit(): Promise<void> {
+    return runAction(async () => {
+      try {
+        await form.handleSubmit((values) => save(values))();
+      } catch (error) {
+        showFieldErrors(error);
+        throw error;
+      }
+    });
+  }
+
+  return { submit, isSubmitting: isRunning, errorMessage };
+}
