@@ -1,4 +1,5 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useRef } from 'react';
 
 import { OverlayProvider } from '@/components/ui';
 import { colors } from '@/constants/tokens';
@@ -6,7 +7,9 @@ import { useSession } from '@/hooks/data';
 import { CompanyFormatsProvider, DeviceFormatsProvider, useAppLanguage } from '@/i18n/providers';
 import { LaunchScreen } from '@/screens/launch/LaunchScreen';
 import { StorageErrorScreen } from '@/screens/launch/StorageErrorScreen';
+import { isSignedIn } from '@/store/session.store';
 
+import { PendingNavigationContext, type PendingNavigation } from './companySwitch';
 import { navigationRef } from './navigationRef';
 import { RootNavigator } from './RootNavigator';
 
@@ -17,20 +20,32 @@ const THEME: Theme = {
 
 /** Shows the screens that the session's status allows. */
 export function SessionRouter() {
-  const { status } = useSession();
+  const session = useSession();
   const language = useAppLanguage();
+  const pendingNavigationRef = useRef<PendingNavigation | null>(null);
+  const { status } = session;
   if (status === 'loading') return <LaunchScreen />;
   if (status === 'storageError') return <StorageErrorScreen />;
 
+  const companyId = isSignedIn(session) ? session.companyId : null;
   const FormatsProvider = status === 'ready' ? CompanyFormatsProvider : DeviceFormatsProvider;
+
+  function runPendingNavigation() {
+    const pendingNavigation = pendingNavigationRef.current;
+    pendingNavigationRef.current = null;
+    if (pendingNavigation?.companyId === companyId) pendingNavigation.navigate(navigationRef);
+  }
+
   return (
-    // The key unmounts every screen and sheet of the previous status, whose hooks would now throw.
-    <FormatsProvider key={status} language={language}>
-      <NavigationContainer ref={navigationRef} theme={THEME}>
-        <OverlayProvider>
-          <RootNavigator stage={status} />
-        </OverlayProvider>
-      </NavigationContainer>
+    // The key closes every screen and sheet, so that none outlives the session or company it shows.
+    <FormatsProvider key={`${status}/${companyId}`} language={language}>
+      <PendingNavigationContext value={pendingNavigationRef}>
+        <NavigationContainer ref={navigationRef} theme={THEME} onReady={runPendingNavigation}>
+          <OverlayProvider>
+            <RootNavigator stage={status} />
+          </OverlayProvider>
+        </NavigationContainer>
+      </PendingNavigationContext>
     </FormatsProvider>
   );
 }

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { renderUi } from '../../../../test/renderUi';
 import { Button, Header, useDiscardGuard } from '..';
@@ -24,50 +24,50 @@ function FormScreen({ navigation, route }) {
   );
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const pressButton = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
 
-function openForm(initialParams) {
+async function openForm(initialParams) {
   renderUi(
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="List" component={ListScreen} />
       <Stack.Screen name="Form" component={FormScreen} initialParams={initialParams} />
     </Stack.Navigator>,
   );
-  pressButton('Open');
+  await pressButton('Open');
 }
 
 describe('useDiscardGuard', () => {
   it('leaves without a question when nothing changed', async () => {
-    openForm({ hasChanges: false });
+    await openForm({ hasChanges: false });
 
-    pressButton('Back');
+    await pressButton('Back');
 
     expect(screen.queryByText('Form')).toBeNull();
   });
 
   it('stays when the user keeps editing', async () => {
-    openForm({ hasChanges: true });
+    await openForm({ hasChanges: true });
 
-    pressButton('Back');
-    pressButton('Keep editing');
+    await pressButton('Back');
+    await pressButton('Keep editing');
     await act(() => new Promise(requestAnimationFrame));
 
     expect(screen.getByText('Form')).toBeOnTheScreen();
   });
 
   it('leaves when the user discards the changes', async () => {
-    openForm({ hasChanges: true });
+    await openForm({ hasChanges: true });
 
-    pressButton('Back');
-    pressButton('Discard');
+    await pressButton('Back');
+    await pressButton('Discard');
 
     await waitFor(() => expect(screen.queryByText('Form')).toBeNull());
   });
 
   it('leaves without a question after a save', async () => {
-    openForm({ hasChanges: true });
+    await openForm({ hasChanges: true });
 
-    pressButton('Save');
+    await pressButton('Save');
 
     expect(screen.queryByText('Form')).toBeNull();
   });
