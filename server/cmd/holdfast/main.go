@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"log/slog"
 	"net"
 	"os"
@@ -19,11 +20,14 @@ import (
 	"holdfast/server/internal/jobs"
 )
 
-const usage = "usage: holdfast serve"
+const usage = `usage:
+  holdfast serve
+  holdfast backup <parent directory>
+  holdfast restore <backup directory>`
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), syscall.SIGTERM, os.Interrupt)
-	err := runCommand(ctx, os.Args[1:], env.ToMap(os.Environ()))
+	err := runCommand(ctx, os.Args[1:], env.ToMap(os.Environ()), os.Stdout)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, "holdfast:", err)
@@ -31,11 +35,17 @@ func main() {
 	}
 }
 
-func runCommand(ctx context.Context, args []string, environment map[string]string) error {
-	if len(args) == 1 && args[0] == "serve" {
+func runCommand(ctx context.Context, args []string, environment map[string]string, output io.Writer) error {
+	switch {
+	case len(args) == 1 && args[0] == "serve":
 		return runServe(ctx, environment)
+	case len(args) == 2 && args[0] == "backup":
+		return runBackup(ctx, args[1], environment, output)
+	case len(args) == 2 && args[0] == "restore":
+		return runRestore(ctx, args[1], environment, output)
+	default:
+		return errors.New(usage)
 	}
-	return errors.New(usage)
 }
 
 func runServe(ctx context.Context, environment map[string]string) (err error) {

@@ -15,6 +15,9 @@ import (
 // Object is a JSON object in a request.
 type Object = map[string]any
 
+// PDF is the shortest content that is recognized as a PDF file.
+var PDF = []byte("%PDF-1.4")
+
 var signInCodePattern = regexp.MustCompile(`(?m)^\d{6}$`)
 
 // Company is a company in Europe/Rome and its first admin.
@@ -100,4 +103,12 @@ func (c *Company) CreateUnit(name, parentID string) string {
 		})
 	}))
 	return unitID
+}
+
+// UploadFile uploads content as member, and returns the new file's id.
+func (c *Company) UploadFile(member *Client, content []byte) string {
+	c.server.t.Helper()
+	fileID := uuid.NewString()
+	member.Upload(c.ID, fileID, content).RequireStatus(http.StatusCreated)
+	return fileID
 }

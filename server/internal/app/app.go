@@ -14,9 +14,11 @@ import (
 	"holdfast/server/api"
 	"holdfast/server/internal/account"
 	"holdfast/server/internal/auth"
+	"holdfast/server/internal/backup"
 	"holdfast/server/internal/companies"
 	"holdfast/server/internal/config"
 	"holdfast/server/internal/database"
+	"holdfast/server/internal/digest"
 	"holdfast/server/internal/files"
 	"holdfast/server/internal/httpserver"
 	"holdfast/server/internal/jobs"
@@ -24,6 +26,7 @@ import (
 )
 
 const (
+	jobInterval     = 10 * time.Minute
 	smtpTimeout     = 10 * time.Second
 	shutdownTimeout = 25 * time.Second
 )
@@ -64,7 +67,13 @@ func New(ctx context.Context, settings config.Config, clock clockwork.Clock, log
 	registerDomainRoutes(router, db, clock)
 
 	scheduledJobs := []jobs.Job{
-		{Name: "cleanup", Interval: time.Hour, Run: authService.DeleteExpired},
+		{Name: "cleanup", Interval: jobInterval, Run: authService.DeleteExpired},
+		{Name: "digest", Interval: jobInterval, Run: digest.NewService(db, clock, sender).SendDue},
+	}
+	if settings.Backup.Dir != "" {
+		scheduledJobs = append(scheduledJobs, jobs.Job{Name: "backup", Interval: jobInterval, Run: func(ctx context.Context) error {
+			return backup.CreateIfDue(ctx, settings.DataDir, settings.Backup, clock.Now())
+		}})
 	}
 	return &App{DB: db, HTTP: router, Jobs: scheduledJobs}, nil
 }

@@ -4,7 +4,6 @@ import (
 	"context"
 	"crypto/hmac"
 	"crypto/rand"
-	"crypto/sha256"
 	"errors"
 	"fmt"
 	"math/big"
@@ -92,7 +91,7 @@ func (s *Service) verifyCode(ctx context.Context, request api.VerifyCodeRequest)
 		if err := markCodeUsed(tx, row.ID, now); err != nil {
 			return err
 		}
-		user, err := upsertUser(tx, email, row.Language, now)
+		user, err := s.upsertUser(tx, email, row.Language, now)
 		if err != nil {
 			return err
 		}
@@ -149,7 +148,5 @@ func generateCode() (string, error) {
 
 // hashCode is keyed, because an unkeyed hash of six digits is reversed at once.
 func (s *Service) hashCode(email, code string) []byte {
-	hash := hmac.New(sha256.New, s.secret)
-	hash.Write([]byte("sign-in-code:" + code + ":" + email))
-	return hash.Sum(nil)
+	return s.computeHMAC("sign-in-code:" + code + ":" + email)
 }

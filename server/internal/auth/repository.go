@@ -1,16 +1,13 @@
 package auth
 
 import (
-	"fmt"
 	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"holdfast/server/api"
 	"holdfast/server/internal/database"
 	"holdfast/server/internal/instant"
-	"holdfast/server/internal/users"
 )
 
 type codeRow struct {
@@ -57,17 +54,6 @@ func markCodeUsed(tx *gorm.DB, codeID int64, now time.Time) error {
 // deleteUnattemptedCode keeps a code that was guessed at, or an SMTP outage would allow unlimited guesses.
 func deleteUnattemptedCode(tx *gorm.DB, codeID int64) error {
 	return tx.Exec("DELETE FROM sign_in_codes WHERE id = ? AND failed_attempt_count = 0", codeID).Error
-}
-
-func upsertUser(tx *gorm.DB, email string, language api.Language, now time.Time) (users.User, error) {
-	var userID string
-	err := tx.Raw(`INSERT INTO users (id, email, sign_in_language, created_at) VALUES (?, ?, ?, ?)
-		ON CONFLICT (email) DO UPDATE SET sign_in_language = excluded.sign_in_language RETURNING id`,
-		uuid.NewString(), email, language, instant.Format(now)).Row().Scan(&userID)
-	if err != nil {
-		return users.User{}, fmt.Errorf("upsert user: %w", err)
-	}
-	return users.Load(tx, userID)
 }
 
 func findSession(tx *gorm.DB, sessionID string) (*sessionRow, error) {

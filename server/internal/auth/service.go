@@ -3,6 +3,8 @@ package auth
 
 import (
 	"context"
+	"crypto/hmac"
+	"crypto/sha256"
 	"log/slog"
 
 	"github.com/jonboulle/clockwork"
@@ -44,4 +46,10 @@ func DeleteCredentials(tx *gorm.DB, userID, email string) error {
 		return err
 	}
 	return tx.Exec("DELETE FROM sign_in_codes WHERE email = ?", email).Error
+}
+
+func (s *Service) computeHMAC(message string) []byte {
+	hash := hmac.New(sha256.New, s.secret)
+	hash.Write([]byte(message))
+	return hash.Sum(nil)
 }

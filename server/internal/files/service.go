@@ -43,7 +43,7 @@ type upload struct {
 // NewService prepares the file directories in dataDir.
 func NewService(db *database.DB, clock clockwork.Clock, dataDir string, companyQuotaMB int64) (*Service, error) {
 	service := &Service{db: db, clock: clock, dataDir: dataDir, companyQuotaByteCount: companyQuotaMB << 20}
-	return service, resetStagingDirectory(dataDir)
+	return service, PrepareDirectories(dataDir)
 }
 
 // uploadFile returns after the content and its row are on disk. A repeat keeps the first content.

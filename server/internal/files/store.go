@@ -13,8 +13,7 @@ import (
 )
 
 const (
-	// DirectoryName is the directory of stored files in the data directory.
-	DirectoryName     = "files"
+	filesDirName      = "files"
 	stagingDirName    = "uploads"
 	shardSuffixLength = 2
 )
@@ -22,7 +21,7 @@ const (
 // GetPath returns where the file with this UUID lives under dataDir. The directory is named after the last
 // characters, which are random in every UUID version.
 func GetPath(dataDir, fileID string) string {
-	return filepath.Join(dataDir, DirectoryName, fileID[len(fileID)-shardSuffixLength:], fileID)
+	return filepath.Join(dataDir, filesDirName, fileID[len(fileID)-shardSuffixLength:], fileID)
 }
 
 // stagedFile is an upload that is on disk but not yet visible under its id.
@@ -32,13 +31,13 @@ type stagedFile struct {
 	sha256    string
 }
 
-// resetStagingDirectory removes the uploads that a crash interrupted.
-func resetStagingDirectory(dataDir string) error {
+// PrepareDirectories creates the file directories in dataDir, and removes the uploads that a crash interrupted.
+func PrepareDirectories(dataDir string) error {
 	path := filepath.Join(dataDir, stagingDirName)
 	if err := os.RemoveAll(path); err != nil {
 		return err
 	}
-	return errors.Join(disk.CreateDirectory(path), disk.CreateDirectory(filepath.Join(dataDir, DirectoryName)))
+	return errors.Join(disk.CreateDirectory(path), disk.CreateDirectory(filepath.Join(dataDir, filesDirName)))
 }
 
 func stageFile(dataDir string, content io.Reader) (stagedFile, error) {

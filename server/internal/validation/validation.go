@@ -12,6 +12,7 @@ import (
 
 	"github.com/go-playground/validator/v10"
 	"github.com/go-playground/validator/v10/non-standard/validators"
+	"github.com/google/uuid"
 	"github.com/oapi-codegen/nullable"
 
 	"holdfast/server/api"
@@ -82,11 +83,22 @@ func newValidator() *validator.Validate {
 		name, _, _ := strings.Cut(field.Tag.Get("json"), ",")
 		return name
 	})
-	if err := validate.RegisterValidation("notblank", validators.NotBlank); err != nil {
+	err := errors.Join(
+		validate.RegisterValidation("notblank", validators.NotBlank),
+		validate.RegisterValidation("uuid", isLowerCaseUUID),
+	)
+	if err != nil {
 		panic(err)
 	}
 	registerNullable[string](validate)
 	return validate
+}
+
+// isLowerCaseUUID replaces the built-in rule, which accepts upper case and so allows two spellings of one id.
+func isLowerCaseUUID(field validator.FieldLevel) bool {
+	text := field.Field().String()
+	parsed, err := uuid.Parse(text)
+	return err == nil && parsed.String() == text
 }
 
 // registerNullable makes tags apply to the wrapped value. The validator would otherwise see a map.

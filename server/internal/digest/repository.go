@@ -1,0 +1,56 @@
+package digest
+
+import (
+	"gorm.io/gorm"
+
+	"holdfast/server/internal/policy"
+)
+
+type recipient struct {
+	MembershipID string
+	UserID       string
+	CompanyID    string
+	CompanyName  string
+	TimeZone     string
+	CreatedAt    string
+	// DigestSentOn is the date of the last digest, or of the last check that found nothing due.
+	DigestSentOn *string
+}
+
+type deadline struct {
+	Name            string
+	Serial          *string
+	UnitName        string
+	NextDueOn       string
+	IsExpiry        bool
+	OpenDefectCount int
+}
+
+func listRecipients(tx *gorm.DB) ([]recipient, error) {
+	var recipients []recipient
+	err := tx.Raw(`SELECT memberships.id AS membership_id, user_id, company_id, companies.name AS company_name,
+			time_zone, memberships.created_at, digest_sent_on
+		FROM memberships JOIN users ON users.id = user_id JOIN companies ON companies.id = company_id
+		WHERE status = 'active' AND role IN ('admin', 'manager') AND weekly_digest
+		ORDER BY memberships.rowid`).Scan(&recipients).Error
+	return recipients, err
+}
+
+// listDeadlines returns the items and fall systems in the actor's scope that are due by lastDueOn, earliest first.
+func listDeadlines(tx *gorm.DB, actor policy.Actor, lastDueOn string) ([]deadline, error) {
+	selectFrom := func(table, columns string) *gorm.DB {
+		return tx.Table(table+" AS record").
+			Select(columns+`, units.name AS unit_name, next_due_on,
+				coalesce(json_array_length(open_defects), 0) AS open_defect_count`).
+			Joins("JOIN units ON units.id = record.unit_id").
+			Where("record.company_id = ? AND record.deleted_at IS NULL AND retired_on IS NULL AND next_due_on <= ?",
+				actor.CompanyID, lastDueOn).
+			Scopes(actor.ScopeToBranch("record.unit_id"))
+	}
+	var deadlines []deadline
+	err := tx.Raw("SELECT * FROM (? UNION ALL ?) ORDER BY next_due_on, name, serial",
+		selectFrom("items", "manufacturer || ' ' || model AS name, serial, expires_on IS next_due_on AS is_expiry"),
+		selectFrom("fall_systems", "record.name, NULL, FALSE"),
+	).Scan(&deadlines).Error
+	return deadlines, err
+}
