@@ -177,6 +177,11 @@
   }
 }
 
+/* The bars blend only with what the page itself paints. */
+html:has(.system-bars) {
+  background: #f2f2f2;
+}
+
 /* A page cannot set env(safe-area-inset-*), so the element that measures it gets the values. */
 body:has(> .system-bars) > [style*='safe-area-inset-top'] {
   padding: 47px 0 34px !important;
