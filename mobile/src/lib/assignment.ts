@@ -1,26 +1,29 @@
-import type { Item, Kit } from '@/api/types';
+import type { ErrorCode, Item, Kit } from '@/api/types';
 
 import type { CalendarDate } from './calendarDate';
 import type { CompanyRecords } from './companyRecords';
 import { findKitMembers } from './lookups';
-import type { Refusal } from './refusal';
+import { refuseTarget, type Refusal } from './refusal';
 import { getOwnStatus, isExpired } from './status';
-import { toRelatedRecord } from './targets';
+
+function refuseItem(code: ErrorCode, item: Item): Refusal {
+  return refuseTarget(code, { targetType: 'item', record: item });
+}
 
 /** Refuses an item that nobody may use on `today`. */
 export function checkItemUsable(item: Item, today: CalendarDate): Refusal | undefined {
   const status = getOwnStatus(item, { today, dueThroughOn: today });
-  if (status === 'retired' || status === 'outOfService') return { code: status };
-  if (isExpired(item, today)) return { code: 'expired' };
-  return status === 'overdue' ? { code: 'overdue' } : undefined;
+  if (status === 'retired' || status === 'outOfService') return refuseItem(status, item);
+  if (isExpired(item, today)) return refuseItem('expired', item);
+  return status === 'overdue' ? refuseItem(status, item) : undefined;
 }
 
 /** Returns why `item` cannot go, on its own, to a worker who does not hold it yet. */
 export function checkItemAssignable(item: Item, today: CalendarDate): Refusal | undefined {
-  if (item.retiredOn) return { code: 'retired' };
-  if (item.kitId) return { code: 'itemInKit' };
-  if (item.systemId) return { code: 'itemInSystem' };
-  if (item.holderWorkerId) return { code: 'alreadyAssigned' };
+  if (item.retiredOn) return refuseItem('retired', item);
+  if (item.kitId) return refuseItem('itemInKit', item);
+  if (item.systemId) return refuseItem('itemInSystem', item);
+  if (item.holderWorkerId) return refuseItem('alreadyAssigned', item);
   return checkItemUsable(item, today);
 }
 
@@ -31,14 +34,10 @@ export function checkKitAssignable(
   today: CalendarDate,
 ): Refusal | undefined {
   const members = findKitMembers(records, kit);
-  if (members.length === 0) return { code: 'kitEmpty' };
-  if (kit.holderWorkerId) return { code: 'alreadyAssigned' };
-  for (const member of members) {
-    const refusal = checkItemUsable(member, today);
-    if (refusal)
-      return { ...refusal, relatedRecord: toRelatedRecord({ targetType: 'item', record: member }) };
-  }
-  return undefined;
+  if (members.length === 0) return refuseTarget('kitEmpty', { targetType: 'kit', record: kit });
+  if (kit.holderWorkerId)
+    return refuseTarget('alreadyAssigned', { targetType: 'kit', record: kit });
+  return members.map((member) => checkItemUsable(member, today)).find(Boolean);
 }
 
 /** The unit of a member, a component or a held item follows its kit, system or holder. */

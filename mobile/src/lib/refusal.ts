@@ -1,6 +1,14 @@
 import type { TFunction } from 'i18next';
 
-import type { FieldErrorCode, FieldErrors, PushErrorDetail, UnitContents } from '@/api/types';
+import type {
+  ErrorCode,
+  FieldErrorCode,
+  FieldErrors,
+  PushErrorDetail,
+  UnitContents,
+} from '@/api/types';
+
+import { getTargetLabel, type Target } from './targets';
 
 /** Why a mutation cannot be applied, in the same shape whether the phone or the server found it. */
 export type Refusal = Pick<
@@ -17,6 +25,18 @@ export function toFieldRefusal(checks: FieldChecks): Refusal | undefined {
     if (code) fields[field] = code;
   }
   return Object.keys(fields).length > 0 ? { code: 'validationFailed', fields } : undefined;
+}
+
+/** A refusal whose message names `target`. */
+export function refuseTarget(code: ErrorCode, target: Target): Refusal {
+  return {
+    code,
+    relatedRecord: {
+      targetType: target.targetType,
+      id: target.record.id,
+      label: getTargetLabel(target),
+    },
+  };
 }
 
 const UNIT_CONTENT_KEYS: readonly (keyof UnitContents)[] = [

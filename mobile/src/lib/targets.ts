@@ -1,4 +1,4 @@
-import type { FallSystem, Item, Kit, RelatedRecord, TargetType } from '@/api/types';
+import type { FallSystem, Item, Kit, TargetType } from '@/api/types';
 
 import type { CompanyRecords } from './companyRecords';
 import { createRecordIndex } from './records';
@@ -50,8 +50,4 @@ export function getItemLabel(item: SerialIdentity): string {
 
 export function getTargetLabel(target: Target): string {
   return target.targetType === 'item' ? getItemLabel(target.record) : target.record.name;
-}
-
-export function toRelatedRecord(target: Target): RelatedRecord {
-  return { targetType: target.targetType, id: target.record.id, label: getTargetLabel(target) };
 }

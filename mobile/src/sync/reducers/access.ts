@@ -46,16 +46,6 @@ const PERMISSIONS: Partial<Record<MutationType, (role: Role) => boolean>> = {
   'recall.delete': canDeleteRecall,
 };
 
-export function isUnitInScope(
-  records: CompanyRecords,
-  unitId: string,
-  { role, branchUnitId }: MutationContext,
-): boolean {
-  return (
-    role !== 'manager' || (branchUnitId !== null && isUnitInBranch(records, unitId, branchUnitId))
-  );
-}
-
 /** Returns undefined for an unknown id and for a company-wide record, such as stock. */
 function findUnitIdOfRecord(records: CompanyRecords, id: string): string | undefined {
   const workerId = records.workwearIssues.get(id)?.workerId ?? id;
@@ -69,10 +59,13 @@ function findUnitIdOfRecord(records: CompanyRecords, id: string): string | undef
 export function isRecordInScope(
   records: CompanyRecords,
   id: string,
-  context: MutationContext,
+  { role, branchUnitId }: MutationContext,
 ): boolean {
+  if (role !== 'manager') return true;
   const unitId = findUnitIdOfRecord(records, id);
-  return unitId === undefined || isUnitInScope(records, unitId, context);
+  return (
+    unitId === undefined || (branchUnitId !== null && isUnitInBranch(records, unitId, branchUnitId))
+  );
 }
 
 export function checkAccess(

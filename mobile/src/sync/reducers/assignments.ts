@@ -4,7 +4,7 @@ import type { CompanyRecords } from '@/lib/companyRecords';
 import type { Refusal } from '@/lib/refusal';
 
 import { leaveKit } from './detach';
-import { checkExists, patchRecords, RECORD_NOT_FOUND } from './recordWrites';
+import { patchRecords, RECORD_NOT_FOUND } from './recordWrites';
 import { getMutationDate } from './time';
 import type { MutationHandlers } from './types';
 
@@ -22,8 +22,11 @@ export function checkItemAssignment(
 ): Refusal | undefined {
   const item = records.items.get(itemId);
   if (!item) return RECORD_NOT_FOUND;
-  if (item.holderWorkerId === workerId) return undefined;
-  return checkRecipient(records, workerId) ?? checkItemAssignable(item, date);
+  const isHeldByWorker = item.holderWorkerId === workerId;
+  return (
+    checkRecipient(records, workerId) ??
+    (isHeldByWorker ? undefined : checkItemAssignable(item, date))
+  );
 }
 
 export function checkKitAssignment(
@@ -34,8 +37,11 @@ export function checkKitAssignment(
 ): Refusal | undefined {
   const kit = records.kits.get(kitId);
   if (!kit) return RECORD_NOT_FOUND;
-  if (kit.holderWorkerId === workerId) return undefined;
-  return checkRecipient(records, workerId) ?? checkKitAssignable(records, kit, date);
+  const isHeldByWorker = kit.holderWorkerId === workerId;
+  return (
+    checkRecipient(records, workerId) ??
+    (isHeldByWorker ? undefined : checkKitAssignable(records, kit, date))
+  );
 }
 
 export function assignItem(
@@ -96,8 +102,9 @@ export const assignmentHandlers: MutationHandlers<`${'item' | 'kit'}.${'assign' 
     apply: (records, { recordId, payload }) => assignKit(records, recordId, payload.workerId),
   },
 
+  // A return is never refused, even when the record has been deleted.
   'item.return': {
-    check: (records, { recordId }) => checkExists(records, 'items', recordId),
+    check: () => undefined,
     apply(records, { recordId }) {
       const item = records.items.get(recordId);
       if (!item?.holderWorkerId) return records;
@@ -107,7 +114,7 @@ export const assignmentHandlers: MutationHandlers<`${'item' | 'kit'}.${'assign' 
   },
 
   'kit.return': {
-    check: (records, { recordId }) => checkExists(records, 'kits', recordId),
+    check: () => undefined,
     apply: (records, { recordId }) =>
       patchKitAndMembers(records, recordId, { holderWorkerId: null }),
   },

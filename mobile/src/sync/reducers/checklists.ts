@@ -10,8 +10,11 @@ import type { MutationHandlers } from './types';
 function checkPoints(points: readonly ChecklistPoint[] | undefined): Refusal | undefined {
   if (!points) return undefined;
   if (points.length === 0) return toFieldRefusal({ points: 'tooShort' });
-  const hasUniqueKeys = new Set(points.map(({ key }) => key)).size === points.length;
-  return hasUniqueKeys ? undefined : toFieldRefusal({ points: 'duplicate' });
+  const keys = points.map(({ key }) => key);
+  const repeatedIndex = keys.findIndex((key, index) => keys.indexOf(key) < index);
+  return repeatedIndex < 0
+    ? undefined
+    : toFieldRefusal({ [`points[${repeatedIndex}].key`]: 'duplicate' });
 }
 
 export const checklistHandlers: MutationHandlers<`checklist.${'create' | 'update' | 'delete'}`> = {

@@ -2,7 +2,6 @@ import type { MutationByType } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import { checkPastDate } from '@/lib/fieldRules';
 import { toFieldRefusal, type Refusal } from '@/lib/refusal';
-import { findTargetById, toRelatedRecord } from '@/lib/targets';
 
 import {
   assignItem,
@@ -30,7 +29,6 @@ function listIssues({ recordId, payload }: HandoverMutation): NewIssue[] {
   }));
 }
 
-/** A handover has many lines, so its refusal names the one at fault. */
 function checkEquipmentLines(
   records: CompanyRecords,
   mutation: HandoverMutation,
@@ -38,16 +36,10 @@ function checkEquipmentLines(
 ): Refusal | undefined {
   const { workerId, itemIds, kitIds } = mutation.payload;
   const date = getMutationDate(records, mutation, context);
-  const lines = [
-    ...itemIds.map((id) => ({ id, refusal: checkItemAssignment(records, id, workerId, date) })),
-    ...kitIds.map((id) => ({ id, refusal: checkKitAssignment(records, id, workerId, date) })),
-  ];
-  for (const { id, refusal } of lines) {
-    if (!refusal) continue;
-    const target = findTargetById(records, id);
-    return target ? { relatedRecord: toRelatedRecord(target), ...refusal } : refusal;
-  }
-  return undefined;
+  return [
+    ...itemIds.map((id) => checkItemAssignment(records, id, workerId, date)),
+    ...kitIds.map((id) => checkKitAssignment(records, id, workerId, date)),
+  ].find(Boolean);
 }
 
 /** Checks each line against the stock that the lines before it leave. */

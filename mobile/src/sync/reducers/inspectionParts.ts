@@ -1,6 +1,5 @@
 import type { InspectionSummary, MemberInspection, MutationByType, TargetType } from '@/api/types';
 
-import { clampToNow } from './time';
 import type { MutationContext } from './types';
 
 export type InspectionMutation = MutationByType['inspection.create'];
@@ -53,7 +52,7 @@ export function summarizeInspectionPart(
   return {
     id: part.id,
     parentInspectionId: part.parentInspectionId,
-    doneOn: clampToNow(payload.doneOn, context),
+    doneOn: payload.doneOn,
     verdict: part.verdict,
     inspectorUserId: context.userId,
     inspectorName: part.snapshot?.inspector.name ?? context.userName,

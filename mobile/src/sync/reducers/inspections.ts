@@ -1,4 +1,5 @@
 import type { Defect, FallSystem, InspectionCreatePayload, Item } from '@/api/types';
+import type { CalendarDate } from '@/lib/calendarDate';
 import { putRecords, type CompanyRecords } from '@/lib/companyRecords';
 import { computeNextDueOn } from '@/lib/dueDate';
 import type { Refusal } from '@/lib/refusal';
@@ -40,7 +41,9 @@ function checkPart(records: CompanyRecords, part: InspectionPart): Refusal | und
   const needsNote = openDefects.some(
     (defect) => part.clearedDefectIds.includes(defect.id) && requiresClearanceNote(defect),
   );
-  return needsNote && isBlank(part.note) ? { code: 'clearanceNoteRequired' } : undefined;
+  return needsNote && isBlank(part.note)
+    ? { code: 'clearanceNoteRequired', fields: { note: 'required' } }
+    : undefined;
 }
 
 /** A system that is unfit only because of a component gets no defect of its own. */
@@ -66,6 +69,21 @@ function getOpenDefectsAfter(
   ];
 }
 
+/**
+ * The server orders inspections by the earlier of `doneOn` and arrival. A summary has only `doneOn`, which a wrong
+ * clock can put in the future, so the stored date decides wherever it can.
+ */
+function isLatestInspection(
+  record: Target['record'],
+  doneOn: string,
+  inspectedOn: CalendarDate,
+): boolean {
+  if (!record.lastInspection) return true;
+  const lastInspectedOn = 'lastInspectedOn' in record ? record.lastInspectedOn : null;
+  if (lastInspectedOn && lastInspectedOn !== inspectedOn) return inspectedOn > lastInspectedOn;
+  return Date.parse(doneOn) >= Date.parse(record.lastInspection.doneOn);
+}
+
 function applyPart(
   records: CompanyRecords,
   part: InspectionPart,
@@ -77,18 +95,15 @@ function applyPart(
   if (!record || record.lastInspection?.id === part.id) return records;
 
   const summary = summarizeInspectionPart(part, mutation, context);
-  const isLatest =
-    !record.lastInspection ||
-    Date.parse(summary.doneOn) >= Date.parse(record.lastInspection.doneOn);
+  const inspectedOn = getCompanyDate(records, summary.doneOn, context);
+  const isLatest = isLatestInspection(record, summary.doneOn, inspectedOn);
   const history = {
     inspectionCount: record.inspectionCount + 1,
     lastInspection: isLatest ? summary : record.lastInspection,
   };
   if (!('openDefects' in record)) return putRecords(records, 'kits', [{ ...record, ...history }]);
 
-  const lastInspectedOn = isLatest
-    ? getCompanyDate(records, summary.doneOn, context)
-    : record.lastInspectedOn;
+  const lastInspectedOn = isLatest ? inspectedOn : record.lastInspectedOn;
   return patchRecords(records, collection, [record.id], {
     ...history,
     lastInspectedOn,
@@ -161,7 +176,7 @@ export const inspectionHandlers: MutationHandlers<
           )?.id ?? null,
         inspectorUserId: context.userId,
         inspectorName: context.userName,
-        doneOn: clampToNow(payload.doneOn, context),
+        doneOn: payload.doneOn,
         signatureRef: payload.signatureRef,
         certificateRef: payload.certificateRef,
         fitCount,

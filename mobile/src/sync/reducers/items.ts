@@ -10,8 +10,7 @@ import {
 } from '@/lib/fieldRules';
 import { findDuplicateItem } from '@/lib/lookups';
 import { matchRecall } from '@/lib/recall';
-import { toFieldRefusal, type Refusal } from '@/lib/refusal';
-import { toRelatedRecord } from '@/lib/targets';
+import { refuseTarget, toFieldRefusal, type Refusal } from '@/lib/refusal';
 
 import { openDefect } from './defects';
 import { leaveKitAndSystem } from './detach';
@@ -46,13 +45,11 @@ function checkItemFields(
   if (refusal) return refusal;
 
   const duplicate = findDuplicateItem(records, fields, itemId);
-  return (
-    duplicate && {
-      code: 'duplicateSerial',
-      fields: { serial: 'duplicate' },
-      relatedRecord: toRelatedRecord({ targetType: 'item', record: duplicate }),
-    }
-  );
+  if (!duplicate) return undefined;
+  return {
+    ...refuseTarget('duplicateSerial', { targetType: 'item', record: duplicate }),
+    fields: { serial: 'duplicate' },
+  };
 }
 
 /** A recall that matched `previous` too is skipped, so an edit does not reopen a defect that was cleared. */

@@ -1,8 +1,9 @@
 import type { TargetType } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
-import { findTargetByTagUid, TARGET_COLLECTIONS, toRelatedRecord } from '@/lib/targets';
+import { refuseTarget } from '@/lib/refusal';
+import { findTargetByTagUid, TARGET_COLLECTIONS } from '@/lib/targets';
 
-import { isUnitInScope } from './access';
+import { isRecordInScope } from './access';
 import { checkExists, patchRecords } from './recordWrites';
 import type { MutationHandlers } from './types';
 
@@ -21,10 +22,8 @@ export const tagHandlers: MutationHandlers<'tag.bind' | 'tag.unbind'> = {
       const refusal = checkExists(records, TARGET_COLLECTIONS[payload.targetType], recordId);
       const owner = findTargetByTagUid(records, payload.tagUid);
       if (refusal || !owner || owner.record.id === recordId) return refusal;
-      if (!isUnitInScope(records, owner.record.unitId, context)) return { code: 'tagInUse' };
-      return payload.rebind
-        ? undefined
-        : { code: 'tagInUse', relatedRecord: toRelatedRecord(owner) };
+      if (payload.rebind && isRecordInScope(records, owner.record.id, context)) return undefined;
+      return { ...refuseTarget('tagInUse', owner), fields: { tagUid: 'duplicate' } };
     },
     apply(records, { recordId, payload: { targetType, tagUid, rebind } }) {
       if (!records[TARGET_COLLECTIONS[targetType]].has(recordId)) return records;

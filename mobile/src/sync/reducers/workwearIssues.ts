@@ -57,10 +57,11 @@ function checkClose(
 ): Refusal | undefined {
   const issue = records.workwearIssues.get(recordId);
   if (!issue) return RECORD_NOT_FOUND;
+  const availableQuantity = getOutstandingQuantity(issue);
   return (
     toFieldRefusal({ quantity: checkInteger(payload.quantity, ISSUE_QUANTITY_RANGE) }) ??
-    (payload.quantity > getOutstandingQuantity(issue)
-      ? { code: 'quantityExceedsIssue' }
+    (payload.quantity > availableQuantity
+      ? { code: 'quantityExceedsIssue', availableQuantity }
       : undefined)
   );
 }

@@ -48,7 +48,10 @@ function checkStockFields(
       garmentType: checkRequiredText(fields.garmentType),
       size: checkRequiredText(fields.size),
       lowStockLevel: checkInteger(fields.lowStockLevel ?? 0, STOCK_QUANTITY_RANGE),
-    }) ?? (duplicate && duplicate.id !== stockId ? { code: 'duplicateStock' } : undefined)
+    }) ??
+    (duplicate && duplicate.id !== stockId
+      ? { code: 'duplicateStock', fields: { size: 'duplicate' } }
+      : undefined)
   );
 }
 

@@ -6,6 +6,7 @@ import {
   summarizeInspectionPart,
   type InspectionMutation,
 } from '../inspectionParts';
+import { clampToNow } from '../time';
 import type { MutationContext } from '../types';
 import {
   describeWorker,
@@ -21,6 +22,7 @@ function listInspectionEvents(
   mutation: InspectionMutation,
   context: MutationContext,
 ): EventDraft[] {
+  const at = clampToNow(mutation.payload.doneOn, context);
   return listInspectionParts(mutation).flatMap((part): EventDraft[] => {
     const target = findEventTarget(transition, TARGET_COLLECTIONS[part.targetType], part.targetId);
     const inspection = summarizeInspectionPart(part, mutation, context);
@@ -29,7 +31,7 @@ function listInspectionEvents(
           {
             ...target,
             kind: 'inspected',
-            at: inspection.doneOn,
+            at,
             detail: part.note ?? null,
             inspection,
           },
@@ -86,6 +88,16 @@ export function listActionEvents(
     case 'fallSystem.service': {
       const { reason, note = null } = mutation.payload;
       return describeRecord(equipmentCollection, { kind: 'serviced', reason, detail: note });
+    }
+    case 'kit.quarantine': {
+      const { reason, note = null, photoRef = null } = mutation.payload;
+      return describeRecord('kits', { kind: 'quarantined', reason, detail: note, photoRef });
+    }
+    case 'workwearStock.create': {
+      const { quantity } = mutation.payload;
+      return quantity
+        ? describeRecord('workwearStocks', { kind: 'edited', reason: 'receive', quantity })
+        : [];
     }
     case 'workwearStock.adjust': {
       const { reason, note = null, quantityDelta } = mutation.payload;
