@@ -1,8 +1,9 @@
 import { type FilePrintOptions, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
+import { createMutex } from '@/lib/mutex';
+
 import { appendPageRule, PAGE_MARGIN_MILLIMETERS } from './pdfPage';
-import { createSerialQueue } from './serialQueue';
 import { withTimeout } from './timers';
 import type { PdfPrinter } from './types';
 
@@ -20,10 +21,10 @@ function getPrintOptions(html: string): FilePrintOptions {
 
 export function createPdfPrinter(): PdfPrinter {
   // Overlapping jobs can hang on Android.
-  const enqueueJob = createSerialQueue();
+  const withPrinterLock = createMutex();
   return {
     printToPdf: (html) =>
-      enqueueJob(async () => {
+      withPrinterLock(async () => {
         const job = printToFileAsync(getPrintOptions(html));
         const { uri } = await withTimeout(job, PRINT_TIMEOUT_MS, 'printToPdf');
         return { uri };

@@ -2,10 +2,10 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n';
+import { createMutex } from '@/lib/mutex';
 
 import { createPermission } from './permission';
 import { selectPendingReminders } from './selectPendingReminders';
-import { createSerialQueue } from './serialQueue';
 import type { Reminder, ReminderScheduler } from './types';
 
 const CHANNEL_ID = 'deadlines';
@@ -75,10 +75,10 @@ export function createReminderScheduler(): ReminderScheduler {
     }),
   });
 
-  const enqueueRebuild = createSerialQueue();
+  const withScheduleLock = createMutex();
   return {
     ...createPermission(Notifications.getPermissionsAsync, showPermissionPrompt),
-    replaceReminders: (reminders) => enqueueRebuild(() => replaceReminders(reminders)),
+    replaceReminders: (reminders) => withScheduleLock(() => replaceReminders(reminders)),
     subscribeToTaps,
   };
 }

@@ -1,7 +1,8 @@
 import { Linking, Platform } from 'react-native';
 import NfcManager, { NfcError } from 'react-native-nfc-manager';
 
-import { createSerialQueue } from '../serialQueue';
+import { createMutex } from '@/lib/mutex';
+
 import type {
   AppLifecycle,
   CrashReporter,
@@ -39,7 +40,7 @@ export function createNfcReader(
   const isIos = Platform.OS === 'ios';
   const runSession = isIos ? runIosSession : runAndroidSession;
   const availabilityMonitor = createAvailabilityMonitor(appLifecycle, crashReporter);
-  const enqueueSession = createSerialQueue();
+  const withReaderLock = createMutex();
   let cancelLatestScan = () => {};
 
   function classifyError(error: unknown): EndOutcome {
@@ -53,7 +54,7 @@ export function createNfcReader(
     return 'readFailed';
   }
 
-  /** `result` settles as soon as the scan ends. The queue also waits for the reader to close. */
+  /** `result` settles as soon as the scan ends. The lock is held until the reader has closed. */
   function startScan({ promptMessage, signal, onRead }: NfcContinuousScanOptions) {
     const session = new AbortController();
     let resolveResult: (end: NfcScanEnd) => void;
@@ -76,7 +77,7 @@ export function createNfcReader(
     signal.addEventListener('abort', cancelScan);
     if (signal.aborted) cancelScan();
 
-    enqueueSession(async () => {
+    withReaderLock(async () => {
       // With NFC off, Android would accept the request and wait for ever.
       const availability = await availabilityMonitor.getAvailability();
       if (availability !== 'available') endScan(availability);
