@@ -1,25 +1,16 @@
 import { useRef, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/ApiError';
+import type { FieldErrors } from '@/api/types';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
-import { getRefusalMessage, type Refusal } from '@/lib/refusal';
+import { useErrorMessage } from '@/hooks/data';
 import { MutationRefusedError } from '@/sync/enqueue';
 import { getErrorCode } from '@/sync/errorCode';
 
-function getRefusal(error: unknown): Refusal | undefined {
-  if (error instanceof MutationRefusedError) return error.refusal;
-  return error instanceof ApiError ? error.failure : undefined;
-}
-
-/** Returns a function that turns anything that the data layer rejects with into the user's message. */
-export function useErrorMessage(): (error: unknown) => string {
-  const { t } = useTranslation('errors');
-  return (error) => {
-    const refusal = getRefusal(error);
-    return refusal ? getRefusalMessage(t, refusal) : t(getErrorCode(error));
-  };
+function getFieldErrors(error: unknown): FieldErrors {
+  const isRefusal = error instanceof MutationRefusedError || error instanceof ApiError;
+  return (isRefusal && error.fields) || {};
 }
 
 /**
@@ -69,7 +60,7 @@ export function useFormSubmit<Values extends FieldValues>(
 
   function showFieldErrors(error: unknown): void {
     let shouldFocus = true;
-    for (const [name, code] of Object.entries(getRefusal(error)?.fields ?? {})) {
+    for (const [name, code] of Object.entries(getFieldErrors(error))) {
       if (!isFormField(name)) continue;
       form.setError(name, { message: `errors:field.${code}` }, { shouldFocus });
       shouldFocus = false;

@@ -82,7 +82,7 @@ function TabButton({ tab: { labelKey, icon }, isFocused, onPress }: TabButtonPro
       accessibilityLabel={t(labelKey)}
       onPress={onPress}
       className={joinClassNames(
-        'flex-auto items-center justify-center rounded-full',
+        'shrink grow items-center justify-center rounded-full',
         isFocused && 'bg-background px-1.5',
       )}
     >

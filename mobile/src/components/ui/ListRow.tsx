@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useCardClassName } from './Card';
 import { Icon } from './Icon';
@@ -7,6 +7,9 @@ import { joinClassNames } from './joinClassNames';
 import { StatusChip, type StatusChipProps } from './StatusChip';
 import { Text } from './Text';
 import { joinLabelParts, Touchable } from './Touchable';
+
+/** With larger text, a trailing chip would leave the title too little width. */
+const MAX_TRAILING_STATUS_FONT_SCALE = 1.15;
 
 interface ListRowProps {
   title: string;
@@ -43,6 +46,9 @@ export function ListRow({
   accessibilityLabel = joinLabelParts(title, subtitle, status?.label, statusDetail),
   children,
 }: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
+  const isStatusTrailing =
+    statusPosition === 'trailing' && fontScale <= MAX_TRAILING_STATUS_FONT_SCALE;
   const className = joinClassNames(
     useCardClassName(isSelected ? 'selected' : 'hairline'),
     'flex-row items-center gap-3 px-3.5 py-3',
@@ -59,7 +65,7 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
-        {status && statusPosition === 'below' && (
+        {status && !isStatusTrailing && (
           <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <StatusChip {...status} />
             {!!statusDetail && <Text variant="caption">{statusDetail}</Text>}
@@ -67,7 +73,7 @@ export function ListRow({
         )}
         {children}
       </View>
-      {status && statusPosition === 'trailing' && (
+      {status && isStatusTrailing && (
         <View className="max-w-[42%]">
           <StatusChip {...status} />
         </View>

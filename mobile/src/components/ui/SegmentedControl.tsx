@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             accessibilityLabel={option.label}
             onPress={() => onChange(option.value)}
-            className="flex-auto p-1"
+            className="shrink grow p-1"
           >
             <View
               className={joinClassNames(
