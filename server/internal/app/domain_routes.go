@@ -1,12 +1,18 @@
 package app
 
 import (
+	"log/slog"
+
 	"github.com/gofiber/fiber/v2"
 	"github.com/jonboulle/clockwork"
 
 	"holdfast/server/internal/database"
+	"holdfast/server/internal/history"
+	"holdfast/server/internal/syncapi"
 )
 
 // registerDomainRoutes adds the sync and history routes to a router that requires a session.
 func registerDomainRoutes(router fiber.Router, db *database.DB, clock clockwork.Clock) {
+	syncapi.RegisterRoutes(router, db, clock, slog.Default())
+	history.RegisterRoutes(router, db)
 }

@@ -47,7 +47,7 @@ type Event struct {
 }
 
 // Apply runs operation in the write transaction tx. It reads the company's sequence number once before, and stores
-// it once after. A number taken inside a savepoint that is rolled back leaves a harmless gap.
+// it once after.
 func Apply(tx *gorm.DB, companyID, userID string, now time.Time, operation func(*Changeset) error) error {
 	var initialSequence int64
 	err := tx.Raw("SELECT last_sequence FROM companies WHERE id = ?", companyID).Row().Scan(&initialSequence)

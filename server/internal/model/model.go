@@ -105,3 +105,6 @@ func GetText(text *string) string {
 	}
 	return *text
 }
+
+// UserNameSQL is the display name of a row of the users table.
+const UserNameSQL = "coalesce(nullif(users.name, ''), users.email, '')"

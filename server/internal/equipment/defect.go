@@ -1,0 +1,110 @@
+package equipment
+
+import (
+	"holdfast/server/api"
+	"holdfast/server/internal/changeset"
+	"holdfast/server/internal/instant"
+	"holdfast/server/internal/model"
+	"holdfast/server/internal/operation"
+	"holdfast/server/internal/serials"
+)
+
+// QuarantineItem puts an item out of service. Its holder stays, so that it can be collected.
+func QuarantineItem(op *operation.Operation, id string, payload api.QuarantinePayload) error {
+	item, err := operation.Load[model.Item](op, id)
+	if err != nil {
+		return err
+	}
+	return quarantineForReason(op, item, payload)
+}
+
+// QuarantineFallSystem puts a system out of service.
+func QuarantineFallSystem(op *operation.Operation, id string, payload api.QuarantinePayload) error {
+	system, err := operation.Load[model.FallSystem](op, id)
+	if err != nil {
+		return err
+	}
+	return quarantineForReason(op, system, payload)
+}
+
+// QuarantineKit puts every member of a kit out of service. A kit has no defects of its own.
+func QuarantineKit(op *operation.Operation, id string, payload api.QuarantinePayload) error {
+	kit, err := operation.Load[model.Kit](op, id)
+	if err != nil {
+		return err
+	}
+	if err := requireMembers(op, id); err != nil {
+		return err
+	}
+	err = visitItems(op, "kit_id", id, func(member *model.Item) error { return quarantineForReason(op, member, payload) })
+	if err != nil {
+		return err
+	}
+	return recordQuarantine(op, kit, newReportedDefect(op, payload), model.GetText(payload.PhotoRef))
+}
+
+// Quarantine opens a defect with a `quarantined` event, unless the equipment is retired or had this defect before.
+// photoRef may be empty.
+func Quarantine(op *operation.Operation, equipment model.Equipment, defect api.Defect, photoRef string) error {
+	if equipment.GetCondition().IsRetired() {
+		return nil
+	}
+	if isNew, err := OpenDefect(op, equipment, defect); err != nil || !isNew {
+		return err
+	}
+	if err := op.Save(equipment); err != nil {
+		return err
+	}
+	return recordQuarantine(op, equipment, defect, photoRef)
+}
+
+// OpenDefect stores a defect and adds it to the open defects of equipment, which the caller saves.
+func OpenDefect(op *operation.Operation, equipment model.Equipment, defect api.Defect) (isNew bool, err error) {
+	result := op.Tx.Exec("INSERT INTO defects (target_id, id, kind, at, note) VALUES (?, ?, ?, ?, ?) ON CONFLICT DO NOTHING",
+		equipment.GetRecord().ID, defect.ID, defect.Kind, instant.Format(defect.At), defect.Note)
+	if result.Error != nil || result.RowsAffected == 0 {
+		return false, result.Error
+	}
+	condition := equipment.GetCondition()
+	condition.OpenDefects = append(condition.OpenDefects, defect)
+	return true, nil
+}
+
+// QuarantineRecalledItem opens the defect of a recall on an item that it matches.
+func QuarantineRecalledItem(op *operation.Operation, item *model.Item, recall *model.Recall) error {
+	return Quarantine(op, item, api.Defect{ID: recall.ID, Kind: api.DefectKindRecall, At: op.OccurredAt, Note: recall.Note}, "")
+}
+
+// ApplyRecalls quarantines an item for each stored recall that matches it now and did not match oldFields, if given.
+func ApplyRecalls(op *operation.Operation, item *model.Item, oldFields *api.ItemCreatePayload) error {
+	recalls, err := operation.FindAll[model.Recall](op, "model_key = ?", serials.BuildKey(item.Manufacturer, item.Model))
+	if err != nil {
+		return err
+	}
+	for _, recall := range recalls {
+		if !recall.MatchesItem(item.ItemCreatePayload) || (oldFields != nil && recall.MatchesItem(*oldFields)) {
+			continue
+		}
+		if err := QuarantineRecalledItem(op, item, recall); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func quarantineForReason(op *operation.Operation, equipment model.Equipment, payload api.QuarantinePayload) error {
+	return Quarantine(op, equipment, newReportedDefect(op, payload), model.GetText(payload.PhotoRef))
+}
+
+func newReportedDefect(op *operation.Operation, payload api.QuarantinePayload) api.Defect {
+	return api.Defect{ID: op.MutationID, Kind: api.DefectKind(payload.Reason), At: op.OccurredAt, Note: payload.Note}
+}
+
+func recordQuarantine(op *operation.Operation, target model.Target, defect api.Defect, photoRef string) error {
+	if err := op.LinkFiles(target, photoRef); err != nil {
+		return err
+	}
+	return op.RecordEventOn(target, changeset.Event{
+		Kind: api.EventKindQuarantined, At: defect.At, Reason: string(defect.Kind), Detail: model.GetText(defect.Note), PhotoRef: photoRef,
+	})
+}

@@ -1,0 +1,132 @@
+package history
+
+import (
+	"encoding/json"
+
+	"gorm.io/gorm"
+
+	"holdfast/server/api"
+	"holdfast/server/internal/calendar"
+	"holdfast/server/internal/instant"
+	"holdfast/server/internal/model"
+	"holdfast/server/internal/operation"
+	"holdfast/server/internal/policy"
+	"holdfast/server/internal/validation"
+)
+
+// latestFilterDate keeps the day after a filter date within four-digit years.
+const latestFilterDate = "9000-01-01"
+
+const eventJSON = `json_object('id', id, 'companyId', company_id, 'mutationId', mutation_id, 'targetType', target_type,
+	'targetId', target_id, 'targetLabel', target_label, 'kind', kind, 'userId', user_id,
+	'actorName', (SELECT ` + model.UserNameSQL + ` FROM users WHERE users.id = user_id), 'at', at, 'receivedAt', received_at,
+	'detail', nullif(detail, ''), 'reason', reason, 'changes', json(changes), 'workerId', worker_id, 'workerName', worker_name,
+	'quantity', quantity, 'photoRef', photo_ref,
+	'inspection', json((SELECT ` + inspectionSummaryJSON + ` FROM inspections WHERE inspections.id = events.inspection_id)))`
+
+var (
+	workwearTargetTypes = []api.EventTargetType{
+		api.EventTargetTypeWorkwearStock, api.EventTargetTypeWorkwearIssue, api.EventTargetTypeHandover,
+	}
+	companyWideTargetTypes = []api.EventTargetType{
+		api.EventTargetTypeCompany, api.EventTargetTypeChecklist, api.EventTargetTypeWorkwearStock, api.EventTargetTypeRecall,
+	}
+)
+
+type eventFilter struct {
+	CompanyID string `json:"companyId" validate:"uuid"`
+	TargetID  string `json:"targetId" validate:"omitempty,uuid"`
+	WorkerID  string `json:"workerId" validate:"omitempty,uuid"`
+	Kind      string `json:"kind"`
+	UserID    string `json:"userId" validate:"omitempty,uuid"`
+	FromOn    string `json:"fromOn" validate:"omitempty,datetime=2006-01-02"`
+	ToOn      string `json:"toOn" validate:"omitempty,datetime=2006-01-02"`
+	Cursor    string `json:"cursor"`
+}
+
+// eventPage is an api.EventPage whose events are already JSON.
+type eventPage struct {
+	Events     []json.RawMessage `json:"events"`
+	NextCursor *string           `json:"nextCursor"`
+}
+
+func listEvents(tx *gorm.DB, userID string, filter eventFilter) (*eventPage, error) {
+	if err := validation.ValidateStruct(filter); err != nil {
+		return nil, err
+	}
+	if filter.Kind != "" && !api.EventKind(filter.Kind).Valid() {
+		return nil, operation.RefuseField("kind", api.FieldErrorCodeInvalid, "kind must be an EventKind")
+	}
+	actor, err := policy.LoadActor(tx, userID, filter.CompanyID)
+	if err != nil {
+		return nil, err
+	}
+	err = operation.GetFirstError(requireReadable(tx, actor, filter.TargetID), requireReadable(tx, actor, filter.WorkerID))
+	if err != nil {
+		return nil, err
+	}
+	query := selectReadableEvents(tx, actor)
+	if query, err = filterByTime(tx, filterByRecord(query, filter), filter); err != nil {
+		return nil, err
+	}
+	var page eventPage
+	page.Events, page.NextCursor, err = readPage(query.Order("at DESC, position DESC"))
+	return &page, err
+}
+
+// selectReadableEvents scopes an event by its target's current unit, so a record's whole history moves with it.
+func selectReadableEvents(tx *gorm.DB, actor policy.Actor) *gorm.DB {
+	query := tx.Table("events").Select("at, position, " + eventJSON + " AS record")
+	if !actor.HasPermission(policy.ManageMembers) {
+		query = query.Where("target_type <> ?", api.EventTargetTypeMembership)
+	}
+	if !actor.HasPermission(policy.ReadWorkwear) {
+		query = query.Where("target_type NOT IN ?", workwearTargetTypes)
+	}
+	if actor.IsBranchLimited() {
+		branchCondition, branchArgs := actor.BuildBranchCondition("(SELECT unit_id FROM record_scopes WHERE record_scopes.id = target_id)")
+		query = query.Where("(target_type IN ? OR "+branchCondition+")", append([]any{companyWideTargetTypes}, branchArgs...)...)
+	}
+	return query
+}
+
+func filterByRecord(query *gorm.DB, filter eventFilter) *gorm.DB {
+	companyCondition := "company_id = ?"
+	if filter.TargetID != "" || filter.WorkerID != "" {
+		// The unary plus keeps the planner off the company's index, which would scan every event.
+		companyCondition = "+company_id = ?"
+	}
+	query = query.Where(companyCondition, filter.CompanyID)
+	if filter.TargetID != "" {
+		query = query.Where("target_id = ?", filter.TargetID)
+	}
+	if filter.WorkerID != "" {
+		query = query.Where("(worker_id = ? OR target_id = ?)", filter.WorkerID, filter.WorkerID)
+	}
+	if filter.Kind != "" {
+		query = query.Where("kind = ?", filter.Kind)
+	}
+	if filter.UserID != "" {
+		query = query.Where("user_id = ?", filter.UserID)
+	}
+	return query
+}
+
+func filterByTime(tx, query *gorm.DB, filter eventFilter) (*gorm.DB, error) {
+	location, err := operation.LoadLocation(tx, filter.CompanyID)
+	if err != nil {
+		return nil, err
+	}
+	if filter.FromOn != "" {
+		query = query.Where("at >= ?", instant.Format(calendar.GetStartOfDay(filter.FromOn, location)))
+	}
+	if filter.ToOn != "" {
+		endOn := calendar.AddDays(min(filter.ToOn, latestFilterDate), 1)
+		query = query.Where("at < ?", instant.Format(calendar.GetStartOfDay(endOn, location)))
+	}
+	if filter.Cursor == "" {
+		return query, nil
+	}
+	position, err := decodeCursor(filter.Cursor)
+	return query.Where("(at, position) < (?, ?)", position.At, position.Position), err
+}

@@ -1,0 +1,104 @@
+package syncapi
+
+import (
+	"encoding/json"
+	"errors"
+	"time"
+
+	"gorm.io/gorm"
+
+	"holdfast/server/internal/changeset"
+	"holdfast/server/internal/mutation"
+	"holdfast/server/internal/operation"
+	"holdfast/server/internal/validation"
+)
+
+// pendingMutation is a decoded mutation, or the reason why it could not be decoded.
+type pendingMutation struct {
+	mutation.Mutation
+	decodeErr error
+}
+
+// pushResult is valid only once its transaction has committed, except for failedMutationID.
+type pushResult struct {
+	appliedMutationIDs []string
+	// refusal stopped the push. It is nil when every mutation is applied.
+	refusal error
+	// failedMutationID is the mutation that was refused or met a server error. It is empty when no single one did.
+	failedMutationID string
+	serverRecord     json.RawMessage
+}
+
+func decodeMutations(encodedMutations []json.RawMessage) []pendingMutation {
+	mutations := make([]pendingMutation, len(encodedMutations))
+	for index, encoded := range encodedMutations {
+		pending := &mutations[index]
+		if pending.decodeErr = validation.DecodeJSON(encoded, &pending.Mutation); pending.decodeErr != nil {
+			// Decoding may have stopped before the id, which the phone needs to set this mutation aside.
+			var identified struct{ ID string }
+			if json.Unmarshal(encoded, &identified) == nil {
+				pending.ID = identified.ID
+			}
+		}
+	}
+	return mutations
+}
+
+// pushMutations applies mutations in order until one is refused. An error means that tx must be rolled back.
+func (r *pushResult) pushMutations(tx *gorm.DB, userID, companyID string, now time.Time, mutations []pendingMutation) error {
+	ids := make([]string, len(mutations))
+	for index, pending := range mutations {
+		ids[index] = pending.ID
+	}
+	isApplied, err := mutation.FindApplied(tx, userID, ids)
+	if err != nil {
+		return err
+	}
+	// A lost acknowledgement is repeated even after the membership has ended.
+	for len(mutations) > 0 && isApplied[mutations[0].ID] {
+		r.appliedMutationIDs, mutations = append(r.appliedMutationIDs, mutations[0].ID), mutations[1:]
+		if len(mutations) == 0 {
+			return nil
+		}
+	}
+	err = operation.Run(tx, userID, companyID, now, func(op *operation.Operation) error {
+		return r.applyMutations(op, mutations, isApplied)
+	})
+	if changeset.IsRefusal(err) {
+		r.refusal = err
+		return nil
+	}
+	return err
+}
+
+func (r *pushResult) applyMutations(op *operation.Operation, mutations []pendingMutation, isApplied map[string]bool) error {
+	for _, pending := range mutations {
+		if !isApplied[pending.ID] {
+			err := pending.decodeErr
+			if err == nil {
+				err = mutation.Apply(op, pending.Mutation)
+			}
+			if err != nil {
+				r.failedMutationID = pending.ID
+				return r.keepRefusal(op.Tx, err)
+			}
+			isApplied[pending.ID] = true
+		}
+		r.appliedMutationIDs = append(r.appliedMutationIDs, pending.ID)
+	}
+	return nil
+}
+
+// keepRefusal returns nil for a refusal, so that the earlier mutations commit.
+func (r *pushResult) keepRefusal(tx *gorm.DB, err error) error {
+	if !changeset.IsRefusal(err) {
+		return err
+	}
+	r.refusal = err
+	refusal, hasDetails := errors.AsType[*operation.Refusal](err)
+	if !hasDetails || refusal.ServerRecord == nil {
+		return nil
+	}
+	r.serverRecord, err = GetRecordJSON(tx, refusal.ServerRecord.TargetType, refusal.ServerRecord.ID)
+	return err
+}
