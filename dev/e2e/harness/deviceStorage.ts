@@ -39,7 +39,7 @@ export async function createSignedInStorage(
   if (isSynced && isSignedIn(session)) {
     const { engine } = session.services;
     await engine.syncRecords();
-    const { errorCode } = engine.statusStore.getState();
+    const [errorCode] = Object.values(engine.statusStore.getState().errorCodes).filter(Boolean);
     if (errorCode) throw new Error(`The first sync for ${email} failed with ${errorCode}`);
   }
   await close();
