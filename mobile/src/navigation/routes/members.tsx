@@ -1,3 +1,7 @@
-export type MembersParamList = Record<never, never>;
+export type MembersParamList = {
+  Members: undefined;
+  InviteMember: undefined;
+  MemberDetail: { membershipId: string };
+};
 
 export const membersRoutes = <></>;

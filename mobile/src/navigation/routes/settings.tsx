@@ -1,3 +1,7 @@
-export type SettingsParamList = Record<never, never>;
+export type SettingsParamList = {
+  Settings: undefined;
+  EditProfile: undefined;
+  EditCompany: undefined;
+};
 
 export const settingsRoutes = <></>;
