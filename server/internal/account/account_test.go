@@ -115,3 +115,19 @@ func TestDeleteIsRefusedForTheLastAdminOfAnyCompany(t *testing.T) {
 
 	server.RequireNoWrite(t, func() { admin.Delete("/me").RequireError(http.StatusConflict, api.ErrorCodeLastAdmin) })
 }
+
+func TestDeleteLeavesSignedRecordsIntact(t *testing.T) {
+	org := apitest.StartOrganization(t)
+	inspector, itemID := org.AddInspector(), org.CreateItem(nil)
+	updateProfile(inspector.Client, apitest.Object{"qualification": "EN 365"})
+	reportRef := org.Company.UploadFile(inspector.Client, apitest.PDF)
+	inspectionID := inspector.Create("inspection.create",
+		org.BuildInspection(api.TargetTypeItem, itemID, api.VerdictFit, apitest.Object{"reportRef": reportRef}))
+	inspectionBefore := org.Get("/inspections/" + inspectionID).RequireStatus(http.StatusOK).Body
+
+	inspector.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	assert.JSONEq(t, string(inspectionBefore), string(org.Get("/inspections/"+inspectionID).Body))
+	assert.Equal(t, "inspector", org.GetLatestEvent(itemID).ActorName)
+	assert.Equal(t, apitest.PDF, org.Get("/files/"+reportRef).Body)
+}

@@ -6,10 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"holdfast/server/api"
-	"holdfast/server/internal/changeset"
 )
 
 // Object is a JSON object in a request.
@@ -95,14 +93,11 @@ func (c *Company) AddMember(role api.Role, unitID string) *Client {
 // CreateUnit returns the id of a new department. parentID is empty for a root unit.
 func (c *Company) CreateUnit(name, parentID string) string {
 	c.server.t.Helper()
-	unitID := uuid.NewString()
-	require.NoError(c.server.t, c.server.DB.Write(c.server.t.Context(), func(tx *gorm.DB) error {
-		return changeset.Apply(tx, c.ID, c.Admin.UserID, c.server.Clock.Now(), func(changes *changeset.Changeset) error {
-			return tx.Exec(`INSERT INTO units (id, company_id, parent_id, name, kind, sequence)
-				VALUES (?, ?, nullif(?, ''), ?, 'department', ?)`, unitID, c.ID, parentID, name, changes.AllocateSequence()).Error
-		})
-	}))
-	return unitID
+	payload := Object{"name": name, "kind": api.UnitKindDepartment}
+	if parentID != "" {
+		payload["parentId"] = parentID
+	}
+	return c.NewDevice(c.Admin).Create("unit.create", payload)
 }
 
 // UploadFile uploads content as member, and returns the new file's id.

@@ -64,7 +64,7 @@ func New(ctx context.Context, settings config.Config, clock clockwork.Clock, log
 	account.NewService(db, clock).RegisterRoutes(router)
 	companies.NewService(db, clock, sender, logger).RegisterRoutes(router)
 	fileService.RegisterRoutes(router)
-	registerDomainRoutes(router, db, clock)
+	registerDomainRoutes(router, db, clock, logger)
 
 	scheduledJobs := []jobs.Job{
 		{Name: "cleanup", Interval: jobInterval, Run: authService.DeleteExpired},

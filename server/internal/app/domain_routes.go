@@ -12,7 +12,7 @@ import (
 )
 
 // registerDomainRoutes adds the sync and history routes to a router that requires a session.
-func registerDomainRoutes(router fiber.Router, db *database.DB, clock clockwork.Clock) {
-	syncapi.RegisterRoutes(router, db, clock, slog.Default())
+func registerDomainRoutes(router fiber.Router, db *database.DB, clock clockwork.Clock, logger *slog.Logger) {
+	syncapi.RegisterRoutes(router, db, clock, logger)
 	history.RegisterRoutes(router, db)
 }

@@ -195,3 +195,19 @@ func TestScheduledBackupsShareUnchangedFiles(t *testing.T) {
 
 	assert.True(t, os.SameFile(copies[0], copies[1]))
 }
+
+func TestDeviceResyncsAfterARestoreAndReplaysTheInspectionThatTheBackupLacked(t *testing.T) {
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(nil)
+	backupDir := createBackup(t, org.Server)
+	inspection := org.NewCreation("inspection.create", org.BuildInspection(api.TargetTypeItem, itemID, api.VerdictUnfit, nil))
+	org.Push(inspection).RequireStatus(http.StatusOK)
+	org.Pull()
+
+	require.NoError(t, restoreBackup(t, org.Server, backupDir))
+
+	require.True(t, org.PullPage().IsFullResync)
+	require.Empty(t, org.GetItem(itemID).OpenDefects)
+	org.Push(inspection).RequireStatus(http.StatusOK)
+	assert.Len(t, org.GetItem(itemID).OpenDefects, 1)
+}
