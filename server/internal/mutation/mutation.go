@@ -38,7 +38,7 @@ func applyAndRecord(op *operation.Operation, mutation Mutation) error {
 	if err != nil {
 		return err
 	}
-	op.MutationID, op.OccurredAt, op.ResultVersion = mutation.ID, op.LimitToNow(mutation.OccurredAt).UTC(), 0
+	op.MutationID, op.OccurredAt, op.ResultVersion = mutation.ID, op.LimitToNow(mutation.OccurredAt), 0
 	if op.BaseVersion, err = resolveBaseVersion(op, mutation); err != nil {
 		return err
 	}

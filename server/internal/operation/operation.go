@@ -67,12 +67,12 @@ func (op *Operation) GetOccurredOn() string {
 	return calendar.GetDateInZone(op.OccurredAt, op.Location)
 }
 
-// LimitToNow returns the earlier of a phone's instant and the server's clock.
+// LimitToNow returns the earlier of a phone's instant and the server's clock, in UTC.
 func (op *Operation) LimitToNow(at time.Time) time.Time {
 	if at.After(op.Now) {
-		return op.Now
+		return op.Now.UTC()
 	}
-	return at
+	return at.UTC()
 }
 
 // RequireNotFuture refuses a date after the company's today. date may be nil.

@@ -31,7 +31,13 @@ func ApplyPatch[Fields any](op *Operation, entity model.Editable, fields *Fields
 		return nil, err
 	}
 	mergedValues := maps.Clone(oldValues)
-	maps.Copy(mergedValues, patch)
+	for field, value := range patch {
+		// encoding/json matches names in any letter case, which would change a field without listing the change.
+		if _, isKnown := oldValues[field]; !isKnown {
+			return nil, RefuseField(field, api.FieldErrorCodeUnknownField, "%s is not an editable field", field)
+		}
+		mergedValues[field] = value
+	}
 	mergedJSON, err := json.Marshal(mergedValues)
 	if err != nil {
 		return nil, err
@@ -40,7 +46,7 @@ func ApplyPatch[Fields any](op *Operation, entity model.Editable, fields *Fields
 	if err := validation.DecodeJSON(mergedJSON, &newFields); err != nil {
 		return nil, err
 	}
-	newValues, err := convertToPatch(newFields)
+	newValues, err := convertToPatch(&newFields)
 	if err != nil {
 		return nil, err
 	}
@@ -109,12 +115,17 @@ func joinDocumentNames(documents []any) string {
 	return strings.Join(names, ", ")
 }
 
-func convertToPatch(fields any) (Patch, error) {
+// convertToPatch returns every field of a struct as a decoded JSON value. One that `omitempty` drops is nil.
+func convertToPatch[Fields any](fields *Fields) (Patch, error) {
+	values := Patch{}
+	for field := range reflect.TypeFor[Fields]().Fields() {
+		name, _, _ := strings.Cut(field.Tag.Get("json"), ",")
+		values[name] = nil
+	}
 	encoded, err := json.Marshal(fields)
 	if err != nil {
 		return nil, err
 	}
-	var values Patch
 	err = json.Unmarshal(encoded, &values)
 	return values, err
 }

@@ -1,0 +1,115 @@
+package recalls_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"holdfast/server/api"
+	"holdfast/server/internal/apitest"
+)
+
+var serialRecall = apitest.Object{"manufacturer": "PETZL", "model": "avao", "serialFrom": "K-0098", "serialTo": "K-0147"}
+
+func TestRecallQuarantinesOnlyItemsInSerialRange(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	affectedID := org.CreateItem(apitest.Object{"serial": "K-0100"})
+	unaffectedIDs := []string{
+		org.CreateItem(apitest.Object{"serial": "K-0148"}), org.CreateItem(apitest.Object{"serial": "K-0100", "model": "Avao Bod"}), org.CreateItem(apitest.Object{"serial": "100"}),
+	}
+
+	recallID := org.Create("recall.create", serialRecall)
+
+	assert.Equal(t, []api.Defect{{ID: recallID, Kind: api.DefectKindRecall, At: apitest.StartTime}}, org.GetItem(affectedID).OpenDefects)
+	for _, itemID := range unaffectedIDs {
+		assert.Empty(t, org.GetItem(itemID).OpenDefects)
+	}
+}
+
+func TestRecallQuarantinesOnlyItemsInDateRange(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	affectedID, unaffectedID := org.CreateItem(apitest.Object{"manufacturedOn": "2021-09-30"}), org.CreateItem(apitest.Object{"manufacturedOn": "2021-10-01"})
+
+	org.Create("recall.create", apitest.Object{"manufacturer": "Petzl", "model": "Avao", "manufacturedFrom": "2021-01-01", "manufacturedTo": "2021-09-30"})
+
+	assert.Len(t, org.GetItem(affectedID).OpenDefects, 1)
+	assert.Empty(t, org.GetItem(unaffectedID).OpenDefects)
+}
+
+func TestRecallLeavesItemsOfAnotherCompany(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(apitest.Object{"serial": "K-0100"})
+
+	org.Server.CreateOrganization().Create("recall.create", serialRecall)
+
+	assert.Empty(t, org.GetItem(itemID).OpenDefects)
+}
+
+func TestItemAddedAfterRecallIsQuarantined(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	org.Create("recall.create", serialRecall)
+
+	itemID := org.AddManager(org.DepartmentAID).Create("item.create", org.BuildItem(apitest.Object{"serial": "K-0100"}))
+
+	assert.Len(t, org.GetItem(itemID).OpenDefects, 1)
+}
+
+func TestItemEditedIntoRecallIsQuarantined(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	org.Create("recall.create", serialRecall)
+	itemID := org.CreateItem(apitest.Object{"serial": "K-1000"})
+
+	org.Edit("item.update", itemID, apitest.Object{"serial": "K-0100"})
+
+	assert.Len(t, org.GetItem(itemID).OpenDefects, 1)
+}
+
+func TestItemRestoredAfterRecallIsQuarantined(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(apitest.Object{"serial": "K-0100"})
+	org.Edit("item.delete", itemID, nil)
+	org.Create("recall.create", serialRecall)
+
+	org.InspectItem(itemID, api.VerdictFit, nil)
+
+	assert.Len(t, org.GetItem(itemID).OpenDefects, 1)
+}
+
+func TestClearedItemStaysClearAfterUnrelatedEdit(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(apitest.Object{"serial": "K-0100"})
+	recallID := org.Create("recall.create", serialRecall)
+	org.InspectItem(itemID, api.VerdictFit, apitest.Object{"clearedDefectIds": []string{recallID}, "note": "Buckle replaced"})
+
+	org.Edit("item.update", itemID, apitest.Object{"notes": "Spare"})
+
+	assert.Empty(t, org.GetItem(itemID).OpenDefects)
+}
+
+func TestDeletedRecallKeepsDefectsAndFlagsNoNewItem(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	affectedID := org.CreateItem(apitest.Object{"serial": "K-0100"})
+
+	org.Apply("recall.delete", org.Create("recall.create", serialRecall), nil)
+
+	assert.Len(t, org.GetItem(affectedID).OpenDefects, 1)
+	assert.Empty(t, org.GetItem(org.CreateItem(apitest.Object{"serial": "K-0101"})).OpenDefects)
+}
+
+func TestInvalidSerialRangeIsRefused(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	for expectedRule, serialTo := range map[api.FieldErrorCode]any{
+		api.FieldErrorCodeReversedRange: "K-0097", api.FieldErrorCodeInvalid: "147", api.FieldErrorCodeRequired: nil,
+	} {
+		org.RequireFieldError(org.NewCreation("recall.create", apitest.Merge(serialRecall, apitest.Object{"serialTo": serialTo})), "serialTo", expectedRule)
+	}
+}
