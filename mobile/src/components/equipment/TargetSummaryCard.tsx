@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useStatusChip } from '@/components/status/useStatusChip';
+import { Pictogram, StatusChip, SummaryCard, SummaryFacts, Text } from '@/components/ui';
+import { useCompanyRecords } from '@/hooks/data';
+import { useStatusWindow } from '@/hooks/equipment/useStatusWindow';
+import { useFormats } from '@/i18n/useFormats';
+import { getTargetName, getTargetPictogram } from '@/lib/equipment/targetDisplay';
+import { getSummaryDescription, listSummaryFacts } from '@/lib/equipment/targetSummary';
+import { summarizeTargetStatus } from '@/lib/status';
+import type { Target } from '@/lib/targets';
+
+import { PhotoView } from './PhotoView';
+
+const PHOTO_SIZE = 84;
+const PICTOGRAM_SIZE = 60;
+
+/** The card that opens a detail screen: status, name, picture and three facts. */
+export function TargetSummaryCard({ target }: { target: Target }) {
+  const { t } = useTranslation('items');
+  const { t: tCatalog } = useTranslation('catalog');
+  const formats = useFormats();
+  const records = useCompanyRecords();
+  const statusWindow = useStatusWindow();
+  const getStatusChip = useStatusChip();
+  const summary = summarizeTargetStatus(records, target, statusWindow);
+  const chip = getStatusChip(summary.label);
+  const pictogram = getTargetPictogram(target);
+  const { photoRef } = target.record;
+  return (
+    <SummaryCard tone={chip.tone}>
+      <View className="flex-row gap-3">
+        <View className="flex-1 gap-0.5">
+          <View className="mb-2 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <StatusChip {...chip} />
+            {summary.isNeverInspected && (
+              <Text variant="caption">{tCatalog('status.neverInspected')}</Text>
+            )}
+          </View>
+          <Text variant="title">{getTargetName(target)}</Text>
+          <Text variant="secondary">{getSummaryDescription(t, tCatalog, target)}</Text>
+        </View>
+        {photoRef ? (
+          <PhotoView
+            fileRef={photoRef}
+            pictogram={pictogram}
+            size={PHOTO_SIZE}
+            accessibilityLabel={t('photo.view')}
+          />
+        ) : (
+          <Pictogram name={pictogram} size={PICTOGRAM_SIZE} />
+        )}
+      </View>
+      <SummaryFacts facts={listSummaryFacts(t, formats, records, target, statusWindow)} />
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { HistoryEvent } from '@/api/types';
+import { PhotoView } from '@/components/equipment/PhotoView';
+import { Text, TimelineEntry } from '@/components/ui';
+import { useFormats } from '@/i18n/useFormats';
+import { joinDetails } from '@/lib/equipment/targetDisplay';
+import { describeEvent, getEventTargetLabel } from '@/lib/history/eventText';
+import type { WithSyncState } from '@/sync/view/localHistory';
+
+import { getEventAppearance } from './eventAppearance';
+
+interface EventEntryProps {
+  event: WithSyncState<HistoryEvent>;
+  isLast: boolean;
+  /** Names the event's record, for a timeline that covers several. */
+  showsTarget?: boolean;
+}
+
+export function EventEntry({ event, isLast, showsTarget = false }: EventEntryProps) {
+  const { t } = useTranslation(['history', 'catalog']);
+  const formats = useFormats();
+  const { title, changeLines } = describeEvent(t, formats, event);
+  const { detail, photoRef, syncState } = event;
+  return (
+    <TimelineEntry title={title} isLast={isLast} {...getEventAppearance(event)}>
+      {showsTarget && (
+        <Text variant="secondary" color="primary">
+          {getEventTargetLabel(t, formats, event)}
+        </Text>
+      )}
+      <Text variant="secondary">
+        {joinDetails(event.actorName, formats.formatRecentInstant(event.at))}
+      </Text>
+      {changeLines.map((line) => (
+        <Text key={line} variant="caption" className="mt-1">
+          {line}
+        </Text>
+      ))}
+      {!!detail && (
+        <View className="mt-1.5 border-l-2 border-border pl-2.5">
+          <Text variant="secondary" color="primary">
+            {detail}
+          </Text>
+        </View>
+      )}
+      {!!photoRef && (
+        <View className="mt-2">
+          <PhotoView fileRef={photoRef} accessibilityLabel={t('viewPhoto')} />
+        </View>
+      )}
+      {syncState !== 'synced' && (
+        <Text
+          variant="captionStrong"
+          color={syncState === 'local' ? 'warning' : 'danger'}
+          className="mt-1"
+        >
+          {t(`syncState.${syncState}`)}
+        </Text>
+      )}
+    </TimelineEntry>
+  );
+}

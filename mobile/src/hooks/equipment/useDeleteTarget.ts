@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm, useToast } from '@/components/ui';
+import { useEnqueue } from '@/hooks/data';
+import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
+import type { Target } from '@/lib/targets';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+import { useFailureDialog } from './useFailureDialog';
+
+/**
+ * Returns a function that deletes a record after a confirmation, and resolves with whether it did.
+ * For a record with inspections it explains the block, and offers to retire it instead.
+ */
+export function useDeleteTarget() {
+  const { t } = useTranslation(['items', 'common']);
+  const navigation = useRootNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const showFailure = useFailureDialog();
+  const enqueue = useEnqueue();
+
+  async function explainBlock(target: Target): Promise<void> {
+    const title = t('delete.blockedTitle', { name: getTargetShortLabel(target) });
+    if (target.targetType === 'kit' || target.record.retiredOn) {
+      const confirmLabel = t('common:actions.close');
+      await confirm({ title, message: t('delete.blocked'), confirmLabel, cancelLabel: null });
+      return;
+    }
+    const message = t('delete.blockedRetire');
+    if (await confirm({ title, message, confirmLabel: t('actions.retire') }))
+      navigation.navigate('Retire', { targetType: target.targetType, targetId: target.record.id });
+  }
+
+  return async function deleteTarget(target: Target): Promise<boolean> {
+    const { targetType, record } = target;
+    if (record.inspectionCount > 0) {
+      await explainBlock(target);
+      return false;
+    }
+    const isConfirmed = await confirm({
+      title: t('delete.title', { name: getTargetShortLabel(target) }),
+      message: t(`delete.message.${targetType}`),
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return false;
+    try {
+      await enqueue({
+        type: `${targetType}.delete`,
+        recordId: record.id,
+        baseVersion: record.version,
+        payload: {},
+      });
+    } catch (error) {
+      await showFailure(t('delete.failed'), error);
+      return false;
+    }
+    showToast(t('delete.done'));
+    return true;
+  };
+}

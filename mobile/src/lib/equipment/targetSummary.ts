@@ -1,0 +1,73 @@
+import type { TFunction } from 'i18next';
+
+import type { Formats } from '@/i18n/formats';
+import { findBuiltInCategory } from '@/lib/categories';
+import type { CompanyRecords } from '@/lib/companyRecords';
+import { getLatestInspectedOn } from '@/lib/dueDate';
+import { findKitMembers } from '@/lib/lookups';
+import type { StatusWindow } from '@/lib/status';
+import type { Target } from '@/lib/targets';
+import { compareStrings } from '@/lib/text';
+
+import { joinDetails } from './targetDisplay';
+
+interface SummaryFact {
+  label: string;
+  value: string;
+  color?: 'warning' | 'danger';
+}
+
+export function getSummaryDescription(
+  t: TFunction<'items'>,
+  tCatalog: TFunction<'catalog'>,
+  { targetType, record }: Target,
+): string {
+  const tagText = t(record.tagUid ? 'summary.tagBound' : 'summary.noTag');
+  if (targetType === 'kit') return joinDetails(record.code, tagText);
+  if (targetType === 'fallSystem')
+    return joinDetails(tCatalog(`systemKind.${record.kind}`), tagText);
+  return joinDetails(record.manufacturer, findBuiltInCategory(record.category)?.standard, tagText);
+}
+
+function getDeadlineColor(date: string, window: StatusWindow): SummaryFact['color'] {
+  if (date < window.today) return 'danger';
+  return date <= window.dueThroughOn ? 'warning' : undefined;
+}
+
+/** When the record was inspected and is due next, then its expiry, installation date or member count. */
+export function listSummaryFacts(
+  t: TFunction<'items'>,
+  formats: Formats,
+  records: CompanyRecords,
+  { targetType, record }: Target,
+  window: StatusWindow,
+): SummaryFact[] {
+  const describeDate = (label: string, date: string | null | undefined): SummaryFact => ({
+    label,
+    value: date ? formats.formatDate(date) : t('summary.noDate'),
+  });
+  const describeDeadline = (label: string, date: string | null | undefined): SummaryFact => ({
+    ...describeDate(label, date),
+    color: date ? getDeadlineColor(date, window) : undefined,
+  });
+
+  if (targetType === 'kit') {
+    const dueDates = findKitMembers(records, record).map(({ nextDueOn }) => nextDueOn);
+    const inspectedOn =
+      record.lastInspection && formats.getInstantDate(record.lastInspection.doneOn);
+    return [
+      describeDate(t('summary.inspected'), inspectedOn),
+      describeDeadline(t('summary.nextDue'), dueDates.sort(compareStrings)[0]),
+      { label: t('summary.items'), value: formats.formatNumber(dueDates.length) },
+    ];
+  }
+  return [
+    describeDate(t('summary.inspected'), getLatestInspectedOn(record)),
+    record.retiredOn
+      ? describeDate(t('summary.retired'), record.retiredOn)
+      : describeDeadline(t('summary.nextDue'), record.nextDueOn),
+    targetType === 'item'
+      ? describeDeadline(t('summary.expires'), record.expiresOn)
+      : describeDate(t('summary.installed'), record.installedOn),
+  ];
+}
