@@ -1,3 +1,6 @@
-export type KitsParamList = Record<never, never>;
+export type KitsParamList = {
+  KitDetail: { kitId: string };
+  KitForm: { kitId?: string; tagUid?: string } | undefined;
+};
 
 export const kitsRoutes = <></>;
