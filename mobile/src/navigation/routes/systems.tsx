@@ -1,3 +1,6 @@
-export type SystemsParamList = Record<never, never>;
+export type SystemsParamList = {
+  FallSystemDetail: { fallSystemId: string };
+  FallSystemForm: { fallSystemId?: string; tagUid?: string } | undefined;
+};
 
 export const systemsRoutes = <></>;
