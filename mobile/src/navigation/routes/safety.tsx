@@ -1,3 +1,7 @@
-export type SafetyParamList = Record<never, never>;
+export type SafetyParamList = {
+  Quarantine: { targetType: 'item' | 'kit' | 'fallSystem'; targetId: string };
+  Service: { targetType: 'item' | 'fallSystem'; targetId: string };
+  Retire: { targetType: 'item' | 'fallSystem'; targetId: string };
+};
 
 export const safetyRoutes = <></>;
