@@ -1,4 +1,4 @@
-import type { DemoLogin } from '../services/devServiceTypes';
+import type { DemoLogin, InboxMessage } from '../services/devServiceTypes';
 import { fetchInbox } from './devServiceClient';
 import { CopyRow, PanelCard } from './PanelCard';
 import { usePolledValue } from './usePolledValue';
@@ -16,10 +16,16 @@ export function LoginsCard({ logins }: { logins: DemoLogin[] }) {
   );
 }
 
+/** Codes from before this page loaded, such as those that loaded the demo data, are spent. */
+function isSpentCode({ signInCode, receivedAt }: InboxMessage): boolean {
+  return signInCode !== null && Date.parse(receivedAt) < performance.timeOrigin;
+}
+
 export function InboxCard() {
-  const messages = usePolledValue(fetchInbox, INBOX_POLL_INTERVAL_MS) ?? [];
+  const inbox = usePolledValue(fetchInbox, INBOX_POLL_INTERVAL_MS) ?? [];
+  const messages = inbox.filter((message) => !isSpentCode(message));
   return (
-    <PanelCard title="Inbox" hint="Mail from the server, with the sign-in codes.">
+    <PanelCard title="Inbox" hint="Ask for a sign-in code in the app, and it appears here.">
       {messages.slice(0, VISIBLE_MESSAGE_COUNT).map((message) => {
         const detail = `${message.to} · ${new Date(message.receivedAt).toLocaleTimeString()}`;
         return message.signInCode ? (

@@ -18,7 +18,7 @@ import { createPdfViewer } from './pdfViewer';
 import { photoResizer } from './photoResizer';
 import { createReminderScheduler } from './reminderScheduler';
 import { deleteScratchDirectories } from './scratchFiles';
-import { createSecureStore } from './secureStore';
+import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { SignaturePad } from './SignaturePad';
 import type { DeviceAdapters } from './types';
@@ -47,7 +47,7 @@ export function createDeviceAdapters(apiBaseUrl: string): DeviceAdapters {
     SignaturePad,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     reminderScheduler: createReminderScheduler(),
-    secureStore: createSecureStore(keyValueStore),
+    secureStore,
     keyValueStore,
     connectivity: createConnectivity(apiBaseUrl, appLifecycle),
     appLifecycle,

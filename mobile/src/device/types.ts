@@ -218,7 +218,7 @@ export interface ReminderScheduler extends Permission {
   subscribeToTaps(listener: (companyId: string) => void): Unsubscribe;
 }
 
-/** Keys hold only letters, digits, `.`, `-` and `_`. Values do not survive a reinstall. */
+/** Keys hold only letters, digits, `.`, `-` and `_`. On iOS, values survive an uninstall. */
 export interface SecureStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
