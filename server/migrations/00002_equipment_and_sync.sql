@@ -229,7 +229,7 @@ CREATE TABLE recalls (
     deleted_at        TEXT
 ) STRICT;
 CREATE INDEX recalls_by_sequence ON recalls (company_id, sequence);
-CREATE INDEX recalls_by_model ON recalls (company_id, model_key);
+CREATE INDEX recalls_by_model ON recalls (model_key);
 
 -- garment_key is the case-folded garment type and size.
 CREATE TABLE workwear_stocks (
