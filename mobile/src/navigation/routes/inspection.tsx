@@ -1,3 +1,9 @@
-export type InspectionParamList = Record<never, never>;
+import type { TargetType } from '@/api/types';
+
+export type InspectionParamList = {
+  /** Starts an inspection, or resumes the target's draft. */
+  Inspection: { targetType: TargetType; targetId: string };
+  InspectionDetail: { inspectionId: string };
+};
 
 export const inspectionRoutes = <></>;

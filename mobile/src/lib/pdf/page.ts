@@ -1,0 +1,132 @@
+import type { CompanySnapshot, Language } from '@/api/types';
+
+import { html, type Html, type HtmlValue } from './html';
+import { PDF_STYLES } from './styles';
+
+interface PdfPage {
+  language: Language;
+  title: string;
+  subtitle: string;
+  company: Pick<CompanySnapshot, 'name' | 'address'>;
+  /** Identifies the document, and is repeated with `title` at the top of each page. */
+  reference: string;
+  body: HtmlValue;
+}
+
+/** Returns the HTML for `PdfPrinter`. A table's head is the one element that print engines repeat. */
+export function renderPdfPage({ language, title, subtitle, company, reference, body }: PdfPage) {
+  return html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta
+          http-equiv="Content-Security-Policy"
+          content="default-src 'none'; img-src data:; style-src 'unsafe-inline'"
+        />
+        <title>${title}</title>
+        ${{ markup: `<style>${PDF_STYLES}</style>` }}
+      </head>
+      <body>
+        <table class="page">
+          <thead>
+            <tr>
+              <td>
+                <div class="running"><span>Holdfast · ${title}</span><span>${reference}</span></div>
+              </td>
+            </tr>
+          </thead>
+          <tbody>
+            <tr>
+              <td>
+                <div class="masthead">
+                  <div>
+                    <h1>${title}</h1>
+                    <p class="secondary">${subtitle}</p>
+                  </div>
+                  <div class="company">
+                    <b>${company.name}</b>
+                    <p class="secondary note">${company.address}</p>
+                  </div>
+                </div>
+                ${body}
+              </td>
+            </tr>
+          </tbody>
+        </table>
+      </body>
+    </html>`.markup;
+}
+
+export interface PdfFact {
+  label: string;
+  value: string | null | undefined;
+  /** Takes a whole row, for a long text. */
+  isWide?: boolean;
+}
+
+/** Labelled values in four columns. A fact without a value is left out. */
+export function renderFacts(facts: readonly PdfFact[]): Html {
+  const cells = facts.map(
+    ({ label, value, isWide }) =>
+      !!value &&
+      html`<div class="${isWide && 'wide'}">
+        <p class="label">${label}</p>
+        <p class="note">${value}</p>
+      </div>`,
+  );
+  return html`<div class="facts">${cells}</div>`;
+}
+
+interface PdfTable {
+  /** Columns without `widthPercent` share the remaining width. */
+  columns: readonly { label: string; widthPercent?: number }[];
+  rows: readonly { cells: readonly HtmlValue[]; isFailed?: boolean }[];
+}
+
+export function renderTable({ columns, rows }: PdfTable): Html {
+  const headings = columns.map(
+    ({ label, widthPercent }) =>
+      html`<th style="${!!widthPercent && `width: ${widthPercent}%`}">${label}</th>`,
+  );
+  const bodyRows = rows.map(
+    ({ cells, isFailed }) =>
+      html`<tr class="${isFailed && 'failed'}">
+        ${cells.map((cell) => html`<td>${cell}</td>`)}
+      </tr>`,
+  );
+  return html`<table class="grid">
+    <thead>
+      <tr>
+        ${headings}
+      </tr>
+    </thead>
+    <tbody>
+      ${bodyRows}
+    </tbody>
+  </table>`;
+}
+
+interface PdfSignature {
+  statement: string;
+  name: string;
+  /** Lines under the name, such as a qualification. */
+  details: readonly (string | null | undefined)[];
+  imageDataUri: string;
+  /** Under the signature line. */
+  caption: string;
+}
+
+export function renderSignature(signature: PdfSignature): Html {
+  const details = signature.details.map((detail) => !!detail && html`<p>${detail}</p>`);
+  return html`<div class="signature">
+    <div>
+      <p class="secondary">${signature.statement}</p>
+      <h3>${signature.name}</h3>
+      ${details}
+    </div>
+    <figure>
+      <img src="${signature.imageDataUri}" alt="" />
+      <figcaption class="secondary">${signature.caption}</figcaption>
+    </figure>
+  </div>`;
+}
