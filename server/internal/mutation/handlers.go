@@ -18,12 +18,15 @@ import (
 	"holdfast/server/internal/workwear"
 )
 
-// applyFunc decodes and validates a payload, and calls its service.
-type applyFunc func(op *operation.Operation, recordID string, payload json.RawMessage) error
+// applyFunc is a service with its payload bound.
+type applyFunc func(op *operation.Operation, recordID string) error
+
+// decodeFunc decodes and validates a payload, and binds it to its service.
+type decodeFunc func(payload json.RawMessage) (applyFunc, error)
 
 type handler struct {
 	permission policy.Permission
-	apply      applyFunc
+	decode     decodeFunc
 }
 
 var handlersByType = map[string]handler{
@@ -90,32 +93,32 @@ var handlersByType = map[string]handler{
 	"handover.create": {policy.AssignEquipment, withPayload(handovers.CreateHandover)},
 }
 
-func withPayload[Payload any](service func(*operation.Operation, string, Payload) error) applyFunc {
-	return func(op *operation.Operation, recordID string, encoded json.RawMessage) error {
+func withPayload[Payload any](service func(*operation.Operation, string, Payload) error) decodeFunc {
+	return func(encoded json.RawMessage) (applyFunc, error) {
 		var payload Payload
 		if err := validation.DecodeJSON(encoded, &payload); err != nil {
-			return err
+			return nil, err
 		}
-		return service(op, recordID, payload)
+		return func(op *operation.Operation, recordID string) error { return service(op, recordID, payload) }, nil
 	}
 }
 
-func withEmptyPayload(service func(*operation.Operation, string) error) applyFunc {
-	return withPayload(func(op *operation.Operation, recordID string, _ api.EmptyPayload) error {
-		return service(op, recordID)
-	})
+func withEmptyPayload(service applyFunc) decodeFunc {
+	return func(encoded json.RawMessage) (applyFunc, error) {
+		return service, validation.DecodeJSON(encoded, new(api.EmptyPayload))
+	}
 }
 
-// withPatch validates against Payload, and passes on a Patch, which can tell null from absent.
-func withPatch[Payload any](service func(*operation.Operation, string, operation.Patch) error) applyFunc {
-	return func(op *operation.Operation, recordID string, encoded json.RawMessage) error {
+// withPatch validates against Payload, and binds a Patch, which can tell null from absent.
+func withPatch[Payload any](service func(*operation.Operation, string, operation.Patch) error) decodeFunc {
+	return func(encoded json.RawMessage) (applyFunc, error) {
 		if err := validation.DecodeJSON(encoded, new(Payload)); err != nil {
-			return err
+			return nil, err
 		}
 		var patch operation.Patch
 		if err := json.Unmarshal(encoded, &patch); err != nil {
-			return err
+			return nil, err
 		}
-		return service(op, recordID, patch)
+		return func(op *operation.Operation, recordID string) error { return service(op, recordID, patch) }, nil
 	}
 }

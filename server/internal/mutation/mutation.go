@@ -4,14 +4,17 @@ package mutation
 
 import (
 	"encoding/json"
+	"sync"
 	"time"
 
 	"holdfast/server/api"
 	"holdfast/server/internal/operation"
+	"holdfast/server/internal/policy"
+	"holdfast/server/internal/validation"
 )
 
-// Mutation is the envelope of every mutation type.
-type Mutation struct {
+// envelope holds the fields of every mutation type.
+type envelope struct {
 	ID             string          `json:"id" validate:"uuid"`
 	Type           string          `json:"type" validate:"max=60"`
 	RecordID       string          `json:"recordId" validate:"uuid"`
@@ -21,29 +24,62 @@ type Mutation struct {
 	Payload        json.RawMessage `json:"payload" validate:"required"`
 }
 
-// Apply applies a mutation that was not applied before, whole or not at all. Its errors are those of RunAtomically.
-func Apply(op *operation.Operation, mutation Mutation) error {
-	return op.RunAtomically(func() error { return applyAndRecord(op, mutation) })
+// Mutation is a decoded mutation. One that is not valid is refused when its turn comes in Apply.
+type Mutation struct {
+	envelope
+	// permission is empty when the envelope is not valid.
+	permission policy.Permission
+	apply      applyFunc
+	decodeErr  error
 }
 
-func applyAndRecord(op *operation.Operation, mutation Mutation) error {
-	handler, isKnown := handlersByType[mutation.Type]
-	if !isKnown {
-		return operation.Refuse(api.ErrorCodeUnknownMutationType, "type %q is not known", mutation.Type)
+// DecodeAll decodes and validates mutations in parallel. It reads no state, so call it before taking the write lock.
+func DecodeAll(encodedMutations []json.RawMessage) []Mutation {
+	mutations := make([]Mutation, len(encodedMutations))
+	var decoders sync.WaitGroup
+	for index, encoded := range encodedMutations {
+		decoders.Go(func() { mutations[index].decodeErr = mutations[index].decode(encoded) })
 	}
-	err := operation.GetFirstError(
-		op.Actor.RequirePermission(handler.permission),
-		operation.ValidateInstant("occurredAt", mutation.OccurredAt),
-	)
+	decoders.Wait()
+	return mutations
+}
+
+func (m *Mutation) decode(encoded json.RawMessage) error {
+	if err := validation.DecodeJSON(encoded, &m.envelope); err != nil {
+		// Decoding may have stopped before the id, which the phone needs to set this mutation aside.
+		var identified struct{ ID string }
+		if json.Unmarshal(encoded, &identified) == nil {
+			m.ID = identified.ID
+		}
+		return err
+	}
+	handler, isKnown := handlersByType[m.Type]
+	if !isKnown {
+		return operation.Refuse(api.ErrorCodeUnknownMutationType, "type %q is not known", m.Type)
+	}
+	apply, err := handler.decode(m.Payload)
+	m.permission, m.apply = handler.permission, apply
+	return operation.GetFirstError(operation.ValidateInstant("occurredAt", m.OccurredAt), err)
+}
+
+// Apply applies a mutation that was not applied before, whole or not at all. Its errors are those of RunAtomically.
+func Apply(op *operation.Operation, mutation Mutation) error {
+	if mutation.permission == "" && mutation.decodeErr != nil {
+		return mutation.decodeErr
+	}
+	if err := operation.GetFirstError(op.Actor.RequirePermission(mutation.permission), mutation.decodeErr); err != nil {
+		return err
+	}
+	baseVersion, err := resolveBaseVersion(op, mutation)
 	if err != nil {
 		return err
 	}
-	op.MutationID, op.OccurredAt, op.ResultVersion = mutation.ID, op.LimitToNow(mutation.OccurredAt), 0
-	if op.BaseVersion, err = resolveBaseVersion(op, mutation); err != nil {
-		return err
-	}
-	if err := handler.apply(op, mutation.RecordID, mutation.Payload); err != nil {
-		return err
-	}
-	return insertApplied(op, mutation)
+	op.MutationID, op.OccurredAt = mutation.ID, op.LimitToNow(mutation.OccurredAt)
+	op.BaseVersion, op.ResultVersion = baseVersion, 0
+	return op.RunAtomically(func() error {
+		if err := mutation.apply(op, mutation.RecordID); err != nil {
+			return err
+		}
+		return insertApplied(op, mutation)
+	})
 }

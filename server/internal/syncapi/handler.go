@@ -16,6 +16,7 @@ import (
 	"holdfast/server/internal/auth"
 	"holdfast/server/internal/database"
 	"holdfast/server/internal/httpserver"
+	"holdfast/server/internal/mutation"
 	"holdfast/server/internal/operation"
 	"holdfast/server/internal/validation"
 )
@@ -69,7 +70,7 @@ func (h handler) handlePush(c *fiber.Ctx) error {
 	if err := validation.DecodeJSON(body, &request); err != nil {
 		return err
 	}
-	mutations := decodeMutations(request.Mutations)
+	mutations := mutation.DecodeAll(request.Mutations)
 	result := pushResult{appliedMutationIDs: []string{}}
 	err = h.db.Write(c.UserContext(), func(tx *gorm.DB) error {
 		return result.pushMutations(tx, auth.GetUserID(c), request.CompanyID, h.clock.Now(), mutations)

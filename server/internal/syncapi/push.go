@@ -10,14 +10,7 @@ import (
 	"holdfast/server/internal/changeset"
 	"holdfast/server/internal/mutation"
 	"holdfast/server/internal/operation"
-	"holdfast/server/internal/validation"
 )
-
-// pendingMutation is a decoded mutation, or the reason why it could not be decoded.
-type pendingMutation struct {
-	mutation.Mutation
-	decodeErr error
-}
 
 // pushResult is valid only once its transaction has committed, except for failedMutationID.
 type pushResult struct {
@@ -29,23 +22,8 @@ type pushResult struct {
 	serverRecord     json.RawMessage
 }
 
-func decodeMutations(encodedMutations []json.RawMessage) []pendingMutation {
-	mutations := make([]pendingMutation, len(encodedMutations))
-	for index, encoded := range encodedMutations {
-		pending := &mutations[index]
-		if pending.decodeErr = validation.DecodeJSON(encoded, &pending.Mutation); pending.decodeErr != nil {
-			// Decoding may have stopped before the id, which the phone needs to set this mutation aside.
-			var identified struct{ ID string }
-			if json.Unmarshal(encoded, &identified) == nil {
-				pending.ID = identified.ID
-			}
-		}
-	}
-	return mutations
-}
-
 // pushMutations applies mutations in order until one is refused. An error means that tx must be rolled back.
-func (r *pushResult) pushMutations(tx *gorm.DB, userID, companyID string, now time.Time, mutations []pendingMutation) error {
+func (r *pushResult) pushMutations(tx *gorm.DB, userID, companyID string, now time.Time, mutations []mutation.Mutation) error {
 	ids := make([]string, len(mutations))
 	for index, pending := range mutations {
 		ids[index] = pending.ID
@@ -71,14 +49,10 @@ func (r *pushResult) pushMutations(tx *gorm.DB, userID, companyID string, now ti
 	return err
 }
 
-func (r *pushResult) applyMutations(op *operation.Operation, mutations []pendingMutation, isApplied map[string]bool) error {
+func (r *pushResult) applyMutations(op *operation.Operation, mutations []mutation.Mutation, isApplied map[string]bool) error {
 	for _, pending := range mutations {
 		if !isApplied[pending.ID] {
-			err := pending.decodeErr
-			if err == nil {
-				err = mutation.Apply(op, pending.Mutation)
-			}
-			if err != nil {
+			if err := mutation.Apply(op, pending); err != nil {
 				r.failedMutationID = pending.ID
 				return r.keepRefusal(op.Tx, err)
 			}

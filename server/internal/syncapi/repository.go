@@ -54,7 +54,7 @@ func getLastSequence(tx *gorm.DB, companyID string) (int64, error) {
 }
 
 func getScope(tx *gorm.DB, actor policy.Actor) (api.SyncScope, error) {
-	scope := api.SyncScope{Role: api.Role(actor.Role), AncestorUnits: []api.AncestorUnit{}, UnitManagers: []api.UnitManager{}}
+	scope := api.SyncScope{Role: actor.Role, AncestorUnits: []api.AncestorUnit{}, UnitManagers: []api.UnitManager{}}
 	if actor.IsBranchLimited() {
 		path, err := units.ListPath(tx, actor.BranchUnitID)
 		if err != nil {
