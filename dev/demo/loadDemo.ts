@@ -13,7 +13,7 @@ export const UNKNOWN_TAG_UID = '04F1E2D3C4B5A6';
 
 const LOGINS: DemoLogin[] = [
   createLogin(ACCOUNTS.admin, 'Admin of Altavia Access'),
-  createLogin(ACCOUNTS.manager, 'Manager of its Rope access department'),
+  createLogin(ACCOUNTS.manager, 'Manager of the Rope access department'),
   createLogin(ACCOUNTS.inspector, 'Inspector with two client companies'),
 ];
 

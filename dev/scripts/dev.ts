@@ -84,10 +84,12 @@ async function startServices(services: ServiceGroup): Promise<void> {
   const state = openDevState();
   const inbox = new Inbox();
   const logMail = createLogger('mail');
+  let isDemoLoaded = false;
   const sink = services.add(
     await startSmtpSink((message) => {
       const { to, subject, signInCode } = inbox.addMessage(message);
-      logMail(`${to}: ${signInCode ? `sign-in code ${signInCode}` : subject}`);
+      // Loading the demo uses its codes up, so printing them would mislead.
+      if (isDemoLoaded) logMail(`${to}: ${signInCode ? `sign-in code ${signInCode}` : subject}`);
     }),
   );
   services.addProcess(
@@ -103,6 +105,7 @@ async function startServices(services: ServiceGroup): Promise<void> {
     }),
   );
   const demo = await loadDemoOnce(state, { apiUrl: API_URL, inbox });
+  isDemoLoaded = true;
   const devService = services.add(
     await startDevService({
       port: PORTS.devService,
