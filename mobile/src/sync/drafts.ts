@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Clock, UuidGenerator } from '@/device/types';
+import type { DeviceAdapters } from '@/device/types';
 
 import { createMutex } from './mutex';
 import type { UserStorage } from './storage/userStorage';
@@ -67,10 +67,14 @@ function isDraftOfType<Value>(draft: Draft, type: DraftType<Value>): draft is Dr
 
 export async function openDraftStore(
   storage: UserStorage,
-  { clock, uuidGenerator }: { clock: Clock; uuidGenerator: UuidGenerator },
+  {
+    clock,
+    uuidGenerator,
+    crashReporter,
+  }: Pick<DeviceAdapters, 'clock' | 'uuidGenerator' | 'crashReporter'>,
 ): Promise<DraftStore> {
   const draftStorage = storage.openNamespace<Draft>('drafts', FORMAT_VERSION);
-  const storedDrafts = await draftStorage.readAll();
+  const storedDrafts = await draftStorage.readAllIntact(crashReporter.recordError);
   const store = createStore<DraftsState>(() => ({
     draftsByKey: new Map(storedDrafts.map((draft) => [getKeyOfDraft(draft), draft])),
   }));

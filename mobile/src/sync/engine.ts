@@ -60,7 +60,7 @@ export async function openSyncEngine({
   const listCompanyIds = () => me.memberships.map(({ company }) => company.id);
   const isCompanyActive = (companyId: string) => !isStopped && listCompanyIds().includes(companyId);
 
-  const retention = await openRetention(storage, clock);
+  const retention = await openRetention(storage, devices);
   const outbox = await openOutbox(storage, retention.lastSequence);
   const drafts = await openDraftStore(storage, devices);
   await drafts

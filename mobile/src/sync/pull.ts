@@ -4,6 +4,7 @@ import type { Clock } from '@/device/types';
 import { createCompanyRecords, type CompanyRecords } from '@/lib/companyRecords';
 
 import type { UploadQueue } from './files/uploadQueue';
+import { createMutex } from './mutex';
 import type { Outbox } from './outbox/outbox';
 import { isRetainedMutation, type Retention } from './outbox/retention';
 import type { QueryCache } from './queryCache';
@@ -68,6 +69,8 @@ export function createPuller(options: PullerOptions) {
   const { api, outbox, retention, replicas, queryCache, isCompanyActive, onFullResync } = options;
   // Kept across failures, so that a long first pull on a weak connection resumes where it stopped.
   const progressByCompanyId = new Map<string, PullProgress>();
+  // Settling against the old replica during a replay would take the replayed entries out again.
+  const runExclusive = createMutex();
 
   function getProgress(companyId: string): PullProgress {
     const base = replicas.get(companyId);
@@ -117,8 +120,8 @@ export function createPuller(options: PullerOptions) {
         appliedMutationIds: appliedIds,
       });
       await onFullResync(companyId, base?.epoch === epoch);
-      if (!isCompanyActive(companyId)) return;
     }
+    if (!isCompanyActive(companyId)) return;
 
     const appliedMutationIds = outbox
       .listEntries(companyId)
@@ -148,12 +151,15 @@ export function createPuller(options: PullerOptions) {
       const progress = addPage(previousProgress, page);
       if (!page.hasMore) {
         progressByCompanyId.delete(companyId);
-        return completePull(companyId, progress, page, acknowledgedIds);
+        return runExclusive(() => completePull(companyId, progress, page, acknowledgedIds));
       }
       progressByCompanyId.set(companyId, progress);
     }
     progressByCompanyId.delete(companyId);
   }
 
-  return { pullCompany, settleOutbox };
+  return {
+    pullCompany,
+    settleOutbox: (companyId: string) => runExclusive(() => settleOutbox(companyId)),
+  };
 }

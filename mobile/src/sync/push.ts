@@ -7,6 +7,8 @@ import type { Outbox } from './outbox/outbox';
 import type { OutboxEntry } from './outbox/types';
 
 const MAX_BATCH_SIZE = 200;
+/** A full batch can time out on a weak connection for ever, so a pass starts small after no answer. */
+const BATCH_SIZE_AFTER_NETWORK_FAILURE = 20;
 const MAX_INTERNAL_ERROR_COUNT = 5;
 
 interface PusherOptions {
@@ -26,6 +28,7 @@ interface PushPass {
 /** Returns a function that sends all that a company can send, and rejects on a failure that a retry can mend. */
 export function createPusher({ api, outbox, clock, onAnswered }: PusherOptions) {
   const internalErrorCounts = new Map<string, number>();
+  let initialBatchSize = MAX_BATCH_SIZE;
 
   function markFailed(failedEntries: readonly OutboxEntry[], error: ApiError): Promise<void> {
     const mutations = new Set(failedEntries.map((entry) => entry.mutation));
@@ -60,6 +63,8 @@ export function createPusher({ api, outbox, clock, onAnswered }: PusherOptions) 
     if (namedEntry && error.status === 500 && recordInternalError(namedEntry.mutation.id)) {
       return markFailed([namedEntry], error);
     }
+    if (error.kind === 'network' || error.status === 408)
+      initialBatchSize = BATCH_SIZE_AFTER_NETWORK_FAILURE;
     if (!error.isPermanent) throw error;
 
     if (namedEntry && isAwaitingTarget(namedEntry, error)) {
@@ -98,7 +103,8 @@ export function createPusher({ api, outbox, clock, onAnswered }: PusherOptions) 
   }
 
   return async function pushCompany(companyId: string): Promise<void> {
-    const pass: PushPass = { batchSize: MAX_BATCH_SIZE, deferredMutationIds: new Set() };
+    const pass: PushPass = { batchSize: initialBatchSize, deferredMutationIds: new Set() };
+    initialBatchSize = MAX_BATCH_SIZE;
     for (;;) {
       const batch = selectSendableEntries(
         outbox.listEntries(companyId),

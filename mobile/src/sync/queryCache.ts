@@ -1,8 +1,8 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type DehydrateOptions, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 
@@ -15,29 +15,44 @@ const STALE_TIME_MS = 30_000;
 
 /** Leaves room under the storage limit for the escaping that nesting the text in JSON adds. */
 const MAX_PERSISTED_BYTES = 240_000;
+const MAX_PERSISTED_QUERY_BYTES = MAX_PERSISTED_BYTES / 2;
 
 /** Queries under this key are persisted, refetched after a pull and purged with the company. */
 export function getCompanyQueryKey(companyId: string, ...parts: unknown[]): unknown[] {
   return [COMPANY_KEY_ROOT, companyId, ...parts];
 }
 
-/** Keeps the most recently fetched queries that fit. */
+function isCompanyQuery({ queryKey }: { queryKey: QueryKey }): boolean {
+  return queryKey[0] === COMPANY_KEY_ROOT;
+}
+
+const DEHYDRATE_OPTIONS: DehydrateOptions = {
+  shouldDehydrateQuery: (query) => isCompanyQuery(query) && query.state.data !== undefined,
+  shouldDehydrateMutation: () => false,
+};
+
+/** Keeps the most recently fetched queries, up to the first that no longer fits. */
 function serializeWithinLimit(client: PersistedClient): string {
-  const encoder = new TextEncoder();
+  const newestFirst = [...client.clientState.queries].sort(
+    (left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt,
+  );
+  const queries: typeof newestFirst = [];
   let remainingBytes = MAX_PERSISTED_BYTES;
-  const queries = [...client.clientState.queries]
-    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+  for (const source of newestFirst) {
     // A failed refetch leaves the data valid, and its error would not survive JSON.
-    .map((query) => ({
-      ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
-    }))
-    .filter((query) => {
-      const byteCount = encoder.encode(JSON.stringify(query)).length;
-      if (byteCount > remainingBytes) return false;
-      remainingBytes -= byteCount;
-      return true;
-    });
+    const state = {
+      ...source.state,
+      status: 'success' as const,
+      error: null,
+      fetchFailureReason: null,
+    };
+    const query = { ...source, state, promise: undefined };
+    const byteCount = new TextEncoder().encode(JSON.stringify(query)).length;
+    if (byteCount > MAX_PERSISTED_QUERY_BYTES) continue;
+    if (byteCount > remainingBytes) break;
+    remainingBytes -= byteCount;
+    queries.push(query);
+  }
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
@@ -79,14 +94,10 @@ export async function openQueryCache(
   });
 
   await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(reportError);
-  const stopPersisting = persistQueryClientSubscribe({
-    queryClient,
-    persister,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ queryKey, state }) =>
-        queryKey[0] === COMPANY_KEY_ROOT && state.data !== undefined,
-      shouldDehydrateMutation: () => false,
-    },
+  // Not `persistQueryClientSubscribe`: that saves on every cache event, such as a thumbnail's.
+  const stopPersisting = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (!isCompanyQuery(query) || (type !== 'updated' && type !== 'removed')) return;
+    void persistQueryClientSave({ queryClient, persister, dehydrateOptions: DEHYDRATE_OPTIONS });
   });
 
   return {

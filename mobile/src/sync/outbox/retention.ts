@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Mutation } from '@/api/types';
-import type { Clock } from '@/device/types';
+import type { Clock, DeviceAdapters } from '@/device/types';
 
 import { createMutex } from '../mutex';
 import type { UserStorage } from '../storage/userStorage';
@@ -35,7 +35,10 @@ export interface Retention {
   remove(entries: readonly RetainedEntry[]): Promise<void>;
 }
 
-export async function openRetention(storage: UserStorage, clock: Clock): Promise<Retention> {
+export async function openRetention(
+  storage: UserStorage,
+  { clock, crashReporter }: Pick<DeviceAdapters, 'clock' | 'crashReporter'>,
+): Promise<Retention> {
   const entryStorage = storage.openNamespace<RetainedEntry>('retained', FORMAT_VERSION);
   const store = createStore<RetentionState>(() => ({ entries: [] }));
   const runExclusive = createMutex();
@@ -52,7 +55,11 @@ export async function openRetention(storage: UserStorage, clock: Clock): Promise
     lastSequence: storedKeys.reduce((maximum, key) => Math.max(maximum, Number(key)), 0),
     load: () =>
       runExclusive(async () => {
-        if (!isLoaded) store.setState({ entries: sortBySequence(await entryStorage.readAll()) });
+        if (!isLoaded) {
+          // These are spare copies, so a damaged one must not stop the pull that needs the others.
+          const entries = await entryStorage.readAllIntact(crashReporter.recordError);
+          store.setState({ entries: sortBySequence(entries) });
+        }
         isLoaded = true;
         return store.getState().entries;
       }),

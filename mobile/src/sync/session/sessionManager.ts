@@ -25,7 +25,7 @@ export interface SessionActions {
   switchCompany(companyId: string): Promise<void>;
   /** Fetches the profile and the memberships again. */
   refreshAccount(): Promise<void>;
-  /** Works offline. Unsent work and drafts stay for this user's next sign-in. */
+  /** Works offline and from `storageError`. Unsent work and drafts stay for this user's next sign-in. */
   signOut(): Promise<void>;
   /** Also erases this user's data from the phone, unsent work included. */
   deleteAccount(): Promise<void>;
@@ -113,7 +113,6 @@ export function createSessionManager({
           .catch(() => undefined);
       await reminderScheduler.replaceReminders([]).catch(crashReporter.recordError);
       await session.close({ shouldPurge: reason === 'signedOut' }).catch(crashReporter.recordError);
-      if (reason === 'deleted') await session.eraseData().catch(crashReporter.recordError);
       crashReporter.setUserId(null);
     });
   }
@@ -163,12 +162,18 @@ export function createSessionManager({
 
     switchCompany: async (companyId) => getUserSession().switchCompany(companyId),
     refreshAccount: async () => getUserSession().refreshAccount(),
-    signOut: () => endSession(userSession, 'signedOut'),
+    async signOut() {
+      if (userSession) return endSession(userSession, 'signedOut');
+      await tokenStorage.removeToken();
+      store.setState({ status: 'signedOut', expiredEmail: null }, true);
+    },
 
     async deleteAccount() {
       const session = getUserSession();
       await session.services.api.deleteMe();
       await endSession(session, 'deleted');
+      // Apart from `endSession`, because a 401 of a running sync may have ended the session first.
+      await runExclusive(session.eraseData).catch(crashReporter.recordError);
     },
   };
 

@@ -21,6 +21,8 @@ export interface StorageNamespace<Value> {
   /** Rejects if a key is missing. */
   readMany(keys: readonly string[]): Promise<Value[]>;
   readAll(): Promise<Value[]>;
+  /** Like `readAll`, but passes over a value that does not parse, which stays on disk. */
+  readAllIntact(onDamaged: (error: StorageError) => void): Promise<Value[]>;
   write(key: string, value: Value): Promise<void>;
   /** Not atomic: after a rejection, any subset of `entries` may be stored. */
   writeMany(entries: readonly (readonly [string, Value])[]): Promise<void>;
@@ -100,12 +102,14 @@ export function createUserStorage(keyValueStore: KeyValueStore, userId: string):
       );
     }
 
-    async function readMany(keys: readonly string[]): Promise<Value[]> {
+    async function readTexts(keys: readonly string[]): Promise<(string | null)[]> {
       if (keys.length === 0) return [];
-      return runRead(async () => {
-        const pairs = await keyValueStore.multiGet(keys.map((key) => prefix + key));
-        return pairs.map(([, text]) => parseValue(text));
-      });
+      const pairs = await runRead(() => keyValueStore.multiGet(keys.map((key) => prefix + key)));
+      return pairs.map(([, text]) => text);
+    }
+
+    function readMany(keys: readonly string[]): Promise<Value[]> {
+      return runRead(async () => (await readTexts(keys)).map(parseValue));
     }
 
     async function writeMany(entries: readonly (readonly [string, Value])[]): Promise<void> {
@@ -123,6 +127,19 @@ export function createUserStorage(keyValueStore: KeyValueStore, userId: string):
         }),
       readMany,
       readAll: async () => readMany(await listKeys()),
+      async readAllIntact(onDamaged) {
+        const texts = await readTexts(await listKeys());
+        return texts.flatMap((text) => {
+          try {
+            return [parseValue(text)];
+          } catch (cause) {
+            onDamaged(
+              new StorageError('storageRead', `A value of namespace ${name} is damaged`, cause),
+            );
+            return [];
+          }
+        });
+      },
       write: (key, value) => writeMany([[key, value]]),
       writeMany,
       async removeMany(keys) {

@@ -1,6 +1,6 @@
-import type { FallSystem, Item, Mutation } from '@/api/types';
+import type { FallSystem, Item, Kit, Mutation } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
-import type { RecordTable } from '@/lib/records';
+import type { IdentifiedRecord, RecordTable } from '@/lib/records';
 
 import { applyMutation, type MutationContext } from '../reducers';
 
@@ -22,17 +22,31 @@ function mergeWorseFacts<Equipment extends Item | FallSystem>(
   };
 }
 
-function mergeWorseTable<Equipment extends Item | FallSystem>(
-  current: RecordTable<Equipment>,
-  attempted: RecordTable<Equipment>,
-): RecordTable<Equipment> {
-  const mergedRecords: Equipment[] = [];
+/** A system shows its worst component, so one that was added in vain still counts. */
+function mergeWorseItem(current: Item, attempted: Item): Item {
+  return {
+    ...mergeWorseFacts(current, attempted),
+    systemId: current.systemId ?? attempted.systemId,
+  };
+}
+
+/** A kit shows its worst member, so one that was added in vain still counts. */
+function mergeWorseKit(current: Kit, attempted: Kit): Kit {
+  return { ...current, memberIds: [...new Set([...current.memberIds, ...attempted.memberIds])] };
+}
+
+function mergeChangedRecords<Value extends IdentifiedRecord>(
+  current: RecordTable<Value>,
+  attempted: RecordTable<Value>,
+  merge: (currentRecord: Value, attemptedRecord: Value) => Value,
+): RecordTable<Value> {
+  const mergedRecords: Value[] = [];
   attempted.shards.forEach((shard, shardIndex) => {
     if (shard === current.shards[shardIndex]) return;
     shard.forEach((attemptedRecord) => {
       const currentRecord = current.get(attemptedRecord.id);
       if (currentRecord && currentRecord !== attemptedRecord) {
-        mergedRecords.push(mergeWorseFacts(currentRecord, attemptedRecord));
+        mergedRecords.push(merge(currentRecord, attemptedRecord));
       }
     });
   });
@@ -49,7 +63,8 @@ export function applyFailedMutation(
   if (VISIBLE_CREATE_PATTERN.test(mutation.type)) return attempted;
   return {
     ...records,
-    items: mergeWorseTable(records.items, attempted.items),
-    fallSystems: mergeWorseTable(records.fallSystems, attempted.fallSystems),
+    items: mergeChangedRecords(records.items, attempted.items, mergeWorseItem),
+    kits: mergeChangedRecords(records.kits, attempted.kits, mergeWorseKit),
+    fallSystems: mergeChangedRecords(records.fallSystems, attempted.fallSystems, mergeWorseFacts),
   };
 }
