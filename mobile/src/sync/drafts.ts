@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DeviceAdapters } from '@/device/types';
+import { createMutex } from '@/lib/mutex';
 
-import { createMutex } from './mutex';
 import type { UserStorage } from './storage/userStorage';
 
 const FORMAT_VERSION = 1;

@@ -1,12 +1,12 @@
 import type { Mutation } from '@/api/types';
 import type { Clock, UuidGenerator } from '@/device/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
+import { createMutex } from '@/lib/mutex';
 import type { Refusal } from '@/lib/refusal';
 import { findTargetById, getTargetLabel } from '@/lib/targets';
 
 import type { DraftAddress, DraftStore } from './drafts';
 import type { UploadQueue } from './files/uploadQueue';
-import { createMutex } from './mutex';
 import type { Outbox } from './outbox/outbox';
 import type { OutboxEntry } from './outbox/types';
 import { applyMutation, checkMutation, getFileRefs } from './reducers';

@@ -13,6 +13,7 @@ import {
   buildItemCreate,
   buildItemUpdate,
   setUpSyncedPhone,
+  startTestPhone,
 } from '../../test/fakeApi/testPhone';
 import { getCompanyQueryKey } from './queryCache';
 
@@ -124,6 +125,17 @@ describe('the stored replica', () => {
 
     expect(phone.getView().records.items.size).toBe(items.length);
     expect(phone.getItem(item.id).inspectionCount).toBe(1);
+  });
+
+  it('opens offline at the next start after a read has failed once', async () => {
+    const { phone, server, keyValueStore } = await setUp();
+    await phone.close();
+    keyValueStore.failReads((key) => key.includes('/replicaChunk/'));
+    const restartedPhone = await startTestPhone(server.createApi, phone.devices);
+
+    await restartedPhone.restart();
+
+    expect(restartedPhone.getView().records.items.size).toBe(items.length);
   });
 
   it("shows a colleague's unfit verdict, and the error, when the disk is full", async () => {

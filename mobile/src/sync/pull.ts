@@ -2,9 +2,9 @@ import type { HoldfastApi } from '@/api/holdfastApi';
 import type { PullResponse } from '@/api/types';
 import type { Clock } from '@/device/types';
 import { createCompanyRecords, type CompanyRecords } from '@/lib/companyRecords';
+import { createMutex } from '@/lib/mutex';
 
 import type { UploadQueue } from './files/uploadQueue';
-import { createMutex } from './mutex';
 import type { Outbox } from './outbox/outbox';
 import { isRetainedMutation, type Retention } from './outbox/retention';
 import type { QueryCache } from './queryCache';

@@ -82,7 +82,7 @@ export async function openQueryCache(
   const persister = createAsyncStoragePersister({
     key: STORAGE_KEY,
     storage: {
-      getItem: cacheStorage.read,
+      getItem: (key) => cacheStorage.read(key).catch((error) => void reportError(error)),
       setItem: cacheStorage.write,
       removeItem: (key) => cacheStorage.removeMany([key]),
     },

@@ -1,19 +1,22 @@
 import type { ServerFailure } from '@/api/ApiError';
 import type {
   HistoryEvent,
+  Item,
   Mutation,
   PushErrorDetail,
   PushRequest,
   PushResponse,
   StockMovement,
 } from '@/api/types';
-import type { CompanyRecords } from '@/lib/companyRecords';
+import { putRecords, type CompanyRecords } from '@/lib/companyRecords';
+import { findDuplicateItem } from '@/lib/lookups';
 import {
   applyMutation,
   checkMutation,
   findVersionedRecord,
   getPendingEvents,
   getPendingInspections,
+  remapItemId,
   type MutationContext,
 } from '@/sync/reducers';
 
@@ -44,6 +47,31 @@ function findAppliedMutation(
   return getRevisions(database, context.companyId).find(
     ({ mutation }) => mutation && mutation.id === mutationId && mutation.userId === context.userId,
   )?.mutation;
+}
+
+/** Returns the item as it was last stored, if it is the deleted target of an inspection. */
+function findDeletedTarget(
+  database: FakeDatabase,
+  companyId: string,
+  mutation: Mutation,
+): Item | undefined {
+  if (mutation.type !== 'inspection.create') return undefined;
+  const versions = getRevisions(database, companyId).map(({ records }) =>
+    records.items.get(mutation.payload.targetId),
+  );
+  return versions.at(-1) ? undefined : versions.reverse().find(Boolean);
+}
+
+/** An inspection restores its deleted item, or moves to the live item that has its serial now. */
+function recoverTarget(database: FakeDatabase, companyId: string, mutation: Mutation): Mutation {
+  const deletedItem = findDeletedTarget(database, companyId, mutation);
+  if (!deletedItem) return mutation;
+  const records = getRecords(database, companyId);
+  const liveItem = findDuplicateItem(records, deletedItem);
+  if (liveItem) return remapItemId(mutation, deletedItem.id, liveItem.id);
+  const item = { ...deletedItem, tagUid: null, holderWorkerId: null, kitId: null, systemId: null };
+  addRevision(database, companyId, { records: putRecords(records, 'items', [item]) });
+  return mutation;
 }
 
 function findFailure(
@@ -140,8 +168,9 @@ export function pushMutations(
   };
 
   const appliedMutationIds: string[] = [];
-  for (const mutation of mutations) {
-    if (!findAppliedMutation(database, context, mutation.id)) {
+  for (const sentMutation of mutations) {
+    if (!findAppliedMutation(database, context, sentMutation.id)) {
+      const mutation = recoverTarget(database, companyId, sentMutation);
       const failure = findFailure(database, mutation, context, isConflictForced);
       if (failure) {
         const status = STATUS_BY_CODE[failure.code] ?? 422;
@@ -163,7 +192,7 @@ export function pushMutations(
         mutation: { id: mutation.id, userId: user.id, recordVersion },
       });
     }
-    appliedMutationIds.push(mutation.id);
+    appliedMutationIds.push(sentMutation.id);
   }
   return { appliedMutationIds };
 }

@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError } from '@/api/ApiError';
 import type { HoldfastApi } from '@/api/holdfastApi';
 import type { FileStore } from '@/device/types';
+import { createMutex } from '@/lib/mutex';
 
-import { createMutex } from '../mutex';
 import { runIndependently } from '../runIndependently';
 import type { UserStorage } from '../storage/userStorage';
 import type { LocalFiles } from './localFiles';

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createMutex } from '../mutex';
+import { createMutex } from '@/lib/mutex';
+
 import type { UserStorage } from '../storage/userStorage';
 import { isFailedEntry, type FailedEntry, type OutboxEntry } from './types';
 

@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Mutation } from '@/api/types';
 import type { Clock, DeviceAdapters } from '@/device/types';
+import { createMutex } from '@/lib/mutex';
 
-import { createMutex } from '../mutex';
 import type { UserStorage } from '../storage/userStorage';
 import { sortBySequence, toSequenceKey, toStorageEntries } from './outbox';
 import type { OutboxEntry, RetainedEntry } from './types';

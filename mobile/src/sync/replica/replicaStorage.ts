@@ -28,7 +28,7 @@ export interface StoredReplica {
 export interface ReplicaStorage {
   /** Rejects if the replica is damaged. */
   read(companyId: string): Promise<StoredReplica | undefined>;
-  /** Writes only the shards that differ from `previous`. */
+  /** Writes only the shards that differ from `previous`; without one, replaces whatever is stored. */
   write(
     companyId: string,
     replica: Replica,
@@ -102,6 +102,11 @@ export function createReplicaStorage(storage: UserStorage): ReplicaStorage {
     );
   }
 
+  async function remove(companyId: string): Promise<void> {
+    await manifestStorage.removeMany([companyId]);
+    await removeOrphanChunks(companyId, undefined);
+  }
+
   return {
     async read(companyId) {
       const manifest = await manifestStorage.read(companyId);
@@ -119,6 +124,7 @@ export function createReplicaStorage(storage: UserStorage): ReplicaStorage {
     },
 
     async write(companyId, replica, previous) {
+      if (!previous) await remove(companyId);
       const { records, ...position } = replica;
       const revision = (previous?.manifest.revision ?? 0) + 1;
       const shards = { ...previous?.manifest.shards };
@@ -151,10 +157,7 @@ export function createReplicaStorage(storage: UserStorage): ReplicaStorage {
 
     removeOrphanChunks,
 
-    async remove(companyId) {
-      await manifestStorage.removeMany([companyId]);
-      await removeOrphanChunks(companyId, undefined);
-    },
+    remove,
 
     async listCompanyIds() {
       const keys = [...(await manifestStorage.listKeys()), ...(await chunkStorage.listKeys())];

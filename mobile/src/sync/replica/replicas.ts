@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { createMutex } from '../mutex';
+import { createMutex } from '@/lib/mutex';
+
 import type { UserStorage } from '../storage/userStorage';
 import { createReplicaStorage, type StoredReplica } from './replicaStorage';
 import type { Replica } from './types';
@@ -53,18 +54,16 @@ export function createReplicas({
   }
 
   async function readReplica(companyId: string): Promise<void> {
-    let stored: StoredReplica | undefined;
-    try {
-      stored = await replicaStorage.read(companyId);
-    } catch (error) {
-      reportError(error);
-      await replicaStorage.remove(companyId).catch(reportError);
-    }
+    // An unreadable replica stays on disk until a pull replaces it: the next start may read it.
+    const stored = (await replicaStorage.read(companyId).catch(reportError)) ?? undefined;
     storedByCompanyId.set(companyId, stored);
     set(companyId, stored?.replica);
-    runExclusive(() =>
-      replicaStorage.removeOrphanChunks(companyId, storedByCompanyId.get(companyId)),
-    ).catch(reportError);
+    // Not awaited, so that the first screen does not wait for it.
+    if (stored) runExclusive(() => removeOrphanChunks(companyId)).catch(reportError);
+  }
+
+  function removeOrphanChunks(companyId: string): Promise<void> {
+    return replicaStorage.removeOrphanChunks(companyId, storedByCompanyId.get(companyId));
   }
 
   return {

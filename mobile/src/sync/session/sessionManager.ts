@@ -6,9 +6,9 @@ import type {
   Session,
   UpdateProfileRequest,
 } from '@/api/types';
+import { createMutex } from '@/lib/mutex';
 import { createSessionStore, type SessionStore } from '@/store/session.store';
 
-import { createMutex } from '../mutex';
 import { createTokenStorage, type StoredToken } from './tokenStorage';
 import { openUserSession, type SessionDevices, type UserSession } from './userSession';
 

@@ -1,10 +1,10 @@
 import type { ApiFactory } from '@/api/holdfastApi';
 import type { CompanyMembership, Me, UpdateProfileRequest } from '@/api/types';
 import type { DeviceAdapters } from '@/device/types';
+import { createMutex } from '@/lib/mutex';
 import type { SignedInSession } from '@/store/session.store';
 
 import { openSyncEngine, type SyncDevices } from '../engine';
-import { createMutex } from '../mutex';
 import { createUserStorage } from '../storage/userStorage';
 import type { StoredToken, TokenStorage } from './tokenStorage';
 
