@@ -7,7 +7,8 @@ import { useErrorMessage, useEvents, useSyncStatus } from '@/hooks/data';
 
 import { EventEntry } from './EventEntry';
 
-const EVENTS_PER_STEP = 10;
+const INITIAL_EVENT_COUNT = 5;
+const EVENTS_PER_STEP = 20;
 
 interface HistorySectionProps {
   targetId?: string;
@@ -20,7 +21,7 @@ export function HistorySection({ targetId, workerId }: HistorySectionProps) {
   const getErrorMessage = useErrorMessage();
   const { isOffline } = useSyncStatus();
   const history = useEvents({ targetId, workerId });
-  const [visibleCount, setVisibleCount] = useState(EVENTS_PER_STEP);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_EVENT_COUNT);
   const events = history.events.slice(0, visibleCount);
   const isIncomplete = Boolean(history.error) || (isOffline && !history.hasServerEvents);
 

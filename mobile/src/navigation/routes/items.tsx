@@ -1,4 +1,9 @@
 import type { ItemCreatePayload } from '@/api/types';
+import { ItemDetailScreen } from '@/screens/items/ItemDetailScreen';
+import { ItemFormScreen } from '@/screens/items/ItemFormScreen';
+import { PdfViewerScreen } from '@/screens/items/PdfViewerScreen';
+
+import { Stack } from '../stack';
 
 export type ItemsParamList = {
   ItemDetail: { itemId: string };
@@ -16,4 +21,10 @@ export type ItemsParamList = {
   PdfViewer: { path: string; name: string };
 };
 
-export const itemsRoutes = <></>;
+export const itemsRoutes = (
+  <>
+    <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+    <Stack.Screen name="ItemForm" component={ItemFormScreen} />
+    <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
+  </>
+);

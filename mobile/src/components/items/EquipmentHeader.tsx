@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, LargeHeader, useActionMenu } from '@/components/ui';
+import { useCompanyView } from '@/hooks/data';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+interface EquipmentHeaderProps {
+  /** The unit that a new item starts in. */
+  unitId: string | undefined;
+  /** Undefined when there is nothing to select. */
+  onStartSelection: (() => void) | undefined;
+}
+
+export function EquipmentHeader({ unitId, onStartSelection }: EquipmentHeaderProps) {
+  const { t } = useTranslation(['items', 'common']);
+  const navigation = useRootNavigation();
+  const showMenu = useActionMenu();
+  const companyName = useCompanyView((view) => view.company.name);
+
+  function openAddMenu() {
+    void showMenu({
+      title: t('add.title'),
+      actions: [
+        {
+          title: t('add.item'),
+          subtitle: t('add.itemHint'),
+          icon: 'cube-outline',
+          onPress: () => navigation.navigate('ItemForm', { unitId }),
+        },
+      ],
+    });
+  }
+
+  return (
+    <LargeHeader
+      label={companyName}
+      title={t('common:tabs.equipment')}
+      actions={
+        <>
+          {onStartSelection && (
+            <IconButton
+              icon="checkbox-outline"
+              accessibilityLabel={t('selection.start')}
+              onPress={onStartSelection}
+            />
+          )}
+          <IconButton
+            variant="primary"
+            icon="add"
+            accessibilityLabel={t('add.title')}
+            onPress={openAddMenu}
+          />
+        </>
+      }
+    />
+  );
+}

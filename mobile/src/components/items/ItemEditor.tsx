@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Item } from '@/api/types';
+import { DocumentsField } from '@/components/equipment/DocumentsField';
+import { PhotoField } from '@/components/equipment/PhotoField';
+import { UnitField } from '@/components/equipment/UnitField';
+import { ActionBar, Button, Header, Screen, SectionLabel, TextField } from '@/components/ui';
+import { useItemForm } from '@/hooks/items/useItemForm';
+import { isItemUnitReadOnly } from '@/lib/assignment';
+import type { ItemForm } from '@/lib/items/itemForm';
+
+import { ItemIdentityFields } from './ItemIdentityFields';
+import { ItemScheduleFields } from './ItemScheduleFields';
+
+interface ItemEditorProps {
+  /** The item as it was when the form opened; undefined for a new one. */
+  item: Item | undefined;
+  defaultValues: ItemForm;
+  onSaved: (itemId: string) => void;
+}
+
+export function ItemEditor(props: ItemEditorProps) {
+  const { item } = props;
+  const { t } = useTranslation(['items', 'common']);
+  const { form, submit, isSubmitting, errorMessage } = useItemForm(props);
+  const { control } = form;
+  const isUnitReadOnly = item !== undefined && isItemUnitReadOnly(item);
+  return (
+    <Screen
+      header={
+        <Header
+          leading="close"
+          label={item?.serial}
+          title={t(item ? 'form.editTitle' : 'form.newTitle')}
+        />
+      }
+      footer={
+        <ActionBar errorMessage={errorMessage}>
+          <Button
+            label={t('common:actions.save')}
+            icon="checkmark"
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
+        </ActionBar>
+      }
+    >
+      <ItemIdentityFields form={form} />
+      <UnitField
+        control={control}
+        name="unitId"
+        disabled={isUnitReadOnly}
+        hint={isUnitReadOnly ? t('form.hints.unitReadOnly') : undefined}
+      />
+      <ItemScheduleFields control={control} item={item} />
+      <SectionLabel label={t('form.sections.attachments')} />
+      <PhotoField control={control} name="photoRef" />
+      <DocumentsField control={control} name="documents" />
+      <TextField control={control} name="notes" label={t('fields.notes')} isOptional multiline />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { useEffect, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Item } from '@/api/types';
+import { useFormSubmit } from '@/components/feedback/useAction';
+import { useDiscardGuard, useToast } from '@/components/ui';
+import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
+import { useEnqueue, useToday } from '@/hooks/data';
+import { createFormResolver } from '@/lib/forms/formRules';
+import { ItemForm, suggestExpiresOn, toItemFormValues, toItemPayload } from '@/lib/items/itemForm';
+import type { MutationInput } from '@/sync/enqueue';
+import { pickChangedFields } from '@/sync/reducers/recordWrites';
+
+interface ItemFormOptions {
+  /** The item as it was when the form opened; undefined for a new one. */
+  item: Item | undefined;
+  defaultValues: ItemForm;
+  onSaved: (itemId: string) => void;
+}
+
+/** Keeps the expiry date at the end of the service life, unless the user has chosen another date. */
+function useSuggestedExpiry({ getValues, setValue, subscribe }: UseFormReturn<ItemForm>) {
+  useEffect(() => {
+    let previousSuggestion = suggestExpiresOn(getValues());
+    return subscribe({
+      name: ['manufacturedOn', 'serviceLifeYears'],
+      formState: { values: true },
+      callback: ({ values }) => {
+        const suggestion = suggestExpiresOn(values);
+        if (!suggestion || suggestion === previousSuggestion) return;
+        const isUserChoice = values.expiresOn !== null && values.expiresOn !== previousSuggestion;
+        previousSuggestion = suggestion;
+        if (!isUserChoice)
+          setValue('expiresOn', suggestion, { shouldDirty: true, shouldValidate: true });
+      },
+    });
+  }, [getValues, setValue, subscribe]);
+}
+
+function listFieldMutations(
+  recordId: string,
+  item: Item | undefined,
+  values: ItemForm,
+): MutationInput[] {
+  const payload = toItemPayload(values);
+  if (!item) return [{ type: 'item.create', recordId, payload }];
+  const changes = pickChangedFields(toItemPayload(toItemFormValues(item)), payload);
+  if (Object.keys(changes).length === 0) return [];
+  return [{ type: 'item.update', recordId, baseVersion: item.version, payload: changes }];
+}
+
+function listTagMutations(
+  recordId: string,
+  oldUid: string | null,
+  tagUid: string | null,
+): MutationInput[] {
+  if (tagUid === oldUid) return [];
+  if (tagUid) return [{ type: 'tag.bind', recordId, payload: { targetType: 'item', tagUid } }];
+  return oldUid
+    ? [{ type: 'tag.unbind', recordId, payload: { targetType: 'item', tagUid: oldUid } }]
+    : [];
+}
+
+export function useItemForm({ item, defaultValues, onSaved }: ItemFormOptions) {
+  const { t } = useTranslation();
+  const { uuidGenerator } = useDeviceAdapters();
+  const today = useToday();
+  const enqueue = useEnqueue();
+  const showToast = useToast();
+  const [itemId] = useState(() => item?.id ?? uuidGenerator.createUuid());
+  const form = useForm({ defaultValues, resolver: createFormResolver(ItemForm, today) });
+  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  useSuggestedExpiry(form);
+
+  const submission = useFormSubmit(form, async (values) => {
+    const mutations = [
+      ...listFieldMutations(itemId, item, values),
+      ...listTagMutations(itemId, item?.tagUid ?? null, values.tagUid),
+    ];
+    if (mutations.length > 0) await enqueue(mutations);
+    releaseGuard();
+    showToast(t('saved'));
+    onSaved(itemId);
+  });
+
+  return { form, ...submission };
+}

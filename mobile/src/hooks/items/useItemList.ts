@@ -1,0 +1,37 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import { useCompanyRecords, useCompanyView, useToday, useUser } from '@/hooks/data';
+import { groupItemsByStatus, listVisibleItems, type ItemFilters } from '@/lib/items/itemList';
+import { createItemSorter } from '@/lib/items/itemOrder';
+import { createStatusWindow } from '@/lib/status';
+
+export type ItemListModel = ReturnType<typeof useItemList>;
+
+/** `groups` and `items` are undefined until the company's records are on the phone. */
+export function useItemList(
+  { status, type, unitId, dueWithinDays }: ItemFilters,
+  typedQuery: string,
+) {
+  const records = useCompanyRecords();
+  const isReady = useCompanyView((view) => view.status === 'ready');
+  const today = useToday();
+  const { reminderDays } = useUser();
+  const query = useDeferredValue(typedQuery);
+  const [sortItems] = useState(createItemSorter);
+
+  const statusWindow = useMemo(
+    () => createStatusWindow(today, dueWithinDays ?? reminderDays),
+    [today, dueWithinDays, reminderDays],
+  );
+  const groups = useMemo(() => {
+    if (!isReady) return undefined;
+    const filters = { type, unitId, dueWithinDays, query };
+    return groupItemsByStatus(records, sortItems(records.items), filters, statusWindow);
+  }, [isReady, records, sortItems, type, unitId, dueWithinDays, query, statusWindow]);
+  const items = useMemo(
+    () => groups && listVisibleItems(records, groups, status, query),
+    [records, groups, status, query],
+  );
+
+  return { items, groups, statusWindow, hasItems: records.items.size > 0 };
+}

@@ -1,0 +1,48 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { useCompanyView } from '@/hooks/data';
+
+export type ItemSelection = ReturnType<typeof useItemSelection>;
+
+/** The list's multiple selection. It outlasts a change of search or filters, so items can be gathered from several. */
+export function useItemSelection() {
+  const itemTable = useCompanyView((view) => view.records.items);
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
+  const isSelecting = selectedIds !== undefined;
+  const selectedItems = useMemo(
+    () => [...(selectedIds ?? [])].flatMap((id) => itemTable.get(id) ?? []),
+    [selectedIds, itemTable],
+  );
+
+  const endSelection = useCallback(() => setSelectedIds(undefined), []);
+
+  /** Starts selecting if needed. */
+  const selectItems = useCallback(
+    (ids: readonly string[]) =>
+      setSelectedIds((previous) => new Set([...(previous ?? []), ...ids])),
+    [],
+  );
+
+  const toggleItem = useCallback((id: string) => {
+    setSelectedIds((previous) => {
+      const ids = new Set(previous);
+      if (!ids.delete(id)) ids.add(id);
+      return ids;
+    });
+  }, []);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        endSelection();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSelecting, endSelection]),
+  );
+
+  return { isSelecting, selectedIds, selectedItems, selectItems, toggleItem, endSelection };
+}

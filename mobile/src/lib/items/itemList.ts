@@ -1,0 +1,106 @@
+import type { Item, ItemType, Worker } from '@/api/types';
+import type { CompanyRecords } from '@/lib/companyRecords';
+import { searchItems } from '@/lib/itemSearch';
+import { findItemsBySerial } from '@/lib/lookups';
+import { memoizeByIdentity, type RecordTable } from '@/lib/records';
+import { getItemStatus, type Status, type StatusWindow } from '@/lib/status';
+import { foldText, isBlank } from '@/lib/text';
+import { getBranchUnitIds } from '@/lib/unitTree';
+
+export interface ItemFilters {
+  status?: Status;
+  type?: ItemType;
+  /** Includes the unit's sub-units. */
+  unitId?: string;
+  /** Keeps what needs an inspection within this many days, overdue items included. */
+  dueWithinDays?: number;
+}
+
+export type ItemsByStatus = Record<Status, Item[]>;
+
+/** Worst first. A retired item needs no action, so it comes last. */
+export const STATUS_ORDER: readonly Status[] = [
+  'outOfService',
+  'overdue',
+  'due',
+  'inService',
+  'retired',
+];
+
+const getWorkerSearchEntries = memoizeByIdentity((workers: RecordTable<Worker>) =>
+  workers.toArray().map(({ id, fullName, employeeCode }) => ({
+    id,
+    text: foldText(`${fullName} ${employeeCode ?? ''}`),
+  })),
+);
+
+/** Matches an item by its serial, model or batch number, or by its holder's name or code. */
+function createQueryMatcher(records: CompanyRecords, query: string): (item: Item) => boolean {
+  if (isBlank(query)) return () => true;
+  const words = foldText(query).split(/\s+/);
+  const matchingItems = new Set(searchItems(records, query));
+  const workerIds = new Set<string | null>(
+    getWorkerSearchEntries(records.workers)
+      .filter(({ text }) => words.every((word) => text.includes(word)))
+      .map(({ id }) => id),
+  );
+  return (item) => matchingItems.has(item) || workerIds.has(item.holderWorkerId);
+}
+
+function isDueInWindow(item: Item, status: Status, window: StatusWindow): boolean {
+  if (status === 'outOfService') return item.nextDueOn <= window.dueThroughOn;
+  return status === 'due' || status === 'overdue';
+}
+
+/**
+ * Applies the search and every filter but `status`, and keeps the order of `sortedItems` in each group.
+ * With `dueWithinDays`, `window` must span that many days.
+ */
+export function groupItemsByStatus(
+  records: CompanyRecords,
+  sortedItems: readonly Item[],
+  { type, unitId, dueWithinDays, query }: Omit<ItemFilters, 'status'> & { query: string },
+  window: StatusWindow,
+): ItemsByStatus {
+  const groups: ItemsByStatus = {
+    outOfService: [],
+    overdue: [],
+    due: [],
+    inService: [],
+    retired: [],
+  };
+  const unitIds = unitId === undefined ? undefined : getBranchUnitIds(records, unitId);
+  const matchesQuery = createQueryMatcher(records, query);
+  for (const item of sortedItems) {
+    if (type && item.type !== type) continue;
+    if (unitIds && !unitIds.has(item.unitId)) continue;
+    if (!matchesQuery(item)) continue;
+    const status = getItemStatus(records, item, window);
+    if (dueWithinDays === undefined || isDueInWindow(item, status, window))
+      groups[status].push(item);
+  }
+  return groups;
+}
+
+/** The items with `status`, or all of them worst first. An item whose serial is exactly `query` leads. */
+export function listVisibleItems(
+  records: CompanyRecords,
+  groups: ItemsByStatus,
+  status: Status | undefined,
+  query: string,
+): Item[] {
+  const items = status
+    ? groups[status]
+    : ([] as Item[]).concat(...STATUS_ORDER.map((key) => groups[key]));
+  const exactMatches = isBlank(query) ? [] : findItemsBySerial(records, query);
+  if (exactMatches.length === 0) return items;
+  return [
+    ...items.filter((item) => exactMatches.includes(item)),
+    ...items.filter((item) => !exactMatches.includes(item)),
+  ];
+}
+
+/** Counts the filters that the filter sheet holds; `status` has its own chips. */
+export function countSheetFilters({ type, unitId, dueWithinDays }: ItemFilters): number {
+  return [type, unitId, dueWithinDays].filter((value) => value !== undefined).length;
+}

@@ -1,0 +1,68 @@
+import { useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Item } from '@/api/types';
+import { RecordsPendingState } from '@/components/equipment/RecordsPendingState';
+import { TargetSummaryCard } from '@/components/equipment/TargetSummaryCard';
+import { TargetWarnings } from '@/components/equipment/TargetWarnings';
+import { HistorySection } from '@/components/history/HistorySection';
+import { ItemActionBar } from '@/components/items/ItemActionBar';
+import { ItemFacts } from '@/components/items/ItemFacts';
+import { ItemLinks } from '@/components/items/ItemLinks';
+import { DetailSkeleton, Header, IconButton, NotFoundState, Screen } from '@/components/ui';
+import { useCompanyView, useRefresh } from '@/hooks/data';
+import { useItemMenu } from '@/hooks/items/useItemMenu';
+import { getCategoryName } from '@/lib/categories';
+import type { RootScreenProps } from '@/navigation/types';
+
+function ItemDetail({ item }: { item: Item }) {
+  const { t } = useTranslation();
+  const { t: tCatalog } = useTranslation('catalog');
+  const { refresh } = useRefresh();
+  const openMenu = useItemMenu(item);
+  // After a scan, whether the item may be used is painted first; the long sections follow.
+  const isFirstFramePainted = useDeferredValue(true, false);
+  const target = { targetType: 'item', record: item } as const;
+  return (
+    <Screen
+      header={
+        <Header
+          label={getCategoryName(tCatalog, item.category)}
+          title={item.serial}
+          actions={
+            <IconButton
+              icon="ellipsis-horizontal"
+              accessibilityLabel={t('actions.more')}
+              onPress={openMenu}
+            />
+          }
+        />
+      }
+      footer={!item.retiredOn && <ItemActionBar item={item} />}
+      onRefresh={refresh}
+    >
+      <TargetSummaryCard target={target} />
+      <TargetWarnings target={target} />
+      <ItemLinks item={item} />
+      {isFirstFramePainted && (
+        <>
+          <HistorySection targetId={item.id} />
+          <ItemFacts item={item} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export function ItemDetailScreen({ route }: RootScreenProps<'ItemDetail'>) {
+  const { t } = useTranslation('catalog');
+  const item = useCompanyView((view) => view.records.items.get(route.params.itemId));
+  const isReady = useCompanyView((view) => view.status === 'ready');
+  // Part of a first pull may lack the system that puts the item out of service.
+  if (isReady && item) return <ItemDetail key={item.id} item={item} />;
+  return (
+    <Screen header={<Header title={t('targetType.item')} />}>
+      {isReady ? <NotFoundState /> : <RecordsPendingState skeleton={<DetailSkeleton />} />}
+    </Screen>
+  );
+}

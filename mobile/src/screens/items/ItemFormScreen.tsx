@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecordsPendingState } from '@/components/equipment/RecordsPendingState';
+import { ItemEditor } from '@/components/items/ItemEditor';
+import { DetailSkeleton, EmptyState, Header, NotFoundState, Screen } from '@/components/ui';
+import { useCompanyView, useRole } from '@/hooks/data';
+import { toItemFormValues } from '@/lib/items/itemForm';
+import { canEditUnits } from '@/lib/permissions';
+import type { RootScreenProps } from '@/navigation/types';
+
+export function ItemFormScreen({ route, navigation }: RootScreenProps<'ItemForm'>) {
+  const { t } = useTranslation('items');
+  const { itemId, tagUid, unitId, prefill, returnsOnSave } = route.params ?? {};
+  const role = useRole();
+  const isReady = useCompanyView((view) => view.status === 'ready');
+  const units = useCompanyView((view) => view.records.units);
+  const currentItem = useCompanyView((view) => view.records.items.get(itemId));
+  // A sync must neither replace what is being typed nor change the version that the edit is based on.
+  const [item, setItem] = useState(currentItem);
+  if (!item && currentItem) setItem(currentItem);
+
+  function renderState(state: ReactNode) {
+    const title = t(itemId ? 'form.editTitle' : 'form.newTitle');
+    return <Screen header={<Header leading="close" title={title} />}>{state}</Screen>;
+  }
+
+  function closeForm(savedItemId: string) {
+    if (item || returnsOnSave) navigation.goBack();
+    else navigation.replace('ItemDetail', { itemId: savedItemId });
+  }
+
+  if (!isReady) return renderState(<RecordsPendingState skeleton={<DetailSkeleton />} />);
+  if (itemId && !item) return renderState(<NotFoundState />);
+  if (units.size === 0) {
+    return renderState(
+      <EmptyState
+        icon="business-outline"
+        title={t('unit.emptyTitle')}
+        message={t(canEditUnits(role) ? 'unit.emptyMessage' : 'unit.emptyAskAdmin')}
+      />,
+    );
+  }
+
+  const onlyUnitId = units.size === 1 ? units.toArray()[0]?.id : undefined;
+  const source = item ?? { ...prefill, tagUid, unitId: unitId ?? prefill?.unitId ?? onlyUnitId };
+  return <ItemEditor item={item} defaultValues={toItemFormValues(source)} onSaved={closeForm} />;
+}
