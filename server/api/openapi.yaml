@@ -1295,6 +1295,15 @@ components:
         reason: { allOf: [{ $ref: '#/components/schemas/QuarantineReason' }], x-oapi-codegen-extra-tags: { validate: 'oneof=fallArrest damage recall missing' } }
         note: { type: string, maxLength: 2000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=2000' } }
         photoRef: { type: string, format: uuid, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,uuid' } }
+    KitQuarantinePayload:
+      type: object
+      additionalProperties: false
+      required: [reason]
+      properties:
+        reason: { allOf: [{ $ref: '#/components/schemas/QuarantineReason' }], x-oapi-codegen-extra-tags: { validate: 'oneof=fallArrest damage recall missing' } }
+        note: { type: string, maxLength: 2000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=2000' } }
+        photoRef: { type: string, format: uuid, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,uuid' } }
+        memberIds: { type: array, items: { type: string, format: uuid }, maxItems: 200, description: The members that the user saw. They are quarantined even if they have left the kit since, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200,unique,dive,uuid' } }
     ServicePayload:
       type: object
       additionalProperties: false
@@ -1682,7 +1691,7 @@ components:
       x-go-type: json.RawMessage
       allOf:
         - { $ref: '#/components/schemas/MutationEnvelope' }
-        - { type: object, required: [type, payload], properties: { type: { type: string, enum: [kit.quarantine] }, payload: { $ref: '#/components/schemas/QuarantinePayload' } } }
+        - { type: object, required: [type, payload], properties: { type: { type: string, enum: [kit.quarantine] }, payload: { $ref: '#/components/schemas/KitQuarantinePayload' } } }
     ItemServiceMutation:
       x-go-type: json.RawMessage
       allOf:

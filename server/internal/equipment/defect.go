@@ -27,25 +27,49 @@ func QuarantineFallSystem(op *operation.Operation, id string, payload api.Quaran
 	return quarantineForReason(op, system, payload)
 }
 
-// QuarantineKit puts every member of a kit out of service. A kit has no defects of its own.
-func QuarantineKit(op *operation.Operation, id string, payload api.QuarantinePayload) error {
-	kit, err := operation.Load[model.Kit](op, id)
+// QuarantineKit puts out of service every member of a kit, and every item that was a member when the user saw it.
+// A kit has no defects of its own.
+func QuarantineKit(op *operation.Operation, id string, payload api.KitQuarantinePayload) error {
+	kit, err := operation.LoadIncludingDeleted[model.Kit](op, id)
 	if err != nil {
 		return err
 	}
-	if err := requireMembers(op, id); err != nil {
-		return err
+	if len(payload.MemberIds) == 0 {
+		if err := requireMembers(op, id); err != nil {
+			return err
+		}
 	}
-	err = visitItems(op, "kit_id", id, func(member *model.Item) error { return quarantineForReason(op, member, payload) })
+	defect, photoRef := newReportedDefect(op, payload.Reason, payload.Note), model.GetText(payload.PhotoRef)
+	err = visitItems(op, "kit_id", id, func(member *model.Item) error { return quarantineEquipment(op, member, defect, photoRef) })
 	if err != nil {
 		return err
 	}
-	return recordQuarantine(op, kit, newReportedDefect(op, payload), model.GetText(payload.PhotoRef))
+	if err := QuarantineItems(op, payload.MemberIds, defect, photoRef); err != nil {
+		return err
+	}
+	return recordQuarantine(op, kit, defect, photoRef)
 }
 
-// Quarantine opens a defect with a `quarantined` event, unless the equipment is retired or had this defect before.
-// photoRef may be empty.
-func Quarantine(op *operation.Operation, equipment model.Equipment, defect api.Defect, photoRef string) error {
+// QuarantineItems opens one defect on each listed item that has not been deleted. photoRef may be empty.
+func QuarantineItems(op *operation.Operation, itemIDs []string, defect api.Defect, photoRef string) error {
+	for _, itemID := range itemIDs {
+		item, err := operation.LoadIncludingDeleted[model.Item](op, itemID)
+		if err != nil {
+			return err
+		}
+		if operation.IsDeleted(item) {
+			continue
+		}
+		if err := quarantineEquipment(op, item, defect, photoRef); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// quarantineEquipment opens a defect with a `quarantined` event, unless the equipment is retired or had this defect
+// before. photoRef may be empty.
+func quarantineEquipment(op *operation.Operation, equipment model.Equipment, defect api.Defect, photoRef string) error {
 	if equipment.GetCondition().IsRetired() {
 		return nil
 	}
@@ -72,7 +96,7 @@ func OpenDefect(op *operation.Operation, equipment model.Equipment, defect api.D
 
 // QuarantineRecalledItem opens the defect of a recall on an item that it matches.
 func QuarantineRecalledItem(op *operation.Operation, item *model.Item, recall *model.Recall) error {
-	return Quarantine(op, item, api.Defect{ID: recall.ID, Kind: api.DefectKindRecall, At: op.OccurredAt, Note: recall.Note}, "")
+	return quarantineEquipment(op, item, api.Defect{ID: recall.ID, Kind: api.DefectKindRecall, At: op.OccurredAt, Note: recall.Note}, "")
 }
 
 // ApplyRecalls quarantines an item for each stored recall that matches it now and did not match oldFields, if given.
@@ -93,11 +117,11 @@ func ApplyRecalls(op *operation.Operation, item *model.Item, oldFields *api.Item
 }
 
 func quarantineForReason(op *operation.Operation, equipment model.Equipment, payload api.QuarantinePayload) error {
-	return Quarantine(op, equipment, newReportedDefect(op, payload), model.GetText(payload.PhotoRef))
+	return quarantineEquipment(op, equipment, newReportedDefect(op, payload.Reason, payload.Note), model.GetText(payload.PhotoRef))
 }
 
-func newReportedDefect(op *operation.Operation, payload api.QuarantinePayload) api.Defect {
-	return api.Defect{ID: op.MutationID, Kind: api.DefectKind(payload.Reason), At: op.OccurredAt, Note: payload.Note}
+func newReportedDefect(op *operation.Operation, reason api.QuarantineReason, note *string) api.Defect {
+	return api.Defect{ID: op.MutationID, Kind: api.DefectKind(reason), At: op.OccurredAt, Note: note}
 }
 
 func recordQuarantine(op *operation.Operation, target model.Target, defect api.Defect, photoRef string) error {

@@ -113,7 +113,7 @@ func leaveSystem(op *operation.Operation, item *model.Item) error {
 		return err
 	}
 	defect := api.Defect{ID: op.MutationID, Kind: api.DefectKindComponentRemoved, At: op.OccurredAt, Note: &item.Serial}
-	return Quarantine(op, system, defect, "")
+	return quarantineEquipment(op, system, defect, "")
 }
 
 func requireNoSystem(item *model.Item) error {

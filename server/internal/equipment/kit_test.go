@@ -164,3 +164,25 @@ func TestQuarantinedKitPutsEveryMemberOutOfService(t *testing.T) {
 	assert.Len(t, org.GetItem(firstID).OpenDefects, 1)
 	assert.Len(t, org.GetItem(secondID).OpenDefects, 1)
 }
+
+func TestLateKitQuarantineReachesMemberOfKitDeletedSince(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(nil)
+	kitID := org.CreateKit(itemID)
+	org.Edit("kit.delete", kitID, nil)
+
+	org.Apply("kit.quarantine", kitID, apitest.Object{"reason": "fallArrest", "memberIds": []string{itemID}})
+
+	assert.Len(t, org.GetItem(itemID).OpenDefects, 1)
+}
+
+func TestKitQuarantineOpensOneDefectOnListedCurrentMember(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(nil)
+
+	org.Apply("kit.quarantine", org.CreateKit(itemID), apitest.Object{"reason": "damage", "memberIds": []string{itemID}})
+
+	assert.Len(t, org.GetItem(itemID).OpenDefects, 1)
+}

@@ -48,7 +48,8 @@ func CreateInspection(op *operation.Operation, id string, payload api.Inspection
 			return err
 		}
 	}
-	return quarantineAbsentMembers(op, parent)
+	missing := api.Defect{ID: id, Kind: api.DefectKindMissing, At: parent.EffectiveAt}
+	return equipment.QuarantineItems(op, payload.AbsentMemberIds, missing, "")
 }
 
 func newInspection(op *operation.Operation, payload api.InspectionCreatePayload, findings api.MemberInspection) *inspection {
@@ -151,21 +152,4 @@ func clearDefects(op *operation.Operation, record *inspection, target model.Targ
 		return slices.Contains(listedIDs, defect.ID)
 	})
 	return defects, nil
-}
-
-func quarantineAbsentMembers(op *operation.Operation, parent *inspection) error {
-	for _, itemID := range parent.AbsentMemberIDs {
-		item, err := operation.LoadIncludingDeleted[model.Item](op, itemID)
-		if err != nil {
-			return err
-		}
-		if operation.IsDeleted(item) {
-			continue
-		}
-		defect := api.Defect{ID: parent.ID, Kind: api.DefectKindMissing, At: parent.EffectiveAt}
-		if err := equipment.Quarantine(op, item, defect, ""); err != nil {
-			return err
-		}
-	}
-	return nil
 }
