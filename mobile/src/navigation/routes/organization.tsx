@@ -1,3 +1,5 @@
-export type OrganizationParamList = Record<never, never>;
+export type OrganizationParamList = {
+  UnitForm: { unitId?: string; parentId?: string } | undefined;
+};
 
 export const organizationRoutes = <></>;

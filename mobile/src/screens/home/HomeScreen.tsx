@@ -1,8 +1,26 @@
-import { useTranslation } from 'react-i18next';
-
-import { LargeHeader, Screen } from '@/components/ui';
+import { CompanySwitcher } from '@/components/company/CompanySwitcher';
+import { FirstPullSection } from '@/components/home/FirstPullSection';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { OverviewSection } from '@/components/home/OverviewSection';
+import { SetupSection } from '@/components/home/SetupSection';
+import { Screen } from '@/components/ui';
+import { useRefresh } from '@/hooks/data';
+import { useDashboard } from '@/hooks/home/useDashboard';
+import type { Dashboard } from '@/lib/home/dashboard';
 
 export function HomeScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<LargeHeader title={t('tabs.home')} />}>{null}</Screen>;
+  const dashboard = useDashboard();
+  const { refresh } = useRefresh();
+  return (
+    <Screen header={<HomeHeader isFirstRun={!!dashboard?.setupStep} />} onRefresh={refresh}>
+      <CompanySwitcher />
+      <HomeContent dashboard={dashboard} />
+    </Screen>
+  );
+}
+
+function HomeContent({ dashboard }: { dashboard: Dashboard | undefined }) {
+  if (!dashboard) return <FirstPullSection />;
+  if (!dashboard.setupStep) return <OverviewSection dashboard={dashboard} />;
+  return <SetupSection step={dashboard.setupStep} counts={dashboard.counts} />;
 }

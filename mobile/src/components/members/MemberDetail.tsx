@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Membership } from '@/api/types';
+import { LeaveCompanyAction } from '@/components/settings/LeaveCompanyAction';
+import { ActionBar, Avatar, Button, Header, ListRow, Notice, Screen } from '@/components/ui';
+import { useRoleForm } from '@/hooks/members/useRoleForm';
+import { getMemberName } from '@/lib/members/memberships';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+import { RemoveMembershipAction } from './RemoveMembershipAction';
+import { RoleFields } from './RoleFields';
+
+export function MemberDetail({
+  member,
+  isLastAdmin,
+}: {
+  member: Membership;
+  isLastAdmin: boolean;
+}) {
+  const { t } = useTranslation('members');
+  const navigation = useRootNavigation();
+  const { control, isDirty, releaseGuard, isOwn, submit, isSubmitting, errorMessage } =
+    useRoleForm(member);
+  const name = getMemberName(member);
+
+  function closeScreen(): void {
+    releaseGuard();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('member.label')} />}
+      footer={
+        isDirty && (
+          <ActionBar errorMessage={errorMessage}>
+            <Button
+              label={t('member.save')}
+              icon="checkmark"
+              isLoading={isSubmitting}
+              onPress={submit}
+            />
+          </ActionBar>
+        )
+      }
+    >
+      <ListRow
+        title={isOwn ? t('you', { name }) : name}
+        subtitle={member.email ?? undefined}
+        leading={<Avatar name={name} variant={isOwn ? 'strong' : 'muted'} />}
+      />
+      {isLastAdmin && <Notice message={t('member.lastAdmin')} />}
+      <RoleFields control={control} isLocked={isLastAdmin} />
+      {isOwn && !isLastAdmin && <LeaveCompanyAction />}
+      {!isOwn && <RemoveMembershipAction membership={member} onRemoved={closeScreen} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { Row, RowGroup, SectionLabel } from '@/components/ui';
+import { useCompany, useCompanyView } from '@/hooks/data';
+import { useRoleText } from '@/hooks/members/useRoleText';
+import { getTimeZoneLabel } from '@/lib/auth/regions';
+import { joinDetails } from '@/lib/equipment/targetDisplay';
+import { canEditCompany, canManageMembers } from '@/lib/permissions';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+import { LeaveCompanyAction } from './LeaveCompanyAction';
+
+export function CompanySection() {
+  const { t } = useTranslation(['settings', 'home']);
+  const navigation = useRootNavigation();
+  const { name, address, timeZone } = useCompany();
+  const scope = useCompanyView((view) => view.scope);
+  const roleText = useRoleText(scope);
+  return (
+    <>
+      <SectionLabel label={name} />
+      <RowGroup>
+        <Row
+          icon="business-outline"
+          title={t('company.details')}
+          subtitle={joinDetails(address, getTimeZoneLabel(timeZone))}
+          onPress={
+            canEditCompany(scope.role) ? () => navigation.navigate('EditCompany') : undefined
+          }
+        />
+        {canManageMembers(scope.role) && (
+          <Row
+            icon="key-outline"
+            title={t('home:more.Members.title')}
+            subtitle={t('home:more.Members.subtitle')}
+            onPress={() => navigation.navigate('Members')}
+          />
+        )}
+        <Row icon="id-card-outline" title={t('company.role')} value={roleText} />
+      </RowGroup>
+      <LeaveCompanyAction />
+    </>
+  );
+}

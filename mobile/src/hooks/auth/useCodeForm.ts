@@ -1,0 +1,27 @@
+import { useForm } from 'react-hook-form';
+
+import { ApiError } from '@/api/ApiError';
+import { useFormSubmit } from '@/components/feedback/useAction';
+import { useSessionActions } from '@/hooks/data';
+import { CodeForm } from '@/lib/auth/signInForms';
+import { createFormResolver } from '@/lib/forms/formRules';
+
+export function useCodeForm(email: string) {
+  const { verifyCode } = useSessionActions();
+  const form = useForm<CodeForm>({
+    defaultValues: { code: '' },
+    resolver: createFormResolver(CodeForm),
+    reValidateMode: 'onSubmit',
+  });
+  const submission = useFormSubmit(form, async ({ code }) => {
+    try {
+      await verifyCode(email, code);
+    } catch (error) {
+      // After any other failure the code may still be right, so it stays for a retry.
+      if (!(error instanceof ApiError && error.code === 'invalidCode')) throw error;
+      form.setValue('code', '');
+      form.setError('code', { message: 'errors:invalidCode' }, { shouldFocus: true });
+    }
+  });
+  return { form, ...submission };
+}

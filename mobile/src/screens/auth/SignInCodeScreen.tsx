@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { CodeField } from '@/components/auth/CodeField';
+import { ResendCode } from '@/components/auth/ResendCode';
+import { StepIntro } from '@/components/auth/StepIntro';
+import { ActionBar, Button, Header, Screen } from '@/components/ui';
+import { useCodeForm } from '@/hooks/auth/useCodeForm';
+import type { RootScreenProps } from '@/navigation/types';
+
+export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>) {
+  const { t } = useTranslation('auth');
+  const { email } = route.params;
+  const { form, submit, isSubmitting, errorMessage } = useCodeForm(email);
+  return (
+    <Screen
+      header={<Header title={t('email.header')} />}
+      footer={
+        <ActionBar errorMessage={errorMessage}>
+          <Button
+            label={t('code.verify')}
+            icon="arrow-forward"
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
+        </ActionBar>
+      }
+    >
+      <StepIntro title={t('code.title')} message={t('code.message', { email })} />
+      <CodeField form={form} onComplete={submit} />
+      <ResendCode email={email} onSent={() => form.reset()} />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { StepIntro } from '@/components/auth/StepIntro';
+import { ActionBar, Button, Header, Screen, TextField } from '@/components/ui';
+import { useEmailForm } from '@/hooks/auth/useEmailForm';
+
+export function SignInEmailScreen() {
+  const { t } = useTranslation('auth');
+  const { control, submit, isSubmitting, errorMessage } = useEmailForm();
+  return (
+    <Screen
+      header={<Header title={t('email.header')} />}
+      footer={
+        <ActionBar errorMessage={errorMessage}>
+          <Button
+            label={t('email.send')}
+            icon="arrow-forward"
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
+        </ActionBar>
+      }
+    >
+      <StepIntro title={t('email.title')} message={t('email.message')} />
+      <TextField
+        control={control}
+        name="email"
+        label={t('email.label')}
+        placeholder={t('email.placeholder')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+      />
+    </Screen>
+  );
+}
