@@ -6,7 +6,11 @@ import { createSyncStatusStore } from '@/store/syncStatus.store';
 
 import { openDraftStore } from './drafts';
 import { createMutationWriter } from './enqueue';
-import { createDocumentPrefetcher, removeUnusedData } from './files/housekeeping';
+import {
+  createDocumentPrefetcher,
+  queueMissedUploads,
+  removeUnusedData,
+} from './files/housekeeping';
 import { openLocalFiles, type FileSource } from './files/localFiles';
 import { openUploadQueue } from './files/uploadQueue';
 import { openOutbox } from './outbox/outbox';
@@ -184,7 +188,11 @@ export async function openSyncEngine({
       await replicas.load(companyId);
       await puller.settleOutbox(companyId);
     }
-    if (!isStopped) await removeUnusedData(services, views.store.getState().views);
+    if (isStopped) return;
+    const uploadsBefore = uploadQueue.store.getState();
+    await queueMissedUploads(services, views.store.getState().views);
+    if (uploadQueue.store.getState() !== uploadsBefore) scheduler.requestRun('upload');
+    await removeUnusedData(services, views.store.getState().views);
   }
 
   return {

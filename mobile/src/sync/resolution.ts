@@ -117,6 +117,6 @@ export function createResolutions({
       onResolved();
     },
 
-    discardUpload: (fileRef) => uploadQueue.remove([fileRef]),
+    discardUpload: uploadQueue.discard,
   };
 }

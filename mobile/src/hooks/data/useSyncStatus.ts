@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { DataErrorCode } from '@/sync/errorCode';
-import type { Upload } from '@/sync/files/uploadQueue';
+import { isWaitingUpload, type Upload } from '@/sync/files/uploadQueue';
 import { isFailedEntry, type OutboxEntry } from '@/sync/outbox/types';
 
 import { useSessionActions, useSyncEngine } from './useSession';
@@ -35,9 +35,7 @@ export function useWaitingEntries(): readonly OutboxEntry[] {
 export function useWaitingUploads(): readonly Upload[] {
   return useStore(
     useSyncEngine().uploadsStore,
-    useShallow(({ uploadsByRef }) =>
-      [...uploadsByRef.values()].filter((upload) => upload.state !== 'uploaded'),
-    ),
+    useShallow(({ uploadsByRef }) => [...uploadsByRef.values()].filter(isWaitingUpload)),
   );
 }
 

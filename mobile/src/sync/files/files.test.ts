@@ -126,6 +126,39 @@ describe('uploads', () => {
     expect(server.getFile(payload.reportRef).toString()).toBe(PDF_CONTENT);
   });
 
+  it('sends a report that was stored just before the app was killed', async () => {
+    const { phone, server, keyValueStore } = await setUp();
+    const [{ payload }] = await phone.enqueue(buildInspectionCreate(item.id));
+    keyValueStore.killAfterWrites(0);
+    await expect(
+      phone
+        .getEngine()
+        .files.saveGeneratedFile(
+          TEST_COMPANY_ID,
+          payload.reportRef,
+          createTemporaryFile(PDF_CONTENT),
+        ),
+    ).rejects.toThrow();
+
+    await restartAndCleanUp(phone);
+    await phone.sync();
+
+    expect(server.getFile(payload.reportRef)).toBeDefined();
+  });
+
+  it('does not queue a discarded upload again', async () => {
+    const { phone, server } = await setUp();
+    const signatureRef = await saveSignedInspection(phone);
+    server.intercept('uploadFile', () => Promise.reject(createApiError(403, 'forbidden')));
+    await phone.sync();
+
+    await phone.getEngine().resolutions.discardUpload(signatureRef);
+    await restartAndCleanUp(phone);
+    await phone.sync();
+
+    expect(countRequests(server, 'uploadFile')).toBe(1);
+  });
+
   it('lets the inspection sync while its file cannot', async () => {
     const { phone, server } = await setUp();
     await saveSignedInspection(phone);

@@ -8,7 +8,7 @@ import { getFileRefs } from '../reducers';
 import { runIndependently } from '../runIndependently';
 import type { CompanyView } from '../view/companyView';
 import type { LocalFiles } from './localFiles';
-import type { UploadQueue } from './uploadQueue';
+import { isWaitingUpload, type UploadQueue } from './uploadQueue';
 
 function listDocumentRefs({ items, fallSystems }: CompanyRecords): Set<string> {
   const fileRefs = new Set<string>();
@@ -71,6 +71,18 @@ interface CleanupServices {
   clock: Clock;
 }
 
+/** Queues a generated file that was stored, but not queued before the app was killed. */
+export async function queueMissedUploads(
+  { outbox, retention, uploadQueue }: CleanupServices,
+  views: readonly CompanyView[],
+): Promise<void> {
+  for (const { companyId, mutation } of [...outbox.getEntries(), ...(await retention.load())]) {
+    await uploadQueue.add(companyId, getFileRefs(mutation));
+  }
+  for (const { companyId, records } of views)
+    await uploadQueue.add(companyId, listRecordFileRefs(records));
+}
+
 /** Drops expired retained entries, then the files that no entry, upload, draft or record needs. */
 export async function removeUnusedData(
   { outbox, retention, uploadQueue, localFiles, clock }: CleanupServices,
@@ -80,7 +92,7 @@ export async function removeUnusedData(
   await retention.remove((await retention.load()).filter(({ expiresAt }) => expiresAt <= now));
 
   const entries = [...outbox.getEntries(), ...retention.store.getState().entries];
-  const unsentUploads = uploadQueue.listUploads().filter(({ state }) => state !== 'uploaded');
+  const unsentUploads = uploadQueue.listUploads().filter(isWaitingUpload);
   const referencedRefs = new Set([
     ...entries.flatMap(({ mutation }) => getFileRefs(mutation)),
     ...unsentUploads.map(({ fileRef }) => fileRef),
@@ -90,7 +102,7 @@ export async function removeUnusedData(
   await uploadQueue.remove(
     uploadQueue
       .listUploads()
-      .filter(({ fileRef, state }) => state === 'uploaded' && !localFiles.findFile(fileRef))
+      .filter((upload) => !isWaitingUpload(upload) && !localFiles.findFile(upload.fileRef))
       .map(({ fileRef }) => fileRef),
   );
 }

@@ -15,9 +15,13 @@ export interface Upload {
   fileRef: string;
   companyId: string;
   sizeBytes: number;
-  /** An `uploaded` entry stays while its file does, so that naming the file again does not resend it. */
-  state: 'pending' | 'uploaded' | 'rejected';
+  /** An `uploaded` or `discarded` entry stays while its file does, so that the file is not queued again. */
+  state: 'pending' | 'rejected' | 'uploaded' | 'discarded';
   failureCode?: ApiError['code'] | 'fileMissing';
+}
+
+export function isWaitingUpload({ state }: Upload): boolean {
+  return state === 'pending' || state === 'rejected';
 }
 
 export interface UploadsState {
@@ -31,6 +35,8 @@ export interface UploadQueue {
   add(companyId: string, fileRefs: Iterable<string>): Promise<void>;
   /** Queues those of `fileRefs` that are on this phone, also if they were uploaded or rejected. */
   requeue(companyId: string, fileRefs: Iterable<string>): Promise<void>;
+  /** Gives up on a rejected upload. */
+  discard(fileRef: string): Promise<void>;
   remove(fileRefs: readonly string[]): Promise<void>;
   /** Sends every pending file. Rejects with the first failure that a retry can mend. */
   uploadPendingFiles(): Promise<void>;
@@ -106,6 +112,10 @@ export async function openUploadQueue({
         ),
       ),
     requeue,
+    async discard(fileRef) {
+      const upload = store.getState().uploadsByRef.get(fileRef);
+      if (upload?.state === 'rejected') await writeUploads([{ ...upload, state: 'discarded' }]);
+    },
     remove: (fileRefs) =>
       runExclusive(async () => {
         if (fileRefs.length === 0) return;
