@@ -1,3 +1,6 @@
-export type BulkParamList = Record<never, never>;
+export type BulkParamList = {
+  BulkRegister: { templateItemId?: string; unitId?: string } | undefined;
+  BindTags: { itemIds: string[] };
+};
 
 export const bulkRoutes = <></>;
