@@ -1,4 +1,6 @@
 export type OrganizationParamList = {
+  Organization: undefined;
+  UnitDetail: { unitId: string };
   UnitForm: { unitId?: string; parentId?: string } | undefined;
 };
 

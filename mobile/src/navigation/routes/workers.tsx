@@ -1,3 +1,8 @@
-export type WorkersParamList = Record<never, never>;
+export type WorkersParamList = {
+  /** `unitId` limits the list to that unit and its sub-units. */
+  Workers: { unitId?: string } | undefined;
+  WorkerDetail: { workerId: string };
+  WorkerForm: { workerId?: string; unitId?: string } | undefined;
+};
 
 export const workersRoutes = <></>;
