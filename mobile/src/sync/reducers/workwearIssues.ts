@@ -20,7 +20,6 @@ export function checkNewIssue(
   context: MutationContext,
 ): Refusal | undefined {
   const stock = records.workwearStocks.get(issue.stockId);
-  if (!stock) return RECORD_NOT_FOUND;
   return (
     toFieldRefusal({
       quantity: checkInteger(issue.quantity, ISSUE_QUANTITY_RANGE),
@@ -28,7 +27,7 @@ export function checkNewIssue(
     }) ??
     checkUnusedId(records, 'workwearIssues', issue.id) ??
     checkRecipient(records, issue.workerId) ??
-    checkStockAvailable(stock, issue.quantity)
+    (stock ? checkStockAvailable(stock, issue.quantity) : RECORD_NOT_FOUND)
   );
 }
 

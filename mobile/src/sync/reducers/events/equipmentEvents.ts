@@ -37,7 +37,9 @@ function listHolderEvents(
 ): EventDraft[] {
   const previousHolderId = getHolderId(previous);
   const holderId = getHolderId(current);
-  if (holderId === previousHolderId) return [];
+  // The members of a deleted kit keep their holder, so nothing is returned.
+  const isDeletedKit = !current && target.targetType === 'kit';
+  if (holderId === previousHolderId || isDeletedKit) return [];
   const events: EventDraft[] = [];
   if (previousHolderId)
     events.push({ ...target, ...describeWorker(transition, previousHolderId), kind: 'returned' });
@@ -96,20 +98,17 @@ function listParentEvents(
     const newParent = findEventTarget(transition, collection, current?.[field]);
     if (oldParent?.targetId === newParent?.targetId) return [];
 
-    const events: EventDraft[] = [];
-    if (current) {
-      events.push({
-        ...target,
-        kind,
-        changes: [
-          {
-            field,
-            oldValue: oldParent?.targetLabel ?? null,
-            newValue: newParent?.targetLabel ?? null,
-          },
-        ],
-      });
-    }
+    const oldValue = oldParent?.targetLabel ?? null;
+    const newValue = newParent?.targetLabel ?? null;
+    // The server writes a move between systems as a removal and an addition.
+    const isSystemMove = field === 'systemId' && oldParent && newParent;
+    const changes = isSystemMove
+      ? [
+          { field, oldValue, newValue: null },
+          { field, oldValue: null, newValue },
+        ]
+      : [{ field, oldValue, newValue }];
+    const events: EventDraft[] = changes.map((change) => ({ ...target, kind, changes: [change] }));
     if (oldParent && transition.after[collection].has(oldParent.targetId)) {
       events.push({
         ...oldParent,
