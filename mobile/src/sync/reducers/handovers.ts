@@ -63,12 +63,12 @@ export const handoverHandlers: MutationHandlers<'handover.create'> = {
       const { workerId, issuedOn, itemIds, kitIds, workwear } = mutation.payload;
       const lineCount = itemIds.length + kitIds.length + workwear.length;
       return (
+        checkRecipient(records, workerId) ??
         toFieldRefusal({
           itemIds: lineCount === 0 ? 'required' : undefined,
           issuedOn: checkPastDate(issuedOn, getToday(records, context)),
         }) ??
         checkUnusedId(records, 'handovers', mutation.recordId) ??
-        checkRecipient(records, workerId) ??
         checkEquipmentLines(records, mutation, context) ??
         checkWorkwearLines(records, mutation, context)
       );

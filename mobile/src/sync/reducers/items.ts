@@ -33,15 +33,14 @@ function checkItemFields(
   fields: ItemCreatePayload,
   context: MutationContext,
 ): Refusal | undefined {
-  const refusal =
-    toFieldRefusal({
-      category: checkRequiredText(fields.category),
-      manufacturer: checkRequiredText(fields.manufacturer),
-      model: checkRequiredText(fields.model),
-      serial: checkRequiredText(fields.serial),
-      intervalMonths: checkInteger(fields.intervalMonths, INTERVAL_MONTHS_RANGE),
-      ...checkItemDates(fields, getToday(records, context)),
-    }) ?? checkExists(records, 'units', fields.unitId);
+  const refusal = toFieldRefusal({
+    category: checkRequiredText(fields.category),
+    manufacturer: checkRequiredText(fields.manufacturer),
+    model: checkRequiredText(fields.model),
+    serial: checkRequiredText(fields.serial),
+    intervalMonths: checkInteger(fields.intervalMonths, INTERVAL_MONTHS_RANGE),
+    ...checkItemDates(fields, getToday(records, context)),
+  });
   if (refusal) return refusal;
 
   const duplicate = findDuplicateItem(records, fields, itemId);
@@ -78,6 +77,7 @@ export const itemHandlers: MutationHandlers<`item.${'create' | 'update' | 'delet
   'item.create': {
     check: (records, { recordId, payload }, context) =>
       checkUnusedId(records, 'items', recordId) ??
+      checkExists(records, 'units', payload.unitId) ??
       checkItemFields(records, recordId, payload, context),
     apply(records, mutation, context) {
       const { recordId, payload } = mutation;
@@ -124,9 +124,13 @@ export const itemHandlers: MutationHandlers<`item.${'create' | 'update' | 'delet
       const item = records.items.get(recordId);
       if (!item) return RECORD_NOT_FOUND;
       const edited = mergeChanges(item, payload);
-      if (edited.unitId !== item.unitId && isItemUnitReadOnly(item))
-        return { code: 'unitReadOnly' };
-      return checkItemFields(records, recordId, edited, context);
+      const movesBoundItem = edited.unitId !== item.unitId && isItemUnitReadOnly(item);
+      return (
+        checkExists(records, 'units', payload.unitId) ??
+        (movesBoundItem
+          ? { code: 'unitReadOnly' }
+          : checkItemFields(records, recordId, edited, context))
+      );
     },
     apply(records, mutation, context) {
       const { recordId, payload } = mutation;

@@ -73,11 +73,11 @@ export const kitHandlers: MutationHandlers<`kit.${'create' | 'update' | 'delete'
       check(records, { recordId, payload }) {
         const kit = records.kits.get(recordId);
         if (!kit) return RECORD_NOT_FOUND;
-        if (kit.holderWorkerId && payload.unitId && payload.unitId !== kit.unitId)
-          return { code: 'unitReadOnly' };
+        const movesHeldKit = kit.holderWorkerId && payload.unitId && payload.unitId !== kit.unitId;
         return (
           toFieldRefusal({ name: checkRequiredText(payload.name) }) ??
-          checkExists(records, 'units', payload.unitId)
+          checkExists(records, 'units', payload.unitId) ??
+          (movesHeldKit ? { code: 'unitReadOnly' } : undefined)
         );
       },
       apply(records, { recordId, payload }) {

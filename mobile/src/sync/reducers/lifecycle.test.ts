@@ -51,6 +51,18 @@ describe('a fall system that loses a component', () => {
 });
 
 describe('quarantine', () => {
+  it('opens a defect on a member that has left the kit since the user saw it', () => {
+    const [kit, item] = [buildKit(), buildItem()];
+    const mutation = buildMutation('kit.quarantine', kit.id, {
+      reason: 'fallArrest',
+      memberIds: [item.id],
+    });
+
+    const records = applyAccepted(buildCompanyRecords({ kits: [kit], items: [item] }), mutation);
+
+    expect(records.items.get(item.id).openDefects).toHaveLength(1);
+  });
+
   it('opens a defect on every member of a kit', () => {
     const kit = buildKit();
     const items = [buildItem({ kitId: kit.id }), buildItem({ kitId: kit.id })];

@@ -70,15 +70,21 @@ export const lifecycleHandlers: MutationHandlers<
       openDefect(records, 'fallSystems', [mutation.recordId], toDefect(mutation, context)),
   },
 
+  // `memberIds` are the members that the user saw. They are quarantined even if they have left the kit since.
   'kit.quarantine': {
-    check(records, { recordId }) {
-      const kit = records.kits.get(recordId);
-      if (!kit) return RECORD_NOT_FOUND;
-      return kit.memberIds.length === 0 ? { code: 'kitEmpty' } : undefined;
+    check(records, { recordId, payload }) {
+      const hasMembers = payload.memberIds?.length || records.kits.get(recordId)?.memberIds.length;
+      return hasMembers ? undefined : { code: 'kitEmpty' };
     },
     apply(records, mutation, context) {
+      const { memberIds: seenMemberIds = [] } = mutation.payload;
       const memberIds = records.kits.get(mutation.recordId)?.memberIds ?? [];
-      return openDefect(records, 'items', memberIds, toDefect(mutation, context));
+      return openDefect(
+        records,
+        'items',
+        [...memberIds, ...seenMemberIds],
+        toDefect(mutation, context),
+      );
     },
   },
 

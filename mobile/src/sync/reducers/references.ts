@@ -19,6 +19,8 @@ function getPayloadIds(mutation: Mutation): OptionalId[] {
       ];
     case 'inspectionBatch.create':
       return mutation.payload.inspectionIds;
+    case 'kit.quarantine':
+      return mutation.payload.memberIds ?? [];
     case 'handover.create': {
       const { workerId, itemIds, kitIds, workwear } = mutation.payload;
       return [
@@ -86,6 +88,10 @@ export function remapItemId(mutation: Mutation, fromId: string, toId: string): M
     case 'fallSystem.addComponent':
     case 'fallSystem.removeComponent':
       return { ...mutation, payload: { itemId: toId } };
+    case 'kit.quarantine': {
+      const memberIds = toUniqueIds(mutation.payload.memberIds?.map(remapId) ?? []);
+      return { ...mutation, payload: { ...mutation.payload, memberIds } };
+    }
     case 'handover.create':
       return {
         ...mutation,
