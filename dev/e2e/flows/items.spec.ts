@@ -1,7 +1,16 @@
 import { expect, SAMPLE_FILES, test } from '../harness';
-import { chooseItemAction, fillItemForm, openEquipment, openItem, openNewItemForm } from '../steps/items';
+import {
+  chooseItemAction,
+  fillItemForm,
+  openEquipment,
+  openItem,
+  openNewItemForm,
+} from '../steps/items';
 
-test('acceptance check 3: first use on 1 January and 12 months give the next 1 January, in service', async ({ company, openDevice }) => {
+test('acceptance check 3: first use on 1 January and 12 months give the next 1 January, in service', async ({
+  company,
+  openDevice,
+}) => {
   company.addUnit();
   const device = await openDevice(company, { fixedTime: '2026-03-01T09:00:00Z' });
 
@@ -12,10 +21,15 @@ test('acceptance check 3: first use on 1 January and 12 months give the next 1 J
 
   await expect(device.getText('1 Jan 2027')).toBeVisible();
   await expect(device.getText('In service')).toBeVisible();
-  await expect.poll(() => company.listRecords('items')).toMatchObject([{ nextDueOn: '2027-01-01' }]);
+  await expect
+    .poll(() => company.listRecords('items'))
+    .toMatchObject([{ nextDueOn: '2027-01-01' }]);
 });
 
-test("a manual and a photo that one phone attaches open on another", async ({ company, openDevice }) => {
+test('a manual and a photo that one phone attaches open on another', async ({
+  company,
+  openDevice,
+}) => {
   company.addUnit();
   const device = await openDevice(company);
   await openNewItemForm(device);
@@ -39,7 +53,10 @@ test("a manual and a photo that one phone attaches open on another", async ({ co
   expect((await secondDevice.readOpenedPdf()).pageCount).toBeGreaterThan(0);
 });
 
-test('an offline edit shows in the timeline at once, and once after it syncs', async ({ company, openDevice }) => {
+test('an offline edit shows in the timeline at once, and once after it syncs', async ({
+  company,
+  openDevice,
+}) => {
   const item = company.addItem({ unitId: company.addUnit().id });
   const device = await openDevice(company);
   await openItem(device, item);
@@ -70,5 +87,7 @@ test('selected items move to another unit', async ({ company, openDevice }) => {
   await device.press('Move to a unit');
   await device.press(/^Store/);
 
-  await expect.poll(() => company.listRecords('items')).toMatchObject([{ unitId: store.id }, { unitId: store.id }]);
+  await expect
+    .poll(() => company.listRecords('items'))
+    .toMatchObject([{ unitId: store.id }, { unitId: store.id }]);
 });

@@ -39,7 +39,9 @@ test('item detail', async ({ demo, openDevice }) => {
   const device = await openDevice(demo.company);
   for (const name of ['inService', 'overdue', 'expired', 'fallArrest', 'retired', 'garment']) {
     await openItem(device, demo.items[name]);
-    await expect(device.getText(t('history:created.item')).or(device.getButton(t('history:showMore')))).toBeVisible();
+    await expect(
+      device.getText(t('history:created.item')).or(device.getButton(t('history:showMore'))),
+    ).toBeVisible();
     await device.captureScreen(`items/detail-${name}`, { fullHeight: name === 'inService' });
     await device.press(t('common:actions.back'));
   }
@@ -72,7 +74,10 @@ test('item form', async ({ company, openDevice }) => {
   await expect(device.getText(t('errors:field.required')).first()).toBeVisible();
   await device.captureScreen('items/form-errors');
 
-  await fillItemForm(device, { serial: 'H-00231', model: 'Vertex Pro International, size XL, black and yellow' });
+  await fillItemForm(device, {
+    serial: 'H-00231',
+    model: 'Vertex Pro International, size XL, black and yellow',
+  });
   await device.fill(t('items:form.serviceLifeYears'), '10');
   await device.press(t('items:photo.add'));
   await device.press(t('items:photo.camera'));

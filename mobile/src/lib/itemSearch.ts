@@ -11,6 +11,11 @@ interface SearchEntry {
   text: string;
 }
 
+interface SearchMatch {
+  entry: SearchEntry;
+  rank: number;
+}
+
 const getSearchEntries = memoizeByIdentity((shard: RecordShard<Item>): SearchEntry[] =>
   Array.from(shard.values(), (item) => {
     const serial = compactSerial(item.serial);
@@ -31,26 +36,35 @@ function rankEntry(
   return words.every((word) => text.includes(word)) ? 3 : undefined;
 }
 
-/**
- * Returns the items whose serial contains `query`, ignoring case and spaces, then those that have each of its words
- * in their serial, manufacturer, model or batch number. An exact serial comes first. A blank query matches nothing.
- */
-export function searchItems(records: CompanyRecords, query: string): Item[] {
+function listMatches(records: CompanyRecords, query: string): SearchMatch[] {
   const serialQuery = compactSerial(query);
   if (!serialQuery) return [];
   const words = foldText(query).split(/\s+/);
 
-  const matches: { entry: SearchEntry; rank: number }[] = [];
+  const matches: SearchMatch[] = [];
   for (const shard of records.items.shards) {
     for (const entry of getSearchEntries(shard)) {
       const rank = rankEntry(entry, serialQuery, words);
       if (rank !== undefined) matches.push({ entry, rank });
     }
   }
-  return matches
+  return matches;
+}
+
+/**
+ * Returns the items whose serial contains `query`, ignoring case and spaces, then those that have each of its words
+ * in their serial, manufacturer, model or batch number. An exact serial comes first. A blank query matches nothing.
+ */
+export function searchItems(records: CompanyRecords, query: string): Item[] {
+  return listMatches(records, query)
     .sort(
       (first, second) =>
         first.rank - second.rank || compareStrings(first.entry.serial, second.entry.serial),
     )
     .map(({ entry }) => entry.item);
+}
+
+/** The matches of `searchItems` without the cost of sorting them, for a list that has its own order. */
+export function findMatchingItems(records: CompanyRecords, query: string): ReadonlySet<Item> {
+  return new Set(listMatches(records, query).map(({ entry }) => entry.item));
 }

@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Unit } from '@/api/types';
-import { EmptyState, SelectSheet } from '@/components/ui';
-import { useCompanyRecords, useRole } from '@/hooks/data';
-import { canEditUnits } from '@/lib/permissions';
+import { NoUnitState } from '@/components/items/NoUnitState';
+import { SelectSheet } from '@/components/ui';
+import { useCompanyRecords } from '@/hooks/data';
 import { flattenUnitTree, getUnitPath } from '@/lib/unitTree';
 
 interface UnitSelectSheetProps {
@@ -23,9 +23,8 @@ export function UnitSelectSheet(props: UnitSelectSheetProps) {
 }
 
 function OpenUnitSelectSheet({ isUnitDisabled, ...sheetProps }: UnitSelectSheetProps) {
-  const { t } = useTranslation(['items', 'catalog']);
+  const { t } = useTranslation('catalog');
   const records = useCompanyRecords();
-  const role = useRole();
   const options = useMemo(
     () =>
       flattenUnitTree(records).map(({ unit }) => {
@@ -33,24 +32,11 @@ function OpenUnitSelectSheet({ isUnitDisabled, ...sheetProps }: UnitSelectSheetP
         return {
           value: unit.id,
           label: unit.name,
-          description:
-            ancestors.map(({ name }) => name).join(' › ') || t(`catalog:unitKind.${unit.kind}`),
+          description: ancestors.map(({ name }) => name).join(' › ') || t(`unitKind.${unit.kind}`),
           disabled: isUnitDisabled?.(unit),
         };
       }),
     [records, isUnitDisabled, t],
   );
-  return (
-    <SelectSheet
-      {...sheetProps}
-      options={options}
-      emptyState={
-        <EmptyState
-          icon="business-outline"
-          title={t('unit.emptyTitle')}
-          message={t(canEditUnits(role) ? 'unit.emptyMessage' : 'unit.emptyAskAdmin')}
-        />
-      }
-    />
-  );
+  return <SelectSheet {...sheetProps} options={options} emptyState={<NoUnitState />} />;
 }

@@ -10,6 +10,7 @@ import { isItemUnitReadOnly } from '@/lib/assignment';
 import type { ItemForm } from '@/lib/items/itemForm';
 
 import { ItemIdentityFields } from './ItemIdentityFields';
+import { ItemProductFields } from './ItemProductFields';
 import { ItemScheduleFields } from './ItemScheduleFields';
 
 interface ItemEditorProps {
@@ -45,6 +46,7 @@ export function ItemEditor(props: ItemEditorProps) {
         </ActionBar>
       }
     >
+      <ItemProductFields form={form} />
       <ItemIdentityFields form={form} />
       <UnitField
         control={control}

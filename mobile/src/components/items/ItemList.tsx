@@ -47,6 +47,7 @@ export function ItemList({ list, selection, header, onResetFilters }: ItemListPr
       items={list.items}
       getKey={(item) => item.id}
       header={header}
+      scrollResetKey={list.filterKey}
       onRefresh={refresh}
       renderItem={(item) => (
         <ItemRow

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useContext, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { sizes } from '@/constants/tokens';
@@ -29,6 +29,8 @@ interface ListProps<Item> {
   isSpaced?: boolean;
   onRefresh?: () => Promise<unknown>;
   onEndReached?: () => void;
+  /** A change scrolls to the top, such as after a new search or filter. */
+  scrollResetKey?: string;
 }
 
 /** A virtualized list for a `Screen` or `Sheet` with the `list` layout. */
@@ -43,11 +45,17 @@ export function List<Item>({
   isSpaced = true,
   onRefresh,
   onEndReached,
+  scrollResetKey,
 }: ListProps<Item>) {
   const paddingBottom = useContext(BottomPaddingContext);
   const refreshProps = usePullToRefresh(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToTop();
+  }, [scrollResetKey]);
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       getItemType={getItemType}

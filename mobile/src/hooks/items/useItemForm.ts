@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
@@ -8,34 +8,17 @@ import { useDiscardGuard, useToast } from '@/components/ui';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import { useEnqueue, useToday } from '@/hooks/data';
 import { createFormResolver } from '@/lib/forms/formRules';
-import { ItemForm, suggestExpiresOn, toItemFormValues, toItemPayload } from '@/lib/items/itemForm';
+import { ItemForm, toItemFormValues, toItemPayload } from '@/lib/items/itemForm';
 import type { MutationInput } from '@/sync/enqueue';
 import { pickChangedFields } from '@/sync/reducers/recordWrites';
+
+import { useSuggestedExpiry } from './useSuggestedExpiry';
 
 interface ItemFormOptions {
   /** The item as it was when the form opened; undefined for a new one. */
   item: Item | undefined;
   defaultValues: ItemForm;
   onSaved: (itemId: string) => void;
-}
-
-/** Keeps the expiry date at the end of the service life, unless the user has chosen another date. */
-function useSuggestedExpiry({ getValues, setValue, subscribe }: UseFormReturn<ItemForm>) {
-  useEffect(() => {
-    let previousSuggestion = suggestExpiresOn(getValues());
-    return subscribe({
-      name: ['manufacturedOn', 'serviceLifeYears'],
-      formState: { values: true },
-      callback: ({ values }) => {
-        const suggestion = suggestExpiresOn(values);
-        if (!suggestion || suggestion === previousSuggestion) return;
-        const isUserChoice = values.expiresOn !== null && values.expiresOn !== previousSuggestion;
-        previousSuggestion = suggestion;
-        if (!isUserChoice)
-          setValue('expiresOn', suggestion, { shouldDirty: true, shouldValidate: true });
-      },
-    });
-  }, [getValues, setValue, subscribe]);
 }
 
 function listFieldMutations(

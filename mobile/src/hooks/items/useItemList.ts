@@ -33,5 +33,6 @@ export function useItemList(
     [records, groups, status, query],
   );
 
-  return { items, groups, statusWindow, hasItems: records.items.size > 0 };
+  const filterKey = JSON.stringify([status, type, unitId, dueWithinDays, query]);
+  return { items, groups, filterKey, statusWindow, hasItems: records.items.size > 0 };
 }

@@ -76,7 +76,7 @@ export function getStatusDetail(
   target: Target,
   { label, cause, isNeverInspected }: StatusSummary,
 ): string {
-  if (cause) return getTargetShortLabel(cause);
+  if (cause) return cause.targetType === 'item' ? getTargetShortLabel(cause) : t('row.withSystem');
   return joinDetails(
     target.targetType !== 'kit' && getStatusDateText(t, formats, target.record, label),
     isNeverInspected && label !== 'retired' && t('row.neverInspected'),

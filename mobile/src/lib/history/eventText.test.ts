@@ -24,8 +24,14 @@ test.each([
   ['2 returned by Marta', { kind: 'returned', quantity: 2 }],
   ['3 issued to Marta', { kind: 'issued', quantity: 3 }],
   ['1 dismissed for Marta', { kind: 'dismissed', quantity: 1 }],
-  ['Inspected: unfit', { kind: 'inspected', inspection: buildInspectionSummary({ verdict: 'unfit' }) }],
-  ['Void inspection (was fit)', { kind: 'inspected', inspection: buildInspectionSummary({ isVoid: true }) }],
+  [
+    'Inspected: unfit',
+    { kind: 'inspected', inspection: buildInspectionSummary({ verdict: 'unfit' }) },
+  ],
+  [
+    'Void inspection (was fit)',
+    { kind: 'inspected', inspection: buildInspectionSummary({ isVoid: true }) },
+  ],
   ['Inspection voided', { kind: 'voided' }],
   ['Retired: end of life', { kind: 'retired', reason: 'endOfLife' }],
   ['Quarantined: arrested a fall', { kind: 'quarantined', reason: 'fallArrest' }],

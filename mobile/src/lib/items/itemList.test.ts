@@ -30,7 +30,14 @@ const items = [
 ];
 
 test('the list is ordered worst first, with retired items last', () => {
-  expect(listSerials({ items })).toEqual(['damaged', 'overdue', 'due', 'due-in-60', 'in-service', 'retired']);
+  expect(listSerials({ items })).toEqual([
+    'damaged',
+    'overdue',
+    'due',
+    'due-in-60',
+    'in-service',
+    'retired',
+  ]);
 });
 
 test('the due window includes overdue items and its last day', () => {
@@ -38,7 +45,10 @@ test('the due window includes overdue items and its last day', () => {
 });
 
 test('the status filter uses the due window in place of the reminder days', () => {
-  expect(listSerials({ items }, { dueWithinDays: 60, status: 'due' })).toEqual(['due', 'due-in-60']);
+  expect(listSerials({ items }, { dueWithinDays: 60, status: 'due' })).toEqual([
+    'due',
+    'due-in-60',
+  ]);
 });
 
 test('the status filter lists a sound component of a failed system as out of service', () => {

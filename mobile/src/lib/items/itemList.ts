@@ -1,6 +1,6 @@
 import type { Item, ItemType, Worker } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
-import { searchItems } from '@/lib/itemSearch';
+import { findMatchingItems } from '@/lib/itemSearch';
 import { findItemsBySerial } from '@/lib/lookups';
 import { memoizeByIdentity, type RecordTable } from '@/lib/records';
 import { getItemStatus, type Status, type StatusWindow } from '@/lib/status';
@@ -38,7 +38,7 @@ const getWorkerSearchEntries = memoizeByIdentity((workers: RecordTable<Worker>) 
 function createQueryMatcher(records: CompanyRecords, query: string): (item: Item) => boolean {
   if (isBlank(query)) return () => true;
   const words = foldText(query).split(/\s+/);
-  const matchingItems = new Set(searchItems(records, query));
+  const matchingItems = findMatchingItems(records, query);
   const workerIds = new Set<string | null>(
     getWorkerSearchEntries(records.workers)
       .filter(({ text }) => words.every((word) => text.includes(word)))

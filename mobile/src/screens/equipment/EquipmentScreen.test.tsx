@@ -1,6 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildDefect, buildItem, buildUnit, buildWorker, TEST_UNIT_ID } from '../../../test/builders';
+import {
+  buildDefect,
+  buildItem,
+  buildUnit,
+  buildWorker,
+  TEST_UNIT_ID,
+} from '../../../test/builders';
 import { navigateTo, renderApp } from '../../../test/renderApp';
 
 const soundItem = buildItem({ serial: 'OK-1' });
@@ -85,7 +91,11 @@ test('moving a selection moves the free items and leaves a held one, after sayin
   const store = buildUnit({ name: 'Store' });
   const worker = buildWorker();
   const heldItem = buildItem({ holderWorkerId: worker.id });
-  const { server } = await openEquipment({ units: [store], workers: [worker], items: [soundItem, heldItem] });
+  const { server } = await openEquipment({
+    units: [store],
+    workers: [worker],
+    items: [soundItem, heldItem],
+  });
 
   await press('button', 'Select items');
   await press('button', 'Select all');

@@ -4,8 +4,10 @@ import { buildItem, buildItemCreatePayload, buildWorker } from '../../../test/bu
 import { createPickedDocument } from '../../../test/fakeDevices/sampleFiles';
 import { navigateTo, renderApp } from '../../../test/renderApp';
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-const fill = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const fill = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 async function pickDate(label, date) {
   await press(new RegExp(`^${label}`));

@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordsPendingState } from '@/components/equipment/RecordsPendingState';
 import { ItemEditor } from '@/components/items/ItemEditor';
-import { DetailSkeleton, EmptyState, Header, NotFoundState, Screen } from '@/components/ui';
-import { useCompanyView, useRole } from '@/hooks/data';
+import { NoUnitState } from '@/components/items/NoUnitState';
+import { DetailSkeleton, Header, NotFoundState, Screen } from '@/components/ui';
+import { useCompanyView } from '@/hooks/data';
 import { toItemFormValues } from '@/lib/items/itemForm';
-import { canEditUnits } from '@/lib/permissions';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function ItemFormScreen({ route, navigation }: RootScreenProps<'ItemForm'>) {
   const { t } = useTranslation('items');
   const { itemId, tagUid, unitId, prefill, returnsOnSave } = route.params ?? {};
-  const role = useRole();
   const isReady = useCompanyView((view) => view.status === 'ready');
   const units = useCompanyView((view) => view.records.units);
   const currentItem = useCompanyView((view) => view.records.items.get(itemId));
@@ -32,15 +31,7 @@ export function ItemFormScreen({ route, navigation }: RootScreenProps<'ItemForm'
 
   if (!isReady) return renderState(<RecordsPendingState skeleton={<DetailSkeleton />} />);
   if (itemId && !item) return renderState(<NotFoundState />);
-  if (units.size === 0) {
-    return renderState(
-      <EmptyState
-        icon="business-outline"
-        title={t('unit.emptyTitle')}
-        message={t(canEditUnits(role) ? 'unit.emptyMessage' : 'unit.emptyAskAdmin')}
-      />,
-    );
-  }
+  if (units.size === 0) return renderState(<NoUnitState />);
 
   const onlyUnitId = units.size === 1 ? units.toArray()[0]?.id : undefined;
   const source = item ?? { ...prefill, tagUid, unitId: unitId ?? prefill?.unitId ?? onlyUnitId };
