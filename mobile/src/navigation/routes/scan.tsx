@@ -1,5 +1,9 @@
+import { ScanScreen } from '@/screens/scan/ScanScreen';
+
+import { Stack } from '../stack';
+
 export type ScanParamList = {
   Scan: undefined;
 };
 
-export const scanRoutes = <></>;
+export const scanRoutes = <Stack.Screen name="Scan" component={ScanScreen} />;
