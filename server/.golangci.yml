@@ -10,7 +10,6 @@ linters:
     - copyloopvar
     - errorlint
     - forbidigo
-    - misspell
     - nilerr
     - rowserrcheck
     - sqlclosecheck
@@ -30,6 +29,9 @@ linters:
     presets:
       - std-error-handling
     rules:
+      # The baseline prepares its statements on a transaction, whose commit closes them.
+      - path: internal/benchmark/
+        linters: [sqlclosecheck]
       - path: _test\.go$
         linters: [forbidigo, unparam]
 

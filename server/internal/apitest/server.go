@@ -54,7 +54,7 @@ func Start(t testing.TB) *Server {
 // StartWithEnvironment runs a server with some HOLDFAST_* variables overridden.
 func StartWithEnvironment(t testing.TB, overrides map[string]string) *Server {
 	t.Helper()
-	smtpServer := smtptest.Start(t)
+	smtpServer := smtptest.Start(t, smtptest.Options{})
 	environment := map[string]string{
 		"HOLDFAST_DATA_DIR":                 t.TempDir(),
 		"HOLDFAST_JWT_SECRET":               JWTSecret,

@@ -62,8 +62,8 @@ func copyData(ctx context.Context, dataDir, destinationDir string, earlierBackup
 		return nil, err
 	}
 	return copyFiles(ctx, destinationDir, destinationDir, func(checksum files.Checksum) error {
-		// A hard link to the previous backup takes no space. Where it fails, the file is new or links are unsupported.
-		if len(earlierBackups) > 0 && linkFile(earlierBackups[len(earlierBackups)-1].path, destinationDir, checksum.ID) == nil {
+		// Linking fails when the previous backup has no intact copy, or the file system has no links.
+		if len(earlierBackups) > 0 && files.HardLink(earlierBackups[len(earlierBackups)-1].path, destinationDir, checksum) == nil {
 			return nil
 		}
 		return files.Copy(dataDir, destinationDir, checksum)
@@ -95,17 +95,6 @@ func copyFiles(ctx context.Context, databaseDir, destinationDir string, copyFile
 		}
 	}
 	return damagedFileIDs, nil
-}
-
-func linkFile(sourceDir, destinationDir, fileID string) error {
-	path := files.GetPath(destinationDir, fileID)
-	if err := disk.CreateDirectory(filepath.Dir(path)); err != nil {
-		return err
-	}
-	if err := os.Link(files.GetPath(sourceDir, fileID), path); err != nil {
-		return err
-	}
-	return disk.Sync(filepath.Dir(path))
 }
 
 func reportDamage(fileIDs []string) error {

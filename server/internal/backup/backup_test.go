@@ -211,3 +211,16 @@ func TestDeviceResyncsAfterARestoreAndReplaysTheInspectionThatTheBackupLacked(t 
 	org.Push(inspection).RequireStatus(http.StatusOK)
 	assert.Len(t, org.GetItem(itemID).OpenDefects, 1)
 }
+
+func TestBackupDoesNotInheritDamageFromThePreviousBackup(t *testing.T) {
+	server := apitest.Start(t)
+	company := server.CreateCompany()
+	fileID := company.UploadFile(company.Admin, apitest.PDF)
+	previousDir := createBackup(t, server)
+	require.NoError(t, os.WriteFile(files.GetPath(previousDir, fileID), []byte("damaged"), 0o600))
+
+	backupDir, err := backup.Create(t.Context(), server.DataDir, filepath.Dir(previousDir), apitest.StartTime.Add(time.Hour))
+
+	require.NoError(t, err)
+	assert.NoError(t, backup.Restore(t.Context(), backupDir, t.TempDir()))
+}

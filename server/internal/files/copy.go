@@ -1,11 +1,17 @@
 package files
 
 import (
+	"crypto/sha256"
+	"encoding/hex"
 	"errors"
+	"io"
 	"io/fs"
 	"os"
+	"path/filepath"
 
 	"gorm.io/gorm"
+
+	"holdfast/server/internal/disk"
 )
 
 // ErrDamaged means that a stored file is missing or does not match its checksum.
@@ -43,6 +49,30 @@ func Copy(sourceDir, destinationDir string, checksum Checksum) error {
 		return ErrDamaged
 	}
 	return staged.publish(destinationDir, checksum.ID)
+}
+
+// HardLink is Copy without using more space. It fails unless both directories are on one file system that has links.
+func HardLink(sourceDir, destinationDir string, checksum Checksum) error {
+	sourcePath, path := GetPath(sourceDir, checksum.ID), GetPath(destinationDir, checksum.ID)
+	source, err := os.Open(sourcePath)
+	if err != nil {
+		return err
+	}
+	defer source.Close()
+	hash := sha256.New()
+	if _, err := io.Copy(hash, source); err != nil {
+		return err
+	}
+	if hex.EncodeToString(hash.Sum(nil)) != checksum.SHA256 {
+		return ErrDamaged
+	}
+	if err := disk.CreateDirectory(filepath.Dir(path)); err != nil {
+		return err
+	}
+	if err := os.Link(sourcePath, path); err != nil {
+		return err
+	}
+	return disk.Sync(filepath.Dir(path))
 }
 
 // Forget deletes the row of a file whose content is lost, so that a phone can upload it again.

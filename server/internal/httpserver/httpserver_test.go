@@ -193,3 +193,17 @@ func TestFileRoutesGetLongerTimeouts(t *testing.T) {
 	assert.Greater(t, timeouts.ReadTimeout, server.ReadTimeout)
 	assert.Greater(t, timeouts.WriteTimeout, server.WriteTimeout)
 }
+
+func TestTruncatedUploadGetsARetryableStatusAndIsNotStored(t *testing.T) {
+	server := apitest.Start(t)
+	user := server.SignInNewUser("Name")
+	connection, reader := dialServer(t, server)
+
+	server.RequireNoWrite(t, func() {
+		fmt.Fprintf(connection, "POST /files HTTP/1.1\r\nHost: test\r\nAuthorization: Bearer %s\r\nContent-Length: 200000\r\n"+
+			"Content-Type: multipart/form-data; boundary=x\r\n\r\n"+
+			"--x\r\nContent-Disposition: form-data; name=file; filename=a.pdf\r\n\r\n%-100000s", user.Token, apitest.PDF)
+		require.NoError(t, connection.CloseWrite())
+		assert.Equal(t, http.StatusRequestTimeout, readStatus(t, reader))
+	})
+}

@@ -1,7 +1,10 @@
 package mail
 
 import (
+	"crypto/tls"
+	"crypto/x509"
 	"net"
+	"net/http/httptest"
 	"testing"
 	"time"
 
@@ -26,7 +29,7 @@ func sendMessage(t *testing.T, settings config.SMTP, timeout time.Duration, mess
 }
 
 func deliverMessage(t *testing.T, message Message) smtptest.Message {
-	server := smtptest.Start(t)
+	server := smtptest.Start(t, smtptest.Options{})
 	require.NoError(t, sendMessage(t, buildSettings(server.Port, config.TLSNone), time.Minute, message))
 	return server.ListMessages(recipient)[0]
 }
@@ -47,7 +50,7 @@ func TestSendKeepsLineBreaksOutOfTheSubjectHeader(t *testing.T) {
 }
 
 func TestSendNeverFallsBackToPlainText(t *testing.T) {
-	server := smtptest.Start(t)
+	server := smtptest.Start(t, smtptest.Options{})
 
 	for _, tlsMode := range []string{config.TLSMandatory, config.TLSImplicit} {
 		require.Error(t, sendMessage(t, buildSettings(server.Port, tlsMode), time.Minute, Message{}), tlsMode)
@@ -57,10 +60,42 @@ func TestSendNeverFallsBackToPlainText(t *testing.T) {
 }
 
 func TestSendInsistsOnAuthenticationWhenCredentialsAreSet(t *testing.T) {
-	settings := buildSettings(smtptest.Start(t).Port, config.TLSNone)
+	settings := buildSettings(smtptest.Start(t, smtptest.Options{}).Port, config.TLSNone)
 	settings.Username, settings.Password = "user", "password"
 
 	assert.ErrorContains(t, sendMessage(t, settings, time.Minute, Message{}), "AUTH")
+}
+
+// createTLSConfigs borrows the loopback certificate of net/http/httptest.
+func createTLSConfigs() (serverConfig, clientConfig *tls.Config) {
+	httpServer := httptest.NewTLSServer(nil)
+	defer httpServer.Close()
+	roots := x509.NewCertPool()
+	roots.AddCert(httpServer.Certificate())
+	return &tls.Config{Certificates: httpServer.TLS.Certificates}, &tls.Config{RootCAs: roots, ServerName: "127.0.0.1"}
+}
+
+func TestSendAuthenticatesOverTLS(t *testing.T) {
+	serverConfig, clientConfig := createTLSConfigs()
+	for _, tlsMode := range []string{config.TLSMandatory, config.TLSImplicit} {
+		server := smtptest.Start(t, smtptest.Options{TLSConfig: serverConfig, IsTLSImplicit: tlsMode == config.TLSImplicit, Password: "password"})
+		settings := buildSettings(server.Port, tlsMode)
+		settings.Username, settings.Password = "user", "password"
+		sender, err := NewSender(settings, time.Minute)
+		require.NoError(t, err)
+		require.NoError(t, sender.client.SetTLSConfig(clientConfig))
+
+		require.NoError(t, sender.Send(t.Context(), Message{To: recipient}), tlsMode)
+
+		assert.Len(t, server.ListMessages(recipient), 1, tlsMode)
+	}
+}
+
+func TestSendRefusesAnUntrustedCertificate(t *testing.T) {
+	serverConfig, _ := createTLSConfigs()
+	server := smtptest.Start(t, smtptest.Options{TLSConfig: serverConfig})
+
+	assert.ErrorContains(t, sendMessage(t, buildSettings(server.Port, config.TLSMandatory), time.Minute, Message{}), "certificate")
 }
 
 func TestSendTimesOutWhenTheServerNeverGreets(t *testing.T) {

@@ -2,6 +2,7 @@
 package smtptest
 
 import (
+	"crypto/tls"
 	"errors"
 	"io"
 	"mime"
@@ -13,6 +14,7 @@ import (
 	"sync"
 	"testing"
 
+	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
 )
@@ -35,15 +37,28 @@ type Server struct {
 	recipientError error
 }
 
+// Options makes a server more demanding. The zero value accepts any client in plain text.
+type Options struct {
+	// TLSConfig is offered through STARTTLS, or from the first byte with IsTLSImplicit.
+	TLSConfig     *tls.Config
+	IsTLSImplicit bool
+	// Password, when set, must be sent with AUTH PLAIN over TLS before any mail.
+	Password string
+}
+
 // Start returns a server that stops when the test ends.
-func Start(t testing.TB) *Server {
+func Start(t testing.TB, options Options) *Server {
 	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	server := &Server{Port: listener.Addr().(*net.TCPAddr).Port}
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &session{server: server}, nil
+		return &session{server: server, expectedPassword: options.Password, isAuthenticated: options.Password == ""}, nil
 	}))
+	smtpServer.TLSConfig = options.TLSConfig
+	if options.IsTLSImplicit {
+		listener = tls.NewListener(listener, options.TLSConfig)
+	}
 	go func() { _ = smtpServer.Serve(listener) }()
 	t.Cleanup(func() { _ = errors.Join(smtpServer.Close(), listener.Close()) })
 	return server
@@ -64,13 +79,31 @@ func (s *Server) SetRecipientError(err error) {
 }
 
 type session struct {
-	server *Server
-	to     string
+	server           *Server
+	to               string
+	expectedPassword string
+	isAuthenticated  bool
 }
 
-func (*session) Reset()                               {}
-func (*session) Logout() error                        { return nil }
-func (*session) Mail(string, *smtp.MailOptions) error { return nil }
+func (*session) Reset()                   {}
+func (*session) Logout() error            { return nil }
+func (*session) AuthMechanisms() []string { return []string{sasl.Plain} }
+
+func (s *session) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, _, password string) error {
+		if s.isAuthenticated = password == s.expectedPassword; !s.isAuthenticated {
+			return smtp.ErrAuthFailed
+		}
+		return nil
+	}), nil
+}
+
+func (s *session) Mail(string, *smtp.MailOptions) error {
+	if !s.isAuthenticated {
+		return smtp.ErrAuthRequired
+	}
+	return nil
+}
 
 func (s *session) Rcpt(to string, _ *smtp.RcptOptions) error {
 	s.server.mutex.Lock()
