@@ -106,11 +106,13 @@ func TestSignInAfterDeleteCreatesANewAccountWithoutMemberships(t *testing.T) {
 	assert.Empty(t, me.Memberships)
 }
 
-func TestDeleteIsRefusedForTheLastAdminOfAnyCompany(t *testing.T) {
+func TestDeleteIsRefusedForTheLastAdminOfACompanyWithOtherMembers(t *testing.T) {
 	server := apitest.Start(t)
 	clientCompany := server.CreateCompany()
 	invite := clientCompany.Invite(api.RoleInspector, "")
-	admin := server.CreateCompany().Admin
+	ownCompany := server.CreateCompany()
+	ownCompany.AddMember(api.RoleInspector, "")
+	admin := ownCompany.Admin
 	admin.Post("/memberships/join", apitest.Object{"inviteCode": invite.InviteCode}).RequireStatus(http.StatusOK)
 
 	server.RequireNoWrite(t, func() { admin.Delete("/me").RequireError(http.StatusConflict, api.ErrorCodeLastAdmin) })
@@ -130,4 +132,15 @@ func TestDeleteLeavesSignedRecordsIntact(t *testing.T) {
 	assert.JSONEq(t, string(inspectionBefore), string(org.Get("/inspections/"+inspectionID).Body))
 	assert.Equal(t, "inspector", org.GetLatestEvent(itemID).ActorName)
 	assert.Equal(t, apitest.PDF, org.Get("/files/"+reportRef).Body)
+}
+
+func TestDeleteByTheOnlyMemberRevokesTheCompanysInvites(t *testing.T) {
+	server := apitest.Start(t)
+	company := server.CreateCompany()
+	invite := company.Invite(api.RoleAdmin, "")
+
+	company.Admin.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	server.SignInNewUser("Name").Post("/memberships/join", apitest.Object{"inviteCode": invite.InviteCode}).
+		RequireError(http.StatusUnprocessableEntity, api.ErrorCodeInvalidInviteCode)
 }

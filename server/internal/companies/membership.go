@@ -11,13 +11,22 @@ import (
 	"holdfast/server/internal/policy"
 )
 
-// LeaveAll ends every membership of the user. It fails if the user is the last admin of a company.
+// LeaveAll ends every membership of the user. It fails if a company would have active members but no admin.
 func LeaveAll(tx *gorm.DB, userID string, now time.Time) error {
 	memberships, err := listActiveMemberships(tx, userID)
 	if err != nil {
 		return err
 	}
 	for _, membership := range memberships {
+		otherMemberCount, err := countOtherMembers(tx, membership)
+		if err != nil {
+			return err
+		}
+		if otherMemberCount > 0 {
+			if err := requireRemainingAdmin(tx, membership); err != nil {
+				return err
+			}
+		}
 		if err := endMembership(tx, userID, membership, now); err != nil {
 			return err
 		}
@@ -68,6 +77,9 @@ func (s *Service) updateMembership(ctx context.Context, userID, membershipID str
 		if after.Role == before.Role && isEqualID(after.UnitID, before.UnitID) {
 			return nil
 		}
+		if err := requireRemainingAdmin(tx, before); err != nil {
+			return err
+		}
 		return saveMembership(tx, userID, s.clock.Now(), api.EventKindEdited, before, after)
 	})
 	if err != nil {
@@ -91,6 +103,9 @@ func (s *Service) deleteMembership(ctx context.Context, userID, membershipID str
 		if membership.Status == api.MembershipStatusRemoved {
 			return nil
 		}
+		if err := requireRemainingAdmin(tx, membership); err != nil {
+			return err
+		}
 		return endMembership(tx, userID, membership, s.clock.Now())
 	})
 }
@@ -104,9 +119,6 @@ func endMembership(tx *gorm.DB, userID string, membership membershipRow, now tim
 // saveMembership stores a change of role, branch or status, and makes the member's phones resync in full.
 func saveMembership(tx *gorm.DB, userID string, now time.Time, kind api.EventKind, before, after membershipRow) error {
 	if before.isActiveAdmin() && !after.isActiveAdmin() {
-		if err := requireAnotherAdmin(tx, before); err != nil {
-			return err
-		}
 		if err := revokeInvitesBy(tx, userID, before, now); err != nil {
 			return err
 		}
@@ -124,12 +136,19 @@ func (r membershipRow) isActiveAdmin() bool {
 	return r.Role == api.RoleAdmin && r.Status == api.MembershipStatusActive
 }
 
-func requireAnotherAdmin(tx *gorm.DB, admin membershipRow) error {
-	var adminCount int64
-	err := tx.Model(&membershipRow{}).Where("company_id = ? AND role = 'admin' AND status = 'active' AND id != ?",
-		admin.CompanyID, admin.ID).Count(&adminCount).Error
+// countOtherMembers counts the company's other active members among the memberships that query selects.
+func countOtherMembers(query *gorm.DB, membership membershipRow) (int64, error) {
+	var memberCount int64
+	err := query.Model(&membershipRow{}).Where("company_id = ? AND status = 'active' AND id != ?",
+		membership.CompanyID, membership.ID).Count(&memberCount).Error
+	return memberCount, err
+}
+
+// requireRemainingAdmin fails if the company has no active admin beside this membership.
+func requireRemainingAdmin(tx *gorm.DB, membership membershipRow) error {
+	adminCount, err := countOtherMembers(tx.Where("role = 'admin'"), membership)
 	if err == nil && adminCount == 0 {
-		return apperror.New(apperror.Conflict, api.ErrorCodeLastAdmin, "company %s must keep one active admin", admin.CompanyID)
+		return apperror.New(apperror.Conflict, api.ErrorCodeLastAdmin, "company %s must keep one active admin", membership.CompanyID)
 	}
 	return err
 }

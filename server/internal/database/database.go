@@ -11,6 +11,7 @@ import (
 	"path/filepath"
 	"runtime"
 
+	"github.com/mattn/go-sqlite3"
 	"gorm.io/driver/sqlite"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -28,6 +29,16 @@ const (
 	migrationOptions = sharedOptions + durableWrites + "&_foreign_keys=off"
 	readerOptions    = sharedOptions + "&mode=ro"
 )
+
+const driverName = "sqlite3_holdfast"
+
+// The connection string has no option for temp_store. By default each large savepoint journal goes to a temporary file.
+func init() {
+	sql.Register(driverName, &sqlite3.SQLiteDriver{ConnectHook: func(connection *sqlite3.SQLiteConn) error {
+		_, err := connection.Exec("PRAGMA temp_store = MEMORY", nil)
+		return err
+	}})
+}
 
 // DB is one writer connection and a pool of read-only connections.
 type DB struct {
@@ -105,5 +116,5 @@ func openConnections(path, options string) (*sql.DB, error) {
 		return nil, err
 	}
 	uri := url.URL{Scheme: "file", Path: absolutePath, RawQuery: options}
-	return sql.Open(sqlite.DriverName, uri.String())
+	return sql.Open(driverName, uri.String())
 }
