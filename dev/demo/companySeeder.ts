@@ -117,7 +117,7 @@ export class CompanySeeder {
   }
 
   addManual(): AttachedDocument {
-    return { name: 'User manual.pdf', fileRef: this.addFile(SAMPLE_FILES.manual) };
+    return { name: 'User manual', fileRef: this.addFile(SAMPLE_FILES.manual) };
   }
 
   /** Without a `kind`, a unit is a site, or a department if it has a parent. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Item } from '@/api/types';
 import { useActionMenu } from '@/components/ui';
 import { useDeleteTarget } from '@/hooks/equipment/useDeleteTarget';
+import { useTagActions } from '@/hooks/scan/useTagActions';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 /** Returns a function that opens the menu of the item's less frequent actions. */
@@ -11,6 +12,7 @@ export function useItemMenu(item: Item) {
   const navigation = useRootNavigation();
   const showMenu = useActionMenu();
   const deleteTarget = useDeleteTarget();
+  const listTagActions = useTagActions();
   const target = { targetType: 'item', record: item } as const;
   const targetParams = { targetType: 'item', targetId: item.id } as const;
   const isActive = !item.retiredOn;
@@ -29,6 +31,7 @@ export function useItemMenu(item: Item) {
           icon: 'create-outline',
           onPress: () => navigation.navigate('ItemForm', { itemId: item.id }),
         },
+        ...listTagActions(target),
         isActive && {
           title: t('actions.service'),
           icon: 'construct-outline',

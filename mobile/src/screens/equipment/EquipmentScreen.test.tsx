@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildDefect,
@@ -20,7 +20,11 @@ async function openEquipment(records, params) {
   return environment;
 }
 
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+async function press(role, name) {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(element));
+}
+
 const queryRow = (item) => screen.queryByRole('button', { name: new RegExp(item.serial) });
 
 test('the list invites adding an item when the company has none', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildDefect,
@@ -9,7 +9,10 @@ import {
 } from '../../../test/builders';
 import { navigateTo, renderApp, setOnline } from '../../../test/renderApp';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const element = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(element));
+}
 
 async function openItem(item, { records, ...options } = {}) {
   const environment = await renderApp({ records: { items: [item], ...records }, ...options });

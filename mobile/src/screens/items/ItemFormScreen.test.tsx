@@ -4,8 +4,11 @@ import { buildItem, buildItemCreatePayload, buildWorker } from '../../../test/bu
 import { createPickedDocument } from '../../../test/fakeDevices/sampleFiles';
 import { navigateTo, renderApp } from '../../../test/renderApp';
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name, role = 'button') {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(element));
+}
+
 const fill = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
