@@ -17,6 +17,8 @@ async function press(name) {
 async function openItem(item, { records, ...options } = {}) {
   const environment = await renderApp({ records: { items: [item], ...records }, ...options });
   await navigateTo('ItemDetail', { itemId: item.id });
+  // The history has loaded.
+  await screen.findByText(/^(Nothing has been recorded|Inspected: )/);
   return environment;
 }
 
