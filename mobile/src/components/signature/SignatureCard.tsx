@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -22,6 +23,8 @@ export function SignatureCard({
   const { t } = useTranslation(['inspection', 'common']);
   const { SignaturePad } = useDeviceAdapters();
   const { height } = useWindowDimensions();
+  // The drawing is lost with the pad.
+  useEffect(() => () => setIsSigned(false), [setIsSigned]);
   return (
     <View className="rounded-card border border-borderControl bg-surface px-4 pb-3">
       <View className="flex-row items-center justify-between">

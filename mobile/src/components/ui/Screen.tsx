@@ -22,6 +22,8 @@ interface ScreenProps {
   surface?: Surface;
   /** Pull to refresh, for the `scroll` layout. */
   onRefresh?: () => Promise<unknown>;
+  /** A new value remounts the content of the `scroll` layout, which returns it to the top. */
+  scrollKey?: string;
   children: ReactNode;
 }
 
@@ -31,6 +33,7 @@ export function Screen({
   layout = 'scroll',
   surface = 'light',
   onRefresh,
+  scrollKey,
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
@@ -55,6 +58,7 @@ export function Screen({
           <BottomPaddingContext value={bottomPadding}>
             {layout === 'scroll' && (
               <KeyboardAwareScrollView
+                key={scrollKey}
                 bottomPadding={bottomPadding}
                 refreshControl={refreshProps && <RefreshControl {...refreshProps} />}
               >

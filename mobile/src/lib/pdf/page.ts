@@ -130,3 +130,29 @@ export function renderSignature(signature: PdfSignature): Html {
     </figure>
   </div>`;
 }
+
+interface PdfBanner {
+  tone: 'success' | 'danger';
+  title: string;
+  message: string;
+  /** Shown at the right. One without a value is left out. */
+  figures: readonly PdfFact[];
+}
+
+export function renderBanner({ tone, title, message, figures }: PdfBanner): Html {
+  const asides = figures.map(
+    ({ label, value }) =>
+      !!value &&
+      html`<div class="aside">
+        <p class="label">${label}</p>
+        <b>${value}</b>
+      </div>`,
+  );
+  return html`<div class="banner ${tone}">
+    <div>
+      <strong>${title}</strong>
+      <p>${message}</p>
+    </div>
+    ${asides}
+  </div>`;
+}

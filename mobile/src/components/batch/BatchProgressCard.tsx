@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Divider, Icon, SegmentBar, SummaryCard, Text } from '@/components/ui';
+import type { Batch } from '@/hooks/batch/useBatch';
+import type { TagListenerState } from '@/hooks/nfc/useTagListener';
+import { getTargetShortLabel, joinDetails } from '@/lib/equipment/targetDisplay';
+
+export function BatchProgressCard({
+  batch,
+  readerState,
+}: {
+  batch: Batch;
+  readerState: TagListenerState;
+}) {
+  const { t } = useTranslation(['batch', 'catalog']);
+  const { entries, notFoundItems, scope } = batch;
+  const readyEntries = entries.filter(({ isReady }) => isReady);
+  const [lastEntry] = readyEntries;
+  const unfitCount = readyEntries.filter(({ verdict }) => verdict === 'unfit').length;
+  const total = entries.length + notFoundItems.length;
+  const progress = joinDetails(
+    scope.kind === 'none'
+      ? t('progress.open', { count: readyEntries.length })
+      : t('progress.ofTotal', { total }),
+    unfitCount > 0 && t('progress.unfit', { count: unfitCount }),
+  );
+  return (
+    <SummaryCard>
+      <View accessible className="flex-row items-baseline gap-2.5">
+        <Text variant="verdict">{readyEntries.length}</Text>
+        <Text variant="secondary" className="flex-1">
+          {progress}
+        </Text>
+      </View>
+      {total > 0 && (
+        <SegmentBar
+          accessibilityLabel={`${readyEntries.length} ${progress}`}
+          segments={[
+            { weight: readyEntries.length - unfitCount, color: 'success' },
+            { weight: unfitCount, color: 'danger' },
+            { weight: total - readyEntries.length },
+          ]}
+        />
+      )}
+      {lastEntry && (
+        <Text
+          variant="secondary"
+          color={lastEntry.verdict === 'fit' ? 'success' : 'danger'}
+          aria-live="polite"
+        >
+          {t(`progress.last.${lastEntry.verdict}`, {
+            label: getTargetShortLabel(lastEntry.target),
+          })}
+        </Text>
+      )}
+      <Divider />
+      <View className="flex-row items-center gap-2.5">
+        <Icon name={readerState === 'scanning' ? 'nfc' : 'search-outline'} />
+        <Text variant="secondaryStrong" className="flex-1">
+          {t(`reader.${readerState}`)}
+        </Text>
+      </View>
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+
+import { Field, Input, Notice, RowGroup, SectionLabel, SwitchRow } from '@/components/ui';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import type { Assessment } from '@/lib/inspection/assessment';
+import {
+  MAX_NOTE_LENGTH,
+  updatePoint,
+  type Findings,
+  type FindingsUpdate,
+} from '@/lib/inspection/findings';
+import { requiresClearanceNote } from '@/lib/verdict';
+
+import { DefectCard } from './DefectCard';
+import { PointCard } from './PointCard';
+
+interface FindingsFormProps {
+  assessment: Assessment;
+  onChange: (update: FindingsUpdate) => void;
+}
+
+/** The open defects, checklist and remarks of one item or fall system. */
+export function FindingsForm({ assessment, onChange }: FindingsFormProps) {
+  const { t } = useTranslation('inspection');
+  const navigation = useRootNavigation();
+  const { target, findings, openDefects, isExpired } = assessment;
+  const needsClearanceNote = openDefects.some(
+    (defect) => requiresClearanceNote(defect) && findings.defectDecisions[defect.id] === 'resolved',
+  );
+  const changeFields = (fields: Partial<Findings>) =>
+    onChange((current) => ({ ...current, ...fields }));
+
+  const noteLabel = t(needsClearanceNote ? 'remarks.clearanceLabel' : 'remarks.label');
+  const noteField = (
+    <Field label={noteLabel} hint={t('remarks.hint')}>
+      <Input
+        multiline
+        accessibilityLabel={noteLabel}
+        maxLength={MAX_NOTE_LENGTH}
+        value={findings.note}
+        onChangeText={(note) => changeFields({ note })}
+      />
+    </Field>
+  );
+
+  return (
+    <>
+      {isExpired && (
+        <Notice
+          tone="danger"
+          icon="hourglass"
+          title={t('expired.title')}
+          message={t('expired.message')}
+          action={{
+            label: t('expired.retire'),
+            onPress: () =>
+              navigation.navigate('Retire', { targetType: 'item', targetId: target.record.id }),
+          }}
+        />
+      )}
+      {openDefects.length > 0 && (
+        <SectionLabel color="danger" label={t('defect.section', { count: openDefects.length })} />
+      )}
+      {openDefects.map((defect) => (
+        <DefectCard
+          key={defect.id}
+          defect={defect}
+          decision={findings.defectDecisions[defect.id]}
+          onDecide={(decision) =>
+            onChange((current) => ({
+              ...current,
+              defectDecisions: { ...current.defectDecisions, [defect.id]: decision },
+            }))
+          }
+        />
+      ))}
+      {needsClearanceNote && noteField}
+      {openDefects.length > 0 && <SectionLabel label={t('checklist')} />}
+      {findings.points.map((point) => (
+        <PointCard
+          key={point.key}
+          point={point}
+          onChange={(getChanges) =>
+            onChange((current) => updatePoint(current, point.key, getChanges))
+          }
+        />
+      ))}
+      <RowGroup>
+        <SwitchRow
+          title={t('markUnfit.title')}
+          subtitle={t('markUnfit.subtitle')}
+          isChecked={findings.isMarkedUnfit}
+          onChange={(isMarkedUnfit) => changeFields({ isMarkedUnfit })}
+        />
+      </RowGroup>
+      {!needsClearanceNote && noteField}
+    </>
+  );
+}

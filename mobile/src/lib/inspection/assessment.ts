@@ -1,0 +1,114 @@
+import type { TFunction } from 'i18next';
+
+import type { Defect, Verdict } from '@/api/types';
+import { isExpired } from '@/lib/status';
+import type { Target } from '@/lib/targets';
+import { isBlank } from '@/lib/text';
+import { findFitBlocker, requiresClearanceNote } from '@/lib/verdict';
+
+import {
+  countUnansweredPoints,
+  listFailedPoints,
+  listRecordChanges,
+  type Findings,
+  type InspectionContext,
+  type RecordChange,
+} from './findings';
+
+type UnfitReason = 'absent' | 'failedPoint' | 'retired' | 'expired' | 'defectPresent' | 'marked';
+
+/** What must be done before the findings can be signed. */
+type SaveBlocker =
+  | 'changed'
+  | 'unansweredPoint'
+  | 'undecidedDefect'
+  | 'clearanceNoteMissing'
+  | 'unfitNoteMissing'
+  | 'noPassedPoint';
+
+/** What one record's findings amount to, judged against the record as it is now. */
+export interface Assessment {
+  target: Target;
+  findings: Findings;
+  openDefects: readonly Defect[];
+  isExpired: boolean;
+  changes: RecordChange[];
+  unfitReason: UnfitReason | undefined;
+  /** Provisional while there is a `blocker`. */
+  verdict: Verdict;
+  blocker: SaveBlocker | undefined;
+}
+
+type AssessmentFacts = Omit<Assessment, 'unfitReason' | 'verdict' | 'blocker'>;
+
+function findUnfitReason(facts: AssessmentFacts): UnfitReason | undefined {
+  const { target, findings, openDefects } = facts;
+  if (findings.isAbsent) return 'absent';
+  if (listFailedPoints(findings).length > 0) return 'failedPoint';
+  if (target.targetType !== 'kit' && target.record.retiredOn) return 'retired';
+  if (facts.isExpired) return 'expired';
+  if (openDefects.some(({ id }) => findings.defectDecisions[id] === 'present'))
+    return 'defectPresent';
+  return findings.isMarkedUnfit ? 'marked' : undefined;
+}
+
+function findSaveBlocker(
+  { target, findings, openDefects, changes }: AssessmentFacts,
+  unfitReason: UnfitReason | undefined,
+): SaveBlocker | undefined {
+  if (changes.length > 0) return 'changed';
+  if (findings.isAbsent || target.targetType === 'kit') return undefined;
+  if (countUnansweredPoints(findings) > 0) return 'unansweredPoint';
+  if (unfitReason === 'marked' && isBlank(findings.note)) return 'unfitNoteMissing';
+  if (unfitReason) return undefined;
+  if (openDefects.some(({ id }) => !findings.defectDecisions[id])) return 'undecidedDefect';
+  if (openDefects.some(requiresClearanceNote) && isBlank(findings.note))
+    return 'clearanceNoteMissing';
+  const outcomes = findings.points.map(({ outcome }) => outcome ?? undefined);
+  return findFitBlocker(outcomes) && 'noPassedPoint';
+}
+
+/** A fit verdict needs every open defect resolved, so that no report says "fit" of equipment that is out of service. */
+export function assessFindings(
+  { records, today }: InspectionContext,
+  target: Target,
+  findings: Findings,
+): Assessment {
+  const facts = {
+    target,
+    findings,
+    openDefects: target.targetType === 'kit' ? [] : target.record.openDefects,
+    isExpired: target.targetType === 'item' && isExpired(target.record, today),
+    changes: listRecordChanges(records, target, findings),
+  };
+  const unfitReason = findUnfitReason(facts);
+  return {
+    ...facts,
+    unfitReason,
+    verdict: unfitReason ? 'unfit' : 'fit',
+    blocker: findSaveBlocker(facts, unfitReason),
+  };
+}
+
+/** Why the record is unfit, in the inspector's words where there are any. Empty for a fit one. */
+export function describeUnfitReason(
+  t: TFunction<'inspection'>,
+  { unfitReason, findings }: Assessment,
+): string {
+  if (!unfitReason) return '';
+  if (unfitReason === 'marked') return findings.note.trim();
+  if (unfitReason !== 'failedPoint') return t(`reason.${unfitReason}`);
+  return listFailedPoints(findings)
+    .map(({ text, note }) => note.trim() || t('reason.failedPoint', { text }))
+    .join('; ');
+}
+
+function getReviewRank({ blocker, verdict }: Assessment): number {
+  if (verdict === 'unfit') return 0;
+  return blocker ? 1 : 2;
+}
+
+/** Failures first, then unfinished records. Otherwise the order is kept. */
+export function sortForReview(assessments: readonly Assessment[]): Assessment[] {
+  return [...assessments].sort((left, right) => getReviewRank(left) - getReviewRank(right));
+}

@@ -1,0 +1,89 @@
+import type { Inspection, InspectionSnapshot, Verdict } from '@/api/types';
+import { getPendingInspections } from '@/sync/reducers';
+
+import {
+  buildCompanyRecords,
+  buildInspectionMutation,
+  buildItem,
+  buildMutationContext,
+  createTestId,
+  TEST_COMPANY_ID,
+  TEST_NOW,
+  TEST_USER_ID,
+} from '../../../test/builders';
+import { renderBatchCertificate } from './batchCertificate';
+import { renderInspectionReport } from './inspectionReport';
+
+function buildInspection(
+  verdict: Verdict,
+  serial = 'H-1',
+  snapshot: Partial<InspectionSnapshot> = {},
+): Inspection {
+  const item = buildItem({ serial });
+  const records = buildCompanyRecords({ items: [item] });
+  const [inspection] = getPendingInspections(
+    records,
+    buildInspectionMutation(item.id, verdict),
+    buildMutationContext(),
+  );
+  return { ...inspection!, snapshot: { ...inspection!.snapshot, ...snapshot } };
+}
+
+function renderReport(inspection: Inspection): string {
+  return renderInspectionReport({ inspection, children: [] }, new Map());
+}
+
+describe('renderInspectionReport', () => {
+  it('prints the next due date of a fit item', () => {
+    expect(renderReport(buildInspection('fit'))).toContain('10 Jan 2028');
+  });
+
+  it('prints no due date for an unfit item', () => {
+    expect(renderReport(buildInspection('unfit'))).not.toContain('10 Jan 2028');
+  });
+
+  it('prints markup in user text as text', () => {
+    const inspection = { ...buildInspection('fit', '<script>1'), note: '<script>2' };
+
+    expect(renderReport(inspection)).not.toContain('<script>');
+  });
+
+  it('uses the language of the signing', () => {
+    expect(renderReport(buildInspection('fit', 'H-1', { language: 'it' }))).toContain(
+      'Verbale di ispezione',
+    );
+  });
+
+  it('does not call a void inspection fit', () => {
+    const voiding = {
+      reason: 'Wrong harness',
+      at: TEST_NOW,
+      userId: TEST_USER_ID,
+      actorName: 'Sam Rivera',
+    };
+
+    expect(renderReport({ ...buildInspection('fit'), void: voiding })).not.toContain('fit for use');
+  });
+});
+
+describe('renderBatchCertificate', () => {
+  it('lists failures before passes', () => {
+    const batch = {
+      id: createTestId(),
+      companyId: TEST_COMPANY_ID,
+      unitId: null,
+      inspectorUserId: TEST_USER_ID,
+      inspectorName: 'Sam Rivera',
+      doneOn: TEST_NOW,
+      signatureRef: createTestId(),
+      certificateRef: createTestId(),
+      fitCount: 1,
+      unfitCount: 1,
+    };
+    const inspections = [buildInspection('fit', 'SERIAL-A'), buildInspection('unfit', 'SERIAL-B')];
+
+    const markup = renderBatchCertificate({ batch, inspections }, '');
+
+    expect(markup.match(/SERIAL-\w/g)).toEqual(['SERIAL-B', 'SERIAL-A']);
+  });
+});

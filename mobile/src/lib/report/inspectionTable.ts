@@ -1,0 +1,60 @@
+import type { AbsentMemberSnapshot, Inspection } from '@/api/types';
+import { getCategoryName } from '@/lib/categories';
+import { joinDetails } from '@/lib/equipment/targetDisplay';
+import { html, type Html } from '@/lib/pdf/html';
+import { renderTable } from '@/lib/pdf/page';
+
+import { getNextDueOn, type ReportLocale } from './reportFacts';
+
+function buildRow({ t, translateCatalog, formats }: ReportLocale, inspection: Inspection) {
+  const { name, serial, category, holderName, unitName } = inspection.snapshot.target;
+  const nextDueOn = getNextDueOn({ inspection, children: [] });
+  const isFit = inspection.verdict === 'fit' && !inspection.void;
+  const verdictText = inspection.void
+    ? t('void')
+    : translateCatalog(`verdict.${inspection.verdict}`);
+  const details = joinDetails(
+    category && getCategoryName(translateCatalog, category),
+    holderName ?? unitName,
+  );
+  return {
+    isFailed: !isFit,
+    cells: [
+      html`<b>${name}</b> <span class="secondary">${details}</span>
+        <p class="note">${inspection.note}</p>`,
+      serial,
+      formats.formatDate(formats.getInstantDate(inspection.doneOn)),
+      html`<b class="${isFit ? 'success' : 'danger'}">${verdictText}</b>`,
+      nextDueOn ? formats.formatDate(nextDueOn) : !inspection.void && t('doNotUse'),
+    ],
+  };
+}
+
+/** One row for each item, with its verdict and due date. Absent members come first. */
+export function renderInspectionTable(
+  locale: ReportLocale,
+  inspections: readonly Inspection[],
+  absentMembers: readonly AbsentMemberSnapshot[] = [],
+): Html {
+  const { t } = locale;
+  const absentRows = absentMembers.map(({ name, serial }) => ({
+    isFailed: true,
+    cells: [
+      html`<b>${name}</b>`,
+      serial,
+      '',
+      html`<b class="danger">${t('absent')}</b>`,
+      t('doNotUse'),
+    ],
+  }));
+  return renderTable({
+    columns: [
+      { label: t('column.item') },
+      { label: t('column.serial'), widthPercent: 16 },
+      { label: t('column.inspected'), widthPercent: 14 },
+      { label: t('column.verdict'), widthPercent: 13 },
+      { label: t('column.nextDue'), widthPercent: 14 },
+    ],
+    rows: [...absentRows, ...inspections.map((inspection) => buildRow(locale, inspection))],
+  });
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Item } from '@/api/types';
+import { ChangesNotice } from '@/components/inspection/ChangesNotice';
+import { ChecklistActionBar } from '@/components/inspection/ChecklistActionBar';
+import { FindingsForm } from '@/components/inspection/FindingsForm';
+import { Header, IconButton, NotFoundState, Screen } from '@/components/ui';
+import { useBatchEntry } from '@/hooks/batch/useBatchEntry';
+import { useCompanyView } from '@/hooks/data';
+import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
+import { getItemLabel } from '@/lib/targets';
+import type { RootScreenProps } from '@/navigation/types';
+
+export function BatchItemScreen({ route }: RootScreenProps<'BatchItem'>) {
+  const { t } = useTranslation('batch');
+  const item = useCompanyView((view) => view.records.items.get(route.params.itemId));
+  if (item) return <Checklist item={item} />;
+  return (
+    <Screen header={<Header title={t('title')} />}>
+      <NotFoundState />
+    </Screen>
+  );
+}
+
+function Checklist({ item }: { item: Item }) {
+  const { t } = useTranslation('batch');
+  const { assessment, isStored, errorMessage, ...entry } = useBatchEntry(item);
+  const { target, changes, openDefects, verdict } = assessment;
+  return (
+    <Screen
+      scrollKey={`${changes.length}/${openDefects.length}`}
+      header={
+        <Header
+          label={t('title')}
+          title={getTargetShortLabel(target)}
+          actions={
+            isStored && (
+              <IconButton
+                icon="trash-outline"
+                accessibilityLabel={t('remove.action')}
+                onPress={entry.remove}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <ChecklistActionBar
+          assessment={assessment}
+          isDraftSaved={isStored && !errorMessage}
+          isBusy={entry.isBusy}
+          errorMessage={errorMessage}
+          nextAction={{
+            label: t(`finish.${verdict}`),
+            icon: verdict === 'fit' ? 'nfc' : 'ban',
+            onPress: entry.finish,
+          }}
+          onAcceptChanges={changes.length > 0 ? entry.acceptChanges : undefined}
+          onChange={entry.updateFindings}
+        />
+      }
+    >
+      <ChangesNotice changes={changes.map((kind) => ({ kind, label: getItemLabel(item) }))} />
+      <FindingsForm assessment={assessment} onChange={entry.updateFindings} />
+    </Screen>
+  );
+}
