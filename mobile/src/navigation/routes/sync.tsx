@@ -1,3 +1,8 @@
-export type SyncParamList = Record<never, never>;
+export type SyncParamList = {
+  Sync: undefined;
+  SyncChange: { mutationId: string };
+  EditChange: { mutationId: string };
+  Activity: undefined;
+};
 
 export const syncRoutes = <></>;
