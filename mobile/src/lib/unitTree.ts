@@ -8,6 +8,7 @@ import {
   findWorkersByUnit,
 } from './lookups';
 import { memoizeByIdentity, type RecordTable } from './records';
+import type { Refusal } from './refusal';
 import { sortByText } from './text';
 
 export interface UnitTreeRow {
@@ -101,4 +102,15 @@ export function getUnitContents(
     fallSystemCount: findFallSystemsByUnit(records, unitId).length,
     managerCount: unitManagers.filter((manager) => manager.unitId === unitId).length,
   };
+}
+
+/** Refuses the deletion of a unit that contains anything, and says what. */
+export function checkUnitEmpty(
+  records: CompanyRecords,
+  unitId: string,
+  unitManagers: readonly UnitManager[],
+): Refusal | undefined {
+  const unitContents = getUnitContents(records, unitId, unitManagers);
+  const isEmpty = Object.values(unitContents).every((count) => count === 0);
+  return isEmpty ? undefined : { code: 'unitNotEmpty', unitContents };
 }

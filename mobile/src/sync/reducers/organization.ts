@@ -8,7 +8,7 @@ import {
   findKitsByHolder,
 } from '@/lib/lookups';
 import { toFieldRefusal } from '@/lib/refusal';
-import { getUnitContents, isUnitInBranch } from '@/lib/unitTree';
+import { checkUnitEmpty, isUnitInBranch } from '@/lib/unitTree';
 
 import {
   checkExists,
@@ -72,11 +72,8 @@ export const organizationHandlers: MutationHandlers<
   },
 
   'unit.delete': {
-    check(records, { recordId }, { unitManagers = [] }) {
-      const unitContents = getUnitContents(records, recordId, unitManagers);
-      const isEmpty = Object.values(unitContents).every((count) => count === 0);
-      return isEmpty ? undefined : { code: 'unitNotEmpty', unitContents };
-    },
+    check: (records, { recordId }, { unitManagers = [] }) =>
+      checkUnitEmpty(records, recordId, unitManagers),
     apply: (records, { recordId }) => removeRecords(records, 'units', [recordId]),
   },
 

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Unit } from '@/api/types';
+import { useStatusChip } from '@/components/status/useStatusChip';
+import { Icon, joinLabelParts, StatusChip, Text, Touchable } from '@/components/ui';
+import { useCompanyView } from '@/hooks/data';
+import { useFormats } from '@/i18n/useFormats';
+import { joinDetails } from '@/lib/equipment/targetDisplay';
+import { listManagerNames } from '@/lib/organization/unitOverview';
+import type { StatusCounts } from '@/lib/statusCounts';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+const COUNTED_STATUSES = ['overdue', 'outOfService'] as const;
+
+interface UnitLinkProps {
+  unit: Unit;
+  /** Undefined when the unit's branch has no items. */
+  counts: StatusCounts | undefined;
+  hasChevron: boolean;
+}
+
+/** Opens a unit. It shows who manages the unit, and its items that must not be used. */
+export function UnitLink({ unit, counts, hasChevron }: UnitLinkProps) {
+  const { t } = useTranslation(['organization', 'catalog']);
+  const { formatNumber } = useFormats();
+  const navigation = useRootNavigation();
+  const getStatusChip = useStatusChip();
+  const unitManagers = useCompanyView((view) => view.scope.unitManagers);
+  const names = listManagerNames(unitManagers, unit.id).join(', ');
+  const subtitle = joinDetails(
+    t(`catalog:unitKind.${unit.kind}`),
+    names && t('managedBy', { names }),
+  );
+  const chips = COUNTED_STATUSES.flatMap((status) => {
+    const count = counts?.[status] ?? 0;
+    const label = t(`count.${status}`, { count, total: formatNumber(count) });
+    return count > 0 ? { ...getStatusChip(status), label } : [];
+  });
+  return (
+    <Touchable
+      accessibilityLabel={joinLabelParts(unit.name, subtitle, ...chips.map(({ label }) => label))}
+      onPress={() => navigation.push('UnitDetail', { unitId: unit.id })}
+      className="flex-row items-center gap-2 py-3"
+    >
+      <View className="flex-1">
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {unit.name}
+        </Text>
+        <Text variant="secondary" numberOfLines={2}>
+          {subtitle}
+        </Text>
+        {chips.length > 0 && (
+          <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+            {chips.map((chip) => (
+              <StatusChip key={chip.label} {...chip} />
+            ))}
+          </View>
+        )}
+      </View>
+      {hasChevron && <Icon name="chevron-forward" size={18} />}
+    </Touchable>
+  );
+}

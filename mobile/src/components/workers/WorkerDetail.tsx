@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Worker } from '@/api/types';
+import { WorkerActionBar } from '@/components/assignment/WorkerActionBar';
+import { HistorySection } from '@/components/history/HistorySection';
+import { IncrementalRows } from '@/components/organization/IncrementalRows';
+import { UNIT_ICONS } from '@/components/organization/unitIcons';
+import { Header, IconButton, Row, RowGroup, Screen, SectionLabel } from '@/components/ui';
+import { useCompanyView, useRefresh, useRole } from '@/hooks/data';
+import { useHeldEquipment } from '@/hooks/workers/useHoldings';
+import { useWorkerMenu } from '@/hooks/workers/useWorkerMenu';
+import { canAssignEquipment, canEditWorkers } from '@/lib/permissions';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+import { HeldEquipmentRow } from './HeldEquipmentRow';
+import { WorkerSummary } from './WorkerSummary';
+
+export function WorkerDetail({ worker }: { worker: Worker }) {
+  const { t } = useTranslation(['workers', 'catalog', 'common']);
+  const navigation = useRootNavigation();
+  const role = useRole();
+  const { refresh } = useRefresh();
+  const openMenu = useWorkerMenu(worker);
+  const unit = useCompanyView((view) => view.records.units.get(worker.unitId));
+  const equipment = useHeldEquipment(worker.id);
+  const inspectAction = {
+    label: t('actions.inspect'),
+    onPress: () => navigation.navigate('BatchSetup', { workerId: worker.id }),
+  };
+  const menuButton = canEditWorkers(role) && (
+    <IconButton
+      icon="ellipsis-horizontal"
+      accessibilityLabel={t('common:actions.more')}
+      onPress={openMenu}
+    />
+  );
+  return (
+    <Screen
+      header={<Header label={t('detail.label')} title={worker.fullName} actions={menuButton} />}
+      footer={
+        canAssignEquipment(role) && (
+          <WorkerActionBar worker={worker} holdsEquipment={equipment.length > 0} />
+        )
+      }
+      onRefresh={refresh}
+    >
+      <WorkerSummary worker={worker} />
+      {unit && (
+        <RowGroup>
+          <Row
+            icon={UNIT_ICONS[unit.kind]}
+            title={unit.name}
+            value={t(`catalog:unitKind.${unit.kind}`)}
+            onPress={() => navigation.push('UnitDetail', { unitId: unit.id })}
+          />
+        </RowGroup>
+      )}
+      <SectionLabel
+        label={t(worker.active || equipment.length === 0 ? 'detail.equipment' : 'toCollect')}
+        action={equipment.length > 0 ? inspectAction : undefined}
+      />
+      {equipment.length === 0 && (
+        <RowGroup>
+          <Row
+            icon="cube-outline"
+            title={t('detail.noEquipment')}
+            subtitle={t('detail.noEquipmentHint')}
+          />
+        </RowGroup>
+      )}
+      <IncrementalRows
+        values={equipment}
+        renderRows={(targets) =>
+          targets.map((target) => <HeldEquipmentRow key={target.record.id} target={target} />)
+        }
+      />
+      <HistorySection workerId={worker.id} />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Worker } from '@/api/types';
+import { UnitField } from '@/components/equipment/UnitField';
+import { ActionBar, Button, Header, Screen, SwitchField, TextField } from '@/components/ui';
+import { useCompanyView } from '@/hooks/data';
+import { useWorkerForm } from '@/hooks/workers/useWorkerForm';
+import { findItemsByHolder } from '@/lib/lookups';
+
+interface WorkerEditorProps {
+  /** Undefined for a new worker. */
+  worker: Worker | undefined;
+  unitId: string | undefined;
+}
+
+export function WorkerEditor({ worker, unitId }: WorkerEditorProps) {
+  const { t } = useTranslation(['workers', 'common']);
+  const { form, submit, isSubmitting, errorMessage } = useWorkerForm(worker, unitId);
+  const { control } = form;
+  const heldCount = useCompanyView(({ records }) =>
+    worker ? findItemsByHolder(records, worker.id).length : 0,
+  );
+  return (
+    <Screen
+      header={<Header leading="close" title={t(worker ? 'form.editTitle' : 'form.newTitle')} />}
+      footer={
+        <ActionBar errorMessage={errorMessage}>
+          <Button
+            label={t('common:actions.save')}
+            icon="checkmark"
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
+        </ActionBar>
+      }
+    >
+      <TextField
+        control={control}
+        name="fullName"
+        label={t('form.fullName')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={!worker}
+      />
+      <TextField
+        control={control}
+        name="employeeCode"
+        label={t('form.employeeCode')}
+        isOptional
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <UnitField
+        control={control}
+        name="unitId"
+        label={t('form.unit')}
+        hint={heldCount > 0 ? t('form.moveHint', { count: heldCount }) : undefined}
+      />
+      <SwitchField
+        control={control}
+        name="active"
+        label={t('form.active')}
+        hint={t('form.activeHint')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Worker } from '@/api/types';
+import { Avatar, ListRow } from '@/components/ui';
+import { useCompanyView } from '@/hooks/data';
+import { joinDetails } from '@/lib/equipment/targetDisplay';
+import type { HoldingSummary } from '@/lib/workers/heldEquipment';
+
+import { useWorkerChip } from './useWorkerChip';
+
+interface WorkerRowProps {
+  worker: Worker;
+  holding: HoldingSummary | undefined;
+  onPress: () => void;
+}
+
+export function WorkerRow({ worker, holding, onPress }: WorkerRowProps) {
+  const { t } = useTranslation('workers');
+  const unitName = useCompanyView((view) => view.records.units.get(worker.unitId)?.name);
+  const chip = useWorkerChip(worker, holding);
+  return (
+    <ListRow
+      title={worker.fullName}
+      subtitle={joinDetails(worker.employeeCode, unitName)}
+      leading={<Avatar name={worker.fullName} />}
+      status={chip}
+      statusDetail={holding && t('heldCount', { count: holding.itemCount })}
+      onPress={onPress}
+    />
+  );
+}

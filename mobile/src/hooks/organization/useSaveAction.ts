@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm, useToast } from '@/components/ui';
+import { useEnqueue } from '@/hooks/data';
+import { useFailureDialog } from '@/hooks/equipment/useFailureDialog';
+import { getRefusalMessage, type Refusal } from '@/lib/refusal';
+import type { MutationInput } from '@/sync/enqueue';
+
+interface SaveTexts {
+  successMessage: string;
+  failureTitle: string;
+}
+
+/** Saves an action that has no form. Neither function rejects. */
+export function useSaveAction() {
+  const { t } = useTranslation();
+  const { t: tErrors } = useTranslation('errors');
+  const enqueue = useEnqueue();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const showFailure = useFailureDialog();
+
+  /** Resolves with whether `mutations` were saved, after a toast or an explanation. */
+  async function saveAction(mutations: MutationInput[], texts: SaveTexts): Promise<boolean> {
+    try {
+      await enqueue(mutations);
+    } catch (error) {
+      await showFailure(texts.failureTitle, error);
+      return false;
+    }
+    showToast(texts.successMessage);
+    return true;
+  }
+
+  async function showRefusal(title: string, refusal: Refusal): Promise<void> {
+    const message = getRefusalMessage(tErrors, refusal);
+    await confirm({ title, message, confirmLabel: t('actions.close'), cancelLabel: null });
+  }
+
+  return { saveAction, showRefusal };
+}

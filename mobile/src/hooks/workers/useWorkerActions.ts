@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Worker } from '@/api/types';
+import { useConfirm } from '@/components/ui';
+import { useRefusal } from '@/hooks/data';
+import { useSaveAction } from '@/hooks/organization/useSaveAction';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+import { useConfirmDeactivation } from './useConfirmDeactivation';
+
+/** The changes to a worker that need no form. Each asks, explains and reports by itself. */
+export function useWorkerActions(worker: Worker) {
+  const { t } = useTranslation(['workers', 'common']);
+  const navigation = useRootNavigation();
+  const confirm = useConfirm();
+  const confirmDeactivation = useConfirmDeactivation();
+  const { saveAction, showRefusal } = useSaveAction();
+  const name = worker.fullName;
+  const address = { recordId: worker.id, baseVersion: worker.version };
+  const deletion = { type: 'worker.delete', ...address, payload: {} } as const;
+  const deletionRefusal = useRefusal(deletion);
+
+  async function setActive(active: boolean): Promise<void> {
+    if (!active && !(await confirmDeactivation(worker))) return;
+    await saveAction([{ type: 'worker.update', ...address, payload: { active } }], {
+      successMessage: t(active ? 'reactivate.done' : 'deactivate.done', { name }),
+      failureTitle: t('saveFailed'),
+    });
+  }
+
+  async function deleteWorker(): Promise<void> {
+    const failureTitle = t('delete.refusedTitle', { name });
+    if (deletionRefusal) return showRefusal(failureTitle, deletionRefusal);
+    const isConfirmed = await confirm({
+      title: t('delete.title', { name }),
+      message: t('delete.message'),
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    if (await saveAction([deletion], { successMessage: t('delete.done'), failureTitle }))
+      navigation.goBack();
+  }
+
+  return { setActive, deleteWorker };
+}

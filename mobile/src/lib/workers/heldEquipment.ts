@@ -1,0 +1,79 @@
+import type { CalendarDate } from '@/lib/calendarDate';
+import type { CompanyRecords } from '@/lib/companyRecords';
+import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
+import { findItemsByHolder, findKitsByHolder } from '@/lib/lookups';
+import {
+  compareSeverity,
+  getItemStatus,
+  summarizeTargetStatus,
+  type Status,
+  type StatusWindow,
+} from '@/lib/status';
+import type { Target } from '@/lib/targets';
+import { sortByText } from '@/lib/text';
+
+import type { HoldableTarget } from './assignable';
+
+/** What one worker holds, counting each member of a kit. */
+export interface HoldingSummary {
+  itemCount: number;
+  /** Items that are overdue or out of service. */
+  unusableCount: number;
+  worstStatus: Status;
+  nextDueOn: CalendarDate;
+}
+
+/** Orders by status, then by name. An empty kit ranks with what is in service. */
+export function sortWorstFirst<T extends Target>(
+  records: CompanyRecords,
+  targets: readonly T[],
+  window: StatusWindow,
+): T[] {
+  return sortByText(targets, getTargetShortLabel)
+    .map((target) => ({
+      target,
+      status: summarizeTargetStatus(records, target, window).status ?? 'inService',
+    }))
+    .sort((first, second) => compareSeverity(second.status, first.status))
+    .map(({ target }) => target);
+}
+
+/** Lists the worker's kits, and the items that are not in one, worst first. */
+export function listHeldEquipment(
+  records: CompanyRecords,
+  workerId: string,
+  window: StatusWindow,
+): HoldableTarget[] {
+  const kits = findKitsByHolder(records, workerId).map(
+    (record) => ({ targetType: 'kit', record }) as const,
+  );
+  const items = findItemsByHolder(records, workerId)
+    .filter((item) => !item.kitId)
+    .map((record) => ({ targetType: 'item', record }) as const);
+  return sortWorstFirst(records, [...kits, ...items], window);
+}
+
+/** Returns a summary by worker id. A worker who holds nothing is absent. */
+export function summarizeHoldings(
+  records: CompanyRecords,
+  window: StatusWindow,
+): ReadonlyMap<string, HoldingSummary> {
+  const summaries = new Map<string, HoldingSummary>();
+  for (const item of records.items.toArray()) {
+    const { holderWorkerId, nextDueOn } = item;
+    if (!holderWorkerId) continue;
+    const status = getItemStatus(records, item, window);
+    const summary = summaries.get(holderWorkerId) ?? {
+      itemCount: 0,
+      unusableCount: 0,
+      worstStatus: status,
+      nextDueOn,
+    };
+    summary.itemCount += 1;
+    if (compareSeverity(status, 'due') > 0) summary.unusableCount += 1;
+    if (compareSeverity(status, summary.worstStatus) > 0) summary.worstStatus = status;
+    if (nextDueOn < summary.nextDueOn) summary.nextDueOn = nextDueOn;
+    summaries.set(holderWorkerId, summary);
+  }
+  return summaries;
+}
