@@ -34,9 +34,7 @@ export function TargetSummaryCard({ target }: { target: Target }) {
         <View className="flex-1 gap-0.5">
           <View className="mb-2 flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <StatusChip {...chip} />
-            {summary.isNeverInspected && (
-              <Text variant="caption">{tCatalog('status.neverInspected')}</Text>
-            )}
+            {summary.isNeverInspected && <Text variant="caption">{t('row.neverInspected')}</Text>}
           </View>
           <Text variant="title">{getTargetName(target)}</Text>
           <Text variant="secondary">{getSummaryDescription(t, tCatalog, target)}</Text>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { Unit } from '@/api/types';
 import { Field, PickerControl } from '@/components/ui';
 import { useCompanyView } from '@/hooks/data';
 
@@ -14,6 +15,8 @@ interface UnitFieldProps<Values extends FieldValues> extends EquipmentFieldProps
 > {
   isOptional?: boolean;
   disabled?: boolean;
+  placeholder?: string;
+  isUnitDisabled?: (unit: Unit) => boolean;
 }
 
 /** The form value is a unit's id, or null. */
@@ -24,6 +27,8 @@ export function UnitField<Values extends FieldValues>({
   hint,
   isOptional,
   disabled,
+  placeholder,
+  isUnitDisabled,
 }: UnitFieldProps<Values>) {
   const { t } = useTranslation(['items', 'common']);
   const { field, fieldState } = useController({ control, name });
@@ -37,7 +42,7 @@ export function UnitField<Values extends FieldValues>({
         ref={ref}
         label={title}
         valueText={unitName}
-        placeholder={t('common:field.choose')}
+        placeholder={placeholder ?? t('common:field.choose')}
         isInvalid={fieldState.invalid}
         disabled={disabled}
         onPress={() => setIsOpen(true)}
@@ -47,6 +52,7 @@ export function UnitField<Values extends FieldValues>({
         isOpen={isOpen}
         title={title}
         value={value}
+        isUnitDisabled={isUnitDisabled}
         onSelect={onChange}
         onClose={() => setIsOpen(false)}
       />

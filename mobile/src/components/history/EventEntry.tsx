@@ -10,6 +10,8 @@ import { describeEvent, getEventTargetLabel } from '@/lib/history/eventText';
 import type { WithSyncState } from '@/sync/view/localHistory';
 
 import { getEventAppearance } from './eventAppearance';
+import { ReportButton } from './ReportButton';
+import { SignedRecordLink } from './SignedRecordLink';
 
 interface EventEntryProps {
   event: WithSyncState<HistoryEvent>;
@@ -22,9 +24,16 @@ export function EventEntry({ event, isLast, showsTarget = false }: EventEntryPro
   const { t } = useTranslation(['history', 'catalog']);
   const formats = useFormats();
   const { title, changeLines } = describeEvent(t, formats, event);
-  const { detail, photoRef, syncState } = event;
+  const { detail, photoRef, inspection, syncState } = event;
+  // A void inspection opens only on its own screen, which says that it is void.
+  const hasReport = event.kind === 'inspected' && inspection !== null && !inspection.isVoid;
   return (
-    <TimelineEntry title={title} isLast={isLast} {...getEventAppearance(event)}>
+    <TimelineEntry
+      title={title}
+      isLast={isLast}
+      trailing={hasReport && <ReportButton inspectionId={inspection.id} />}
+      {...getEventAppearance(event)}
+    >
       {showsTarget && (
         <Text variant="secondary" color="primary">
           {getEventTargetLabel(t, formats, event)}
@@ -59,6 +68,7 @@ export function EventEntry({ event, isLast, showsTarget = false }: EventEntryPro
           {t(`syncState.${syncState}`)}
         </Text>
       )}
+      <SignedRecordLink event={event} />
     </TimelineEntry>
   );
 }

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
+import { AssignmentButton } from '@/components/assignment/AssignmentButton';
 import { ActionBar, Button } from '@/components/ui';
-import { useToday } from '@/hooks/data';
+import { useRole, useToday } from '@/hooks/data';
+import { canAssignEquipment } from '@/lib/permissions';
 import { isExpired } from '@/lib/status';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
@@ -11,9 +13,12 @@ export function ItemActionBar({ item }: { item: Item }) {
   const { t } = useTranslation('items');
   const navigation = useRootNavigation();
   const today = useToday();
+  const canAssign = canAssignEquipment(useRole()) && !item.systemId;
   const targetParams = { targetType: 'item', targetId: item.id } as const;
   return (
-    <ActionBar>
+    <ActionBar
+      secondary={canAssign && <AssignmentButton target={{ targetType: 'item', record: item }} />}
+    >
       {isExpired(item, today) ? (
         <Button
           label={t('actions.retire')}

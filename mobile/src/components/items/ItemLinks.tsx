@@ -5,10 +5,12 @@ import { DocumentRows } from '@/components/equipment/DocumentRows';
 import { Row } from '@/components/ui';
 import { useCompanyRecords } from '@/hooks/data';
 import { useOpenTarget } from '@/hooks/equipment/useOpenTarget';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 /** The item's documents, and who or what it belongs to. */
 export function ItemLinks({ item }: { item: Item }) {
   const { t } = useTranslation(['items', 'catalog']);
+  const navigation = useRootNavigation();
   const records = useCompanyRecords();
   const openTarget = useOpenTarget();
   const holder = records.workers.get(item.holderWorkerId);
@@ -16,7 +18,14 @@ export function ItemLinks({ item }: { item: Item }) {
   const system = records.fallSystems.get(item.systemId);
   return (
     <DocumentRows documents={item.documents}>
-      {holder && <Row icon="person-outline" title={holder.fullName} value={t('detail.holder')} />}
+      {holder && (
+        <Row
+          icon="person-outline"
+          title={holder.fullName}
+          value={t('detail.holder')}
+          onPress={() => navigation.navigate('WorkerDetail', { workerId: holder.id })}
+        />
+      )}
       {kit && (
         <Row
           icon="briefcase-outline"

@@ -3,20 +3,35 @@ import { useTranslation } from 'react-i18next';
 
 import { UnitSelectSheet } from '@/components/equipment/UnitSelectSheet';
 import { ActionBar, Button, useActionMenu } from '@/components/ui';
+import { useAssignment } from '@/hooks/assignment/useAssignment';
 import type { ItemSelection } from '@/hooks/items/useItemSelection';
 import { useMoveItems } from '@/hooks/items/useMoveItems';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 /** The actions on the selected items. One that completes ends the selection. */
 export function ItemSelectionBar({ selection }: { selection: ItemSelection }) {
   const { t } = useTranslation('items');
+  const navigation = useRootNavigation();
+  const { canAssign, assignEquipment, returnEquipment } = useAssignment();
   const showMenu = useActionMenu();
   const moveItems = useMoveItems();
   const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
   const { selectedItems, endSelection } = selection;
   const count = selectedItems.length;
+  const itemIds = selectedItems.map(({ id }) => id);
+  const targets = selectedItems.map((record) => ({ targetType: 'item' as const, record }));
+  const heldTargets = targets.filter(({ record }) => record.holderWorkerId);
 
   async function endSelectionAfter(action: Promise<boolean>) {
     if (await action) endSelection();
+  }
+
+  function startInspection() {
+    endSelection();
+    const [itemId] = itemIds;
+    if (itemId && count === 1)
+      navigation.navigate('Inspection', { targetType: 'item', targetId: itemId });
+    else navigation.navigate('BatchSetup', { itemIds });
   }
 
   function openMenu() {
@@ -28,18 +43,38 @@ export function ItemSelectionBar({ selection }: { selection: ItemSelection }) {
           icon: 'business-outline',
           onPress: () => setIsUnitSheetOpen(true),
         },
+        canAssign && {
+          title: t('selection.assign'),
+          icon: 'person-outline',
+          onPress: () => endSelectionAfter(assignEquipment(targets)),
+        },
+        canAssign &&
+          heldTargets.length > 0 && {
+            title: t('selection.return'),
+            icon: 'return-down-back',
+            onPress: () => endSelectionAfter(returnEquipment(heldTargets)),
+          },
       ],
     });
   }
 
   return (
     <>
-      <ActionBar>
+      <ActionBar
+        secondary={
+          <Button
+            variant="secondary"
+            label={t('selection.actions')}
+            disabled={count === 0}
+            onPress={openMenu}
+          />
+        }
+      >
         <Button
-          variant="secondary"
-          label={t('selection.actions')}
+          label={t('actions.inspect')}
+          icon="arrow-forward"
           disabled={count === 0}
-          onPress={openMenu}
+          onPress={startInspection}
         />
       </ActionBar>
       <UnitSelectSheet

@@ -2,14 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
 import { useActionMenu } from '@/components/ui';
+import { useToday } from '@/hooks/data';
 import { useDeleteTarget } from '@/hooks/equipment/useDeleteTarget';
 import { useTagActions } from '@/hooks/scan/useTagActions';
+import { isExpired } from '@/lib/status';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 /** Returns a function that opens the menu of the item's less frequent actions. */
 export function useItemMenu(item: Item) {
   const { t } = useTranslation(['items', 'common']);
   const navigation = useRootNavigation();
+  const today = useToday();
   const showMenu = useActionMenu();
   const deleteTarget = useDeleteTarget();
   const listTagActions = useTagActions();
@@ -31,6 +34,13 @@ export function useItemMenu(item: Item) {
           icon: 'create-outline',
           onPress: () => navigation.navigate('ItemForm', { itemId: item.id }),
         },
+        // The action bar offers Retire in place of Inspect once the item has expired.
+        isActive &&
+          isExpired(item, today) && {
+            title: t('actions.inspect'),
+            icon: 'clipboard-outline',
+            onPress: () => navigation.navigate('Inspection', targetParams),
+          },
         ...listTagActions(target),
         isActive && {
           title: t('actions.service'),

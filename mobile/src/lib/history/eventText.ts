@@ -24,7 +24,13 @@ const VALUE_SECTIONS: Record<string, readonly string[]> = {
 
 const LINK_FIELDS = ['tagUid', 'kitId', 'systemId', 'memberIds', 'componentIds'] as const;
 
-function formatValue(t: HistoryTranslator, formats: Formats, field: string, value: string): string {
+/** Shows a field's stored value in the reader's language. */
+export function formatFieldValue(
+  t: HistoryTranslator,
+  formats: Formats,
+  field: string,
+  value: string,
+): string {
   if (field.endsWith('On') && isCalendarDate(value)) return formats.formatDate(value);
   const sections = VALUE_SECTIONS[field];
   // A company's own category is free text, and must not be read as a key path.
@@ -40,8 +46,8 @@ function describeChange(t: HistoryTranslator, formats: Formats, change: EventCha
   if (field === 'photoRef') return t(newValue ? 'change.photoSet' : 'change.photoRemoved');
   // A newer server may report a field that this release has no name for.
   const name = t(`field.${field}`, { defaultValue: field });
-  const from = oldValue && formatValue(t, formats, field, oldValue);
-  const to = newValue && formatValue(t, formats, field, newValue);
+  const from = oldValue && formatFieldValue(t, formats, field, oldValue);
+  const to = newValue && formatFieldValue(t, formats, field, newValue);
   if (from && to && from !== to) return t('change.replaced', { name, from, to });
   if (from && !to) return t('change.cleared', { name, from });
   return from || !to ? t('change.changed', { name }) : t('change.set', { name, to });
@@ -112,6 +118,6 @@ export function getEventTargetLabel(
 ): string {
   const { targetType, targetLabel } = event;
   return targetType === 'checklist'
-    ? formatValue(t, formats, 'category', targetLabel)
+    ? formatFieldValue(t, formats, 'category', targetLabel)
     : targetLabel;
 }
