@@ -1,4 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { Row, RowGroup } from '@/components/ui';
 import type { Dashboard } from '@/lib/home/dashboard';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { CountTiles } from './CountTiles';
 import { InviteTeamRow } from './InviteTeamRow';
@@ -8,6 +12,8 @@ import { SystemsSection } from './SystemsSection';
 
 /** Home of a company that has equipment. */
 export function OverviewSection({ dashboard }: { dashboard: Dashboard }) {
+  const { t } = useTranslation('home');
+  const navigation = useRootNavigation();
   return (
     <>
       <StatusCard dashboard={dashboard} />
@@ -15,6 +21,14 @@ export function OverviewSection({ dashboard }: { dashboard: Dashboard }) {
       <QualificationNotice />
       <InviteTeamRow />
       <SystemsSection systems={dashboard.systems} />
+      <RowGroup>
+        <Row
+          icon="checkmark-done-outline"
+          title={t('more.BatchSetup.title')}
+          subtitle={t('more.BatchSetup.subtitle')}
+          onPress={() => navigation.navigate('BatchSetup')}
+        />
+      </RowGroup>
     </>
   );
 }

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { TargetRow } from '@/components/equipment/TargetRow';
 import { Pictogram, Row, RowGroup, SectionLabel } from '@/components/ui';
-import { useFormats } from '@/i18n/useFormats';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
 import type { SystemsOverview } from '@/lib/home/dashboard';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -12,7 +11,6 @@ const MAX_ROW_COUNT = 3;
 /** The systems that must not be used, and the link to all of them. */
 export function SystemsSection({ systems }: { systems: SystemsOverview }) {
   const { t } = useTranslation('home');
-  const { formatNumber } = useFormats();
   const navigation = useRootNavigation();
   const { totalCount, dueCount, unsafeSystems } = systems;
   const findingText = joinDetails(
@@ -31,7 +29,6 @@ export function SystemsSection({ systems }: { systems: SystemsOverview }) {
           leading={<Pictogram name="horizontalLifeline" size={32} />}
           title={t('systems.title')}
           subtitle={findingText || noFindingText}
-          value={totalCount > 0 ? formatNumber(totalCount) : undefined}
           onPress={() =>
             navigation.navigate('Tabs', { screen: 'Equipment', params: { segment: 'fallSystems' } })
           }

@@ -1,7 +1,7 @@
 import type { Role } from '@/api/types';
 import type { IconName } from '@/components/ui';
 import type { resources } from '@/i18n';
-import { canManageMembers } from '@/lib/permissions';
+import { canAssignEquipment, canManageMembers, canReadWorkwear } from '@/lib/permissions';
 
 type MoreTexts = typeof resources.en.home.more;
 
@@ -19,18 +19,37 @@ interface MoreSection {
 }
 
 const SECTIONS: readonly MoreSection[] = [
-  { key: 'work', links: [] },
+  {
+    key: 'work',
+    links: [
+      { route: 'BatchSetup', icon: 'checkmark-done-outline' },
+      { route: 'Handover', icon: 'document-text-outline', isAllowed: canAssignEquipment },
+      { route: 'Workwear', icon: 'shirt-outline', isAllowed: canReadWorkwear },
+      { route: 'Recalls', icon: 'megaphone-outline' },
+    ],
+  },
   {
     key: 'company',
-    links: [{ route: 'Members', icon: 'key-outline', isAllowed: canManageMembers }],
+    links: [
+      { route: 'Organization', icon: 'git-network-outline' },
+      { route: 'Workers', icon: 'people-outline' },
+      { route: 'Members', icon: 'key-outline', isAllowed: canManageMembers },
+      { route: 'Activity', icon: 'pulse-outline' },
+    ],
   },
-  { key: 'app', links: [{ route: 'Settings', icon: 'settings-outline' }] },
+  {
+    key: 'app',
+    links: [
+      { route: 'Sync', icon: 'sync-outline' },
+      { route: 'Settings', icon: 'settings-outline' },
+    ],
+  },
 ];
 
-/** Returns the sections in which `role` has a link. */
+/** Returns the sections with the links that `role` has. */
 export function listMoreSections(role: Role): MoreSection[] {
   return SECTIONS.map(({ key, links }) => ({
     key,
     links: links.filter(({ isAllowed }) => isAllowed?.(role) ?? true),
-  })).filter(({ links }) => links.length > 0);
+  }));
 }

@@ -1,10 +1,10 @@
 import { useForm } from 'react-hook-form';
 
-import { ApiError } from '@/api/ApiError';
 import { useFormSubmit } from '@/components/feedback/useAction';
 import { useSessionActions } from '@/hooks/data';
 import { CodeForm } from '@/lib/auth/signInForms';
 import { createFormResolver } from '@/lib/forms/formRules';
+import { getErrorCode } from '@/sync/errorCode';
 
 export function useCodeForm(email: string) {
   const { verifyCode } = useSessionActions();
@@ -18,7 +18,7 @@ export function useCodeForm(email: string) {
       await verifyCode(email, code);
     } catch (error) {
       // After any other failure the code may still be right, so it stays for a retry.
-      if (!(error instanceof ApiError && error.code === 'invalidCode')) throw error;
+      if (getErrorCode(error) !== 'invalidCode') throw error;
       form.setValue('code', '');
       form.setError('code', { message: 'errors:invalidCode' }, { shouldFocus: true });
     }

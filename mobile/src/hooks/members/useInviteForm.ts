@@ -1,12 +1,12 @@
 import { useForm } from 'react-hook-form';
 
-import { ApiError } from '@/api/ApiError';
 import { useFormSubmit } from '@/components/feedback/useAction';
 import { useDiscardGuard } from '@/components/ui';
 import { useApi, useCompanyId } from '@/hooks/data';
 import { createFormResolver, toOptionalText } from '@/lib/forms/formRules';
 import { MemberForm, toRoleRequest } from '@/lib/members/memberForm';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { getErrorCode } from '@/sync/errorCode';
 
 import { useMembershipCache } from './useMemberships';
 
@@ -35,7 +35,7 @@ export function useInviteForm() {
   const submission = useFormSubmit(form, (values) =>
     createInvite(values).catch((error: unknown) => {
       // The general text of this code addresses the person who joins.
-      if (!(error instanceof ApiError && error.code === 'alreadyMember')) throw error;
+      if (getErrorCode(error) !== 'alreadyMember') throw error;
       form.setError('email', { message: 'members:invite.emailIsMember' }, { shouldFocus: true });
     }),
   );

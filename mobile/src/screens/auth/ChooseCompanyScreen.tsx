@@ -26,7 +26,13 @@ export function ChooseCompanyScreen({ navigation }: RootScreenProps<'ChooseCompa
       <Text color="secondary" className="pb-2">
         {t('chooseCompany.message')}
       </Text>
-      {hasUnsentWork && <Notice tone="warning" message={t('chooseCompany.unsentWork')} />}
+      {hasUnsentWork && (
+        <Notice
+          tone="warning"
+          message={t('chooseCompany.unsentWork')}
+          onPress={() => navigation.navigate('Sync')}
+        />
+      )}
       <SummaryCard>
         <Text variant="label">{t('chooseCompany.createLabel')}</Text>
         <Text variant="title">{t('chooseCompany.createTitle')}</Text>

@@ -3,6 +3,7 @@ import { FirstPullSection } from '@/components/home/FirstPullSection';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { OverviewSection } from '@/components/home/OverviewSection';
 import { SetupSection } from '@/components/home/SetupSection';
+import { DraftNotices } from '@/components/inspection/DraftNotices';
 import { Screen } from '@/components/ui';
 import { useRefresh } from '@/hooks/data';
 import { useDashboard } from '@/hooks/home/useDashboard';
@@ -14,6 +15,7 @@ export function HomeScreen() {
   return (
     <Screen header={<HomeHeader isFirstRun={!!dashboard?.setupStep} />} onRefresh={refresh}>
       <CompanySwitcher />
+      <DraftNotices />
       <HomeContent dashboard={dashboard} />
     </Screen>
   );
