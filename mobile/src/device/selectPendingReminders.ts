@@ -1,7 +1,7 @@
 import type { Reminder } from './types';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-const MAX_PENDING_REMINDER_COUNT = 60;
+export const MAX_PENDING_REMINDER_COUNT = 60;
 
 /** Returns the earliest reminders after `earliestTriggerAt` that the system will keep. */
 export function selectPendingReminders(reminders: Reminder[], earliestTriggerAt: Date): Reminder[] {

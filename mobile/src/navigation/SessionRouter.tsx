@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { OverlayProvider } from '@/components/ui';
 import { colors } from '@/constants/tokens';
 import { useSession } from '@/hooks/data';
+import { ReminderProvider } from '@/hooks/reminders/ReminderProvider';
 import { CompanyFormatsProvider, DeviceFormatsProvider, useAppLanguage } from '@/i18n/providers';
 import { LaunchScreen } from '@/screens/launch/LaunchScreen';
 import { StorageErrorScreen } from '@/screens/launch/StorageErrorScreen';
@@ -11,6 +12,7 @@ import { isSignedIn } from '@/store/session.store';
 
 import { PendingNavigationContext, type PendingNavigation } from './companySwitch';
 import { navigationRef } from './navigationRef';
+import { ReminderTapHandler } from './ReminderTapHandler';
 import { RootNavigator } from './RootNavigator';
 
 const THEME: Theme = {
@@ -37,15 +39,17 @@ export function SessionRouter() {
   }
 
   return (
-    // The key closes every screen and sheet, so that none outlives the session or company it shows.
+    <ReminderProvider language={language}>
+    {/* The key closes every screen and sheet, so that none outlives the session or company it shows. */}
     <FormatsProvider key={`${status}/${companyId}`} language={language}>
       <PendingNavigationContext value={pendingNavigationRef}>
         <NavigationContainer ref={navigationRef} theme={THEME} onReady={runPendingNavigation}>
           <OverlayProvider>
             <RootNavigator stage={status} />
+{status === 'ready' && <ReminderTapHandler />}
           </OverlayProvider>
         </NavigationContainer>
       </PendingNavigationContext>
-    </FormatsProvider>
+    </FormatsProvider></ReminderProvider>
   );
 }
