@@ -18,7 +18,7 @@ export function ReminderTapHandler() {
 
   /** A company switch closes the open screens without their own discard question. */
   async function confirmSwitch(companyName: string): Promise<boolean> {
-    if (navigationRef.getRootState().routes.length === 1) return true;
+    if (navigationRef.getRootState()?.routes.length === 1) return true;
     return confirm({
       title: t('switch.title', { company: companyName }),
       message: t('switch.message'),

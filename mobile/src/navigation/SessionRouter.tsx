@@ -40,16 +40,17 @@ export function SessionRouter() {
 
   return (
     <ReminderProvider language={language}>
-    {/* The key closes every screen and sheet, so that none outlives the session or company it shows. */}
-    <FormatsProvider key={`${status}/${companyId}`} language={language}>
-      <PendingNavigationContext value={pendingNavigationRef}>
-        <NavigationContainer ref={navigationRef} theme={THEME} onReady={runPendingNavigation}>
-          <OverlayProvider>
-            <RootNavigator stage={status} />
-{status === 'ready' && <ReminderTapHandler />}
-          </OverlayProvider>
-        </NavigationContainer>
-      </PendingNavigationContext>
-    </FormatsProvider></ReminderProvider>
+      {/* The key closes every screen and sheet, so that none outlives the session or company it shows. */}
+      <FormatsProvider key={`${status}/${companyId}`} language={language}>
+        <PendingNavigationContext value={pendingNavigationRef}>
+          <NavigationContainer ref={navigationRef} theme={THEME} onReady={runPendingNavigation}>
+            <OverlayProvider>
+              <RootNavigator stage={status} />
+              {status === 'ready' && <ReminderTapHandler />}
+            </OverlayProvider>
+          </NavigationContainer>
+        </PendingNavigationContext>
+      </FormatsProvider>
+    </ReminderProvider>
   );
 }

@@ -4,7 +4,8 @@ import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import type { PermissionStatus } from '@/device/types';
 import { useCompanyViews, useUser } from '@/hooks/data';
 import type { Language } from '@/i18n';
-import { createReminderService } from '@/lib/reminders/reminderService';
+
+import { createReminderService } from './reminderService';
 
 /** A pull of several pages, or a run of saves, causes one rebuild. */
 const DEBOUNCE_MS = 300;

@@ -1,11 +1,13 @@
 import type { DeviceAdapters } from '@/device/types';
 import type { Language } from '@/i18n';
+import { createMutex } from '@/lib/mutex';
+import {
+  planReminders,
+  type ReminderCompany,
+  type ReminderLog,
+} from '@/lib/reminders/reminderPlan';
+import { toReminder } from '@/lib/reminders/reminderText';
 import { createUserStorage } from '@/sync/storage/userStorage';
-
-import { createMutex } from '../mutex';
-
-import { planReminders, type ReminderCompany, type ReminderLog } from './reminderPlan';
-import { toReminder } from './reminderText';
 
 const FORMAT_VERSION = 1;
 const LOG_KEY = 'log';

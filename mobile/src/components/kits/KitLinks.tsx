@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Kit } from '@/api/types';
+import { Row, RowGroup } from '@/components/ui';
+import { useCompanyView } from '@/hooks/data';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+/** Who holds the kit, and its unit. */
+export function KitLinks({ kit }: { kit: Kit }) {
+  const { t } = useTranslation('items');
+  const navigation = useRootNavigation();
+  const holder = useCompanyView((view) => view.records.workers.get(kit.holderWorkerId));
+  const unit = useCompanyView((view) => view.records.units.get(kit.unitId));
+  return (
+    <RowGroup>
+      {holder && (
+        <Row
+          icon="person-outline"
+          title={holder.fullName}
+          value={t('detail.holder')}
+          onPress={() => navigation.navigate('WorkerDetail', { workerId: holder.id })}
+        />
+      )}
+      {unit && (
+        <Row
+          icon="business-outline"
+          title={unit.name}
+          value={t('fields.unitId')}
+          onPress={() => navigation.navigate('UnitDetail', { unitId: unit.id })}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,122 @@
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { FallSystem } from '@/api/types';
+import { DocumentsField } from '@/components/equipment/DocumentsField';
+import { NextDueNotice } from '@/components/equipment/NextDueNotice';
+import { PhotoField } from '@/components/equipment/PhotoField';
+import { TargetFormScreen } from '@/components/equipment/TargetFormScreen';
+import { UnitField } from '@/components/equipment/UnitField';
+import { TagField } from '@/components/scan/TagField';
+import { DateField, NumberField, SectionLabel, SelectField, TextField } from '@/components/ui';
+import { useToday } from '@/hooks/data';
+import { useTargetForm } from '@/hooks/equipment/useTargetForm';
+import {
+  FALL_SYSTEM_KINDS,
+  FallSystemForm,
+  toFallSystemPayload,
+  previewSystemDueOn,
+} from '@/lib/systems/fallSystemForm';
+
+interface ScheduleFieldsProps {
+  control: Control<FallSystemForm>;
+  system: FallSystem | undefined;
+}
+
+function ScheduleFields({ control, system }: ScheduleFieldsProps) {
+  const { t } = useTranslation(['systems', 'items']);
+  const today = useToday();
+  const [installedOn, priorInspectedOn, intervalMonths] = useWatch({
+    control,
+    name: ['installedOn', 'priorInspectedOn', 'intervalMonths'],
+  });
+  const nextDueOn = previewSystemDueOn({ installedOn, priorInspectedOn, intervalMonths }, system);
+  return (
+    <>
+      <SectionLabel label={t('items:form.sections.inspection')} />
+      <DateField
+        control={control}
+        name="installedOn"
+        label={t('form.installedOn')}
+        maximumDate={today}
+        allowsMonthOnly
+      />
+      <DateField
+        control={control}
+        name="priorInspectedOn"
+        label={t('items:fields.priorInspectedOn')}
+        hint={t('items:form.hints.priorInspectedOn')}
+        maximumDate={today}
+        isOptional
+      />
+      <NumberField
+        control={control}
+        name="intervalMonths"
+        label={t('items:form.intervalMonths')}
+        hint={t('items:form.hints.intervalMonths')}
+      />
+      {!!nextDueOn && !system?.retiredOn && (
+        <NextDueNotice nextDueOn={nextDueOn} overdueMessage={t('form.wasDueMessage')} />
+      )}
+    </>
+  );
+}
+
+interface FallSystemEditorProps {
+  title: string;
+  /** The system as it was when the form opened; undefined for a new one. */
+  system: FallSystem | undefined;
+  defaultValues: FallSystemForm;
+  onSaved: (fallSystemId: string) => void;
+}
+
+export function FallSystemEditor({ title, system, defaultValues, onSaved }: FallSystemEditorProps) {
+  const { t } = useTranslation(['systems', 'items', 'catalog']);
+  const { form, tagBinding, submission } = useTargetForm({
+    targetType: 'fallSystem',
+    record: system,
+    formClass: FallSystemForm,
+    defaultValues,
+    toPayload: toFallSystemPayload,
+    buildCreate: (input) => ({ type: 'fallSystem.create', ...input }),
+    buildUpdate: (input) => ({ type: 'fallSystem.update', ...input }),
+    onSaved,
+  });
+  const { control } = form;
+  const kindOptions = FALL_SYSTEM_KINDS.map((kind) => ({
+    value: kind,
+    label: t(`catalog:systemKind.${kind}`),
+    pictogram: kind,
+  }));
+  return (
+    <TargetFormScreen title={title} label={system?.name} submission={submission}>
+      <TextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+      />
+      <SelectField
+        control={control}
+        name="kind"
+        label={t('form.kind')}
+        hint={t('items:form.hints.category')}
+        options={kindOptions}
+      />
+      <UnitField control={control} name="unitId" hint={t('form.unitHint')} />
+      <TextField
+        control={control}
+        name="locationNote"
+        label={t('location')}
+        hint={t('form.locationHint')}
+        isOptional
+        multiline
+      />
+      <TagField control={control} name="tagUid" binding={tagBinding} />
+      <ScheduleFields control={control} system={system} />
+      <SectionLabel label={t('items:form.sections.attachments')} />
+      <PhotoField control={control} name="photoRef" />
+      <DocumentsField control={control} name="documents" />
+    </TargetFormScreen>
+  );
+}

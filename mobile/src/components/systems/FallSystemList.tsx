@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FallSystem } from '@/api/types';
+import { TargetRow } from '@/components/equipment/TargetRow';
+import { EmptyState, NoMatchState, SectionList } from '@/components/ui';
+import { useCompanyRecords, useRefresh } from '@/hooks/data';
+import { useFormats } from '@/i18n/useFormats';
+import { joinDetails } from '@/lib/equipment/targetDisplay';
+import { groupSystemsBySite } from '@/lib/systems/fallSystemList';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+export function FallSystemList({ query }: { query: string }) {
+  const { t } = useTranslation(['systems', 'catalog']);
+  const { formatDate } = useFormats();
+  const navigation = useRootNavigation();
+  const records = useCompanyRecords();
+  const { refresh } = useRefresh();
+
+  const sections = useMemo(() => {
+    const groups = groupSystemsBySite(records, query, ({ kind }) =>
+      t(`catalog:systemKind.${kind}`),
+    );
+    return groups.map(({ site, systems }) => ({
+      key: site?.id ?? '',
+      label: joinDetails(site?.name, String(systems.length)),
+      items: systems,
+    }));
+  }, [records, query, t]);
+
+  function getSubtitle({ kind, nextDueOn, retiredOn }: FallSystem): string {
+    const kindName = t(`catalog:systemKind.${kind}`);
+    if (retiredOn) return kindName;
+    return `${kindName}\n${t('list.nextInspection', { date: formatDate(nextDueOn) })}`;
+  }
+
+  return (
+    <SectionList
+      sections={sections}
+      getKey={(system) => system.id}
+      scrollResetKey={query}
+      onRefresh={refresh}
+      renderItem={(record) => (
+        <TargetRow target={{ targetType: 'fallSystem', record }} subtitle={getSubtitle(record)} />
+      )}
+      emptyState={
+        records.fallSystems.size > 0 ? (
+          <NoMatchState />
+        ) : (
+          <EmptyState
+            pictogram="horizontalLifeline"
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+            action={{
+              label: t('list.add'),
+              icon: 'add',
+              onPress: () => navigation.navigate('FallSystemForm'),
+            }}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Kit } from '@/api/types';
+import { DuePartNotice } from '@/components/equipment/DuePartNotice';
+import { MissingTargetScreen } from '@/components/equipment/MissingTargetScreen';
+import { ParentHeader } from '@/components/equipment/ParentHeader';
+import { PartPickerSheet } from '@/components/equipment/PartPickerSheet';
+import { PartSection } from '@/components/equipment/PartSection';
+import { TargetSummaryCard } from '@/components/equipment/TargetSummaryCard';
+import { TargetWarnings } from '@/components/equipment/TargetWarnings';
+import { HistorySection } from '@/components/history/HistorySection';
+import { KitLinks } from '@/components/kits/KitLinks';
+import { ActionBar, Button, Screen } from '@/components/ui';
+import { useCompanyView, useRefresh } from '@/hooks/data';
+import type { RootScreenProps } from '@/navigation/types';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+function KitDetail({ kit }: { kit: Kit }) {
+  const { t } = useTranslation(['kits', 'items']);
+  const navigation = useRootNavigation();
+  const { refresh } = useRefresh();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const target = { targetType: 'kit', record: kit } as const;
+  const hasMembers = kit.memberIds.length > 0;
+  const addButtonProps = { label: t('parts.add'), onPress: () => setIsPickerOpen(true) };
+
+  const footer = hasMembers ? (
+    <ActionBar>
+      <Button
+        label={t('items:actions.inspect')}
+        icon="arrow-forward"
+        onPress={() => navigation.navigate('Inspection', { targetType: 'kit', targetId: kit.id })}
+      />
+    </ActionBar>
+  ) : (
+    <ActionBar>
+      <Button icon="add" {...addButtonProps} />
+    </ActionBar>
+  );
+
+  return (
+    <Screen
+      header={
+        <ParentHeader
+          parent={target}
+          onEdit={() => navigation.navigate('KitForm', { kitId: kit.id })}
+        />
+      }
+      footer={footer}
+      onRefresh={refresh}
+    >
+      <TargetSummaryCard target={target} />
+      <TargetWarnings target={target} />
+      <DuePartNotice parent={target} />
+      <KitLinks kit={kit} />
+      <PartSection parent={target} />
+      {hasMembers && <Button variant="secondary" icon="add" {...addButtonProps} />}
+      <HistorySection targetId={kit.id} />
+      <PartPickerSheet
+        parent={target}
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+export function KitDetailScreen({ route }: RootScreenProps<'KitDetail'>) {
+  // Part of a first pull may lack the member that puts the kit out of service.
+  const kit = useCompanyView((view) =>
+    view.status === 'ready' ? view.records.kits.get(route.params.kitId) : undefined,
+  );
+  return kit ? <KitDetail key={kit.id} kit={kit} /> : <MissingTargetScreen targetType="kit" />;
+}
