@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+
+import type { Worker } from '@/api/types';
+import { useCompanyRecords } from '@/hooks/data';
+import { useSignAndSave } from '@/hooks/inspection/useSignAndSave';
+import { buildHandoverPayload, buildReceiptLines } from '@/lib/handover/handoverPayload';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+import { useHandoverDraft } from './useHandoverDraft';
+
+/** Takes the worker's signature, and saves the handover as one mutation in place of its draft. */
+export function useSignHandover(worker: Worker) {
+  const navigation = useRootNavigation();
+  const records = useCompanyRecords();
+  const { assessment, address } = useHandoverDraft(worker.id);
+  const signing = useSignAndSave({
+    work: { lines: buildReceiptLines(records, assessment), blocker: assessment.blocker },
+    completedDrafts: [address],
+    buildMutations: (context, recordId) => [
+      {
+        type: 'handover.create',
+        recordId,
+        payload: buildHandoverPayload(assessment, {
+          ...context,
+          worker,
+          issuerName: context.inspector.name,
+        }),
+      },
+    ],
+    openResult: (handoverId) =>
+      navigation.navigate('HandoverDetail', { handoverId, isJustSigned: true }),
+  });
+
+  // A sync can change a kit's members. A signature covers only the list that the worker saw.
+  const { padRef } = signing.signature;
+  const serializedLines = JSON.stringify(signing.shownWork.lines);
+  useEffect(() => padRef.current?.clear(), [padRef, serializedLines]);
+
+  return signing;
+}

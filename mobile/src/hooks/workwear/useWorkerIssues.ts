@@ -1,0 +1,13 @@
+import { useMemo } from 'react';
+
+import { useCompanyRecords } from '@/hooks/data';
+import { isOutstanding, listWorkerIssues } from '@/lib/workwear/issueHistory';
+
+/** All that the worker was ever issued, and the issues with garments outstanding, newest first. */
+export function useWorkerIssues(workerId: string) {
+  const records = useCompanyRecords();
+  return useMemo(() => {
+    const allIssues = listWorkerIssues(records, workerId);
+    return { allIssues, currentIssues: allIssues.filter(isOutstanding) };
+  }, [records, workerId]);
+}
