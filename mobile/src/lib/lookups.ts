@@ -49,6 +49,11 @@ export function findItemsByModel(
   return itemsByModel.findAll(records.items, getModelKey(identity));
 }
 
+/** The keys are those of `getModelKey`. */
+export function groupItemsByModel(records: CompanyRecords): ReadonlyMap<string, readonly Item[]> {
+  return itemsByModel.groupAll(records.items);
+}
+
 export function findKitMembers(records: CompanyRecords, kit: Kit): readonly Item[] {
   return kit.memberIds.flatMap((id) => records.items.get(id) ?? []);
 }

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
-import { DocumentsField } from '@/components/equipment/DocumentsField';
-import { PhotoField } from '@/components/equipment/PhotoField';
 import { UnitField } from '@/components/equipment/UnitField';
-import { ActionBar, Button, Header, Screen, SectionLabel, TextField } from '@/components/ui';
+import { TagField } from '@/components/scan/TagField';
+import { ActionBar, Button, Header, Screen } from '@/components/ui';
 import { useItemForm } from '@/hooks/items/useItemForm';
 import { isItemUnitReadOnly } from '@/lib/assignment';
 import type { ItemForm } from '@/lib/items/itemForm';
 
+import { ItemAttachmentFields } from './ItemAttachmentFields';
 import { ItemIdentityFields } from './ItemIdentityFields';
 import { ItemProductFields } from './ItemProductFields';
 import { ItemScheduleFields } from './ItemScheduleFields';
@@ -23,7 +23,7 @@ interface ItemEditorProps {
 export function ItemEditor(props: ItemEditorProps) {
   const { item } = props;
   const { t } = useTranslation(['items', 'common']);
-  const { form, submit, isSubmitting, errorMessage } = useItemForm(props);
+  const { form, tagBinding, submit, isSubmitting, errorMessage } = useItemForm(props);
   const { control } = form;
   const isUnitReadOnly = item !== undefined && isItemUnitReadOnly(item);
   return (
@@ -46,8 +46,9 @@ export function ItemEditor(props: ItemEditorProps) {
         </ActionBar>
       }
     >
-      <ItemProductFields form={form} />
+      <ItemProductFields form={form} suggestsModels={!item} />
       <ItemIdentityFields form={form} />
+      <TagField control={control} name="tagUid" binding={tagBinding} />
       <UnitField
         control={control}
         name="unitId"
@@ -55,10 +56,7 @@ export function ItemEditor(props: ItemEditorProps) {
         hint={isUnitReadOnly ? t('form.hints.unitReadOnly') : undefined}
       />
       <ItemScheduleFields control={control} item={item} />
-      <SectionLabel label={t('form.sections.attachments')} />
-      <PhotoField control={control} name="photoRef" />
-      <DocumentsField control={control} name="documents" />
-      <TextField control={control} name="notes" label={t('fields.notes')} isOptional multiline />
+      <ItemAttachmentFields control={control} />
     </Screen>
   );
 }

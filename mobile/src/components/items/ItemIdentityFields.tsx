@@ -1,6 +1,8 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ManufactureDateSuggestion } from '@/components/scan/ManufactureDateSuggestion';
+import { ScanLabelButton } from '@/components/scan/ScanLabelButton';
 import { SectionLabel, TextField } from '@/components/ui';
 import type { ItemForm } from '@/lib/items/itemForm';
 
@@ -11,6 +13,7 @@ export function ItemIdentityFields({ form }: { form: UseFormReturn<ItemForm> }) 
   return (
     <>
       <SectionLabel label={t('form.sections.identity')} />
+      <ScanLabelButton form={form} />
       <TextField
         control={control}
         name="serial"
@@ -19,6 +22,7 @@ export function ItemIdentityFields({ form }: { form: UseFormReturn<ItemForm> }) 
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      <ManufactureDateSuggestion form={form} />
       <TextField
         control={control}
         name="batchNumber"

@@ -1,34 +1,43 @@
 import { useMemo } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ModelSuggestions } from '@/components/bulk/ModelSuggestions';
 import { SectionLabel, SelectField, TextField } from '@/components/ui';
 import { useCompanyRecords } from '@/hooks/data';
 import { findBuiltInCategory, getCategoryName } from '@/lib/categories';
 import { listCategoryKeys } from '@/lib/checklists';
 import { ITEM_TYPES, type ItemForm } from '@/lib/items/itemForm';
 
-/** `initialCategory` stays on offer even when the company has no checklist for it. */
-function useCategoryOptions(initialCategory: string | null | undefined) {
+/** The form's initial and current category stay on offer even when the company has no checklist for them. */
+function useCategoryOptions({ control, formState }: UseFormReturn<ItemForm>) {
   const { t } = useTranslation('catalog');
   const records = useCompanyRecords();
+  const initialCategory = formState.defaultValues?.category;
+  const currentCategory = useWatch({ control, name: 'category' });
   return useMemo(() => {
     const keys = new Set(listCategoryKeys(records));
     if (initialCategory) keys.add(initialCategory);
+    if (currentCategory) keys.add(currentCategory);
     return Array.from(keys, (key) => ({
       value: key,
       label: getCategoryName(t, key),
       description: findBuiltInCategory(key)?.standard ?? undefined,
       pictogram: key,
     }));
-  }, [records, initialCategory, t]);
+  }, [records, initialCategory, currentCategory, t]);
+}
+
+interface ItemProductFieldsProps {
+  form: UseFormReturn<ItemForm>;
+  suggestsModels: boolean;
 }
 
 /** What all items of one model have in common. */
-export function ItemProductFields({ form }: { form: UseFormReturn<ItemForm> }) {
+export function ItemProductFields({ form, suggestsModels }: ItemProductFieldsProps) {
   const { t } = useTranslation(['items', 'catalog']);
-  const { control, setValue, formState } = form;
-  const categoryOptions = useCategoryOptions(formState.defaultValues?.category);
+  const { control, setValue } = form;
+  const categoryOptions = useCategoryOptions(form);
 
   function applyCategoryType(category: string) {
     const itemType = findBuiltInCategory(category)?.itemType;
@@ -52,6 +61,7 @@ export function ItemProductFields({ form }: { form: UseFormReturn<ItemForm> }) {
         autoCapitalize="words"
         autoCorrect={false}
       />
+      {suggestsModels && <ModelSuggestions form={form} />}
       <SelectField
         control={control}
         name="category"

@@ -7,6 +7,7 @@ import { useFormSubmit } from '@/components/feedback/useAction';
 import { useDiscardGuard, useToast } from '@/components/ui';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import { useEnqueue, useToday } from '@/hooks/data';
+import { useTagBinding } from '@/hooks/scan/useTagBinding';
 import { createFormResolver } from '@/lib/forms/formRules';
 import { ItemForm, toItemFormValues, toItemPayload } from '@/lib/items/itemForm';
 import type { MutationInput } from '@/sync/enqueue';
@@ -33,18 +34,6 @@ function listFieldMutations(
   return [{ type: 'item.update', recordId, baseVersion: item.version, payload: changes }];
 }
 
-function listTagMutations(
-  recordId: string,
-  oldUid: string | null,
-  tagUid: string | null,
-): MutationInput[] {
-  if (tagUid === oldUid) return [];
-  if (tagUid) return [{ type: 'tag.bind', recordId, payload: { targetType: 'item', tagUid } }];
-  return oldUid
-    ? [{ type: 'tag.unbind', recordId, payload: { targetType: 'item', tagUid: oldUid } }]
-    : [];
-}
-
 export function useItemForm({ item, defaultValues, onSaved }: ItemFormOptions) {
   const { t } = useTranslation();
   const { uuidGenerator } = useDeviceAdapters();
@@ -54,12 +43,13 @@ export function useItemForm({ item, defaultValues, onSaved }: ItemFormOptions) {
   const [itemId] = useState(() => item?.id ?? uuidGenerator.createUuid());
   const form = useForm({ defaultValues, resolver: createFormResolver(ItemForm, today) });
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const tagBinding = useTagBinding('item', itemId, item?.tagUid ?? null);
   useSuggestedExpiry(form);
 
   const submission = useFormSubmit(form, async (values) => {
     const mutations = [
       ...listFieldMutations(itemId, item, values),
-      ...listTagMutations(itemId, item?.tagUid ?? null, values.tagUid),
+      ...tagBinding.listMutations(values.tagUid),
     ];
     if (mutations.length > 0) await enqueue(mutations);
     releaseGuard();
@@ -67,5 +57,5 @@ export function useItemForm({ item, defaultValues, onSaved }: ItemFormOptions) {
     onSaved(itemId);
   });
 
-  return { form, ...submission };
+  return { form, tagBinding, ...submission };
 }

@@ -1,6 +1,7 @@
 import type { ItemCreatePayload } from '@/api/types';
 import type { Barcode } from '@/device/types';
 import type { CalendarDate } from '@/lib/calendarDate';
+import { MAX_SERIAL_LENGTH } from '@/lib/serial';
 
 import { GS1_IDENTIFIERS, isGtin, parseGs1Date, parseGs1Fields, type Gs1Fields } from './gs1';
 
@@ -19,8 +20,8 @@ export const EMPTY_CODE: EquipmentCode = {
   expiresOn: null,
 };
 
-/** Printable ASCII with a letter or digit, within the API's length limit for a serial. */
-const IDENTIFIER_PATTERN = /^(?=.*[a-z0-9])[ -~]{1,100}$/i;
+/** Printable ASCII with a letter or digit. */
+const IDENTIFIER_PATTERN = /^(?=.*[a-z0-9])[ -~]+$/i;
 /** Codes that phones act on, such as a Wi-Fi login or a contact. */
 const OTHER_CONTENT_PATTERN = /^(?:wifi|mailto|tel|sms|smsto|geo|mecard|begin|otpauth):|:\/\//i;
 const URL_PATTERN = /^(?:https?:\/\/|www\.)[^/?#]*([^?#]*)(?:\?([^#]*))?/i;
@@ -30,7 +31,7 @@ const PATH_SERIAL_PATTERN = /^(?:[^.\d]*\d){4}[^.]*$/;
 
 function toIdentifier(text: string | undefined): string | null {
   const trimmed = text?.trim() ?? '';
-  return IDENTIFIER_PATTERN.test(trimmed) ? trimmed : null;
+  return trimmed.length <= MAX_SERIAL_LENGTH && IDENTIFIER_PATTERN.test(trimmed) ? trimmed : null;
 }
 
 function toGs1Code(fields: Gs1Fields): EquipmentCode {

@@ -67,3 +67,8 @@ export function decodeSerialDate(
   }
   return undefined;
 }
+
+/** Labels often give the month only, so two dates in one month do not contradict each other. */
+export function isSameMonth(first: CalendarDate, second: CalendarDate | null): boolean {
+  return first.slice(0, 7) === second?.slice(0, 7);
+}
