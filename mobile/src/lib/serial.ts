@@ -5,6 +5,9 @@ import { foldText } from './text';
 export type ModelIdentity = Pick<Item, 'manufacturer' | 'model'>;
 export type SerialIdentity = Pick<Item, 'manufacturer' | 'model' | 'serial'>;
 
+/** The API's limit for a serial or a batch number, in code points. */
+export const MAX_SERIAL_LENGTH = 100;
+
 const KEY_SEPARATOR = '\u0000';
 
 export function getModelKey({ manufacturer, model }: ModelIdentity): string {

@@ -45,9 +45,10 @@ export function SerialFields({ registration, error }: SerialFieldsProps) {
     return [renderTextField('firstSerial'), renderTextField('lastSerial', error)];
   if (serialInput.method === 'list')
     return renderTextField('pastedText', error, { multiline: true, className: 'h-48' });
+  const batchNumberField = renderTextField('batchNumber');
   return (
     <>
-      {renderTextField('batchNumber')}
+      {batchNumberField}
       <Field label={t('serials.itemCount')} error={error}>
         <QuantityStepper
           accessibilityLabel={t('serials.itemCount')}

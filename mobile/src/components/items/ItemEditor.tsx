@@ -1,31 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Item } from '@/api/types';
 import { UnitField } from '@/components/equipment/UnitField';
 import { TagField } from '@/components/scan/TagField';
 import { ActionBar, Button, Header, Screen } from '@/components/ui';
-import { useItemForm } from '@/hooks/items/useItemForm';
+import { useItemForm, type ItemFormOptions } from '@/hooks/items/useItemForm';
 import { isItemUnitReadOnly } from '@/lib/assignment';
-import type { ItemForm } from '@/lib/items/itemForm';
 
 import { ItemAttachmentFields } from './ItemAttachmentFields';
 import { ItemIdentityFields } from './ItemIdentityFields';
 import { ItemProductFields } from './ItemProductFields';
 import { ItemScheduleFields } from './ItemScheduleFields';
 
-interface ItemEditorProps {
-  /** The item as it was when the form opened; undefined for a new one. */
-  item: Item | undefined;
-  defaultValues: ItemForm;
-  onSaved: (itemId: string) => void;
-}
-
-export function ItemEditor(props: ItemEditorProps) {
-  const { item } = props;
+export function ItemEditor(props: ItemFormOptions) {
+  const { item, fallSystemId } = props;
   const { t } = useTranslation(['items', 'common']);
   const { form, tagBinding, submit, isSubmitting, errorMessage } = useItemForm(props);
   const { control } = form;
-  const isUnitReadOnly = item !== undefined && isItemUnitReadOnly(item);
+  const isUnitReadOnly = item ? isItemUnitReadOnly(item) : fallSystemId !== undefined;
   return (
     <Screen
       header={

@@ -15,9 +15,11 @@ import { pickChangedFields } from '@/sync/reducers/recordWrites';
 
 import { useSuggestedExpiry } from './useSuggestedExpiry';
 
-interface ItemFormOptions {
+export interface ItemFormOptions {
   /** The item as it was when the form opened; undefined for a new one. */
   item: Item | undefined;
+  /** The system that a new item becomes a component of. */
+  fallSystemId: string | undefined;
   defaultValues: ItemForm;
   onSaved: (itemId: string) => void;
 }
@@ -34,7 +36,7 @@ function listFieldMutations(
   return [{ type: 'item.update', recordId, baseVersion: item.version, payload: changes }];
 }
 
-export function useItemForm({ item, defaultValues, onSaved }: ItemFormOptions) {
+export function useItemForm({ item, fallSystemId, defaultValues, onSaved }: ItemFormOptions) {
   const { t } = useTranslation();
   const { uuidGenerator } = useDeviceAdapters();
   const today = useToday();
@@ -51,6 +53,12 @@ export function useItemForm({ item, defaultValues, onSaved }: ItemFormOptions) {
       ...listFieldMutations(itemId, item, values),
       ...tagBinding.listMutations(values.tagUid),
     ];
+    if (fallSystemId)
+      mutations.push({
+        type: 'fallSystem.addComponent',
+        recordId: fallSystemId,
+        payload: { itemId },
+      });
     if (mutations.length > 0) await enqueue(mutations);
     releaseGuard();
     showToast(t('saved'));

@@ -1,5 +1,6 @@
 import type { AttachedDocument, Item, ItemCreatePayload, ItemType } from '@/api/types';
 import { addCalendarMonths, type CalendarDate } from '@/lib/calendarDate';
+import type { CompanyRecords } from '@/lib/companyRecords';
 import { computeNextDueOn } from '@/lib/dueDate';
 import {
   checkInteger,
@@ -15,6 +16,7 @@ import {
   toFieldError,
   toOptionalText,
 } from '@/lib/forms/formRules';
+import { MAX_SERIAL_LENGTH } from '@/lib/serial';
 
 export const ITEM_TYPES: readonly ItemType[] = ['ppe', 'fallSystem', 'lifeline', 'workwear'];
 
@@ -54,10 +56,10 @@ export class ItemForm {
   @RequiredText(120)
   model = '';
 
-  @RequiredText(100)
+  @RequiredText(MAX_SERIAL_LENGTH)
   serial = '';
 
-  @OptionalText(100)
+  @OptionalText(MAX_SERIAL_LENGTH)
   batchNumber = '';
 
   @RequiredChoice()
@@ -105,6 +107,11 @@ export class ItemForm {
 
   @OptionalText(2000)
   notes = '';
+}
+
+/** The unit that a new item starts in when there is no other to choose. */
+export function getOnlyUnitId(units: CompanyRecords['units']): string | undefined {
+  return units.size === 1 ? units.toArray()[0]?.id : undefined;
 }
 
 /** Fills the form from a stored item, or from what is already known about a new one. */

@@ -13,6 +13,8 @@ export type ItemsParamList = {
         itemId?: string;
         tagUid?: string;
         unitId?: string;
+        /** Saves the new item as a component of this system, in the system's unit. */
+        fallSystemId?: string;
         prefill?: Partial<ItemCreatePayload>;
         /** Goes back after saving, for a flow that continues. The default opens the new item. */
         returnsOnSave?: boolean;

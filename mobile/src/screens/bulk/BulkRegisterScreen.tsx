@@ -10,7 +10,7 @@ import { DetailSkeleton, Header, Screen } from '@/components/ui';
 import { useBulkRegistration } from '@/hooks/bulk/useBulkRegistration';
 import { useCompanyView } from '@/hooks/data';
 import { toModelTemplate } from '@/lib/bulk/modelTemplates';
-import { toItemFormValues, type ItemForm } from '@/lib/items/itemForm';
+import { getOnlyUnitId, toItemFormValues, type ItemForm } from '@/lib/items/itemForm';
 import type { RootScreenProps } from '@/navigation/types';
 
 const STEP_COMPONENTS = { product: ProductStep, serials: SerialsStep, review: ReviewStep };
@@ -40,10 +40,9 @@ export function BulkRegisterScreen({ route, navigation }: RootScreenProps<'BulkR
   if (!isReady) return renderState(<RecordsPendingState skeleton={<DetailSkeleton />} />);
   if (units.size === 0) return renderState(<NoUnitState />);
 
-  const onlyUnitId = units.size === 1 ? units.toArray()[0]?.id : undefined;
   const defaultValues = toItemFormValues({
     ...(templateItem && toModelTemplate(templateItem)),
-    unitId: unitId ?? templateItem?.unitId ?? onlyUnitId,
+    unitId: unitId ?? templateItem?.unitId ?? getOnlyUnitId(units),
   });
   return (
     <BulkSteps

@@ -6,14 +6,15 @@ import { ItemEditor } from '@/components/items/ItemEditor';
 import { NoUnitState } from '@/components/items/NoUnitState';
 import { DetailSkeleton, Header, NotFoundState, Screen } from '@/components/ui';
 import { useCompanyView } from '@/hooks/data';
-import { toItemFormValues } from '@/lib/items/itemForm';
+import { getOnlyUnitId, toItemFormValues } from '@/lib/items/itemForm';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function ItemFormScreen({ route, navigation }: RootScreenProps<'ItemForm'>) {
   const { t } = useTranslation('items');
-  const { itemId, tagUid, unitId, prefill, returnsOnSave } = route.params ?? {};
+  const { itemId, tagUid, unitId, fallSystemId, prefill, returnsOnSave } = route.params ?? {};
   const isReady = useCompanyView((view) => view.status === 'ready');
   const units = useCompanyView((view) => view.records.units);
+  const systemUnitId = useCompanyView((view) => view.records.fallSystems.get(fallSystemId)?.unitId);
   const currentItem = useCompanyView((view) => view.records.items.get(itemId));
   // A sync must neither replace what is being typed nor change the version that the edit is based on.
   const [item, setItem] = useState(currentItem);
@@ -33,7 +34,14 @@ export function ItemFormScreen({ route, navigation }: RootScreenProps<'ItemForm'
   if (itemId && !item) return renderState(<NotFoundState />);
   if (units.size === 0) return renderState(<NoUnitState />);
 
-  const onlyUnitId = units.size === 1 ? units.toArray()[0]?.id : undefined;
-  const source = item ?? { ...prefill, tagUid, unitId: unitId ?? prefill?.unitId ?? onlyUnitId };
-  return <ItemEditor item={item} defaultValues={toItemFormValues(source)} onSaved={closeForm} />;
+  const initialUnitId = systemUnitId ?? unitId ?? prefill?.unitId ?? getOnlyUnitId(units);
+  const source = item ?? { ...prefill, tagUid, unitId: initialUnitId };
+  return (
+    <ItemEditor
+      item={item}
+      fallSystemId={fallSystemId}
+      defaultValues={toItemFormValues(source)}
+      onSaved={closeForm}
+    />
+  );
 }
