@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useStatusChip } from '@/components/status/useStatusChip';
 import { ListRow } from '@/components/ui';
-import { useCompanyRecords } from '@/hooks/data';
+import { useCompanyView } from '@/hooks/data';
 import { useOpenTarget } from '@/hooks/equipment/useOpenTarget';
 import { useStatusWindow } from '@/hooks/equipment/useStatusWindow';
 import { useFormats } from '@/i18n/useFormats';
 import { getStatusDetail, getTargetName, getTargetSubtitle } from '@/lib/equipment/targetDisplay';
 import { summarizeTargetStatus, type StatusWindow } from '@/lib/status';
 import type { Target } from '@/lib/targets';
+import type { CompanyView } from '@/sync/view/companyView';
 
 import { TargetThumbnail } from './TargetThumbnail';
 
@@ -28,6 +30,23 @@ interface TargetRowProps {
   statusWindow?: StatusWindow;
 }
 
+/** Compared by value, so that a change to an unrelated record does not render every row again. */
+function useRowTexts(target: Target, statusWindow: StatusWindow | undefined) {
+  const { t } = useTranslation('items');
+  const formats = useFormats();
+  const userWindow = useStatusWindow();
+  return useCompanyView(
+    useShallow(({ records }: CompanyView) => {
+      const summary = summarizeTargetStatus(records, target, statusWindow ?? userWindow);
+      return {
+        subtitle: getTargetSubtitle(t, records, target),
+        statusLabel: summary.label,
+        statusDetail: getStatusDetail(t, formats, target, summary),
+      };
+    }),
+  );
+}
+
 /** An item, kit or fall system in a list, with its current status. */
 export function TargetRow({
   target,
@@ -37,21 +56,17 @@ export function TargetRow({
   statusWindow,
   ...rowProps
 }: TargetRowProps) {
-  const { t } = useTranslation('items');
-  const formats = useFormats();
-  const records = useCompanyRecords();
-  const userWindow = useStatusWindow();
+  const texts = useRowTexts(target, statusWindow);
   const getStatusChip = useStatusChip();
   const openTarget = useOpenTarget();
-  const summary = summarizeTargetStatus(records, target, statusWindow ?? userWindow);
   const openRecord = () => openTarget(target.targetType, target.record.id);
   return (
     <ListRow
       title={getTargetName(target)}
-      subtitle={subtitle ?? getTargetSubtitle(t, records, target)}
+      subtitle={subtitle ?? texts.subtitle}
       leading={<TargetThumbnail target={target} />}
-      status={getStatusChip(summary.label)}
-      statusDetail={isCompact ? undefined : getStatusDetail(t, formats, target, summary)}
+      status={getStatusChip(texts.statusLabel)}
+      statusDetail={isCompact ? undefined : texts.statusDetail}
       statusPosition={isCompact ? 'trailing' : 'below'}
       onPress={onPress === null ? undefined : (onPress ?? openRecord)}
       {...rowProps}

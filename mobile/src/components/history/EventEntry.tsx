@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +21,22 @@ interface EventEntryProps {
   showsTarget?: boolean;
 }
 
-export function EventEntry({ event, isLast, showsTarget = false }: EventEntryProps) {
+/** Each sync gives events a new identity, but only their sync state and a later void can change. */
+function arePropsEqual(previous: EventEntryProps, next: EventEntryProps): boolean {
+  return (
+    previous.event.id === next.event.id &&
+    previous.event.syncState === next.event.syncState &&
+    previous.event.inspection?.isVoid === next.event.inspection?.isVoid &&
+    previous.isLast === next.isLast &&
+    previous.showsTarget === next.showsTarget
+  );
+}
+
+export const EventEntry = memo(function EventEntry({
+  event,
+  isLast,
+  showsTarget = false,
+}: EventEntryProps) {
   const { t } = useTranslation(['history', 'catalog']);
   const formats = useFormats();
   const { title, changeLines } = describeEvent(t, formats, event);
@@ -71,4 +87,4 @@ export function EventEntry({ event, isLast, showsTarget = false }: EventEntryPro
       <SignedRecordLink event={event} />
     </TimelineEntry>
   );
-}
+}, arePropsEqual);

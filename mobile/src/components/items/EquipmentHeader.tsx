@@ -5,7 +5,7 @@ import { useCompanyView } from '@/hooks/data';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 interface EquipmentHeaderProps {
-  /** The unit that a new item starts in. */
+  /** The unit that new equipment starts in. */
   unitId: string | undefined;
   /** Undefined when there is nothing to select. */
   onStartSelection: (() => void) | undefined;
@@ -26,6 +26,24 @@ export function EquipmentHeader({ unitId, onStartSelection }: EquipmentHeaderPro
           subtitle: t('add.itemHint'),
           icon: 'cube-outline',
           onPress: () => navigation.navigate('ItemForm', { unitId }),
+        },
+        {
+          title: t('add.many'),
+          subtitle: t('add.manyHint'),
+          icon: 'copy-outline',
+          onPress: () => navigation.navigate('BulkRegister', { unitId }),
+        },
+        {
+          title: t('add.kit'),
+          subtitle: t('add.kitHint'),
+          icon: 'briefcase-outline',
+          onPress: () => navigation.navigate('KitForm', { unitId }),
+        },
+        {
+          title: t('add.fallSystem'),
+          subtitle: t('add.fallSystemHint'),
+          icon: 'git-commit-outline',
+          onPress: () => navigation.navigate('FallSystemForm', { unitId }),
         },
       ],
     });

@@ -11,27 +11,20 @@ import type { ItemFilters } from '@/lib/items/itemList';
 const DUE_WINDOW_DAYS = [7, 30, 60, 90];
 
 interface ItemFilterSheetProps {
-  isOpen: boolean;
   filters: ItemFilters;
   matchCount: number;
   onChange: (filters: ItemFilters) => void;
   onClose: () => void;
 }
 
-/** Each choice applies at once, and the button shows how many items are left. */
-export function ItemFilterSheet({
-  isOpen,
-  filters,
-  matchCount,
-  onChange,
-  onClose,
-}: ItemFilterSheetProps) {
+/** Mounting opens it. Each choice applies at once, and the button shows how many items are left. */
+export function ItemFilterSheet({ filters, matchCount, onChange, onClose }: ItemFilterSheetProps) {
   const { t } = useTranslation(['items', 'common', 'catalog']);
   const unitName = useCompanyView((view) => view.records.units.get(filters.unitId)?.name);
   const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen
       title={t('common:actions.filter')}
       onClose={onClose}
       footer={

@@ -6,6 +6,7 @@ import { ActionBar, Button, useActionMenu } from '@/components/ui';
 import { useAssignment } from '@/hooks/assignment/useAssignment';
 import type { ItemSelection } from '@/hooks/items/useItemSelection';
 import { useMoveItems } from '@/hooks/items/useMoveItems';
+import { useAddToKit } from '@/hooks/kits/useAddToKit';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 /** The actions on the selected items. One that completes ends the selection. */
@@ -14,12 +15,14 @@ export function ItemSelectionBar({ selection }: { selection: ItemSelection }) {
   const navigation = useRootNavigation();
   const { canAssign, assignEquipment, returnEquipment } = useAssignment();
   const showMenu = useActionMenu();
+  const addToKit = useAddToKit();
   const moveItems = useMoveItems();
   const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
   const { selectedItems, endSelection } = selection;
   const count = selectedItems.length;
   const itemIds = selectedItems.map(({ id }) => id);
   const targets = selectedItems.map((record) => ({ targetType: 'item' as const, record }));
+  const untaggedIds = selectedItems.filter(({ tagUid }) => !tagUid).map(({ id }) => id);
   const heldTargets = targets.filter(({ record }) => record.holderWorkerId);
 
   async function endSelectionAfter(action: Promise<boolean>) {
@@ -34,6 +37,11 @@ export function ItemSelectionBar({ selection }: { selection: ItemSelection }) {
     else navigation.navigate('BatchSetup', { itemIds });
   }
 
+  function startBinding() {
+    endSelection();
+    navigation.navigate('BindTags', { itemIds: untaggedIds });
+  }
+
   function openMenu() {
     void showMenu({
       title: t('itemCount', { count }),
@@ -42,6 +50,11 @@ export function ItemSelectionBar({ selection }: { selection: ItemSelection }) {
           title: t('selection.move'),
           icon: 'business-outline',
           onPress: () => setIsUnitSheetOpen(true),
+        },
+        {
+          title: t('actions.addToKit'),
+          icon: 'briefcase-outline',
+          onPress: () => endSelectionAfter(addToKit(itemIds)),
         },
         canAssign && {
           title: t('selection.assign'),
@@ -54,6 +67,11 @@ export function ItemSelectionBar({ selection }: { selection: ItemSelection }) {
             icon: 'return-down-back',
             onPress: () => endSelectionAfter(returnEquipment(heldTargets)),
           },
+        untaggedIds.length > 0 && {
+          title: t('selection.bindTags'),
+          icon: 'nfc',
+          onPress: startBinding,
+        },
       ],
     });
   }

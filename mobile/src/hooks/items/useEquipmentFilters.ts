@@ -3,7 +3,9 @@ import { useEffect, useState } from 'react';
 import type { ItemFilters } from '@/lib/items/itemList';
 import type { TabScreenProps } from '@/navigation/types';
 
-export type EquipmentSegment = 'items' | 'kits' | 'fallSystems';
+export const EQUIPMENT_SEGMENTS = ['items', 'kits', 'fallSystems'] as const;
+
+export type EquipmentSegment = (typeof EQUIPMENT_SEGMENTS)[number];
 
 /**
  * The Equipment tab's segment, search and filters. Route parameters replace all three, so that a
@@ -36,5 +38,10 @@ export function useEquipmentFilters({ route, navigation }: TabScreenProps<'Equip
     setQuery('');
   }
 
-  return { segment, setSegment, query, setQuery, filters, setFilters, reset };
+  function changeSegment(nextSegment: EquipmentSegment) {
+    setSegment(nextSegment);
+    setQuery('');
+  }
+
+  return { segment, changeSegment, query, setQuery, filters, setFilters, reset };
 }

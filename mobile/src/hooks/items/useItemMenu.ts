@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Item } from '@/api/types';
 import { useActionMenu } from '@/components/ui';
 import { useToday } from '@/hooks/data';
-import { useDeleteTarget } from '@/hooks/equipment/useDeleteTarget';
+import { useTargetMenuActions } from '@/hooks/equipment/useTargetMenuActions';
+import { useAddToKit } from '@/hooks/kits/useAddToKit';
 import { useTagActions } from '@/hooks/scan/useTagActions';
 import { isExpired } from '@/lib/status';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -14,15 +15,11 @@ export function useItemMenu(item: Item) {
   const navigation = useRootNavigation();
   const today = useToday();
   const showMenu = useActionMenu();
-  const deleteTarget = useDeleteTarget();
+  const addToKit = useAddToKit();
   const listTagActions = useTagActions();
   const target = { targetType: 'item', record: item } as const;
-  const targetParams = { targetType: 'item', targetId: item.id } as const;
+  const lifecycleActions = useTargetMenuActions(target);
   const isActive = !item.retiredOn;
-
-  async function deleteItem() {
-    if (await deleteTarget(target)) navigation.goBack();
-  }
 
   return () =>
     showMenu({
@@ -39,32 +36,23 @@ export function useItemMenu(item: Item) {
           isExpired(item, today) && {
             title: t('actions.inspect'),
             icon: 'clipboard-outline',
-            onPress: () => navigation.navigate('Inspection', targetParams),
+            onPress: () =>
+              navigation.navigate('Inspection', { targetType: 'item', targetId: item.id }),
           },
         ...listTagActions(target),
-        isActive && {
-          title: t('actions.service'),
-          icon: 'construct-outline',
-          onPress: () => navigation.navigate('Service', targetParams),
-        },
-        isActive && {
-          title: t('actions.quarantine'),
-          icon: 'ban-outline',
-          isDestructive: true,
-          onPress: () => navigation.navigate('Quarantine', targetParams),
-        },
-        isActive && {
-          title: t('actions.retire'),
-          icon: 'archive-outline',
-          isDestructive: true,
-          onPress: () => navigation.navigate('Retire', targetParams),
-        },
+        isActive &&
+          !item.systemId && {
+            title: t(item.kitId ? 'actions.moveToKit' : 'actions.addToKit'),
+            icon: 'briefcase-outline',
+            onPress: () => addToKit([item.id]),
+          },
         {
-          title: t('common:actions.delete'),
-          icon: 'trash-outline',
-          isDestructive: true,
-          onPress: deleteItem,
+          title: t('actions.addSimilar'),
+          icon: 'copy-outline',
+          onPress: () =>
+            navigation.navigate('BulkRegister', { templateItemId: item.id, unitId: item.unitId }),
         },
+        ...lifecycleActions,
       ],
     });
 }

@@ -9,8 +9,14 @@ import { ItemList } from '@/components/items/ItemList';
 import { ItemSelectionBar } from '@/components/items/ItemSelectionBar';
 import { ItemSelectionHeader } from '@/components/items/ItemSelectionHeader';
 import { ItemStatusChips } from '@/components/items/ItemStatusChips';
-import { IconButton, ListSkeleton, Screen, SearchField } from '@/components/ui';
-import { useEquipmentFilters, type EquipmentSegment } from '@/hooks/items/useEquipmentFilters';
+import { KitList } from '@/components/kits/KitList';
+import { FallSystemList } from '@/components/systems/FallSystemList';
+import { IconButton, ListSkeleton, Screen, SearchField, SegmentedControl } from '@/components/ui';
+import {
+  EQUIPMENT_SEGMENTS,
+  useEquipmentFilters,
+  type EquipmentSegment,
+} from '@/hooks/items/useEquipmentFilters';
 import { useItemList } from '@/hooks/items/useItemList';
 import { useItemSelection } from '@/hooks/items/useItemSelection';
 import { countSheetFilters, type ItemFilters } from '@/lib/items/itemList';
@@ -20,8 +26,9 @@ export type EquipmentParams = (ItemFilters & { segment?: EquipmentSegment }) | u
 
 export function EquipmentScreen(screenProps: TabScreenProps<'Equipment'>) {
   const { t } = useTranslation(['items', 'common']);
-  const { segment, query, setQuery, filters, setFilters, reset } = useEquipmentFilters(screenProps);
-  const list = useItemList(filters, query);
+  const { segment, changeSegment, query, setQuery, filters, setFilters, reset } =
+    useEquipmentFilters(screenProps);
+  const list = useItemList(filters, segment === 'items' ? query : '');
   const selection = useItemSelection();
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const sheetFilterCount = countSheetFilters(filters);
@@ -37,6 +44,15 @@ export function EquipmentScreen(screenProps: TabScreenProps<'Equipment'>) {
           <EquipmentHeader
             unitId={filters.unitId}
             onStartSelection={showsItems ? () => selection.selectItems([]) : undefined}
+          />
+          <SegmentedControl
+            accessibilityLabel={t('common:tabs.equipment')}
+            options={EQUIPMENT_SEGMENTS.map((value) => ({
+              value,
+              label: t(`list.segments.${value}`),
+            }))}
+            value={segment}
+            onChange={changeSegment}
           />
         </>
       )}
@@ -91,13 +107,16 @@ export function EquipmentScreen(screenProps: TabScreenProps<'Equipment'>) {
           onResetFilters={reset}
         />
       )}
-      <ItemFilterSheet
-        isOpen={isFilterSheetOpen}
-        filters={filters}
-        matchCount={list.items.length}
-        onChange={setFilters}
-        onClose={() => setIsFilterSheetOpen(false)}
-      />
+      {segment === 'kits' && <KitList query={query} />}
+      {segment === 'fallSystems' && <FallSystemList query={query} />}
+      {isFilterSheetOpen && (
+        <ItemFilterSheet
+          filters={filters}
+          matchCount={list.items.length}
+          onChange={setFilters}
+          onClose={() => setIsFilterSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

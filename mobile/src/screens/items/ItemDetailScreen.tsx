@@ -2,14 +2,14 @@ import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
-import { RecordsPendingState } from '@/components/equipment/RecordsPendingState';
+import { MissingTargetScreen } from '@/components/equipment/MissingTargetScreen';
 import { TargetSummaryCard } from '@/components/equipment/TargetSummaryCard';
 import { TargetWarnings } from '@/components/equipment/TargetWarnings';
 import { HistorySection } from '@/components/history/HistorySection';
 import { ItemActionBar } from '@/components/items/ItemActionBar';
 import { ItemFacts } from '@/components/items/ItemFacts';
 import { ItemLinks } from '@/components/items/ItemLinks';
-import { DetailSkeleton, Header, IconButton, NotFoundState, Screen } from '@/components/ui';
+import { Header, IconButton, Screen } from '@/components/ui';
 import { useCompanyView, useRefresh } from '@/hooks/data';
 import { useItemMenu } from '@/hooks/items/useItemMenu';
 import { getCategoryName } from '@/lib/categories';
@@ -55,14 +55,13 @@ function ItemDetail({ item }: { item: Item }) {
 }
 
 export function ItemDetailScreen({ route }: RootScreenProps<'ItemDetail'>) {
-  const { t } = useTranslation('catalog');
-  const item = useCompanyView((view) => view.records.items.get(route.params.itemId));
-  const isReady = useCompanyView((view) => view.status === 'ready');
   // Part of a first pull may lack the system that puts the item out of service.
-  if (isReady && item) return <ItemDetail key={item.id} item={item} />;
-  return (
-    <Screen header={<Header title={t('targetType.item')} />}>
-      {isReady ? <NotFoundState /> : <RecordsPendingState skeleton={<DetailSkeleton />} />}
-    </Screen>
+  const item = useCompanyView((view) =>
+    view.status === 'ready' ? view.records.items.get(route.params.itemId) : undefined,
+  );
+  return item ? (
+    <ItemDetail key={item.id} item={item} />
+  ) : (
+    <MissingTargetScreen targetType="item" />
   );
 }
