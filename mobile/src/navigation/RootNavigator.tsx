@@ -15,7 +15,7 @@ import { organizationRoutes } from './routes/organization';
 import { safetyRoutes } from './routes/safety';
 import { scanRoutes } from './routes/scan';
 import { settingsRoutes } from './routes/settings';
-import { syncRoutes } from './routes/sync';
+import { noCompanySyncRoutes, syncRoutes } from './routes/sync';
 import { systemsRoutes } from './routes/systems';
 import { transferRoutes } from './routes/transfer';
 import { workersRoutes } from './routes/workers';
@@ -27,7 +27,12 @@ type SessionStage = 'signedOut' | 'profileMissing' | 'noCompany' | 'ready';
 const ROUTES_BY_STAGE: Record<SessionStage, ReactElement> = {
   signedOut: signedOutRoutes,
   profileMissing: profileMissingRoutes,
-  noCompany: noCompanyRoutes,
+  noCompany: (
+    <>
+      {noCompanyRoutes}
+      {noCompanySyncRoutes}
+    </>
+  ),
   ready: (
     <>
       <Stack.Screen name="Tabs" component={MainTabs} />

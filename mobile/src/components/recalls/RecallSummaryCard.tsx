@@ -15,7 +15,12 @@ interface RecallSummaryCardProps {
   uncheckedCount: number;
 }
 
-export function RecallSummaryCard({ recall, label, items, uncheckedCount }: RecallSummaryCardProps) {
+export function RecallSummaryCard({
+  recall,
+  label,
+  items,
+  uncheckedCount,
+}: RecallSummaryCardProps) {
   const { t } = useTranslation('safety');
   const formats = useFormats();
   const { formatNumber } = formats;

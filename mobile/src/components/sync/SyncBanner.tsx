@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useSyncStatus } from '@/hooks/data';
 import { useFormats } from '@/i18n/useFormats';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 /** Says when work has not reached the server, or when the records may be out of date. */
 export function SyncBanner() {
@@ -10,12 +11,22 @@ export function SyncBanner() {
   const { formatRecentInstant } = useFormats();
   const { waitingCount, failedCount, failedUploadCount, isOffline, errorCode, lastSyncedAt } =
     useSyncStatus();
+  const navigation = useRootNavigation();
+  const openSync = () => navigation.navigate('Sync');
 
   if (failedCount > 0) {
-    return <Notice tone="danger" title={t('banner.failed', { count: failedCount })} />;
+    return (
+      <Notice tone="danger" title={t('banner.failed', { count: failedCount })} onPress={openSync} />
+    );
   }
   if (failedUploadCount > 0) {
-    return <Notice tone="danger" title={t('banner.failedUploads', { count: failedUploadCount })} />;
+    return (
+      <Notice
+        tone="danger"
+        title={t('banner.failedUploads', { count: failedUploadCount })}
+        onPress={openSync}
+      />
+    );
   }
 
   const waitingText = waitingCount > 0 && t('banner.waiting', { count: waitingCount });
@@ -28,7 +39,9 @@ export function SyncBanner() {
     ]
       .filter(Boolean)
       .join(' · ');
-    return <Notice tone="warning" icon="cloud-offline-outline" title={title} />;
+    return <Notice tone="warning" icon="cloud-offline-outline" title={title} onPress={openSync} />;
   }
-  return waitingText && <Notice icon="cloud-upload-outline" title={waitingText} />;
+  return (
+    waitingText && <Notice icon="cloud-upload-outline" title={waitingText} onPress={openSync} />
+  );
 }

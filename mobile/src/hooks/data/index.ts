@@ -12,7 +12,7 @@ export {
 export { useDraft, useDrafts } from './useDraft';
 export { useEnqueue, useRefusal } from './useEnqueue';
 export { useErrorMessage } from './useErrorMessage';
-export { useFiles, useFileUri } from './useFiles';
+export { FileCompanyContext, useFiles, useFileUri } from './useFiles';
 export { useCompanyQuery, useEvents, useInspection, useInspectionBatch } from './useHistory';
 export {
   useApi,

@@ -1,18 +1,27 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import type { TemporaryFile } from '@/device/types';
 import type { FileSource } from '@/sync/files/localFiles';
 
-import { useCompanyId } from './useCompany';
-import { useSyncEngine } from './useSession';
+import { useSignedInSession, useSyncEngine } from './useSession';
 
 const PHOTO_MAX_SIDE_PIXELS = 1600;
 
+/** The company whose files a subtree reads and writes, when that need not be the current one. */
+export const FileCompanyContext = createContext<string | null>(null);
+
+function useFileCompanyId(): string {
+  const session = useSignedInSession();
+  const companyId = use(FileCompanyContext) ?? session.companyId;
+  if (companyId === null) throw new Error('useFiles needs a current company or FileCompanyContext');
+  return companyId;
+}
+
 /** An imported file is uploaded once a saved mutation names its `fileRef`. */
 export function useFiles() {
-  const companyId = useCompanyId();
+  const companyId = useFileCompanyId();
   const { files } = useSyncEngine();
   const { photoResizer } = useDeviceAdapters();
   return useMemo(

@@ -10,7 +10,12 @@ import { listFallTargets, type FallSelection } from './fallEquipment';
 export type SafetyAction = 'quarantine' | 'retire' | 'service';
 export type SafetyReason = QuarantineReason | RetireReason | ServiceReason;
 
-const QUARANTINE_REASONS: readonly QuarantineReason[] = ['damage', 'fallArrest', 'recall', 'missing'];
+const QUARANTINE_REASONS: readonly QuarantineReason[] = [
+  'damage',
+  'fallArrest',
+  'recall',
+  'missing',
+];
 const RETIRE_REASONS: readonly RetireReason[] = ['endOfLife', ...QUARANTINE_REASONS, 'other'];
 const SERVICE_REASONS: readonly ServiceReason[] = ['repair', 'manufacturerService', 'wash'];
 

@@ -9,7 +9,11 @@ import { isRetired, listQuarantinedIds } from '@/lib/safety/fallEquipment';
 import { findTargetById } from '@/lib/targets';
 import type { RootScreenProps } from '@/navigation/types';
 
-const ACTIONS_BY_ROUTE = { Quarantine: 'quarantine', Retire: 'retire', Service: 'service' } as const;
+const ACTIONS_BY_ROUTE = {
+  Quarantine: 'quarantine',
+  Retire: 'retire',
+  Service: 'service',
+} as const;
 
 /** Quarantines or retires equipment, or records its service, according to the route's name. */
 export function SafetyActionScreen({ route }: RootScreenProps<keyof typeof ACTIONS_BY_ROUTE>) {

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import { UnitField } from '@/components/equipment/UnitField';
+import { WorkerField } from '@/components/safety/WorkerField';
+import { ActionBar, Button, DateField, Header, Screen, TextField } from '@/components/ui';
+import { useChangeForm } from '@/hooks/sync/useChangeForm';
+import { useChangeTextContext } from '@/hooks/sync/useChangeTextContext';
+import { getFieldLabel } from '@/lib/sync/changeFields';
+import { listEditableFields, type EditableField } from '@/lib/sync/changeForm';
+import { describeChange } from '@/lib/sync/changeText';
+import type { OutboxEntry } from '@/sync/outbox/types';
+
+import { RejectionNotice } from './RejectionNotice';
+
+const MULTILINE_FIELDS = ['note', 'notes', 'locationNote', 'address'];
+
+/** Corrects a rejected change of the current company, and sends it again. */
+export function ChangeEditor({ entry }: { entry: OutboxEntry }) {
+  const { t } = useTranslation('sync');
+  const context = useChangeTextContext(entry.companyId);
+  const { control, submit, isSubmitting, errorMessage } = useChangeForm(entry);
+  const { title, subject } = describeChange(context, entry);
+
+  function renderField({ kind, name, isOptional }: EditableField) {
+    const props = { control, isOptional, label: getFieldLabel(context, name) };
+    switch (kind) {
+      case 'text':
+        return (
+          <TextField
+            key={name}
+            name={name}
+            multiline={MULTILINE_FIELDS.includes(name)}
+            {...props}
+          />
+        );
+      case 'date':
+        return <DateField key={name} name={name} {...props} />;
+      case 'unit':
+        return <UnitField key={name} name={name} {...props} />;
+      case 'worker':
+        return <WorkerField key={name} name={name} {...props} />;
+    }
+  }
+
+  return (
+    <Screen
+      header={<Header leading="close" label={title} title={subject} />}
+      footer={
+        <ActionBar errorMessage={errorMessage}>
+          <Button
+            label={t('edit.submit')}
+            icon="checkmark"
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
+        </ActionBar>
+      }
+    >
+      {entry.failure && <RejectionNotice companyId={entry.companyId} failure={entry.failure} />}
+      {listEditableFields(entry.mutation).map(renderField)}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import type { EventKind, HistoryEvent } from '@/api/types';
+import type { CalendarDate } from '@/lib/calendarDate';
+import { Rule, toFieldError } from '@/lib/forms/formRules';
+import { sortByText } from '@/lib/text';
+import type { EventFilter } from '@/sync/view/localHistory';
+
+/** In the order of the filter chips: the safety record first. */
+export const EVENT_KINDS: readonly EventKind[] = [
+  'inspected',
+  'quarantined',
+  'deleted',
+  'retired',
+  'created',
+  'edited',
+  'assigned',
+  'returned',
+  'serviced',
+  'voided',
+  'tagged',
+  'movedKit',
+  'issued',
+  'dismissed',
+];
+
+export class ActivityFilterForm {
+  userId: string | null = null;
+
+  fromOn: CalendarDate | null = null;
+
+  @Rule<ActivityFilterForm, CalendarDate | null>((toOn, { fromOn }) =>
+    toFieldError(fromOn && toOn && toOn < fromOn ? 'reversedRange' : undefined),
+  )
+  toOn: CalendarDate | null = null;
+}
+
+export function toEventFilter(kind: EventKind | null, filters: ActivityFilterForm): EventFilter {
+  return {
+    kind: kind ?? undefined,
+    userId: filters.userId ?? undefined,
+    fromOn: filters.fromOn ?? undefined,
+    toOn: filters.toOn ?? undefined,
+  };
+}
+
+/** Keeps the order of `events`. `getDate` gives the calendar date of an instant. */
+export function groupEventsByDate<Event extends HistoryEvent>(
+  events: readonly Event[],
+  getDate: (instant: string) => CalendarDate,
+): Map<CalendarDate, Event[]> {
+  const eventsByDate = new Map<CalendarDate, Event[]>();
+  for (const event of events) {
+    const date = getDate(event.at);
+    const dateEvents = eventsByDate.get(date);
+    if (dateEvents) dateEvents.push(event);
+    else eventsByDate.set(date, [event]);
+  }
+  return eventsByDate;
+}
+
+/** One option for each user, sorted by name. A later entry's name replaces an earlier one's. */
+export function listUserOptions(
+  users: readonly { userId: string | null; name: string | null }[],
+): { value: string; label: string }[] {
+  const namesByUserId = new Map<string, string>();
+  for (const { userId, name } of users) {
+    if (userId && name) namesByUserId.set(userId, name);
+  }
+  const options = [...namesByUserId].map(([value, label]) => ({ value, label }));
+  return sortByText(options, (option) => option.label);
+}
