@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { UpcomingDeadlines } from '@/components/deadlines/UpcomingDeadlines';
 import { Row, RowGroup } from '@/components/ui';
 import type { Dashboard } from '@/lib/home/dashboard';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -20,6 +21,7 @@ export function OverviewSection({ dashboard }: { dashboard: Dashboard }) {
       <CountTiles counts={dashboard.counts} showsOverdue={false} />
       <QualificationNotice />
       <InviteTeamRow />
+      <UpcomingDeadlines />
       <SystemsSection systems={dashboard.systems} />
       <RowGroup>
         <Row

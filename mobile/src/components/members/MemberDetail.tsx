@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Membership } from '@/api/types';
+import { SubmitBar } from '@/components/feedback/SubmitBar';
 import { LeaveCompanyAction } from '@/components/settings/LeaveCompanyAction';
-import { ActionBar, Avatar, Button, Header, ListRow, Notice, Screen } from '@/components/ui';
+import { Avatar, Header, ListRow, Notice, Screen } from '@/components/ui';
 import { useRoleForm } from '@/hooks/members/useRoleForm';
 import { getMemberName } from '@/lib/members/memberships';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -19,8 +20,7 @@ export function MemberDetail({
 }) {
   const { t } = useTranslation('members');
   const navigation = useRootNavigation();
-  const { control, isDirty, releaseGuard, isOwn, submit, isSubmitting, errorMessage } =
-    useRoleForm(member);
+  const { control, isDirty, releaseGuard, isOwn, ...submission } = useRoleForm(member);
   const name = getMemberName(member);
 
   function closeScreen(): void {
@@ -32,16 +32,7 @@ export function MemberDetail({
     <Screen
       header={<Header title={t('member.label')} />}
       footer={
-        isDirty && (
-          <ActionBar errorMessage={errorMessage}>
-            <Button
-              label={t('member.save')}
-              icon="checkmark"
-              isLoading={isSubmitting}
-              onPress={submit}
-            />
-          </ActionBar>
-        )
+        isDirty && <SubmitBar label={t('member.save')} icon="checkmark" submission={submission} />
       }
     >
       <ListRow

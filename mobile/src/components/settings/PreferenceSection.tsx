@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UpdateProfileRequest } from '@/api/types';
+import { ReminderPermissionNotice } from '@/components/deadlines/ReminderPermissionNotice';
 import { useAction } from '@/components/feedback/useAction';
 import { Notice, Row, RowGroup, SectionLabel, SelectSheet, SwitchRow } from '@/components/ui';
 import { useSessionActions, useSignedInSession } from '@/hooks/data';
@@ -48,6 +49,7 @@ export function PreferenceSection() {
           onPress={() => setOpenSheet('language')}
         />
       </RowGroup>
+      <ReminderPermissionNotice />
       {openSheet === 'reminders' && <ReminderSheet onClose={closeSheet} />}
       <SelectSheet
         isOpen={openSheet === 'language'}

@@ -2,7 +2,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '@/components/feedback/useAction';
-import { ActionBar, Button, FilterChips, NumberField, Sheet, useToast } from '@/components/ui';
+import { SubmitBar } from '@/components/feedback/SubmitBar';
+import { FilterChips, NumberField, Sheet, useToast } from '@/components/ui';
 import { useSessionActions, useUser } from '@/hooks/data';
 import { createFormResolver } from '@/lib/forms/formRules';
 import { ReminderForm } from '@/lib/settings/reminderForm';
@@ -18,7 +19,7 @@ export function ReminderSheet({ onClose }: { onClose: () => void }) {
     resolver: createFormResolver(ReminderForm),
   });
   const dayCount = useWatch({ control: form.control, name: 'reminderDays' });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, async ({ reminderDays }) => {
+  const submission = useFormSubmit(form, async ({ reminderDays }) => {
     await updateProfile({ reminderDays: reminderDays ?? undefined });
     onClose();
     showToast(t('common:saved'));
@@ -29,14 +30,7 @@ export function ReminderSheet({ onClose }: { onClose: () => void }) {
       title={t('reminders.title')}
       onClose={onClose}
       footer={
-        <ActionBar errorMessage={errorMessage}>
-          <Button
-            label={t('common:actions.save')}
-            icon="checkmark"
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </ActionBar>
+        <SubmitBar label={t('common:actions.save')} icon="checkmark" submission={submission} />
       }
     >
       <NumberField

@@ -36,12 +36,16 @@ function getCountryName(code: string, language: Language): string {
   return names.at(COMMON_NAME_CODES.includes(code) ? -1 : 0) ?? code;
 }
 
+function removeAccents(text: string): string {
+  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+}
+
 export function listCountryOptions(language: Language): RegionOption[] {
   const options = Object.keys(COUNTRY_NAMES.en).map((code) => ({
     value: code,
     label: getCountryName(code, language),
   }));
-  return sortByText(options, ({ label }) => label.normalize('NFD'));
+  return sortByText(options, ({ label }) => removeAccents(label));
 }
 
 export function getTimeZoneLabel(timeZone: string): string {

@@ -1,24 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { StepIntro } from '@/components/auth/StepIntro';
-import { ActionBar, Button, Header, Screen, TextField } from '@/components/ui';
+import { SubmitBar } from '@/components/feedback/SubmitBar';
+import { Header, Screen, TextField } from '@/components/ui';
 import { useJoinCompanyForm } from '@/hooks/auth/useJoinCompanyForm';
 
 export function JoinCompanyScreen() {
   const { t } = useTranslation('auth');
-  const { control, submit, isSubmitting, errorMessage } = useJoinCompanyForm();
+  const { control, ...submission } = useJoinCompanyForm();
   return (
     <Screen
       header={<Header leading="close" title={t('joinCompany.title')} />}
       footer={
-        <ActionBar errorMessage={errorMessage}>
-          <Button
-            label={t('joinCompany.submit')}
-            icon="arrow-forward"
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </ActionBar>
+        <SubmitBar label={t('joinCompany.submit')} icon="arrow-forward" submission={submission} />
       }
     >
       <StepIntro title={t('joinCompany.heading')} message={t('joinCompany.message')} />
@@ -32,7 +26,7 @@ export function JoinCompanyScreen() {
         autoCorrect={false}
         autoFocus
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
     </Screen>
   );

@@ -1,25 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { StepIntro } from '@/components/auth/StepIntro';
-import { ActionBar, Button, Header, Screen, TextField } from '@/components/ui';
+import { SubmitBar } from '@/components/feedback/SubmitBar';
+import { Header, Screen, TextField } from '@/components/ui';
 import { useEmailForm } from '@/hooks/auth/useEmailForm';
 
 export function SignInEmailScreen() {
   const { t } = useTranslation('auth');
-  const { control, submit, isSubmitting, errorMessage } = useEmailForm();
+  const { control, ...submission } = useEmailForm();
   return (
     <Screen
       header={<Header title={t('email.header')} />}
-      footer={
-        <ActionBar errorMessage={errorMessage}>
-          <Button
-            label={t('email.send')}
-            icon="arrow-forward"
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </ActionBar>
-      }
+      footer={<SubmitBar label={t('email.send')} icon="arrow-forward" submission={submission} />}
     >
       <StepIntro title={t('email.title')} message={t('email.message')} />
       <TextField
@@ -33,7 +25,7 @@ export function SignInEmailScreen() {
         autoCorrect={false}
         autoFocus
         enterKeyHint="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
     </Screen>
   );

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { createCompanyRecords } from '@/lib/companyRecords';
 import { navigationRef } from '@/navigation/navigationRef';
 
 import {
+  buildCompany,
   buildDefect,
   buildFallSystem,
   buildItem,
@@ -75,7 +77,9 @@ describe('first run', () => {
   });
 
   it('does not ask an inspector to add a unit', async () => {
-    await renderApp({ role: 'inspector', records: { units: [] } });
+    const records = createCompanyRecords({ companies: [buildCompany()] });
+
+    await renderApp({ role: 'inspector', records });
 
     expect(await screen.findByText('Nothing to inspect yet')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add a site' })).toBeNull();

@@ -1,4 +1,5 @@
 import { CompanySwitcher } from '@/components/company/CompanySwitcher';
+import { HandoverDraftNotices } from '@/components/handover/HandoverDraftNotices';
 import { FirstPullSection } from '@/components/home/FirstPullSection';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { OverviewSection } from '@/components/home/OverviewSection';
@@ -16,6 +17,7 @@ export function HomeScreen() {
     <Screen header={<HomeHeader isFirstRun={!!dashboard?.setupStep} />} onRefresh={refresh}>
       <CompanySwitcher />
       <DraftNotices />
+      <HandoverDraftNotices />
       <HomeContent dashboard={dashboard} />
     </Screen>
   );

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
+import { SubmitBar } from '@/components/feedback/SubmitBar';
 import { RoleFields } from '@/components/members/RoleFields';
-import { ActionBar, Button, Header, NoPermissionState, Screen, TextField } from '@/components/ui';
+import { Header, NoPermissionState, Screen, TextField } from '@/components/ui';
 import { useCompany, useRole } from '@/hooks/data';
 import { useInviteForm } from '@/hooks/members/useInviteForm';
 import { canManageMembers } from '@/lib/permissions';
 
 export function InviteMemberScreen() {
   const { t } = useTranslation('members');
-  const { control, submit, isSubmitting, errorMessage } = useInviteForm();
+  const { control, ...submission } = useInviteForm();
   const header = <Header leading="close" label={useCompany().name} title={t('invite.title')} />;
   if (!canManageMembers(useRole())) {
     return (
@@ -20,16 +21,7 @@ export function InviteMemberScreen() {
   return (
     <Screen
       header={header}
-      footer={
-        <ActionBar errorMessage={errorMessage}>
-          <Button
-            label={t('invite.submit')}
-            icon="arrow-forward"
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </ActionBar>
-      }
+      footer={<SubmitBar label={t('invite.submit')} icon="arrow-forward" submission={submission} />}
     >
       <RoleFields control={control} />
       <TextField

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { CompanyFields } from '@/components/company/CompanyFields';
-import { ActionBar, Button, Header, NoPermissionState, Screen, TextField } from '@/components/ui';
+import { SubmitBar } from '@/components/feedback/SubmitBar';
+import { Header, NoPermissionState, Screen, TextField } from '@/components/ui';
 import { useRole } from '@/hooks/data';
 import { useCompanyForm } from '@/hooks/settings/useCompanyForm';
 import { canEditCompany } from '@/lib/permissions';
 
 export function EditCompanyScreen() {
   const { t } = useTranslation(['settings', 'common']);
-  const { control, submit, isSubmitting, errorMessage } = useCompanyForm();
+  const { control, ...submission } = useCompanyForm();
   const header = <Header leading="close" title={t('company.details')} />;
   if (!canEditCompany(useRole())) {
     return (
@@ -21,14 +22,7 @@ export function EditCompanyScreen() {
     <Screen
       header={header}
       footer={
-        <ActionBar errorMessage={errorMessage}>
-          <Button
-            label={t('common:actions.save')}
-            icon="checkmark"
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </ActionBar>
+        <SubmitBar label={t('common:actions.save')} icon="checkmark" submission={submission} />
       }
     >
       <CompanyFields control={control} />

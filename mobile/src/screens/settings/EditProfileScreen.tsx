@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { ProfileFields } from '@/components/auth/ProfileFields';
-import { ActionBar, Button, Header, Screen, useToast } from '@/components/ui';
+import { SubmitBar } from '@/components/feedback/SubmitBar';
+import { Header, Screen, useToast } from '@/components/ui';
 import { useProfileForm } from '@/hooks/auth/useProfileForm';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>) {
   const { t } = useTranslation(['settings', 'common']);
   const showToast = useToast();
-  const { control, submit, isSubmitting, errorMessage } = useProfileForm(() => {
+  const { control, ...submission } = useProfileForm(() => {
     showToast(t('common:saved'));
     navigation.goBack();
   });
@@ -16,14 +17,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
     <Screen
       header={<Header leading="close" title={t('profile')} />}
       footer={
-        <ActionBar errorMessage={errorMessage}>
-          <Button
-            label={t('common:actions.save')}
-            icon="checkmark"
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </ActionBar>
+        <SubmitBar label={t('common:actions.save')} icon="checkmark" submission={submission} />
       }
     >
       <ProfileFields control={control} />
