@@ -1,18 +1,12 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Divider, Icon, SegmentBar, SummaryCard, Text } from '@/components/ui';
+import { Divider, SegmentBar, SummaryCard, Text } from '@/components/ui';
 import type { Batch } from '@/hooks/batch/useBatch';
-import type { TagListenerState } from '@/hooks/nfc/useTagListener';
 import { getTargetShortLabel, joinDetails } from '@/lib/equipment/targetDisplay';
 
-export function BatchProgressCard({
-  batch,
-  readerState,
-}: {
-  batch: Batch;
-  readerState: TagListenerState;
-}) {
+export function BatchProgressCard({ batch, children }: { batch: Batch; children?: ReactNode }) {
   const { t } = useTranslation(['batch', 'catalog']);
   const { entries, notFoundItems, scope } = batch;
   const readyEntries = entries.filter(({ isReady }) => isReady);
@@ -54,13 +48,8 @@ export function BatchProgressCard({
           })}
         </Text>
       )}
-      <Divider />
-      <View className="flex-row items-center gap-2.5">
-        <Icon name={readerState === 'scanning' ? 'nfc' : 'search-outline'} />
-        <Text variant="secondaryStrong" className="flex-1">
-          {t(`reader.${readerState}`)}
-        </Text>
-      </View>
+      {!!children && <Divider />}
+      {children}
     </SummaryCard>
   );
 }

@@ -21,15 +21,16 @@ export function ScanProblemNotice({
   onRegister,
   onDismiss,
 }: ScanProblemNoticeProps) {
-  const { t } = useTranslation(['batch', 'inspection', 'catalog']);
+  const { t } = useTranslation(['batch', 'catalog']);
   const { formatRecentInstant } = useFormats();
   switch (problem.kind) {
     case 'unknownTag':
+    case 'unknownCode':
       return (
         <Card outline="selected">
           <View role="alert">
-            <Text variant="bodyStrong">{t('problem.unknownTag')}</Text>
-            <Text variant="secondary">{t('problem.unknownTagMessage')}</Text>
+            <Text variant="bodyStrong">{t(`problem.${problem.kind}`)}</Text>
+            <Text variant="secondary">{t(`problem.${problem.kind}Message`)}</Text>
           </View>
           <View className="flex-row flex-wrap gap-2">
             <Button size="small" icon="add" label={t('problem.register')} onPress={onRegister} />
@@ -58,8 +59,16 @@ export function ScanProblemNotice({
         />
       );
     }
-    case 'readFailed':
-      return <Notice tone="warning" message={t('inspection:readFailed')} />;
+    case 'unreadableCode':
+      return <Notice tone="warning" message={t('problem.unreadableCode')} />;
+    case 'ambiguousCode':
+      return (
+        <Notice
+          tone="warning"
+          message={t('problem.ambiguousCode')}
+          action={{ label: t('problem.skip'), onPress: onDismiss }}
+        />
+      );
     case 'full':
       return <Notice tone="warning" message={t('problem.full', { limit: MAX_BATCH_ITEM_COUNT })} />;
     case 'retired':

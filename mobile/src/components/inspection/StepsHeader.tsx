@@ -1,10 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header, IconButton, Notice, SegmentBar } from '@/components/ui';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
-import type { NfcTagRead } from '@/device/types';
-import { useTagListener } from '@/hooks/nfc/useTagListener';
+import { useTagScanner } from '@/hooks/scan/useTagScanner';
 import { getTargetName, getTargetShortLabel, joinDetails } from '@/lib/equipment/targetDisplay';
 import type { Assessment } from '@/lib/inspection/assessment';
 import type { Target } from '@/lib/targets';
@@ -29,33 +29,42 @@ export function StepsHeader({ target, steps, step, onSelect, onDiscard }: StepsH
   const { t } = useTranslation('inspection');
   const { nfcReader, haptics } = useDeviceAdapters();
   const [isListOpen, setIsListOpen] = useState(false);
-  const [scanFailure, setScanFailure] = useState<{ message: string; step: Assessment }>();
+  const isFocused = useIsFocused();
+  const [isScanRequested, setIsScanRequested] = useState(false);
+  const [foreignTagStepId, setForeignTagStepId] = useState<string>();
   const name = getTargetName(target);
   const position = t(target.targetType === 'kit' ? 'steps.item' : 'steps.part', {
     number: steps.indexOf(step) + 1,
     total: steps.length,
   });
 
-  const reader = useTagListener({
+  // The system's scan sheet would cover the checklist, so it opens only on request, for one tag.
+  const scanner = useTagScanner({
+    isActive: isFocused && (isScanRequested || !nfcReader.hasSystemPrompt),
+    isContinuous: !nfcReader.hasSystemPrompt,
     promptMessage: t('steps.scanPrompt'),
-    isStartedOnMount: !nfcReader.hasSystemPrompt,
-    onRead: (read) => openScannedStep(read),
+    onTag: openScannedStep,
   });
+  const canRequestScan =
+    isFocused && !scanner.isScanning && !['disabled', 'unsupported'].includes(scanner.status);
+
+  function requestScan(): void {
+    setIsScanRequested(true);
+    scanner.restart();
+  }
 
   function selectStep(next: Assessment): void {
     setIsListOpen(false);
-    setScanFailure(undefined);
+    setForeignTagStepId(undefined);
     onSelect(next);
   }
 
-  function openScannedStep(read: NfcTagRead): void {
-    if (nfcReader.hasSystemPrompt) reader.stop();
-    const isTag = read.outcome === 'tag';
-    const scannedStep =
-      isTag && steps.find((candidate) => candidate.target.record.tagUid === read.tagUid);
+  function openScannedStep(tagUid: string): void {
+    const scannedStep = steps.find((candidate) => candidate.target.record.tagUid === tagUid);
+    setIsScanRequested(false);
     haptics.play(scannedStep ? 'selection' : 'error');
     if (scannedStep) selectStep(scannedStep);
-    else setScanFailure({ message: t(isTag ? 'steps.foreignTag' : 'readFailed', { name }), step });
+    else setForeignTagStepId(step.target.record.id);
   }
 
   return (
@@ -66,8 +75,8 @@ export function StepsHeader({ target, steps, step, onSelect, onDiscard }: StepsH
         title={getTargetShortLabel(step.target)}
         actions={
           <>
-            {reader.state === 'idle' && (
-              <IconButton icon="nfc" accessibilityLabel={t('steps.scan')} onPress={reader.start} />
+            {canRequestScan && (
+              <IconButton icon="nfc" accessibilityLabel={t('steps.scan')} onPress={requestScan} />
             )}
             <IconButton
               icon="list"
@@ -83,7 +92,9 @@ export function StepsHeader({ target, steps, step, onSelect, onDiscard }: StepsH
           color: candidate === step ? 'primary' : getSegmentColor(candidate),
         }))}
       />
-      {scanFailure?.step === step && <Notice tone="warning" message={scanFailure.message} />}
+      {foreignTagStepId === step.target.record.id && (
+        <Notice tone="warning" message={t('steps.foreignTag', { name })} />
+      )}
       <StepsSheet
         isOpen={isListOpen}
         title={name}

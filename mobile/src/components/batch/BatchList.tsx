@@ -1,0 +1,84 @@
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Item } from '@/api/types';
+import { TargetRow } from '@/components/equipment/TargetRow';
+import { List, NoMatchState, SegmentedControl, Text } from '@/components/ui';
+import type { Batch } from '@/hooks/batch/useBatch';
+import { useCompanyRecords } from '@/hooks/data';
+import { searchItems } from '@/lib/itemSearch';
+import { isBlank } from '@/lib/text';
+
+import { BatchEntryRow } from './BatchEntryRow';
+
+interface BatchListProps {
+  batch: Batch;
+  query: string;
+  /** Items to choose between, listed in place of the batch's own. */
+  candidates: readonly Item[] | undefined;
+  /** Scrolls with the batch's own items. */
+  header: ReactNode;
+  onPick: (item: Item) => void;
+}
+
+/** The items that are not found yet or are in the batch, or else the matches of a search or code. */
+export function BatchList({ batch, query, candidates, header, onPick }: BatchListProps) {
+  const { t } = useTranslation('batch');
+  const records = useCompanyRecords();
+  const [chosenSegment, setChosenSegment] = useState<'notFound' | 'inspected'>('notFound');
+  const { entries, notFoundItems, scope } = batch;
+  const hasScope = scope.kind !== 'none';
+  const segment = hasScope ? chosenSegment : 'inspected';
+  const batchItems = segment === 'notFound' ? notFoundItems : entries.map(({ item }) => item);
+
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(() => searchItems(records, deferredQuery), [records, deferredQuery]);
+  const choices = isBlank(deferredQuery) ? candidates : matches;
+
+  function renderItem(item: Item) {
+    const entry = entries.find((candidate) => candidate.item.id === item.id);
+    if (entry) return <BatchEntryRow entry={entry} onPress={() => onPick(item)} />;
+    return (
+      <TargetRow
+        isCompact
+        target={{ targetType: 'item', record: item }}
+        onPress={() => onPick(item)}
+      />
+    );
+  }
+
+  const overview = (
+    <>
+      {header}
+      {hasScope && (
+        <SegmentedControl
+          accessibilityLabel={t('title')}
+          options={[
+            { value: 'notFound', label: t('list.notFound', { total: notFoundItems.length }) },
+            { value: 'inspected', label: t('list.inspected', { total: entries.length }) },
+          ]}
+          value={segment}
+          onChange={setChosenSegment}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <List
+      items={choices ?? batchItems}
+      getKey={({ id }) => id}
+      renderItem={renderItem}
+      header={!choices && overview}
+      emptyState={
+        choices ? (
+          <NoMatchState />
+        ) : (
+          <Text variant="secondary" className="px-4 py-8 text-center">
+            {t(`list.empty.${segment}`)}
+          </Text>
+        )
+      }
+    />
+  );
+}
