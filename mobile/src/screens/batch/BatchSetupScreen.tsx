@@ -13,10 +13,10 @@ import {
   RowGroup,
   Screen,
   SectionLabel,
-  SelectSheet,
   Text,
   type IconName,
 } from '@/components/ui';
+import { WorkerSelectSheet } from '@/components/workers/WorkerSelectSheet';
 import { BATCH_DRAFT, BATCH_DRAFT_ID, BATCH_ENTRY_DRAFT } from '@/hooks/batch/batchDrafts';
 import { useCompanyRecords, useCompanyView, useDraft, useDrafts } from '@/hooks/data';
 import { useStatusWindow } from '@/hooks/equipment/useStatusWindow';
@@ -26,7 +26,6 @@ import {
   MAX_BATCH_ITEM_COUNT,
   type BatchScope,
 } from '@/lib/batch/batchScope';
-import { sortByText } from '@/lib/text';
 import type { RootParamList, RootScreenProps } from '@/navigation/types';
 
 const SCOPE_ICONS: Record<BatchScope['kind'], IconName> = {
@@ -61,15 +60,6 @@ export function BatchSetupScreen({ route, navigation }: RootScreenProps<'BatchSe
   const expectedCount = useMemo(
     () => findExpectedItems(records, scope, window).length,
     [records, scope, window],
-  );
-  const workerOptions = useMemo(
-    () =>
-      sortByText(records.workers.toArray(), ({ fullName }) => fullName).map((worker) => ({
-        value: worker.id,
-        label: worker.fullName,
-        description: worker.employeeCode ?? undefined,
-      })),
-    [records.workers],
   );
   const isSelectionTooLarge = scope.kind === 'items' && expectedCount > MAX_BATCH_ITEM_COUNT;
 
@@ -140,12 +130,11 @@ export function BatchSetupScreen({ route, navigation }: RootScreenProps<'BatchSe
         onSelect={(unitId) => setScope({ kind: 'unit', unitId })}
         onClose={() => setOpenSheet(undefined)}
       />
-      <SelectSheet
+      <WorkerSelectSheet
+        includesInactive
         isOpen={openSheet === 'worker'}
         title={t('scope.worker.title')}
-        options={workerOptions}
-        value={scope.kind === 'worker' ? scope.workerId : null}
-        onSelect={(workerId) => setScope({ kind: 'worker', workerId })}
+        onSelect={({ id }) => setScope({ kind: 'worker', workerId: id })}
         onClose={() => setOpenSheet(undefined)}
       />
     </Screen>
