@@ -1,8 +1,8 @@
 import { expect, t, test, UNKNOWN_TAG_UID } from '../harness';
+import { openFromMore } from '../steps/account';
 import {
   addDueConnectors,
   failPoint,
-  openBatchSetup,
   passBatchItem,
   passRemaining,
   saveBatch,
@@ -11,7 +11,7 @@ import {
 test('batch inspection', async ({ company, openDevice }) => {
   const items = addDueConnectors(company, 12);
   const device = await openDevice(company);
-  await openBatchSetup(device);
+  await openFromMore(device, 'BatchSetup');
   await expect(device.getText(t('batch:setup.question'))).toBeVisible();
   await device.captureScreen('batch/setup');
   await device.press(t('batch:setup.start'));

@@ -1,5 +1,6 @@
 import { expect, PRODUCTS, t, type CompanySeeder, type Device } from '../harness';
 
+import { openFromMore } from './account';
 import { matchPart } from './items';
 
 /** Matches the text of a plural `key` with any count. */
@@ -67,15 +68,9 @@ export async function signInspection(device: Device): Promise<void> {
   await saveInspection(device);
 }
 
-/** Opens the batch setup from any tab. */
-export async function openBatchSetup(device: Device): Promise<void> {
-  await device.press(t('common:tabs.more'));
-  await device.press(new RegExp(`^${t('batch:title')}(,|$)`));
-}
-
 /** Starts a batch over the due list, from any tab. */
 export async function startBatch(device: Device): Promise<void> {
-  await openBatchSetup(device);
+  await openFromMore(device, 'BatchSetup');
   await device.press(t('batch:setup.start'));
 }
 

@@ -50,7 +50,7 @@ describe('renderInspectionReport', () => {
 
   it('uses the language of the signing', () => {
     expect(renderReport(buildInspection('fit', 'H-1', { language: 'it' }))).toContain(
-      'Verbale di ispezione',
+      'Rapporto di ispezione',
     );
   });
 
