@@ -6,6 +6,7 @@ import { UnitField } from '@/components/equipment/UnitField';
 import { ActionBar, Button, Field, FilterChips, Header, Screen, TextField } from '@/components/ui';
 import { useCompanyRecords } from '@/hooks/data';
 import { useUnitForm } from '@/hooks/organization/useUnitForm';
+import { isUnitInBranch } from '@/lib/unitTree';
 
 import { UNIT_ICONS } from './unitIcons';
 
@@ -67,8 +68,10 @@ export function UnitEditor({ unit, parentId }: UnitEditorProps) {
           control={form.control}
           name="parentId"
           label={t('form.parent')}
+          placeholder={t('form.topLevel')}
           hint={unit && t('form.moveHint')}
           isOptional
+          isUnitDisabled={unit && (({ id }) => isUnitInBranch(records, id, unit.id))}
         />
       )}
     </Screen>
