@@ -41,8 +41,9 @@ function selectSerialCells(lines: readonly string[]): string[] | undefined {
     return otherRows.map((row) => row[columnIndex] ?? '');
 
   const cells = rows.flat().filter((cell) => cell && !HEADING_PATTERN.test(cell));
-  const isTable = lines.filter((line) => /\S\t+\S/.test(line)).length > 1;
-  return isTable && !haveSameShape(cells) ? undefined : cells;
+  const fullRows = rows.map((row) => row.filter(Boolean)).filter((row) => row.length > 1);
+  const isTable = fullRows.length > 1 && !fullRows.some(haveSameShape);
+  return isTable ? undefined : cells;
 }
 
 /** Reads serials that were copied from a spreadsheet, an email or a delivery note. Repeats are kept. */
