@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { TestEnvironment } from './renderApp';
 
@@ -18,6 +18,8 @@ export async function scanCode({ devices }: TestEnvironment, text: string): Prom
   await act(async () => devices.camera.scanBarcode({ format: 'dataMatrix', text }));
 }
 
+/** Does not wait for the handler, which may be waiting for the answer to a dialog. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
 }
