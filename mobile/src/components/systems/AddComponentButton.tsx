@@ -15,6 +15,7 @@ export function AddComponentButton({ system }: { system: FallSystem }) {
 
   function registerComponent() {
     navigation.navigate('ItemForm', {
+      fallSystemId: system.id,
       unitId: system.unitId,
       prefill: { type: 'fallSystem', intervalMonths: system.intervalMonths },
       returnsOnSave: true,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Kit } from '@/api/types';
+import { AssignmentButton } from '@/components/assignment/AssignmentButton';
 import { DuePartNotice } from '@/components/equipment/DuePartNotice';
 import { MissingTargetScreen } from '@/components/equipment/MissingTargetScreen';
 import { ParentHeader } from '@/components/equipment/ParentHeader';
@@ -12,13 +13,15 @@ import { TargetWarnings } from '@/components/equipment/TargetWarnings';
 import { HistorySection } from '@/components/history/HistorySection';
 import { KitLinks } from '@/components/kits/KitLinks';
 import { ActionBar, Button, Screen } from '@/components/ui';
-import { useCompanyView, useRefresh } from '@/hooks/data';
+import { useCompanyView, useRefresh, useRole } from '@/hooks/data';
+import { canAssignEquipment } from '@/lib/permissions';
 import type { RootScreenProps } from '@/navigation/types';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 function KitDetail({ kit }: { kit: Kit }) {
   const { t } = useTranslation(['kits', 'items']);
   const navigation = useRootNavigation();
+  const role = useRole();
   const { refresh } = useRefresh();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const target = { targetType: 'kit', record: kit } as const;
@@ -26,7 +29,7 @@ function KitDetail({ kit }: { kit: Kit }) {
   const addButtonProps = { label: t('parts.add'), onPress: () => setIsPickerOpen(true) };
 
   const footer = hasMembers ? (
-    <ActionBar>
+    <ActionBar secondary={canAssignEquipment(role) && <AssignmentButton target={target} />}>
       <Button
         label={t('items:actions.inspect')}
         icon="arrow-forward"
