@@ -1,8 +1,7 @@
 import { useCompanyView } from '@/hooks/data';
+import { getOnlyUnitId } from '@/lib/items/itemForm';
 
 /** The unit that a form can preselect because there is no other. */
 export function useOnlyUnitId(): string | undefined {
-  return useCompanyView(({ records: { units } }) =>
-    units.size === 1 ? units.toArray()[0]?.id : undefined,
-  );
+  return useCompanyView((view) => getOnlyUnitId(view.records.units));
 }

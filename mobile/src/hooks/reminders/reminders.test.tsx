@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, createTestId, TEST_USER_ID } from '../../../test/builders';
 import { navigateTo, renderApp, restartApp, setOnline } from '../../../test/renderApp';
@@ -141,7 +141,8 @@ test('signing out cancels the reminders', async () => {
 
   await navigateTo('Settings');
   await pressButton('Sign out');
-  await pressButton('Sign out');
+  const confirmButton = screen.getAllByRole('button', { name: 'Sign out' }).at(-1);
+  await act(async () => void fireEvent.press(confirmButton));
 
   await waitForDays(environment, []);
 });

@@ -90,7 +90,7 @@ test('filtering by a site keeps the equipment of its departments only', async ()
   await openDeadlines({ records: { units: [site, department], items } });
 
   await pressButton('Filter by unit');
-  await selectOption(/^North yard/);
+  await selectOption('North yard, Site');
 
   expect(await findButton(/^Inside/)).toBeVisible();
   expect(screen.queryByRole('button', { name: /^Outside/ })).toBeNull();

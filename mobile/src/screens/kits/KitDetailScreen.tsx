@@ -12,6 +12,7 @@ import { TargetSummaryCard } from '@/components/equipment/TargetSummaryCard';
 import { TargetWarnings } from '@/components/equipment/TargetWarnings';
 import { HistorySection } from '@/components/history/HistorySection';
 import { KitLinks } from '@/components/kits/KitLinks';
+import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
 import { ActionBar, Button, Screen } from '@/components/ui';
 import { useCompanyView, useRefresh, useRole } from '@/hooks/data';
 import { canAssignEquipment } from '@/lib/permissions';
@@ -56,6 +57,7 @@ function KitDetail({ kit }: { kit: Kit }) {
       <TargetSummaryCard target={target} />
       <TargetWarnings target={target} />
       <DuePartNotice parent={target} />
+      <FailedChangeNotices recordId={kit.id} />
       <KitLinks kit={kit} />
       <PartSection parent={target} />
       {hasMembers && <Button variant="secondary" icon="add" {...addButtonProps} />}

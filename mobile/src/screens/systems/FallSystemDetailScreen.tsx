@@ -9,6 +9,7 @@ import { PartSection } from '@/components/equipment/PartSection';
 import { TargetSummaryCard } from '@/components/equipment/TargetSummaryCard';
 import { TargetWarnings } from '@/components/equipment/TargetWarnings';
 import { HistorySection } from '@/components/history/HistorySection';
+import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
 import { AddComponentButton } from '@/components/systems/AddComponentButton';
 import { FallSystemFacts } from '@/components/systems/FallSystemFacts';
 import { ActionBar, Button, Row, Screen } from '@/components/ui';
@@ -42,6 +43,7 @@ function FallSystemDetail({ system }: { system: FallSystem }) {
       <TargetSummaryCard target={target} />
       <TargetWarnings target={target} />
       <DuePartNotice parent={target} />
+      <FailedChangeNotices recordId={system.id} />
       <DocumentRows documents={system.documents}>
         <Row
           icon="location-outline"
