@@ -26,8 +26,14 @@ test('item list', async ({ demo, openDevice }) => {
   await device.captureScreen('items/list-filtered');
 
   await device.press(t('items:selection.start'));
-  await device.page.getByRole('checkbox').first().click();
+  await device.press(matchPart(demo.items.overdue.serial));
   await device.captureScreen('items/list-selection');
+  await device.press(t('items:selection.actions'));
+  await device.captureScreen('items/list-selection-actions');
+  await device.page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common:actions.close') })
+    .click();
   await device.press(t('common:actions.close'));
 
   await searchEquipment(device, 'zzz');

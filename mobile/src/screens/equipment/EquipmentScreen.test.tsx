@@ -2,12 +2,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildDefect,
+  buildFallSystem,
   buildItem,
+  buildKit,
   buildUnit,
   buildWorker,
   TEST_UNIT_ID,
 } from '../../../test/builders';
-import { navigateTo, renderApp } from '../../../test/renderApp';
+import { navigateTo, renderApp, setOnline } from '../../../test/renderApp';
 
 const soundItem = buildItem({ serial: 'OK-1' });
 const overdueItem = buildItem({ serial: 'LATE-1', nextDueOn: '2027-01-04' });
@@ -110,4 +112,51 @@ test('moving a selection moves the free items and leaves a held one, after sayin
 
   await waitFor(() => expect(server.getRecords().items.get(soundItem.id).unitId).toBe(store.id));
   expect(server.getRecords().items.get(heldItem.id).unitId).toBe(TEST_UNIT_ID);
+});
+
+test('the Kits segment lists kits in place of items', async () => {
+  await openEquipment({ items, kits: [buildKit({ name: 'Roof kit' })] });
+
+  await press('tab', 'Kits');
+
+  expect(await screen.findByRole('button', { name: /^Roof kit/ })).toBeVisible();
+  expect(queryRow(soundItem)).toBeNull();
+});
+
+test("a row follows its item's fall system when that fails on another phone", async () => {
+  const system = buildFallSystem();
+  const component = buildItem({ serial: 'AP-1', systemId: system.id });
+  const environment = await openEquipment({ fallSystems: [system], items: [component] });
+  await screen.findByRole('button', { name: /AP-1.*In service/ });
+  await setOnline(environment, false);
+
+  environment.server.applyMutations([
+    { type: 'fallSystem.quarantine', recordId: system.id, payload: { reason: 'damage' } },
+  ]);
+  await setOnline(environment, true);
+
+  expect(await screen.findByRole('button', { name: /AP-1.*Out of service/ })).toBeVisible();
+});
+
+test('a selection can be added to a kit', async () => {
+  const kit = buildKit({ name: 'Roof kit' });
+  const { server } = await openEquipment({ items, kits: [kit] });
+
+  fireEvent(await screen.findByRole('button', { name: /OK-1/ }), 'longPress');
+  await press('button', 'Actions');
+  await press('button', 'Add to a kit');
+  fireEvent.press(await screen.findByText('Roof kit'));
+
+  await waitFor(() => expect(server.getRecords().items.get(soundItem.id).kitId).toBe(kit.id));
+});
+
+test("an inspector's selection offers no assignment", async () => {
+  await renderApp({ records: { items }, role: 'inspector' });
+  await navigateTo('Tabs', { screen: 'Equipment' });
+
+  fireEvent(await screen.findByRole('button', { name: /OK-1/ }), 'longPress');
+  await press('button', 'Actions');
+
+  expect(screen.getByRole('button', { name: 'Move to a unit' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Assign to a worker' })).toBeNull();
 });
