@@ -11,8 +11,7 @@ import { describeEvent, getEventTargetLabel } from '@/lib/history/eventText';
 import type { WithSyncState } from '@/sync/view/localHistory';
 
 import { getEventAppearance } from './eventAppearance';
-import { ReportButton } from './ReportButton';
-import { SignedRecordLink } from './SignedRecordLink';
+import { SignedRecordLinks } from './SignedRecordLinks';
 
 interface EventEntryProps {
   event: WithSyncState<HistoryEvent>;
@@ -40,16 +39,9 @@ export const EventEntry = memo(function EventEntry({
   const { t } = useTranslation(['history', 'catalog']);
   const formats = useFormats();
   const { title, changeLines } = describeEvent(t, formats, event);
-  const { detail, photoRef, inspection, syncState } = event;
-  // A void inspection opens only on its own screen, which says that it is void.
-  const hasReport = event.kind === 'inspected' && inspection !== null && !inspection.isVoid;
+  const { detail, photoRef, syncState } = event;
   return (
-    <TimelineEntry
-      title={title}
-      isLast={isLast}
-      trailing={hasReport && <ReportButton inspectionId={inspection.id} />}
-      {...getEventAppearance(event)}
-    >
+    <TimelineEntry title={title} isLast={isLast} {...getEventAppearance(event)}>
       {showsTarget && (
         <Text variant="secondary" color="primary">
           {getEventTargetLabel(t, formats, event)}
@@ -84,7 +76,7 @@ export const EventEntry = memo(function EventEntry({
           {t(`syncState.${syncState}`)}
         </Text>
       )}
-      <SignedRecordLink event={event} />
+      <SignedRecordLinks event={event} />
     </TimelineEntry>
   );
 }, arePropsEqual);

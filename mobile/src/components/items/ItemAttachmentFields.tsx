@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,11 @@ import { PhotoField } from '@/components/equipment/PhotoField';
 import { SectionLabel, TextField } from '@/components/ui';
 import type { ItemForm } from '@/lib/items/itemForm';
 
-export function ItemAttachmentFields({ control }: { control: Control<ItemForm> }) {
+export const ItemAttachmentFields = memo(function ItemAttachmentFields({
+  control,
+}: {
+  control: Control<ItemForm>;
+}) {
   const { t } = useTranslation('items');
   return (
     <>
@@ -16,4 +21,4 @@ export function ItemAttachmentFields({ control }: { control: Control<ItemForm> }
       <TextField control={control} name="notes" label={t('fields.notes')} isOptional multiline />
     </>
   );
-}
+});

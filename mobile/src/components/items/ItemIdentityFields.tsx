@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +8,11 @@ import { SectionLabel, TextField } from '@/components/ui';
 import type { ItemForm } from '@/lib/items/itemForm';
 
 /** What tells this item from others of its model. */
-export function ItemIdentityFields({ form }: { form: UseFormReturn<ItemForm> }) {
+export const ItemIdentityFields = memo(function ItemIdentityFields({
+  form,
+}: {
+  form: UseFormReturn<ItemForm>;
+}) {
   const { t } = useTranslation('items');
   const { control } = form;
   return (
@@ -33,4 +38,4 @@ export function ItemIdentityFields({ form }: { form: UseFormReturn<ItemForm> }) 
       />
     </>
   );
-}
+});

@@ -1,10 +1,11 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 
 import { ModelSuggestions } from '@/components/bulk/ModelSuggestions';
 import { SectionLabel, SelectField, TextField } from '@/components/ui';
-import { useCompanyRecords } from '@/hooks/data';
+import { useCompanyView } from '@/hooks/data';
 import { findBuiltInCategory, getCategoryName } from '@/lib/categories';
 import { listCategoryKeys } from '@/lib/checklists';
 import { ITEM_TYPES, type ItemForm } from '@/lib/items/itemForm';
@@ -12,11 +13,11 @@ import { ITEM_TYPES, type ItemForm } from '@/lib/items/itemForm';
 /** The form's initial and current category stay on offer even when the company has no checklist for them. */
 function useCategoryOptions({ control, formState }: UseFormReturn<ItemForm>) {
   const { t } = useTranslation('catalog');
-  const records = useCompanyRecords();
+  const companyKeys = useCompanyView(useShallow((view) => listCategoryKeys(view.records)));
   const initialCategory = formState.defaultValues?.category;
   const currentCategory = useWatch({ control, name: 'category' });
   return useMemo(() => {
-    const keys = new Set(listCategoryKeys(records));
+    const keys = new Set(companyKeys);
     if (initialCategory) keys.add(initialCategory);
     if (currentCategory) keys.add(currentCategory);
     return Array.from(keys, (key) => ({
@@ -25,7 +26,7 @@ function useCategoryOptions({ control, formState }: UseFormReturn<ItemForm>) {
       description: findBuiltInCategory(key)?.standard ?? undefined,
       pictogram: key,
     }));
-  }, [records, initialCategory, currentCategory, t]);
+  }, [companyKeys, initialCategory, currentCategory, t]);
 }
 
 interface ItemProductFieldsProps {
@@ -34,7 +35,10 @@ interface ItemProductFieldsProps {
 }
 
 /** What all items of one model have in common. */
-export function ItemProductFields({ form, suggestsModels }: ItemProductFieldsProps) {
+export const ItemProductFields = memo(function ItemProductFields({
+  form,
+  suggestsModels,
+}: ItemProductFieldsProps) {
   const { t } = useTranslation(['items', 'catalog']);
   const { control, setValue } = form;
   const categoryOptions = useCategoryOptions(form);
@@ -78,4 +82,4 @@ export function ItemProductFields({ form, suggestsModels }: ItemProductFieldsPro
       />
     </>
   );
-}
+});

@@ -1,8 +1,10 @@
+import { memo } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
-import { DateField, Notice, NumberField, SectionLabel } from '@/components/ui';
+import { NextDueNotice } from '@/components/equipment/NextDueNotice';
+import { DateField, NumberField, SectionLabel } from '@/components/ui';
 import { useFormats } from '@/i18n/useFormats';
 import { findBuiltInCategory } from '@/lib/categories';
 import { previewNextDueOn, type ItemForm } from '@/lib/items/itemForm';
@@ -14,7 +16,7 @@ interface ItemScheduleFieldsProps {
 
 function NextDuePreview({ control, item }: ItemScheduleFieldsProps) {
   const { t } = useTranslation('items');
-  const { today, formatDate } = useFormats();
+  const { today } = useFormats();
   const [intervalMonths, firstUseOn, priorInspectedOn, expiresOn] = useWatch({
     control,
     name: ['intervalMonths', 'firstUseOn', 'priorInspectedOn', 'expiresOn'],
@@ -22,16 +24,14 @@ function NextDuePreview({ control, item }: ItemScheduleFieldsProps) {
   const facts = { intervalMonths, firstUseOn, priorInspectedOn, expiresOn };
   const nextDueOn = previewNextDueOn(facts, item, today);
   if (!nextDueOn || item?.retiredOn) return null;
-  const date = formatDate(nextDueOn, 'long');
-  return nextDueOn < today ? (
-    <Notice tone="warning" title={t('form.wasDue', { date })} message={t('form.wasDueMessage')} />
-  ) : (
-    <Notice icon="calendar-outline" title={t('form.nextDue', { date })} />
-  );
+  return <NextDueNotice nextDueOn={nextDueOn} overdueMessage={t('form.wasDueMessage')} />;
 }
 
 /** The dates and periods from which the item's due date and expiry follow. */
-export function ItemScheduleFields({ control, item }: ItemScheduleFieldsProps) {
+export const ItemScheduleFields = memo(function ItemScheduleFields({
+  control,
+  item,
+}: ItemScheduleFieldsProps) {
   const { t } = useTranslation(['items', 'catalog']);
   const { today } = useFormats();
   const [category, type] = useWatch({ control, name: ['category', 'type'] });
@@ -88,4 +88,4 @@ export function ItemScheduleFields({ control, item }: ItemScheduleFieldsProps) {
       <NextDuePreview control={control} item={item} />
     </>
   );
-}
+});

@@ -10,6 +10,7 @@ import { ItemActionBar } from '@/components/items/ItemActionBar';
 import { ItemFacts } from '@/components/items/ItemFacts';
 import { ItemLinks } from '@/components/items/ItemLinks';
 import { Header, IconButton, Screen } from '@/components/ui';
+import { GarmentCareCard } from '@/components/workwear/GarmentCareCard';
 import { useCompanyView, useRefresh } from '@/hooks/data';
 import { useItemMenu } from '@/hooks/items/useItemMenu';
 import { getCategoryName } from '@/lib/categories';
@@ -44,6 +45,7 @@ function ItemDetail({ item }: { item: Item }) {
       <TargetSummaryCard target={target} />
       <TargetWarnings target={target} />
       <ItemLinks item={item} />
+      <GarmentCareCard item={item} />
       {isFirstFramePainted && (
         <>
           <HistorySection targetId={item.id} />
