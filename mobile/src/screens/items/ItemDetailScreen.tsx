@@ -9,6 +9,8 @@ import { HistorySection } from '@/components/history/HistorySection';
 import { ItemActionBar } from '@/components/items/ItemActionBar';
 import { ItemFacts } from '@/components/items/ItemFacts';
 import { ItemLinks } from '@/components/items/ItemLinks';
+import { RecallCheckNotices } from '@/components/recalls/RecallCheckNotices';
+import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
 import { Header, IconButton, Screen } from '@/components/ui';
 import { GarmentCareCard } from '@/components/workwear/GarmentCareCard';
 import { useCompanyView, useRefresh } from '@/hooks/data';
@@ -44,6 +46,8 @@ function ItemDetail({ item }: { item: Item }) {
     >
       <TargetSummaryCard target={target} />
       <TargetWarnings target={target} />
+      <RecallCheckNotices item={item} />
+      <FailedChangeNotices recordId={item.id} />
       <ItemLinks item={item} />
       <GarmentCareCard item={item} />
       {isFirstFramePainted && (
