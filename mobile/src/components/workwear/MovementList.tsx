@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { WorkwearStock } from '@/api/types';
+import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
 import { List, ListSkeleton, Notice, SectionLabel, Spinner, Text } from '@/components/ui';
 import { useErrorMessage, useRefresh, useSyncStatus } from '@/hooks/data';
 import { useStockMovements } from '@/hooks/workwear/useStockMovements';
@@ -39,6 +40,7 @@ export function MovementList({ stock }: { stock: WorkwearStock }) {
       header={
         <>
           <StockSummaryCard stock={stock} />
+          <FailedChangeNotices recordId={stock.id} />
           <SectionLabel label={t('detail.movements')} />
         </>
       }
