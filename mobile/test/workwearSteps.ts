@@ -1,15 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import type { WorkwearStock } from '@/api/types';
 
 import { pressControl } from './inspectionSteps';
 import type { TestEnvironment } from './renderApp';
-
-export async function fillField(label: string, text: string, index = 0): Promise<void> {
-  const field = (await screen.findAllByLabelText(label))[index];
-  if (!field) throw new Error(`No field has the label "${label}" at index ${index}`);
-  await act(async () => fireEvent.changeText(field, text));
-}
 
 export async function chooseGarment(garmentType: string): Promise<void> {
   await pressControl(/^Garment(,|$)/);

@@ -9,7 +9,8 @@ import {
 } from '../../../test/builders';
 import { pressControl } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp } from '../../../test/renderApp';
-import { fillField, getServerQuantity, listServerIssues } from '../../../test/workwearSteps';
+import { fillField } from '../../../test/userActions';
+import { getServerQuantity, listServerIssues } from '../../../test/workwearSteps';
 
 const worker = buildWorker();
 const harness = buildItem({ serial: 'H-1', holderWorkerId: worker.id });

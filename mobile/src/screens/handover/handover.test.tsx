@@ -9,7 +9,8 @@ import {
 } from '../../../test/builders';
 import { pressControl, syncRemoteChanges, tapTag } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, restartApp, setOnline } from '../../../test/renderApp';
-import { chooseGarment, fillField, getServerQuantity } from '../../../test/workwearSteps';
+import { fillField } from '../../../test/userActions';
+import { chooseGarment, getServerQuantity } from '../../../test/workwearSteps';
 
 const worker = buildWorker();
 const harness = buildItem({ serial: 'H-1', tagUid: '04A1B2C3D4E501' });

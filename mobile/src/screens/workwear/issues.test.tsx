@@ -9,10 +9,10 @@ import {
 } from '../../../test/builders';
 import { pressControl } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, setOnline } from '../../../test/renderApp';
+import { fillField } from '../../../test/userActions';
 import {
   chooseGarment,
   chooseSize,
-  fillField,
   getServerQuantity,
   listServerIssues,
 } from '../../../test/workwearSteps';

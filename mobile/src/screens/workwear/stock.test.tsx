@@ -1,10 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildWorker, buildWorkwearStock, createTestId, TEST_TODAY } from '../../../test/builders';
 import { createApiError } from '../../../test/fakeApi';
 import { pressControl } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, setOnline } from '../../../test/renderApp';
-import { fillField, getServerQuantity } from '../../../test/workwearSteps';
+import { fillField } from '../../../test/userActions';
+import { getServerQuantity } from '../../../test/workwearSteps';
 
 const worker = buildWorker();
 const medium = buildWorkwearStock({ size: 'M', quantity: 5, lowStockLevel: 2 });
@@ -59,7 +60,7 @@ describe('adding a garment', () => {
 
     await fillField('Garment', 'Fleece');
     await pressControl('Add sizes S–XXL');
-    await fillField('In stock now', '7', 1);
+    fireEvent.changeText(screen.getAllByLabelText('In stock now')[1], '7');
     await pressControl('Save');
 
     await waitFor(() => expect(server.getRecords().workwearStocks.size).toBe(5));
