@@ -36,6 +36,8 @@ async function waitForLayout(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await document.fonts.ready;
     const visibleImages = [...document.images].filter((image) => image.checkVisibility());
+    // A lazy image that is scrolled out of view would never be decoded.
+    for (const image of visibleImages) image.loading = 'eager';
     await Promise.allSettled(visibleImages.map((image) => image.decode()));
     for (let frame = 0; frame < 6; frame += 1) await new Promise(requestAnimationFrame);
   });

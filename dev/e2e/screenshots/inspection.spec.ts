@@ -9,7 +9,7 @@ import {
   signInspection,
   startInspection,
 } from '../steps/inspection';
-import { matchPart } from '../steps/items';
+import { chooseItemAction, matchPart } from '../steps/items';
 
 const STITCHING = 'fullBodyHarness.stitching';
 
@@ -32,13 +32,14 @@ test('passing inspection, report and void', async ({ demo, openDevice }) => {
   await expect(device.getButton(t('inspection:detail.openReport'))).toBeEnabled();
   await device.captureScreen('inspection/result-fit', { fullHeight: true });
 
+  await captureReport(device, 'inspection/report-fit');
+
   await device.press(matchPart(t('inspection:void.hint')));
   await device.fill(t('inspection:reasonLabel'), 'Recorded on the wrong harness');
   await device.captureScreen('inspection/void-reason');
   await device.press(t('inspection:void.confirm'));
   await expect(device.getText(t('inspection:state.void'))).toBeVisible();
   await device.captureScreen('inspection/detail-void');
-  await captureReport(device, 'inspection/report-fit');
 });
 
 test('failed inspection with long text', async ({ company, openDevice }) => {
@@ -79,7 +80,7 @@ test('open defect, expiry and a changed record', async ({ demo, openDevice }) =>
 
   await device.restart();
   await scanTag(device, demo.items.expired.tagUid);
-  await startInspection(device);
+  await chooseItemAction(device, t('items:actions.inspect'));
   await expect(device.getText(t('inspection:expired.title'))).toBeVisible();
   await device.captureScreen('inspection/checklist-expired');
 

@@ -165,9 +165,8 @@ export function renderInspectionReport(detail: InspectionDetail, images: ReportI
         ...listTargetFacts(locale, inspection),
         { label: t('fact.ruleSet'), value: snapshot.ruleSetVersion },
       ]),
-      memberSummary,
       renderFindings(locale, inspection, images),
-      memberSections,
+      memberSummary,
       renderSignature({
         statement: t('statement'),
         name: snapshot.inspector.name,
@@ -175,6 +174,7 @@ export function renderInspectionReport(detail: InspectionDetail, images: ReportI
         imageDataUri: images.get(inspection.signatureRef) ?? '',
         caption: `${formats.formatDateTime(inspection.doneOn)} (${snapshot.company.timeZone})`,
       }),
+      memberSections,
     ],
   });
 }

@@ -20,7 +20,8 @@ function buildRow({ t, translateCatalog, formats }: ReportLocale, inspection: In
   return {
     isFailed: !isFit,
     cells: [
-      html`<b>${name}</b> <span class="secondary">${details}</span>
+      html`<b>${name}</b>
+        <p class="secondary">${details}</p>
         <p class="note">${inspection.note}</p>`,
       serial,
       formats.formatDate(formats.getInstantDate(inspection.doneOn)),

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, TEST_UNIT_ID } from '../../../test/builders';
 import {
@@ -105,6 +105,15 @@ describe('batch inspection', () => {
 
     fireEvent.changeText(await screen.findByPlaceholderText('Search serial or model'), 'H-3');
     await pressControl(/H-3/);
+
+    expect(await screen.findByRole('heading', { name: 'Summit Pro H-3' })).toBeOnTheScreen();
+  });
+
+  it('opens the checklist of an item whose code the camera reads', async () => {
+    const { devices } = await startBatch();
+
+    await pressControl('Scan codes with the camera');
+    await act(async () => devices.camera.scanBarcode({ format: 'other', text: 'H-3' }));
 
     expect(await screen.findByRole('heading', { name: 'Summit Pro H-3' })).toBeOnTheScreen();
   });

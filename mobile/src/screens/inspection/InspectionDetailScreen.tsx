@@ -12,7 +12,7 @@ import { useInspection } from '@/hooks/data';
 import { useOpenTarget } from '@/hooks/equipment/useOpenTarget';
 import { getReportName, getReportPdf } from '@/hooks/inspection/reportPdf';
 import { useFormats } from '@/i18n/useFormats';
-import { getInspectedLabel, getNextDueOn } from '@/lib/report/reportFacts';
+import { getNextDueOn } from '@/lib/report/reportFacts';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function InspectionDetailScreen({ route, navigation }: RootScreenProps<'InspectionDetail'>) {
@@ -27,13 +27,15 @@ export function InspectionDetailScreen({ route, navigation }: RootScreenProps<'I
 
   const { inspection, syncState } = detail;
   const { parentInspectionId, batchId } = inspection;
+  const { name, model, serial } = inspection.snapshot.target;
   return (
     <Screen
+      scrollKey={inspection.void?.at}
       header={
         <Header
           leading={isJustSaved ? 'close' : 'back'}
           label={t(isJustSaved ? 'detail.saved' : 'title')}
-          title={getInspectedLabel(inspection)}
+          title={model ? `${model} ${serial}` : name}
         />
       }
       footer={
