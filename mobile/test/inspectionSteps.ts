@@ -3,8 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { TestEnvironment } from './renderApp';
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
-  await act(async () => void fireEvent.press(screen.getByRole(role, { name })));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  // A handler that waits for a dialog returns a pending promise, which `act` must not await.
+  await act(async () => void fireEvent.press(control));
 }
 
 export function passRemaining(): Promise<void> {

@@ -55,6 +55,8 @@ test('a new user registers and inspects a harness offline, and a second phone op
     await expect(secondDevice.getText(t('history:inspected.fit'))).toBeVisible();
     await secondDevice.press(new RegExp(`^${t('history:report')}`));
     expect((await secondDevice.readOpenedPdf()).text).toContain('Sam Rivera');
-    await expect(secondDevice.getButton('manual, PDF')).toBeAttached();
+    await secondDevice.press(t('common:actions.back'));
+    await secondDevice.press('manual, PDF');
+    expect((await secondDevice.readOpenedPdf(2)).pageCount).toBeGreaterThan(0);
   });
 });

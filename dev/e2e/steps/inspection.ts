@@ -74,10 +74,11 @@ export async function startBatch(device: Device): Promise<void> {
   await device.press(t('batch:setup.start'));
 }
 
+/** Locates by label, which costs less than by role in a step that is repeated 150 times. */
 export async function passBatchItem(device: Device, tagUid: string): Promise<void> {
   await device.tapTag(tagUid);
-  await passRemaining(device);
-  await device.press(t('batch:finish.fit'));
+  await device.page.getByLabel(matchAnyCount('inspection:passRemaining')).click();
+  await device.page.getByLabel(t('batch:finish.fit')).click();
 }
 
 export async function saveBatch(device: Device): Promise<void> {

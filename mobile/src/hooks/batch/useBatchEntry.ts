@@ -67,7 +67,7 @@ export function useBatchEntry(item: Item) {
     if (assessment.verdict === 'unfit' && !entry.isQuarantined) await quarantineItem();
     await updateEntry(() => ({ finishedAt: clock.now().toISOString() }));
     haptics.play(assessment.verdict === 'fit' ? 'success' : 'warning');
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   async function removeEntry(): Promise<void> {

@@ -28,6 +28,8 @@ import {
 } from '@/lib/batch/batchScope';
 import type { RootParamList, RootScreenProps } from '@/navigation/types';
 
+const SCOPE_KINDS = ['items', 'due', 'unit', 'worker', 'none'] as const;
+
 const SCOPE_ICONS: Record<BatchScope['kind'], IconName> = {
   items: 'checkbox-outline',
   due: 'time-outline',
@@ -61,6 +63,7 @@ export function BatchSetupScreen({ route, navigation }: RootScreenProps<'BatchSe
     () => findExpectedItems(records, scope, window).length,
     [records, scope, window],
   );
+  const scopeKinds = SCOPE_KINDS.filter((kind) => kind !== 'items' || initialScope.kind === kind);
   const isSelectionTooLarge = scope.kind === 'items' && expectedCount > MAX_BATCH_ITEM_COUNT;
 
   function getCaption(): string | undefined {
@@ -75,16 +78,22 @@ export function BatchSetupScreen({ route, navigation }: RootScreenProps<'BatchSe
     navigation.replace('Batch');
   }
 
-  function renderScopeRow(kind: BatchScope['kind'], onSelect: () => void) {
+  function selectScope(kind: BatchScope['kind']): void {
+    if (kind === 'unit' || kind === 'worker') setOpenSheet(kind);
+    else setScope(kind === 'items' ? initialScope : { kind });
+  }
+
+  function renderScopeRow(kind: BatchScope['kind']) {
     const isChecked = scope.kind === kind;
     const showsChoice = isChecked && (kind === 'unit' || kind === 'worker');
     return (
       <RadioRow
+        key={kind}
         icon={SCOPE_ICONS[kind]}
         title={t(`scope.${kind}.title`)}
         subtitle={showsChoice ? getScopeLabel(t, records, scope) : t(`scope.${kind}.description`)}
         isChecked={isChecked}
-        onSelect={onSelect}
+        onSelect={() => selectScope(kind)}
       />
     );
   }
@@ -115,13 +124,7 @@ export function BatchSetupScreen({ route, navigation }: RootScreenProps<'BatchSe
         <Text color="secondary">{t('setup.intro')}</Text>
       )}
       <SectionLabel label={t('setup.question')} />
-      <RowGroup>
-        {initialScope.kind === 'items' && renderScopeRow('items', () => setScope(initialScope))}
-        {renderScopeRow('due', () => setScope({ kind: 'due' }))}
-        {renderScopeRow('unit', () => setOpenSheet('unit'))}
-        {renderScopeRow('worker', () => setOpenSheet('worker'))}
-        {renderScopeRow('none', () => setScope({ kind: 'none' }))}
-      </RowGroup>
+      <RowGroup>{scopeKinds.map(renderScopeRow)}</RowGroup>
       <RecentBatches />
       <UnitSelectSheet
         isOpen={openSheet === 'unit'}
