@@ -226,6 +226,64 @@ paths:
       responses:
         '200': { description: OK, content: { application/json: { schema: { $ref: '#/components/schemas/StockMovementPage' } } } }
         default: { $ref: '#/components/responses/Error' }
+  /imports:
+    post:
+      operationId: createImport
+      summary: 'Upload a CSV or XLSX file of at most 20 MB and 50,000 rows, and preview it. No record changes'
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { type: object, required: [companyId, kind, file], properties: { companyId: { type: string, format: uuid }, kind: { $ref: '#/components/schemas/ImportKind' }, file: { type: string, format: binary }, options: { type: string, description: ImportOptions as JSON } } } } }
+      responses:
+        '201': { description: Created, content: { application/json: { schema: { $ref: '#/components/schemas/ImportPreview' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /imports/{id}:
+    get:
+      operationId: getImport
+      summary: Read the progress of an import. Only its uploader may
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200': { description: OK, content: { application/json: { schema: { $ref: '#/components/schemas/ImportProgress' } } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: previewImport
+      summary: 'Replace the options, reset the progress, and preview the stored file again'
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ImportOptions' } } }
+      responses:
+        '200': { description: OK, content: { application/json: { schema: { $ref: '#/components/schemas/ImportPreview' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /imports/{id}/commit:
+    post:
+      operationId: commitImport
+      summary: 'Create the valid rows, in chunks. Repeat it to resume'
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200': { description: OK, content: { application/json: { schema: { $ref: '#/components/schemas/ImportProgress' } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /imports/{id}/failed-rows:
+    get:
+      operationId: downloadFailedRows
+      summary: 'The rows that cannot be or were not imported, each with its line and cause'
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200': { description: OK, content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: { schema: { type: string, format: binary } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /import-template:
+    get:
+      operationId: downloadImportTemplate
+      summary: An empty workbook with the usual columns
+      parameters:
+        - { name: kind, in: query, required: true, schema: { $ref: '#/components/schemas/ImportKind' } }
+        - { name: language, in: query, required: true, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200': { description: OK, content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: { schema: { type: string, format: binary } } } }
+        default: { $ref: '#/components/responses/Error' }
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -292,6 +350,11 @@ components:
         - insufficientStock
         - quantityExceedsIssue
         - stockInUse
+        - tooManyRows
+        - spreadsheetTooLarge
+        - emptySpreadsheet
+        - protectedSpreadsheet
+        - unreadableSpreadsheet
     FieldErrorCode:
       type: string
       enum:
@@ -1772,3 +1835,127 @@ components:
       allOf:
         - { $ref: '#/components/schemas/MutationEnvelope' }
         - { type: object, required: [type, payload], properties: { type: { type: string, enum: [recall.delete] }, payload: { $ref: '#/components/schemas/EmptyPayload' } } }
+    ImportKind:
+      type: string
+      enum: [items, workers]
+    ImportField:
+      type: string
+      enum: [recordType, serial, manufacturer, model, category, itemType, status, nextDueOn, priorInspectedOn, result, defects, intervalMonths, manufacturedOn, purchasedOn, firstUseOn, expiresOn, serviceLifeYears, batchNumber, site, unit, holder, employeeCode, kit, kitCode, fallSystem, installedOn, tagUid, washCount, washLimit, notes, createdOn, retiredOn, fullName, firstName, lastName, active]
+    ImportEncoding:
+      type: string
+      enum: [utf-8, windows-1252, windows-1250]
+    ImportDateOrder:
+      type: string
+      enum: [dayFirst, monthFirst]
+    ImportOptions:
+      type: object
+      additionalProperties: false
+      properties:
+        columnMapping: { type: object, description: 'Corrections of the automatic match: the zero-based column index of an ImportField, or null to leave the field out', additionalProperties: { type: integer, nullable: true }, x-go-type-skip-optional-pointer: true }
+        dateOrder: { allOf: [{ $ref: '#/components/schemas/ImportDateOrder' }], x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitempty,oneof=dayFirst monthFirst' } }
+        encoding: { allOf: [{ $ref: '#/components/schemas/ImportEncoding' }], x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitempty,oneof=utf-8 windows-1252 windows-1250' } }
+        language: { allOf: [{ $ref: '#/components/schemas/Language' }], x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitempty,oneof=en it' } }
+        defaultUnitId: { type: string, format: uuid, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitempty,uuid' } }
+        defaultCategory: { type: string, maxLength: 60, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitempty,notblank,max=60' } }
+        sheetName: { type: string, maxLength: 100, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: max=100 } }
+    ImportColumn:
+      type: object
+      required: [header, sample, field]
+      properties:
+        header: { type: string }
+        sample: { type: string, description: The first value that is not empty }
+        field: { allOf: [{ $ref: '#/components/schemas/ImportField' }], nullable: true }
+    ImportEncodingQuestion:
+      description: The first cell that is not UTF-8, as windows-1252 and as windows-1250 text.
+      type: object
+      required: [line, western, centralEuropean]
+      properties:
+        line: { type: integer }
+        western: { type: string }
+        centralEuropean: { type: string }
+    ImportDateQuestion:
+      description: The first ambiguous date in a column whose values do not settle its order.
+      type: object
+      required: [line, header, value, dayFirstOn, monthFirstOn]
+      properties:
+        line: { type: integer }
+        header: { type: string }
+        value: { type: string }
+        dayFirstOn: { type: string, format: date }
+        monthFirstOn: { type: string, format: date }
+    ImportQuestions:
+      type: object
+      required: [encoding, dateOrder, missingFields, ambiguousFields]
+      properties:
+        encoding: { allOf: [{ $ref: '#/components/schemas/ImportEncodingQuestion' }], nullable: true }
+        dateOrder: { allOf: [{ $ref: '#/components/schemas/ImportDateQuestion' }], nullable: true }
+        missingFields: { type: array, items: { $ref: '#/components/schemas/ImportField' }, description: Required fields with neither a column nor a default }
+        ambiguousFields: { type: array, items: { $ref: '#/components/schemas/ImportField' }, description: Fields that several columns match }
+    ImportRow:
+      type: object
+      required: [line, label]
+      properties:
+        line: { type: integer }
+        label: { type: string }
+        manufacturedOn: { type: string, format: date }
+        priorInspectedOn: { type: string, format: date }
+        nextDueOn: { type: string, format: date }
+        isOutOfService: { type: boolean }
+        isRetired: { type: boolean }
+    ImportRowError:
+      type: object
+      required: [line, code, header, value, message]
+      properties:
+        line: { type: integer }
+        code: { $ref: '#/components/schemas/ImportErrorCode' }
+        header: { type: string, description: Empty when the whole row is at fault }
+        value: { type: string }
+        message: { type: string, description: 'The cause for the user, in options.language' }
+    ImportErrorCode:
+      type: string
+      enum: [required, invalid, tooLong, outOfRange, futureDate, beforeManufacture, notAfterManufacture, invalidDate, invalidNumber, unknownResult, damagedNumber, damagedText, unclosedQuote, extraCells, duplicateRow, existsOutsideBranch, existsInService, dueDateMismatch, unitNotAllowed, ambiguousName, holderNotAllowed, workerInactive, employeeCodeInUse, unknownFallSystem, componentConflict, tagInUse, notImported]
+    ImportNames:
+      type: object
+      required: [count, names]
+      properties:
+        count: { type: integer }
+        names: { type: array, items: { type: string }, description: The first 100 }
+    ImportCounts:
+      description: Numbers of rows. outOfServiceCount is part of newCount.
+      type: object
+      required: [newCount, outOfServiceCount, existingCount, failedCount]
+      properties:
+        newCount: { type: integer }
+        outOfServiceCount: { type: integer }
+        existingCount: { type: integer }
+        failedCount: { type: integer }
+    ImportPreview:
+      description: While a question is open, isReady is false, no row has been checked, and a commit is refused.
+      type: object
+      required: [id, sheetNames, sheetName, fields, columns, rowCount, isReady, questions, counts, newUnits, newWorkers, newKits, newFallSystems, newRows, existingRows, errors]
+      properties:
+        id: { type: string, format: uuid }
+        sheetNames: { type: array, items: { type: string }, description: Empty for CSV }
+        sheetName: { type: string }
+        fields: { type: array, items: { $ref: '#/components/schemas/ImportField' }, description: Every field that this kind of import reads }
+        columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
+        rowCount: { type: integer }
+        isReady: { type: boolean }
+        questions: { $ref: '#/components/schemas/ImportQuestions' }
+        counts: { $ref: '#/components/schemas/ImportCounts' }
+        newUnits: { $ref: '#/components/schemas/ImportNames' }
+        newWorkers: { $ref: '#/components/schemas/ImportNames' }
+        newKits: { $ref: '#/components/schemas/ImportNames' }
+        newFallSystems: { $ref: '#/components/schemas/ImportNames' }
+        newRows: { type: array, items: { $ref: '#/components/schemas/ImportRow' }, description: The first 100 }
+        existingRows: { type: array, items: { $ref: '#/components/schemas/ImportRow' }, description: The first 100 }
+        errors: { type: array, items: { $ref: '#/components/schemas/ImportRowError' }, description: The first 1000 }
+    ImportProgress:
+      description: The import is complete when processedRowCount equals rowCount.
+      type: object
+      required: [id, rowCount, processedRowCount, counts]
+      properties:
+        id: { type: string, format: uuid }
+        rowCount: { type: integer }
+        processedRowCount: { type: integer }
+        counts: { $ref: '#/components/schemas/ImportCounts' }
