@@ -5,8 +5,10 @@ import type { FallSystem } from '@/api/types';
 import { TargetRow } from '@/components/equipment/TargetRow';
 import { EmptyState, NoMatchState, SectionList } from '@/components/ui';
 import { useCompanyRecords, useRefresh } from '@/hooks/data';
+import { useStatusWindow } from '@/hooks/equipment/useStatusWindow';
 import { useFormats } from '@/i18n/useFormats';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
+import { summarizeFallSystemStatus } from '@/lib/status';
 import { groupSystemsBySite } from '@/lib/systems/fallSystemList';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
@@ -15,6 +17,7 @@ export function FallSystemList({ query }: { query: string }) {
   const { formatDate } = useFormats();
   const navigation = useRootNavigation();
   const records = useCompanyRecords();
+  const statusWindow = useStatusWindow();
   const { refresh } = useRefresh();
 
   const sections = useMemo(() => {
@@ -28,10 +31,12 @@ export function FallSystemList({ query }: { query: string }) {
     }));
   }, [records, query, t]);
 
-  function getSubtitle({ kind, nextDueOn, retiredOn }: FallSystem): string {
-    const kindName = t(`catalog:systemKind.${kind}`);
-    if (retiredOn) return kindName;
-    return `${kindName}\n${t('list.nextInspection', { date: formatDate(nextDueOn) })}`;
+  function getSubtitle(system: FallSystem): string {
+    const kindName = t(`catalog:systemKind.${system.kind}`);
+    const { status } = summarizeFallSystemStatus(records, system, statusWindow);
+    // A due date would read as "good until then".
+    if (status === 'retired' || status === 'outOfService') return kindName;
+    return `${kindName}\n${t('list.nextInspection', { date: formatDate(system.nextDueOn) })}`;
   }
 
   return (

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Formats } from '@/i18n/formats';
 
+import { countDaysBetween } from '../calendarDate';
 import type { CompanyRecords } from '../companyRecords';
 import { joinDetails } from '../equipment/targetDisplay';
 
@@ -12,6 +13,8 @@ import {
   type Deadline,
   type DeadlinePeriod,
 } from './deadlines';
+
+const MAX_YEARLESS_DAY_COUNT = 300;
 
 /** A month's name has its year unless that is the current one. */
 export function getPeriodName(
@@ -33,19 +36,19 @@ export function getPeriodShortName(
   return isMonthPeriod(period) ? formats.formatDate(`${period}-01`, 'shortMonth') : t('chart.late');
 }
 
-/** Which record it is, whether the date is an expiry, and for a missed date how long ago it was. */
+/** Which record it is, whether the date is an expiry, and the year when the date tile would mislead. */
 export function getDeadlineSubtitle(
   t: TFunction<'deadlines'>,
   formats: Formats,
   records: CompanyRecords,
   { target, kind, dueOn, period }: Deadline,
 ): string {
-  const isOverdue = period === OVERDUE_PERIOD;
+  const isDistant = Math.abs(countDaysBetween(formats.today, dueOn)) > MAX_YEARLESS_DAY_COUNT;
   return joinDetails(
     target.targetType === 'item'
       ? target.record.serial
       : records.units.get(target.record.unitId)?.name,
-    isOverdue && formats.formatRelativeDay(dueOn),
-    !isOverdue && kind === 'expiry' && t('expires'),
+    period !== OVERDUE_PERIOD && kind === 'expiry' && t('expires'),
+    isDistant && dueOn.slice(0, 4),
   );
 }

@@ -128,3 +128,11 @@ test('the permission is asked only when the user turns reminders on', async () =
   await waitFor(() => expect(scheduledReminders.get()).toHaveLength(2));
   expect(screen.queryByText('Reminders are off')).toBeNull();
 });
+
+test('a date that passed over a year ago shows its year', async () => {
+  await openDeadlines({
+    records: { items: [buildItem({ serial: 'H-1', nextDueOn: '2025-12-20' })] },
+  });
+
+  expect(await screen.findByText('H-1 · 2025')).toBeVisible();
+});

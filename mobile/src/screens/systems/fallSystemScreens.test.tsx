@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildFallSystem, buildItem, TEST_TODAY } from '../../../test/builders';
+import { buildDefect, buildFallSystem, buildItem, TEST_TODAY } from '../../../test/builders';
 import { navigateTo, renderApp } from '../../../test/renderApp';
 import { fillField, pressButton, selectOption } from '../../../test/userActions';
 
@@ -99,4 +99,14 @@ test('a retired system cannot be inspected or extended', async () => {
 
   expect(await screen.findByText('Retired. Do not use.')).toBeVisible();
   expect(screen.queryByRole('button', { name: /^(Inspect|Add components)/ })).toBeNull();
+});
+
+test('the list gives the next inspection date, except for a system that is out of service', async () => {
+  const failedSystem = buildFallSystem({ nextDueOn: '2027-05-10', openDefects: [buildDefect()] });
+  await renderApp({ records: { fallSystems: [system, failedSystem] } });
+
+  await navigateTo('Tabs', { screen: 'Equipment', params: { segment: 'fallSystems' } });
+
+  expect(await screen.findByText(/Inspection due 1 Jul 2027/)).toBeVisible();
+  expect(screen.queryByText(/10 May 2027/)).toBeNull();
 });
