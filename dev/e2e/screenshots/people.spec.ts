@@ -90,7 +90,7 @@ test('one worker', async ({ demo, openDevice }) => {
   await captureWithText(device, t('assignment:return.selectNone'), 'return');
   await closeSheet(device);
 
-  await device.press(t('assignment:assign.action'));
+  await device.getButton(t('assignment:assign.action')).last().click();
   await device.tapTag(demo.items.outOfService.tagUid);
   await captureWithText(device, matchPart(demo.items.outOfService.serial), 'assign-scan-refused');
   await closeSheet(device);

@@ -25,7 +25,7 @@ export function WorkerActionBar({ worker, holdsEquipment }: WorkerActionBarProps
   const records = useCompanyRecords();
   const today = useToday();
   const { assignEquipment } = useAssignment();
-  const { setActive } = useWorkerActions(worker);
+  const { reactivateWorker } = useWorkerActions(worker);
   const [openSheet, setOpenSheet] = useState<'assign' | 'return' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const openReturnSheet = () => setOpenSheet('return');
@@ -46,7 +46,7 @@ export function WorkerActionBar({ worker, holdsEquipment }: WorkerActionBarProps
       <Button
         variant="secondary"
         label={t('workers:actions.reactivate')}
-        onPress={() => setActive(true)}
+        onPress={reactivateWorker}
       />
     );
   }

@@ -54,21 +54,19 @@ export function TreeRow({ row, counts, onExpandedChange, onOpenMenu }: TreeRowPr
         </View>
         <View className="flex-1">
           {depth > 0 && <Divider />}
-          <View className={joinClassNames('flex-row items-start', !onOpenMenu && 'pr-4')}>
-            <View className="flex-1">
-              <UnitLink unit={unit} counts={counts} hasChevron={!onOpenMenu} />
-            </View>
-            {onOpenMenu && (
-              <View className="mt-2.5">
-                <IconButton
-                  variant="plain"
-                  icon="ellipsis-vertical"
-                  accessibilityLabel={t('tree.actions', { name })}
-                  onPress={onOpenMenu}
-                />
-              </View>
-            )}
+          <View className="pr-2">
+            <UnitLink unit={unit} counts={counts} hasChevron={!onOpenMenu} />
           </View>
+          {onOpenMenu && (
+            <View className="absolute right-0 top-2.5">
+              <IconButton
+                variant="plain"
+                icon="ellipsis-vertical"
+                accessibilityLabel={t('tree.actions', { name })}
+                onPress={onOpenMenu}
+              />
+            </View>
+          )}
         </View>
       </View>
     </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Unit } from '@/api/types';
 import { TargetRow } from '@/components/equipment/TargetRow';
+import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
 import {
   ActionBar,
   Button,
@@ -42,7 +43,7 @@ function TargetSection({ label, targets }: { label: string; targets: readonly Ta
 }
 
 export function UnitDetail({ unit }: { unit: Unit }) {
-  const { t } = useTranslation(['organization', 'common']);
+  const { t } = useTranslation(['organization', 'catalog', 'common']);
   const navigation = useRootNavigation();
   const records = useCompanyRecords();
   const role = useRole();
@@ -75,7 +76,9 @@ export function UnitDetail({ unit }: { unit: Unit }) {
 
   return (
     <Screen
-      header={<Header label={t('title')} title={unit.name} actions={menuButton} />}
+      header={
+        <Header label={t(`catalog:unitKind.${unit.kind}`)} title={unit.name} actions={menuButton} />
+      }
       footer={
         <ActionBar secondary={inspectButton}>
           <Button
@@ -87,6 +90,7 @@ export function UnitDetail({ unit }: { unit: Unit }) {
       }
       onRefresh={refresh}
     >
+      <FailedChangeNotices recordId={unit.id} />
       <UnitSummary unit={unit} overview={overview} />
       <UnitManagers unitId={unit.id} />
       {overview.childUnits.length > 0 && (

@@ -17,6 +17,7 @@ interface UnitLinkProps {
   unit: Unit;
   /** Undefined when the unit's branch has no items. */
   counts: StatusCounts | undefined;
+  /** False leaves the chevron's position free for a button that the caller lays over it. */
   hasChevron: boolean;
 }
 
@@ -41,24 +42,28 @@ export function UnitLink({ unit, counts, hasChevron }: UnitLinkProps) {
     <Touchable
       accessibilityLabel={joinLabelParts(unit.name, subtitle, ...chips.map(({ label }) => label))}
       onPress={() => navigation.push('UnitDetail', { unitId: unit.id })}
-      className="flex-row items-center gap-2 py-3"
+      className="gap-1.5 py-3"
     >
-      <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {unit.name}
-        </Text>
-        <Text variant="secondary" numberOfLines={2}>
-          {subtitle}
-        </Text>
-        {chips.length > 0 && (
-          <View className="mt-1.5 flex-row flex-wrap gap-1.5">
-            {chips.map((chip) => (
-              <StatusChip key={chip.label} {...chip} />
-            ))}
-          </View>
-        )}
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {unit.name}
+          </Text>
+          <Text variant="secondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        </View>
+        <View className="w-8 items-end">
+          {hasChevron && <Icon name="chevron-forward" size={18} />}
+        </View>
       </View>
-      {hasChevron && <Icon name="chevron-forward" size={18} />}
+      {chips.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {chips.map((chip) => (
+            <StatusChip key={chip.label} {...chip} />
+          ))}
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -18,12 +18,13 @@ const TILE_STATUSES = ['overdue', 'outOfService'] as const;
 
 /** Where the unit is in the company, and the counts that open its items and workers. */
 export function UnitSummary({ unit, overview }: { unit: Unit; overview: UnitOverview }) {
-  const { t } = useTranslation(['organization', 'catalog']);
+  const { t } = useTranslation('organization');
   const { formatNumber } = useFormats();
   const navigation = useRootNavigation();
   const records = useCompanyRecords();
   const getStatusChip = useStatusChip();
-  const { counts, itemCount, workerCount, childUnits } = overview;
+  const { counts, itemCount, workerCount, childUnits, unusableItemCount, unusableSystemCount } =
+    overview;
   const ancestors = getUnitPath(records, unit.id).slice(0, -1);
   const scopeHint = childUnits.length > 0 ? t('detail.includesSubUnits') : undefined;
 
@@ -34,12 +35,20 @@ export function UnitSummary({ unit, overview }: { unit: Unit; overview: UnitOver
 
   return (
     <>
-      <SummaryCard tone={counts.overdue + counts.outOfService > 0 ? 'danger' : 'neutral'}>
+      <SummaryCard tone={unusableItemCount + unusableSystemCount > 0 ? 'danger' : 'neutral'}>
         <View className="flex-row items-center gap-3">
           <View className="flex-1 gap-1">
-            <Text variant="label">{t(`catalog:unitKind.${unit.kind}`)}</Text>
-            <Text variant="title">{unit.name}</Text>
             <Breadcrumbs unitNames={ancestors.map(({ name }) => name)} />
+            <Text variant="title">
+              {itemCount > 0
+                ? t('detail.unusableItems', { count: unusableItemCount })
+                : t('detail.noItems')}
+            </Text>
+            {unusableSystemCount > 0 && (
+              <Text variant="secondaryStrong" color="danger">
+                {t('detail.unusableSystems', { count: unusableSystemCount })}
+              </Text>
+            )}
           </View>
           <Icon name={UNIT_ICONS[unit.kind]} size={44} />
         </View>

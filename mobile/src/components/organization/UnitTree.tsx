@@ -21,11 +21,11 @@ export function UnitTree({ query, onReset }: { query: string; onReset: () => voi
 
   function openMenu(unit: Unit) {
     // A sub-unit that is added from the menu must be visible afterwards.
-    setExpanded(unit.id, true);
+    const expandUnit = () => setExpanded(unit.id, true);
     void showMenu({
       label: t(`unitKind.${unit.kind}`),
       title: unit.name,
-      actions: [...listAddActions(unit), ...listEditActions(unit)],
+      actions: [...listAddActions(unit, expandUnit), ...listEditActions(unit)],
     });
   }
 

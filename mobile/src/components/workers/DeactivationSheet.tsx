@@ -11,20 +11,25 @@ import { getGarmentLabel, getOutstandingQuantity } from '@/lib/workwear';
 
 import { HeldEquipmentRow } from './HeldEquipmentRow';
 
+export type DeactivationAnswer = 'deactivate' | 'openLeaver' | 'cancel';
+
 interface DeactivationSheetProps {
   worker: Worker;
-  onAnswer: (isConfirmed: boolean) => void;
+  /** False over a form, whose edit a detour to the Leaver screen would make stale. */
+  offersLeaver: boolean;
+  onAnswer: (answer: DeactivationAnswer) => void;
 }
 
 /** Asks before a deactivation, and lists the equipment and workwear to collect. */
-export function DeactivationSheet({ worker, onAnswer }: DeactivationSheetProps) {
+export function DeactivationSheet({ worker, offersLeaver, onAnswer }: DeactivationSheetProps) {
   const { t } = useTranslation(['workers', 'common']);
   const equipment = useHeldEquipment(worker.id);
   const issues = findIssuesByWorker(useCompanyRecords(), worker.id).filter(
     (issue) => getOutstandingQuantity(issue) > 0,
   );
   const holdsAnything = equipment.length + issues.length > 0;
-  const cancel = () => onAnswer(false);
+  const cancel = () => onAnswer('cancel');
+  const leaverAction = { label: t('deactivate.takeBack'), onPress: () => onAnswer('openLeaver') };
   return (
     <SheetModal
       title={t('deactivate.title', { name: worker.fullName })}
@@ -35,14 +40,16 @@ export function DeactivationSheet({ worker, onAnswer }: DeactivationSheetProps) 
             <Button variant="secondary" label={t('common:actions.cancel')} onPress={cancel} />
           }
         >
-          <Button label={t('deactivate.confirm')} onPress={() => onAnswer(true)} />
+          <Button label={t('deactivate.confirm')} onPress={() => onAnswer('deactivate')} />
         </ActionBar>
       }
     >
       <Text color="secondary">
         {t(holdsAnything ? 'deactivate.collectMessage' : 'deactivate.message')}
       </Text>
-      {holdsAnything && <SectionLabel label={t('toCollect')} />}
+      {holdsAnything && (
+        <SectionLabel label={t('toCollect')} action={offersLeaver ? leaverAction : undefined} />
+      )}
       <IncrementalRows
         values={equipment}
         renderRows={(targets) =>

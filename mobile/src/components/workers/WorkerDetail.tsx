@@ -5,7 +5,9 @@ import { WorkerActionBar } from '@/components/assignment/WorkerActionBar';
 import { HistorySection } from '@/components/history/HistorySection';
 import { IncrementalRows } from '@/components/organization/IncrementalRows';
 import { UNIT_ICONS } from '@/components/organization/unitIcons';
+import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
 import { Header, IconButton, Row, RowGroup, Screen, SectionLabel } from '@/components/ui';
+import { WorkerWorkwearSection } from '@/components/workwear/WorkerWorkwearSection';
 import { useCompanyView, useRefresh, useRole } from '@/hooks/data';
 import { useHeldEquipment } from '@/hooks/workers/useHoldings';
 import { useWorkerMenu } from '@/hooks/workers/useWorkerMenu';
@@ -44,6 +46,7 @@ export function WorkerDetail({ worker }: { worker: Worker }) {
       }
       onRefresh={refresh}
     >
+      <FailedChangeNotices recordId={worker.id} />
       <WorkerSummary worker={worker} />
       {unit && (
         <RowGroup>
@@ -55,18 +58,11 @@ export function WorkerDetail({ worker }: { worker: Worker }) {
           />
         </RowGroup>
       )}
-      <SectionLabel
-        label={t(worker.active || equipment.length === 0 ? 'detail.equipment' : 'toCollect')}
-        action={equipment.length > 0 ? inspectAction : undefined}
-      />
-      {equipment.length === 0 && (
-        <RowGroup>
-          <Row
-            icon="cube-outline"
-            title={t('detail.noEquipment')}
-            subtitle={t('detail.noEquipmentHint')}
-          />
-        </RowGroup>
+      {equipment.length > 0 && (
+        <SectionLabel
+          label={t(worker.active ? 'detail.equipment' : 'toCollect')}
+          action={inspectAction}
+        />
       )}
       <IncrementalRows
         values={equipment}
@@ -74,6 +70,7 @@ export function WorkerDetail({ worker }: { worker: Worker }) {
           targets.map((target) => <HeldEquipmentRow key={target.record.id} target={target} />)
         }
       />
+      <WorkerWorkwearSection workerId={worker.id} />
       <HistorySection workerId={worker.id} />
     </Screen>
   );

@@ -18,13 +18,14 @@ export function WorkerRow({ worker, holding, onPress }: WorkerRowProps) {
   const { t } = useTranslation('workers');
   const unitName = useCompanyView((view) => view.records.units.get(worker.unitId)?.name);
   const chip = useWorkerChip(worker, holding);
+  const showsTotal = holding && (!worker.active || holding.itemCount > holding.worstStatusCount);
   return (
     <ListRow
       title={worker.fullName}
       subtitle={joinDetails(worker.employeeCode, unitName)}
       leading={<Avatar name={worker.fullName} />}
       status={chip}
-      statusDetail={holding && t('heldCount', { count: holding.itemCount })}
+      statusDetail={showsTotal ? t('heldCount', { count: holding.itemCount }) : undefined}
       onPress={onPress}
     />
   );

@@ -22,7 +22,14 @@ export function WorkerSummary({ worker }: { worker: Worker }) {
       <SummaryCard tone={chip?.tone}>
         <View className="gap-2">
           {chip && <StatusChip {...chip} />}
-          <Text variant="display">{worker.fullName}</Text>
+          <Text variant="title">
+            {holding
+              ? t('detail.unusableTitle', { count: unusableCount })
+              : t('detail.noEquipment')}
+          </Text>
+          {unusableCount > 0 && (
+            <Text variant="secondary">{t('detail.unusableMessage', { count: unusableCount })}</Text>
+          )}
         </View>
         <SummaryFacts
           facts={[
@@ -35,13 +42,6 @@ export function WorkerSummary({ worker }: { worker: Worker }) {
           ]}
         />
       </SummaryCard>
-      {unusableCount > 0 && (
-        <Notice
-          tone="danger"
-          title={t('detail.unusableTitle', { count: unusableCount })}
-          message={t('detail.unusableMessage', { count: unusableCount })}
-        />
-      )}
       {!worker.active && (
         <Notice
           tone={holding ? 'warning' : 'neutral'}

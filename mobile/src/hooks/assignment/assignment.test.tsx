@@ -188,3 +188,21 @@ describe('from a worker', () => {
     expect(await screen.findByText("Marta Conti doesn't hold this.")).toBeVisible();
   });
 });
+
+describe('from a selection of items', () => {
+  it('assigns the rest after it explains a refused item', async () => {
+    const overdueItem = buildItem({ model: 'Ridge', nextDueOn: '2027-01-01' });
+    const { server } = await renderApp({ records: { workers, items: [item, overdueItem] } });
+    fireEvent.press(screen.getByRole('tab', { name: 'Equipment' }));
+    fireEvent(await screen.findByRole('button', { name: /^Summit/ }), 'longPress');
+    fireEvent.press(await screen.findByRole('checkbox', { name: /^Ridge/ }));
+
+    await pressButton('Actions');
+    await pressButton('Assign to a worker');
+    await pressButton('Assign the other one');
+    await pressButton(/^Marta Conti/);
+
+    await waitFor(() => expect(getItem(server).holderWorkerId).toBe(marta.id));
+    expect(getItem(server, overdueItem).holderWorkerId).toBeNull();
+  });
+});

@@ -15,12 +15,15 @@ export function useUnitActions() {
   const role = useRole();
   const deleteUnit = useDeleteUnit();
 
-  function listAddActions({ id }: Unit): (MenuAction | false)[] {
+  function listAddActions({ id }: Unit, onAddSubUnit?: () => void): (MenuAction | false)[] {
     return [
       canEditUnits(role) && {
         title: t('actions.addSubUnit'),
         icon: 'git-branch-outline',
-        onPress: () => navigation.navigate('UnitForm', { parentId: id }),
+        onPress: () => {
+          onAddSubUnit?.();
+          navigation.navigate('UnitForm', { parentId: id });
+        },
       },
       canEditWorkers(role) && {
         title: t('actions.addWorker'),

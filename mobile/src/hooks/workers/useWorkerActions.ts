@@ -13,19 +13,24 @@ export function useWorkerActions(worker: Worker) {
   const { t } = useTranslation(['workers', 'common']);
   const navigation = useRootNavigation();
   const confirm = useConfirm();
-  const confirmDeactivation = useConfirmDeactivation();
+  const confirmDeactivation = useConfirmDeactivation({ offersLeaver: true });
   const { saveAction, showRefusal } = useSaveAction();
   const name = worker.fullName;
   const address = { recordId: worker.id, baseVersion: worker.version };
   const deletion = { type: 'worker.delete', ...address, payload: {} } as const;
   const deletionRefusal = useRefusal(deletion);
 
-  async function setActive(active: boolean): Promise<void> {
-    if (!active && !(await confirmDeactivation(worker))) return;
+  async function saveActive(active: boolean): Promise<void> {
     await saveAction([{ type: 'worker.update', ...address, payload: { active } }], {
       successMessage: t(active ? 'reactivate.done' : 'deactivate.done', { name }),
       failureTitle: t('saveFailed'),
     });
+  }
+
+  async function deactivateWorker(): Promise<void> {
+    const answer = await confirmDeactivation(worker);
+    if (answer === 'openLeaver') navigation.navigate('Leaver', { workerId: worker.id });
+    if (answer === 'deactivate') await saveActive(false);
   }
 
   async function deleteWorker(): Promise<void> {
@@ -42,5 +47,5 @@ export function useWorkerActions(worker: Worker) {
       navigation.goBack();
   }
 
-  return { setActive, deleteWorker };
+  return { deactivateWorker, reactivateWorker: () => saveActive(true), deleteWorker };
 }

@@ -21,7 +21,7 @@ export function useWorkerForm(worker: Worker | undefined, unitId: string | undef
   const navigation = useRootNavigation();
   const enqueue = useEnqueue();
   const showToast = useToast();
-  const confirmDeactivation = useConfirmDeactivation();
+  const confirmDeactivation = useConfirmDeactivation({ offersLeaver: false });
   const [newWorkerId] = useState(() => uuidGenerator.createUuid());
   const form = useForm({
     defaultValues: toWorkerFormValues(worker ?? { unitId }),
@@ -39,7 +39,7 @@ export function useWorkerForm(worker: Worker | undefined, unitId: string | undef
 
   async function updateWorker(original: Worker, values: WorkerForm) {
     const payload = pickChangedFields(original, toWorkerFields(values));
-    if (payload.active === false && !(await confirmDeactivation(original))) return;
+    if (payload.active === false && (await confirmDeactivation(original)) !== 'deactivate') return;
     if (Object.keys(payload).length > 0) {
       const { id, version } = original;
       await enqueue({ type: 'worker.update', recordId: id, baseVersion: version, payload });

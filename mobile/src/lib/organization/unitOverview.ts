@@ -1,11 +1,11 @@
 import type { Unit, UnitManager } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import { findKitsByUnit } from '@/lib/lookups';
-import type { StatusWindow } from '@/lib/status';
+import { summarizeFallSystemStatus, type StatusWindow } from '@/lib/status';
 import { countItemsByUnitAndStatus, createStatusCounts } from '@/lib/statusCounts';
 import { sortByText } from '@/lib/text';
 import { getBranchUnitIds, getChildUnits, getUnitPath } from '@/lib/unitTree';
-import { sortWorstFirst } from '@/lib/workers/heldEquipment';
+import { isUnusable, sortWorstFirst } from '@/lib/workers/heldEquipment';
 
 export type UnitOverview = ReturnType<typeof buildUnitOverview>;
 
@@ -16,11 +16,19 @@ export function buildUnitOverview(records: CompanyRecords, unitId: string, windo
   const countsByUnit = countItemsByUnitAndStatus(records, window);
   const counts = countsByUnit.get(unitId) ?? createStatusCounts();
   const kits = findKitsByUnit(records, unitId);
-  const fallSystems = records.fallSystems.toArray().filter(isInBranch);
+  // A retired system matters only where it is, since it keeps that unit from being deleted.
+  const fallSystems = records.fallSystems
+    .toArray()
+    .filter((system) => (system.retiredOn ? system.unitId === unitId : isInBranch(system)));
   return {
     counts,
     countsByUnit,
     itemCount: counts.inService + counts.due + counts.overdue + counts.outOfService,
+    unusableItemCount: counts.overdue + counts.outOfService,
+    unusableSystemCount: fallSystems.filter(
+      (system) =>
+        !system.retiredOn && isUnusable(summarizeFallSystemStatus(records, system, window).status),
+    ).length,
     workerCount: records.workers.toArray().filter(isInBranch).length,
     childUnits: getChildUnits(records, unitId),
     kits: sortWorstFirst(

@@ -20,7 +20,12 @@ export interface HoldingSummary {
   /** Items that are overdue or out of service. */
   unusableCount: number;
   worstStatus: Status;
+  worstStatusCount: number;
   nextDueOn: CalendarDate;
+}
+
+export function isUnusable(status: Status): boolean {
+  return compareSeverity(status, 'due') > 0;
 }
 
 /** Orders by status, then by name. An empty kit ranks with what is in service. */
@@ -67,11 +72,16 @@ export function summarizeHoldings(
       itemCount: 0,
       unusableCount: 0,
       worstStatus: status,
+      worstStatusCount: 0,
       nextDueOn,
     };
     summary.itemCount += 1;
-    if (compareSeverity(status, 'due') > 0) summary.unusableCount += 1;
-    if (compareSeverity(status, summary.worstStatus) > 0) summary.worstStatus = status;
+    if (isUnusable(status)) summary.unusableCount += 1;
+    if (compareSeverity(status, summary.worstStatus) > 0) {
+      summary.worstStatus = status;
+      summary.worstStatusCount = 0;
+    }
+    if (status === summary.worstStatus) summary.worstStatusCount += 1;
     if (nextDueOn < summary.nextDueOn) summary.nextDueOn = nextDueOn;
     summaries.set(holderWorkerId, summary);
   }

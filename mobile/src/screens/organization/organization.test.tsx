@@ -231,6 +231,12 @@ describe("a unit's detail", () => {
     expect(await screen.findByRole('button', { name: /^Roof line.*Overdue/ })).toBeVisible();
   });
 
+  it('warns about an overdue fall system although no item is overdue', async () => {
+    await openUnit(deptA.id);
+
+    expect(await screen.findByText('1 fall system must not be used')).toBeVisible();
+  });
+
   it('says so when the unit is gone', async () => {
     await openUnit(buildUnit().id);
 
