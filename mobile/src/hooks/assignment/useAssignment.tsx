@@ -10,13 +10,9 @@ import { useSaveAction } from '@/hooks/organization/useSaveAction';
 import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
 import { canAssignEquipment } from '@/lib/permissions';
 import type { Target } from '@/lib/targets';
-import {
-  isHoldable,
-  listAssignMutations,
-  listReturnMutations,
-  partitionAssignable,
-  type HoldableTarget,
-} from '@/lib/workers/assignable';
+import { isHoldable, partitionAssignable, type HoldableTarget } from '@/lib/workers/assignable';
+
+import { listAssignMutations, listReturnMutations } from './assignmentMutations';
 
 /**
  * Assigns and returns items and kits. Each function asks what it needs, explains a refusal or a

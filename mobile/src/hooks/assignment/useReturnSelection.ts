@@ -6,7 +6,8 @@ import { useToast } from '@/components/ui';
 import { useEnqueue } from '@/hooks/data';
 import { useHeldEquipment } from '@/hooks/workers/useHoldings';
 import type { Target } from '@/lib/targets';
-import { listReturnMutations } from '@/lib/workers/assignable';
+
+import { listReturnMutations } from './assignmentMutations';
 
 /** A kit's member stands for its kit, so that scanning one of them returns the set whole. */
 function getSelectionId({ targetType, record }: Target): string {

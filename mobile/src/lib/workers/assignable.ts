@@ -3,7 +3,6 @@ import type { CalendarDate } from '@/lib/calendarDate';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import type { Refusal } from '@/lib/refusal';
 import type { Target } from '@/lib/targets';
-import type { MutationInput } from '@/sync/enqueue';
 
 /** An item or a kit. No worker holds a fall system. */
 export type HoldableTarget = Exclude<Target, { targetType: 'fallSystem' }>;
@@ -42,23 +41,4 @@ export function partitionAssignable(
     else assignable.push(target);
   }
   return { assignable, refused };
-}
-
-export function listAssignMutations(
-  targets: readonly HoldableTarget[],
-  workerId: string,
-): MutationInput[] {
-  return targets.map(({ targetType, record }) => ({
-    type: `${targetType}.assign`,
-    recordId: record.id,
-    payload: { workerId },
-  }));
-}
-
-export function listReturnMutations(targets: readonly HoldableTarget[]): MutationInput[] {
-  return targets.map(({ targetType, record }) => ({
-    type: `${targetType}.return`,
-    recordId: record.id,
-    payload: {},
-  }));
 }
