@@ -1,6 +1,7 @@
 import type { WorkwearIssue, WorkwearStock } from '@/api/types';
 
 import type { CompanyRecords } from './companyRecords';
+import type { Refusal } from './refusal';
 import { foldText } from './text';
 
 type GarmentIdentity = Pick<WorkwearStock, 'garmentType' | 'size'>;
@@ -12,6 +13,15 @@ export function getOutstandingQuantity(issue: WorkwearIssue): number {
 
 export function getGarmentLabel({ garmentType, size }: GarmentIdentity): string {
   return `${garmentType} · ${size}`;
+}
+
+export function checkStockAvailable(stock: WorkwearStock, quantity: number): Refusal | undefined {
+  if (quantity <= stock.quantity) return undefined;
+  return {
+    code: 'insufficientStock',
+    availableQuantity: stock.quantity,
+    relatedRecord: { targetType: 'workwearStock', id: stock.id, label: getGarmentLabel(stock) },
+  };
 }
 
 /** Ignores letter case and surrounding spaces, as the uniqueness rule does. */

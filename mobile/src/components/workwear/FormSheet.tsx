@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { SubmitBar, type Submission } from '@/components/feedback/SubmitBar';
 import { Sheet, useConfirmDiscard } from '@/components/ui';
-
-import { SubmitBar, type Submission } from './SubmitBar';
 
 interface FormSheetProps {
   title: string;

@@ -10,6 +10,8 @@ import type { CareForm } from '@/lib/workwear/workwearForms';
 
 import { GarmentCareSheet } from './GarmentCareSheet';
 
+const REASONS = ['wash', 'repair'] as const;
+
 const TONES: Record<WashState, Tone> = {
   noLimit: 'neutral',
   withinLimit: 'success',
@@ -54,7 +56,7 @@ export function GarmentCareCard({ item }: { item: Item }) {
       )}
       {!item.retiredOn && (
         <View className="flex-row flex-wrap gap-2">
-          {(['wash', 'repair'] as const).map((reason) => (
+          {REASONS.map((reason) => (
             <Button
               key={reason}
               variant="secondary"

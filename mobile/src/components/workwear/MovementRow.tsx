@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { StockMovementKind } from '@/api/types';
 import { ListRow, Text, Thumbnail, type IconName } from '@/components/ui';
 import { useFormats } from '@/i18n/useFormats';
-import { joinDetails } from '@/lib/equipment/targetDisplay';
 import type { Movement } from '@/lib/workwear/movements';
 
 const ICONS: Record<StockMovementKind, IconName> = {
@@ -21,7 +20,7 @@ export function MovementRow({ movement }: { movement: Movement }) {
   return (
     <ListRow
       title={t(`movement.${kind}`, { name: workerName ?? t('history:unknownWorker') })}
-      subtitle={joinDetails(actorName, formatRecentInstant(at))}
+      subtitle={formatRecentInstant(at)}
       leading={<Thumbnail icon={ICONS[kind]} size={44} />}
       trailing={
         <View className="items-end">
@@ -36,6 +35,7 @@ export function MovementRow({ movement }: { movement: Movement }) {
         </View>
       }
     >
+      {!!actorName && <Text variant="secondary">{actorName}</Text>}
       {!!note && (
         <Text variant="secondary" color="primary">
           {note}

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useCompanyId, useCompanyRecords, useWaitingEntries } from '@/hooks/data';
 import { getRefusalMessage } from '@/lib/refusal';
-import { isRejectedWorkwear, type RejectedWorkwearEntry } from '@/lib/workwear/rejectedWorkwear';
+import { isRejectedWorkwear } from '@/lib/workwear/rejectedWorkwear';
 
-import { RejectedWorkwearSheet } from './RejectedWorkwearSheet';
+import { RejectedWorkwearSheet, type RejectedWorkwearEntry } from './RejectedWorkwearSheet';
 
 /** The issues and handovers that the server refused: all of them, or those for `workerId`. */
 export function RejectedWorkwearNotices({ workerId }: { workerId?: string }) {

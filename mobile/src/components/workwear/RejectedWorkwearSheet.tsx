@@ -9,12 +9,15 @@ import { useHandoverDraft } from '@/hooks/handover/useHandoverDraft';
 import { useIssueForm } from '@/hooks/workwear/useIssueForm';
 import { restoreLines } from '@/lib/handover/handoverDraft';
 import { getRefusalMessage } from '@/lib/refusal';
-import type { RejectedWorkwearEntry } from '@/lib/workwear/rejectedWorkwear';
+import type { EditableMutation } from '@/lib/workwear/rejectedWorkwear';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+import type { OutboxEntry } from '@/sync/outbox/types';
 
 import { FormSheet } from './FormSheet';
 import { GarmentFields } from './GarmentFields';
 import { RecipientField } from './RecipientField';
+
+export type RejectedWorkwearEntry = OutboxEntry & { mutation: EditableMutation };
 
 interface EditorProps<Type extends keyof MutationByType> {
   mutation: MutationByType[Type];
@@ -124,7 +127,7 @@ interface RejectedWorkwearSheetProps {
 export function RejectedWorkwearSheet({ entry, onClose }: RejectedWorkwearSheetProps) {
   const { t } = useTranslation('errors');
   const { failure } = entry;
-  const mutation: MutationByType['workwearIssue.create' | 'handover.create'] = entry.mutation;
+  const mutation: EditableMutation = entry.mutation;
   const props = { refusalMessage: failure && getRefusalMessage(t, failure), onClose };
   return mutation.type === 'handover.create' ? (
     <HandoverEditor mutation={mutation} {...props} />

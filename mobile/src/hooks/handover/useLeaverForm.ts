@@ -8,9 +8,11 @@ import { useEnqueue } from '@/hooks/data';
 import { useHeldEquipment } from '@/hooks/workers/useHoldings';
 import { useWorkerIssues } from '@/hooks/workwear/useWorkerIssues';
 import { createFormResolver } from '@/lib/forms/formRules';
-import { buildLeaverMutations, LeaverForm, listLeaverGarments } from '@/lib/handover/leaver';
+import { LeaverForm, listLeaverGarments } from '@/lib/handover/leaver';
 import { isBlank } from '@/lib/text';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+import { buildLeaverMutations } from './leaverMutations';
 
 export function useLeaverForm(worker: Worker) {
   const { t } = useTranslation('handover');

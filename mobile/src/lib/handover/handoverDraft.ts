@@ -4,7 +4,7 @@ import type { CalendarDate } from '@/lib/calendarDate';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import type { Refusal } from '@/lib/refusal';
 import { findTargetById, type Target } from '@/lib/targets';
-import { checkStockAvailable } from '@/sync/reducers/workwearStocks';
+import { checkStockAvailable } from '@/lib/workwear';
 
 export interface GarmentChoice {
   stockId: string;

@@ -40,11 +40,10 @@ export function suggestStockId(
   return lastIssue?.stockId ?? (sizes.length === 1 ? sizes[0]?.id : undefined) ?? null;
 }
 
-export function sumOutstandingQuantity(issues: readonly WorkwearIssue[]): number {
-  return issues.reduce((sum, issue) => sum + getOutstandingQuantity(issue), 0);
-}
-
 /** Counts only the workers that the user may see. */
 export function countWithWorkers(records: CompanyRecords, stockId: string): number {
-  return sumOutstandingQuantity(findIssuesByStock(records, stockId));
+  return findIssuesByStock(records, stockId).reduce(
+    (sum, issue) => sum + getOutstandingQuantity(issue),
+    0,
+  );
 }

@@ -1,12 +1,12 @@
-import type { MutationByType } from '@/api/types';
-import { isFailedEntry, type OutboxEntry } from '@/sync/outbox/types';
+import type { Mutation, MutationByType } from '@/api/types';
 
-export type RejectedWorkwearEntry = OutboxEntry & {
-  mutation: MutationByType['workwearIssue.create' | 'handover.create'];
-};
+export type EditableMutation = MutationByType['workwearIssue.create' | 'handover.create'];
 
-/** Whether `entry` is an issue or a handover that the server refused, which its user can edit. */
-export function isRejectedWorkwear(entry: OutboxEntry): entry is RejectedWorkwearEntry {
+/** Whether the outbox `entry` is an issue or a handover that the server refused. */
+export function isRejectedWorkwear<Entry extends { state: string; mutation: Mutation }>(
+  entry: Entry,
+): entry is Entry & { mutation: EditableMutation } {
   const { type } = entry.mutation;
-  return isFailedEntry(entry) && (type === 'workwearIssue.create' || type === 'handover.create');
+  const isEditable = type === 'workwearIssue.create' || type === 'handover.create';
+  return isEditable && (entry.state === 'rejected' || entry.state === 'conflict');
 }

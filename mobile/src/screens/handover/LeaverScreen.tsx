@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Worker } from '@/api/types';
 import { TargetRow } from '@/components/equipment/TargetRow';
+import { SubmitBar } from '@/components/feedback/SubmitBar';
 import { LeaverGarmentCard } from '@/components/handover/LeaverGarmentCard';
 import {
   EmptyState,
@@ -12,7 +13,6 @@ import {
   Text,
   TextField,
 } from '@/components/ui';
-import { SubmitBar } from '@/components/workwear/SubmitBar';
 import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useCompanyView } from '@/hooks/data';
 import { useLeaverForm } from '@/hooks/handover/useLeaverForm';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SubmitBar } from '@/components/feedback/SubmitBar';
 import {
   Button,
   Card,
@@ -11,7 +12,6 @@ import {
   SectionLabel,
   TextField,
 } from '@/components/ui';
-import { SubmitBar } from '@/components/workwear/SubmitBar';
 import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useGarmentForm } from '@/hooks/workwear/useGarmentForm';
 import { canEditStock } from '@/lib/permissions';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitBar } from '@/components/feedback/SubmitBar';
 import { Header, Screen, useDiscardGuard, useToast } from '@/components/ui';
 import { GarmentFields } from '@/components/workwear/GarmentFields';
 import { NoStockState } from '@/components/workwear/NoStockState';
 import { RecipientField } from '@/components/workwear/RecipientField';
-import { SubmitBar } from '@/components/workwear/SubmitBar';
 import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import { useCompanyRecords, useEnqueue, useToday } from '@/hooks/data';

@@ -3,6 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { WorkwearStock } from '@/api/types';
+import { SubmitBar } from '@/components/feedback/SubmitBar';
 import {
   Button,
   Header,
@@ -13,7 +14,6 @@ import {
   TextField,
 } from '@/components/ui';
 import { QuantityRow } from '@/components/workwear/QuantityRow';
-import { SubmitBar } from '@/components/workwear/SubmitBar';
 import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useDeliveryForm } from '@/hooks/workwear/useDeliveryForm';
 import { useFormats } from '@/i18n/useFormats';

@@ -2,13 +2,13 @@ import type { MutationByType, WorkwearIssue, WorkwearIssueCreatePayload } from '
 import { putRecords, type CompanyRecords } from '@/lib/companyRecords';
 import { checkInteger, checkPastDate, ISSUE_QUANTITY_RANGE } from '@/lib/fieldRules';
 import { toFieldRefusal, type Refusal } from '@/lib/refusal';
-import { getOutstandingQuantity } from '@/lib/workwear';
+import { checkStockAvailable, getOutstandingQuantity } from '@/lib/workwear';
 
 import { checkRecipient } from './assignments';
 import { checkUnusedId, insertRecord, RECORD_NOT_FOUND } from './recordWrites';
 import { getMutationDate, getToday } from './time';
 import type { MutationContext, MutationHandlers } from './types';
-import { addToStock, checkStockAvailable } from './workwearStocks';
+import { addToStock } from './workwearStocks';
 
 type CloseType = 'workwearIssue.return' | 'workwearIssue.dismiss';
 

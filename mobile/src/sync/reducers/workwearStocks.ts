@@ -1,9 +1,9 @@
-import type { WorkwearStock, WorkwearStockCreatePayload } from '@/api/types';
+import type { WorkwearStockCreatePayload } from '@/api/types';
 import { removeRecords, type CompanyRecords } from '@/lib/companyRecords';
 import { checkInteger, checkRequiredText, STOCK_QUANTITY_RANGE } from '@/lib/fieldRules';
 import { findIssuesByStock } from '@/lib/lookups';
 import { toFieldRefusal, type Refusal } from '@/lib/refusal';
-import { findStockByGarment, getGarmentLabel, getOutstandingQuantity } from '@/lib/workwear';
+import { checkStockAvailable, findStockByGarment, getOutstandingQuantity } from '@/lib/workwear';
 
 import {
   checkUnusedId,
@@ -14,15 +14,6 @@ import {
   RECORD_NOT_FOUND,
 } from './recordWrites';
 import type { MutationHandlers } from './types';
-
-export function checkStockAvailable(stock: WorkwearStock, quantity: number): Refusal | undefined {
-  if (quantity <= stock.quantity) return undefined;
-  return {
-    code: 'insufficientStock',
-    availableQuantity: stock.quantity,
-    relatedRecord: { targetType: 'workwearStock', id: stock.id, label: getGarmentLabel(stock) },
-  };
-}
 
 /** Stops at zero when a pull shows that another phone took the garments first. */
 export function addToStock(
