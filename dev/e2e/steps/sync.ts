@@ -1,7 +1,7 @@
 import { expect, t, type Device } from '../harness';
 
-import { matchNameStart, openFromMore } from './account';
-import { chooseItemAction, openItem } from './items';
+import { openFromMore } from './account';
+import { chooseItemAction, matchPart, openItem } from './items';
 
 /** Opens the Sync screen from any tab. */
 export function openSync(device: Device): Promise<void> {
@@ -10,7 +10,7 @@ export function openSync(device: Device): Promise<void> {
 
 /** Opens a listed change by its mutation type. */
 export function openChange(device: Device, type: string): Promise<void> {
-  return device.press(matchNameStart(t(`sync:mutation.${type}`)));
+  return device.press(matchPart(t(`sync:mutation.${type}`)));
 }
 
 /** Edits an item from any tab and returns to the tabs. `values` is by key of `items:fields`. */
