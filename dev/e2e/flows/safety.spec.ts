@@ -2,12 +2,19 @@ import { expect, PRODUCTS, SAMPLE_FILES, t, test } from '../harness';
 import { matchNameStart, openFromMore } from '../steps/account';
 import { fillRecallForm, openSafetyForm } from '../steps/safety';
 
-test("a fall arrest quarantines the worker's equipment and the anchor", async ({ company, openDevice }) => {
+test("a fall arrest quarantines the worker's equipment and the anchor", async ({
+  company,
+  openDevice,
+}) => {
   const unitId = company.addUnit().id;
   const worker = company.addWorker({ unitId });
   const anchor = company.addFallSystem({ unitId, name: 'North roof line' });
-  const [harness, rope] = [company.addItem({ unitId }), company.addItem({ unitId, product: PRODUCTS.rope })];
-  for (const { id } of [harness, rope]) company.enqueueMutation('item.assign', id, { workerId: worker.id });
+  const [harness, rope] = [
+    company.addItem({ unitId }),
+    company.addItem({ unitId, product: PRODUCTS.rope }),
+  ];
+  for (const { id } of [harness, rope])
+    company.enqueueMutation('item.assign', id, { workerId: worker.id });
   const device = await openDevice(company);
 
   await openSafetyForm(device, harness, 'quarantine', 'fallArrest');
@@ -24,9 +31,13 @@ test("a fall arrest quarantines the worker's equipment and the anchor", async ({
   expect((await company.listEvents(harness.id))[0]?.photoRef).toEqual(expect.any(String));
 });
 
-test('a recall entered offline quarantines its range and lists an incomparable serial', async ({ company, openDevice }) => {
+test('a recall entered offline quarantines its range and lists an incomparable serial', async ({
+  company,
+  openDevice,
+}) => {
   const fields = { unitId: company.addUnit().id, product: PRODUCTS.connector };
-  for (const serial of ['K-0098', 'K-0147', 'K-0148', '21A0007']) company.addItem({ ...fields, serial });
+  for (const serial of ['K-0098', 'K-0147', 'K-0148', '21A0007'])
+    company.addItem({ ...fields, serial });
   const device = await openDevice(company, { isOffline: true });
   await openFromMore(device, 'Recalls');
 
@@ -38,6 +49,8 @@ test('a recall entered offline quarantines its range and lists an incomparable s
 
   await expect.poll(() => company.listRecords('recalls')).toHaveLength(1);
   const items = await company.listRecords('items');
-  const quarantinedSerials = items.filter((item) => item.openDefects.length > 0).map((item) => item.serial);
+  const quarantinedSerials = items
+    .filter((item) => item.openDefects.length > 0)
+    .map((item) => item.serial);
   expect(quarantinedSerials.sort()).toEqual(['K-0098', 'K-0147']);
 });

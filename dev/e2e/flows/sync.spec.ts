@@ -8,7 +8,11 @@ for (const { decision, expectedNotes } of [
   { decision: 'keepMine', expectedNotes: 'From the second phone' },
   { decision: 'keepTheirs', expectedNotes: 'From the first phone' },
 ]) {
-  test(`two phones edit one item offline, and agree after ${decision}`, async ({ company, openDevice, signIn }) => {
+  test(`two phones edit one item offline, and agree after ${decision}`, async ({
+    company,
+    openDevice,
+    signIn,
+  }) => {
     const item = company.addItem({ unitId: company.addUnit().id });
     const inspector = await signIn(ACCOUNTS.inspector);
     await company.addMember(inspector, 'inspector');
@@ -37,7 +41,10 @@ for (const { decision, expectedNotes } of [
   });
 }
 
-test('one rejected change never blocks the rest, and can be corrected', async ({ company, openDevice }) => {
+test('one rejected change never blocks the rest, and can be corrected', async ({
+  company,
+  openDevice,
+}) => {
   const unitId = company.addUnit().id;
   const [renamedItem, otherItem] = [company.addItem({ unitId }), company.addItem({ unitId })];
   const device = await openDevice(company, { isOffline: true });
@@ -47,17 +54,25 @@ test('one rejected change never blocks the rest, and can be corrected', async ({
   await company.flush();
 
   await device.setOffline(false);
-  await expect.poll(() => company.getRecord('items', otherItem.id)).toMatchObject({ notes: 'Still sent' });
+  await expect
+    .poll(() => company.getRecord('items', otherItem.id))
+    .toMatchObject({ notes: 'Still sent' });
 
   await openSync(device);
   await openChange(device, 'item.update');
   await device.press(matchPart(t('sync:edit.hint')));
   await device.fill(t('history:field.serial'), 'FREE-1');
   await device.press(t('sync:edit.submit'));
-  await expect.poll(() => company.getRecord('items', renamedItem.id)).toMatchObject({ serial: 'FREE-1' });
+  await expect
+    .poll(() => company.getRecord('items', renamedItem.id))
+    .toMatchObject({ serial: 'FREE-1' });
 });
 
-test('a removed inspector still opens the report of unsent work', async ({ company, openDevice, signIn }) => {
+test('a removed inspector still opens the report of unsent work', async ({
+  company,
+  openDevice,
+  signIn,
+}) => {
   const item = company.addItem({ unitId: company.addUnit().id });
   const inspector = await signIn(ACCOUNTS.inspector);
   const membership = await company.addMember(inspector, 'inspector');

@@ -26,7 +26,8 @@ test('recalls', async ({ company, openDevice }) => {
   const product = PRODUCTS.connector;
   const heldItem = company.addItem({ unitId, product, serial: 'K-0131' });
   company.enqueueMutation('item.assign', heldItem.id, { workerId: worker.id });
-  for (const serial of ['K-0098', 'K-0099', '21A0007']) company.addItem({ unitId, product, serial });
+  for (const serial of ['K-0098', 'K-0099', '21A0007'])
+    company.addItem({ unitId, product, serial });
   const device = await openDevice(company);
   await openFromMore(device, 'Recalls');
   await device.captureScreen('recalls/empty');

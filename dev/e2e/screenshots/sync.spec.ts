@@ -16,7 +16,11 @@ test('sync', async ({ company, openDevice }) => {
   await device.setOffline(true);
   await editItem(device, item, { batchNumber: '2611-A', notes: 'Left leg loop is fading.' });
   await openNewItemForm(device);
-  await fillItemForm(device, { manufacturer: item.manufacturer, model: item.model, serial: 'HS-7' });
+  await fillItemForm(device, {
+    manufacturer: item.manufacturer,
+    model: item.model,
+    serial: 'HS-7',
+  });
   await device.press(t('common:actions.save'));
   await goBack();
   await editItem(device, { serial: 'HS-7' }, { notes: 'Spare for visitors.' });
@@ -51,7 +55,9 @@ test('sync', async ({ company, openDevice }) => {
 test('activity', async ({ demo, openDevice }) => {
   const device = await openDevice(demo.company);
   await openFromMore(device, 'Activity');
-  await expect(device.getButton(matchPart(t('activity:open', { label: '' }))).first()).toBeVisible();
+  await expect(
+    device.getButton(matchPart(t('activity:open', { label: '' }))).first(),
+  ).toBeVisible();
   await device.captureScreen('activity/list');
 
   await device.press(t('history:kind.inspected'));

@@ -4,8 +4,8 @@ import { Header, Notice, Screen, SectionLabel } from '@/components/ui';
 import { useCompanyViews } from '@/hooks/data';
 import { useChangeActions } from '@/hooks/sync/useChangeActions';
 import { useChangeTextContext } from '@/hooks/sync/useChangeTextContext';
-import { listChangeFields } from '@/lib/sync/changeFields';
-import type { WaitingChange } from '@/lib/sync/waitingChanges';
+import { listChangeFields } from '@/sync/changes/changeFields';
+import type { WaitingChange } from '@/sync/changes/waitingChanges';
 import { isFailedEntry } from '@/sync/outbox/types';
 
 import { ChangeActionBar } from './ChangeActionBar';

@@ -5,9 +5,9 @@ import { WorkerField } from '@/components/safety/WorkerField';
 import { ActionBar, Button, DateField, Header, Screen, TextField } from '@/components/ui';
 import { useChangeForm } from '@/hooks/sync/useChangeForm';
 import { useChangeTextContext } from '@/hooks/sync/useChangeTextContext';
-import { getFieldLabel } from '@/lib/sync/changeFields';
-import { listEditableFields, type EditableField } from '@/lib/sync/changeForm';
-import { describeChange } from '@/lib/sync/changeText';
+import { getFieldLabel } from '@/sync/changes/changeFields';
+import { listEditableFields, type EditableField } from '@/sync/changes/changeForm';
+import { describeChange } from '@/sync/changes/changeText';
 import type { OutboxEntry } from '@/sync/outbox/types';
 
 import { RejectionNotice } from './RejectionNotice';

@@ -1,6 +1,6 @@
 import { PhotoView } from '@/components/equipment/PhotoView';
 import { Row, RowGroup } from '@/components/ui';
-import type { ChangeField } from '@/lib/sync/changeFields';
+import type { ChangeField } from '@/sync/changes/changeFields';
 
 /** A longer value would be squeezed beside its label, so it goes underneath. */
 const MAX_INLINE_VALUE_LENGTH = 28;

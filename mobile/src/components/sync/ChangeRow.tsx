@@ -4,8 +4,8 @@ import { Icon, ListRow, Thumbnail } from '@/components/ui';
 import { useSignedInSession } from '@/hooks/data';
 import { useChangeTextContext } from '@/hooks/sync/useChangeTextContext';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
-import { describeChange } from '@/lib/sync/changeText';
-import type { WaitingChange } from '@/lib/sync/waitingChanges';
+import { describeChange } from '@/sync/changes/changeText';
+import type { WaitingChange } from '@/sync/changes/waitingChanges';
 
 import { getChangeIcon, STATE_APPEARANCES } from './changeAppearance';
 

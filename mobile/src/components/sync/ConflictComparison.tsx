@@ -5,7 +5,7 @@ import type { VersionedRecord } from '@/api/types';
 import { PhotoView } from '@/components/equipment/PhotoView';
 import { Card, Notice, SectionLabel, Text } from '@/components/ui';
 import { useChangeTextContext } from '@/hooks/sync/useChangeTextContext';
-import { compareCopies, type FieldText } from '@/lib/sync/changeFields';
+import { compareCopies, type FieldText } from '@/sync/changes/changeFields';
 import type { OutboxEntry } from '@/sync/outbox/types';
 
 import { ChangeFieldList } from './ChangeFieldList';

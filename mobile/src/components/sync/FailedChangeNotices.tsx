@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
 import { useWaitingEntries } from '@/hooks/data';
-import { isChangeOfRecord } from '@/lib/sync/waitingChanges';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { isChangeOfRecord } from '@/sync/changes/waitingChanges';
 import { isFailedEntry } from '@/sync/outbox/types';
 
 import { STATE_APPEARANCES } from './changeAppearance';

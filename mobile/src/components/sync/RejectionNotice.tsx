@@ -4,7 +4,7 @@ import type { ServerFailure } from '@/api/ApiError';
 import { Notice } from '@/components/ui';
 import { useChangeTextContext } from '@/hooks/sync/useChangeTextContext';
 import { getRefusalMessage } from '@/lib/refusal';
-import { getFieldLabel } from '@/lib/sync/changeFields';
+import { getFieldLabel } from '@/sync/changes/changeFields';
 
 interface RejectionNoticeProps {
   companyId: string;

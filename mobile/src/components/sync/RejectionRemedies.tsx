@@ -6,10 +6,10 @@ import { Notice, Row, RowGroup } from '@/components/ui';
 import { RejectedWorkwearSheet } from '@/components/workwear/RejectedWorkwearSheet';
 import { useCompanyId } from '@/hooks/data';
 import type { ChangeActions } from '@/hooks/sync/useChangeActions';
-import { listEditableFields } from '@/lib/sync/changeForm';
 import { isRejectedWorkwear } from '@/lib/workwear/rejectedWorkwear';
 import { useSwitchCompany } from '@/navigation/companySwitch';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { listEditableFields } from '@/sync/changes/changeForm';
 import type { OutboxEntry } from '@/sync/outbox/types';
 
 interface RejectionRemediesProps {

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Icon, Notice, SummaryCard, SummaryFacts, Text, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/tokens';
 import { useSyncStatus } from '@/hooks/data';
+import { getSyncSummaryState, type SyncSummaryState } from '@/hooks/sync/syncSummary';
 import { useFormats } from '@/i18n/useFormats';
-import { getSyncSummaryState, type SyncSummaryState } from '@/lib/sync/syncSummary';
 
 const APPEARANCES: Record<SyncSummaryState, { icon: IconName; tone: Tone }> = {
   needsDecision: { icon: 'alert-circle-outline', tone: 'danger' },

@@ -1,7 +1,7 @@
 import type { Mutation } from '@/api/types';
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/constants/tokens';
-import type { ChangeState } from '@/lib/sync/waitingChanges';
+import type { ChangeState } from '@/sync/changes/waitingChanges';
 
 export const STATE_APPEARANCES: Record<ChangeState, { icon: IconName; tone: Tone }> = {
   conflict: { icon: 'git-compare', tone: 'danger' },

@@ -4,14 +4,19 @@ import type { EventKind } from '@/api/types';
 import { useCompanyView, useEvents, useUser } from '@/hooks/data';
 import { useMemberships } from '@/hooks/members/useMemberships';
 import { useFormats } from '@/i18n/useFormats';
-import {
-  ActivityFilterForm,
-  groupEventsByDate,
-  listUserOptions,
-  toEventFilter,
-} from '@/lib/activity/activity';
+import { ActivityFilterForm, groupEventsByDate, listUserOptions } from '@/lib/activity/activity';
+import type { EventFilter } from '@/sync/view/localHistory';
 
 const NO_FILTERS = { ...new ActivityFilterForm() };
+
+function toEventFilter(kind: EventKind | null, filters: ActivityFilterForm): EventFilter {
+  return {
+    kind: kind ?? undefined,
+    userId: filters.userId ?? undefined,
+    fromOn: filters.fromOn ?? undefined,
+    toOn: filters.toOn ?? undefined,
+  };
+}
 
 export function useActivity() {
   const { formatDate, getInstantDate } = useFormats();
@@ -22,6 +27,7 @@ export function useActivity() {
   const [filters, setFilters] = useState(NO_FILTERS);
   const history = useEvents(toEventFilter(kind, filters));
   const { events } = history;
+  const { events: unfilteredEvents } = useEvents({});
 
   const sections = useMemo(
     () =>
@@ -35,7 +41,7 @@ export function useActivity() {
 
   // Only an admin may list the members, and that list lacks former ones, so the loaded events add their authors.
   const userOptions = listUserOptions([
-    ...[...useEvents({}).events, ...events].map(({ userId, actorName }) => ({
+    ...[...unfilteredEvents, ...events].map(({ userId, actorName }) => ({
       userId,
       name: actorName,
     })),

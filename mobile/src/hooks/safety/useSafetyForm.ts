@@ -7,7 +7,6 @@ import { useCompanyRecords, useEnqueue } from '@/hooks/data';
 import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
 import { createFormResolver } from '@/lib/forms/formRules';
 import {
-  buildSafetyMutations,
   createSafetyFormValues,
   listInvolvedTargets,
   SafetyForm,
@@ -15,6 +14,8 @@ import {
 } from '@/lib/safety/safetyForm';
 import type { Target } from '@/lib/targets';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+
+import { buildSafetyMutations } from './safetyMutations';
 
 export function useSafetyForm(action: SafetyAction, target: Target) {
   const { t } = useTranslation('safety');

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/components/feedback/useAction';
 import { useConfirm, useToast } from '@/components/ui';
 import { useResolutions, useWaitingEntries } from '@/hooks/data';
-import { countDependentChanges, isSafetyRestriction } from '@/lib/sync/waitingChanges';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { countDependentChanges, isSafetyRestriction } from '@/sync/changes/waitingChanges';
 import type { OutboxEntry } from '@/sync/outbox/types';
 
 /** These drop or move work, so the user confirms them. */

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormSubmit } from '@/components/feedback/useAction';
 import { useDiscardGuard, useToast } from '@/components/ui';
 import { useResolutions } from '@/hooks/data';
-import { toChangeFormValues, toEditedPayload, type ChangeForm } from '@/lib/sync/changeForm';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { toChangeFormValues, toEditedPayload, type ChangeForm } from '@/sync/changes/changeForm';
 import type { OutboxEntry } from '@/sync/outbox/types';
 
 export function useChangeForm({ mutation }: OutboxEntry) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCompanyViews } from '@/hooks/data';
 import { useFormats } from '@/i18n/useFormats';
 import { createCompanyRecords } from '@/lib/companyRecords';
-import type { ChangeTextContext } from '@/lib/sync/changeFields';
+import type { ChangeTextContext } from '@/sync/changes/changeFields';
 
 const NO_RECORDS = createCompanyRecords({});
 

@@ -5,7 +5,7 @@ import { useFailureDialog } from '@/hooks/equipment/useFailureDialog';
 import { useOpenPdf } from '@/hooks/equipment/useOpenPdf';
 import { getReportName, getReportPdf } from '@/hooks/inspection/reportPdf';
 import { useGeneratedPdf } from '@/hooks/pdf/useGeneratedPdf';
-import { buildUnsentInspection } from '@/lib/sync/unsentInspection';
+import { buildUnsentInspection } from '@/sync/changes/unsentInspection';
 import type { OutboxEntry } from '@/sync/outbox/types';
 
 interface SignedDocument {

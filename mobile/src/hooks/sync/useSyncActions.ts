@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/components/feedback/useAction';
 import { useActionMenu, useConfirm, useToast } from '@/components/ui';
 import { useResolutions, useWaitingEntries, useWaitingUploads } from '@/hooks/data';
-import { isSafetyRestriction } from '@/lib/sync/waitingChanges';
+import { isSafetyRestriction } from '@/sync/changes/waitingChanges';
 import type { Upload } from '@/sync/files/uploadQueue';
 
 /** The decisions on refused files, and on all refused work at once, such as after a membership has ended. */

@@ -2,7 +2,6 @@ import type { EventKind, HistoryEvent } from '@/api/types';
 import type { CalendarDate } from '@/lib/calendarDate';
 import { Rule, toFieldError } from '@/lib/forms/formRules';
 import { sortByText } from '@/lib/text';
-import type { EventFilter } from '@/sync/view/localHistory';
 
 /** In the order of the filter chips: the safety record first. */
 export const EVENT_KINDS: readonly EventKind[] = [
@@ -31,15 +30,6 @@ export class ActivityFilterForm {
     toFieldError(fromOn && toOn && toOn < fromOn ? 'reversedRange' : undefined),
   )
   toOn: CalendarDate | null = null;
-}
-
-export function toEventFilter(kind: EventKind | null, filters: ActivityFilterForm): EventFilter {
-  return {
-    kind: kind ?? undefined,
-    userId: filters.userId ?? undefined,
-    fromOn: filters.fromOn ?? undefined,
-    toOn: filters.toOn ?? undefined,
-  };
 }
 
 /** Keeps the order of `events`. `getDate` gives the calendar date of an instant. */

@@ -1,23 +1,26 @@
 import type { QuarantineReason, RetireReason, ServiceReason } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
-import { OptionalText, Rule, toOptionalText } from '@/lib/forms/formRules';
+import { OptionalText, Rule } from '@/lib/forms/formRules';
 import type { Target } from '@/lib/targets';
 import { isBlank } from '@/lib/text';
-import type { MutationInput } from '@/sync/enqueue';
 
 import { listFallTargets, type FallSelection } from './fallEquipment';
 
 export type SafetyAction = 'quarantine' | 'retire' | 'service';
 export type SafetyReason = QuarantineReason | RetireReason | ServiceReason;
 
-const QUARANTINE_REASONS: readonly QuarantineReason[] = [
+export const QUARANTINE_REASONS: readonly QuarantineReason[] = [
   'damage',
   'fallArrest',
   'recall',
   'missing',
 ];
-const RETIRE_REASONS: readonly RetireReason[] = ['endOfLife', ...QUARANTINE_REASONS, 'other'];
-const SERVICE_REASONS: readonly ServiceReason[] = ['repair', 'manufacturerService', 'wash'];
+export const RETIRE_REASONS: readonly RetireReason[] = [
+  'endOfLife',
+  ...QUARANTINE_REASONS,
+  'other',
+];
+export const SERVICE_REASONS: readonly ServiceReason[] = ['repair', 'manufacturerService', 'wash'];
 
 /** The values and rules of the quarantine, retire and service forms. */
 export class SafetyForm implements FallSelection {
@@ -57,38 +60,6 @@ export function listReasons(action: SafetyAction, target: Target): readonly Safe
   return SERVICE_REASONS.filter((reason) => isGarment || reason !== 'wash');
 }
 
-function narrowReason<Reason>(reasons: readonly Reason[], value: unknown): Reason {
-  const reason = reasons.find((candidate) => candidate === value);
-  if (!reason) throw new Error(`reason must be one of ${reasons.join(', ')}, got ${value}`);
-  return reason;
-}
-
-function buildQuarantine({ targetType, record }: Target, values: SafetyForm): MutationInput {
-  const payload = {
-    reason: narrowReason(QUARANTINE_REASONS, values.reason),
-    note: toOptionalText(values.note),
-    photoRef: values.photoRef,
-  };
-  const recordId = record.id;
-  return targetType === 'kit'
-    ? { type: 'kit.quarantine', recordId, payload: { ...payload, memberIds: record.memberIds } }
-    : { type: `${targetType}.quarantine`, recordId, payload };
-}
-
-function buildMutation(action: SafetyAction, target: Target, values: SafetyForm): MutationInput {
-  if (action === 'quarantine') return buildQuarantine(target, values);
-  const { targetType, record } = target;
-  if (targetType === 'kit') throw new Error(`action must be quarantine for a kit, got ${action}`);
-  const recordId = record.id;
-  const note = toOptionalText(values.note);
-  if (action === 'retire') {
-    const reason = narrowReason(RETIRE_REASONS, values.reason);
-    return { type: `${targetType}.retire`, recordId, payload: { reason, note } };
-  }
-  const reason = narrowReason(SERVICE_REASONS, values.reason);
-  return { type: `${targetType}.service`, recordId, payload: { reason, note } };
-}
-
 /** The other equipment that saving the form quarantines. Only a fall has any. */
 export function listInvolvedTargets(
   records: CompanyRecords,
@@ -99,17 +70,4 @@ export function listInvolvedTargets(
   return listFallTargets(records, target, values).filter(
     ({ record }) => !values.excludedIds.includes(record.id),
   );
-}
-
-/** The action on `target`, then one quarantine for each other record that was involved in a fall. */
-export function buildSafetyMutations(
-  records: CompanyRecords,
-  action: SafetyAction,
-  target: Target,
-  values: SafetyForm,
-): MutationInput[] {
-  return [
-    buildMutation(action, target, values),
-    ...listInvolvedTargets(records, target, values).map((other) => buildQuarantine(other, values)),
-  ];
 }

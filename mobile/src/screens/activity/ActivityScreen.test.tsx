@@ -15,7 +15,9 @@ function renderCompany(options) {
     records: { items: [deletedItem, damagedItem] },
     prepare({ server }) {
       const { userId } = server.seedMember({ role: 'inspector' });
-      server.applyMutations([{ type: 'item.delete', recordId: deletedItem.id, baseVersion: 1, payload: {} }]);
+      server.applyMutations([
+        { type: 'item.delete', recordId: deletedItem.id, baseVersion: 1, payload: {} },
+      ]);
       server.applyMutations(
         [{ type: 'item.quarantine', recordId: damagedItem.id, payload: { reason: 'damage' } }],
         { userId },

@@ -97,7 +97,11 @@ test('an item that is added later with an incomparable serial is listed for a ma
   const environment = await openRecall([]);
 
   await syncRemoteChanges(environment, [
-    { type: 'item.create', recordId: createTestId(), payload: buildItemCreatePayload({ serial: '23B0099' }) },
+    {
+      type: 'item.create',
+      recordId: createTestId(),
+      payload: buildItemCreatePayload({ serial: '23B0099' }),
+    },
   ]);
 
   expect(await screen.findByText('Check by hand · 1')).toBeVisible();

@@ -1,6 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildDefect, buildFallSystem, buildItem, buildKit, buildWorker } from '../../../test/builders';
+import {
+  buildDefect,
+  buildFallSystem,
+  buildItem,
+  buildKit,
+  buildWorker,
+} from '../../../test/builders';
 import { pressControl } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, setOnline } from '../../../test/renderApp';
 import { fillField, pressButton, selectOption } from '../../../test/userActions';
@@ -26,7 +32,9 @@ describe('quarantine', () => {
     await pressButton('Quarantine now');
 
     await waitForEvent(server, 'quarantined');
-    expect(getItem(server, item).openDefects).toMatchObject([{ kind: 'damage', note: 'Cut at the eye' }]);
+    expect(getItem(server, item).openDefects).toMatchObject([
+      { kind: 'damage', note: 'Cut at the eye' },
+    ]);
   });
 
   test('uploads the photo', async () => {
@@ -59,7 +67,9 @@ describe('quarantine', () => {
     await selectOption(/^Damaged/);
     await pressButton('Quarantine now');
 
-    server.applyMutations([{ type: 'kit.removeMember', recordId: kit.id, payload: { itemId: member.id } }]);
+    server.applyMutations([
+      { type: 'kit.removeMember', recordId: kit.id, payload: { itemId: member.id } },
+    ]);
     await setOnline(environment, true);
 
     await waitFor(() => expect(listDefectKinds(getItem(server, member))).toEqual(['damage']));
@@ -113,7 +123,9 @@ describe('after a fall arrest', () => {
     await pressButton('Quarantine now');
 
     await waitFor(() =>
-      expect(listDefectKinds(server.getRecords().fallSystems.get(anchor.id))).toEqual(['fallArrest']),
+      expect(listDefectKinds(server.getRecords().fallSystems.get(anchor.id))).toEqual([
+        'fallArrest',
+      ]),
     );
   });
 

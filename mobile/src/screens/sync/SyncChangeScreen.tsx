@@ -1,8 +1,8 @@
 import { ChangeDetail } from '@/components/sync/ChangeDetail';
 import { ChangeGoneScreen } from '@/components/sync/ChangeGoneScreen';
 import { FileCompanyContext, useWaitingEntries } from '@/hooks/data';
-import { listWaitingChanges } from '@/lib/sync/waitingChanges';
 import type { RootScreenProps } from '@/navigation/types';
+import { listWaitingChanges } from '@/sync/changes/waitingChanges';
 
 export function SyncChangeScreen({ route }: RootScreenProps<'SyncChange'>) {
   const change = listWaitingChanges(useWaitingEntries()).find(

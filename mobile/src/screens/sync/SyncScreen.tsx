@@ -17,8 +17,8 @@ import {
 import { useRefresh, useWaitingEntries } from '@/hooks/data';
 import { useSyncActions } from '@/hooks/sync/useSyncActions';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
-import { listWaitingChanges, type WaitingChange } from '@/lib/sync/waitingChanges';
 import type { RootScreenProps } from '@/navigation/types';
+import { listWaitingChanges, type WaitingChange } from '@/sync/changes/waitingChanges';
 import type { Upload } from '@/sync/files/uploadQueue';
 import { isFailedEntry } from '@/sync/outbox/types';
 

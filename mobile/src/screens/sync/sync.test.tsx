@@ -175,7 +175,9 @@ describe('a rejected change', () => {
     await pressButton(/^Use the existing item/);
     await pressButton('Yes, move my work');
 
-    await waitFor(() => expect(getServerItem(server, { id: existingId }).openDefects).toHaveLength(1));
+    await waitFor(() =>
+      expect(getServerItem(server, { id: existingId }).openDefects).toHaveLength(1),
+    );
   });
 
   test('"Edit" sends the corrected change', async () => {
@@ -187,7 +189,9 @@ describe('a rejected change', () => {
     await pressButton('Save and send again');
 
     await waitFor(() =>
-      expect(server.getRecords().items.toArray()).toContainEqual(expect.objectContaining({ serial: 'H-10' })),
+      expect(server.getRecords().items.toArray()).toContainEqual(
+        expect.objectContaining({ serial: 'H-10' }),
+      ),
     );
   });
 
@@ -227,7 +231,9 @@ describe('a rejected change', () => {
 
   test('is accepted by "Try again" once its cause is gone', async () => {
     const { server } = await registerDuplicate();
-    server.applyMutations([{ type: 'item.delete', recordId: existingId, baseVersion: 1, payload: {} }]);
+    server.applyMutations([
+      { type: 'item.delete', recordId: existingId, baseVersion: 1, payload: {} },
+    ]);
     await pressButton(/^Item registered/);
 
     await pressButton('Try again');

@@ -7,7 +7,8 @@ import type { CompanyRecords } from '@/lib/companyRecords';
 import { formatFieldValue, type HistoryTranslator } from '@/lib/history/eventText';
 import { getItemLabel } from '@/lib/targets';
 import { getGarmentLabel } from '@/lib/workwear';
-import { pickChangedFields } from '@/sync/reducers/recordWrites';
+
+import { pickChangedFields } from '../reducers/recordWrites';
 
 /** What is needed to put a change into the user's words. */
 export interface ChangeTextContext {

@@ -1,8 +1,9 @@
 import type { InspectionDetail, SyncScope, User } from '@/api/types';
 import { createCompanyRecords } from '@/lib/companyRecords';
-import type { OutboxEntry } from '@/sync/outbox/types';
-import { getPendingInspections } from '@/sync/reducers';
-import { buildMutationContext } from '@/sync/view/companyView';
+
+import type { OutboxEntry } from '../outbox/types';
+import { getPendingInspections } from '../reducers';
+import { buildMutationContext } from '../view/companyView';
 
 /** Reading an inspection checks no permission, so any scope will do. */
 const ANY_SCOPE: SyncScope = {

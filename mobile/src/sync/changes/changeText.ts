@@ -1,8 +1,8 @@
 import { getCategoryName } from '@/lib/categories';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
 import { getModelName } from '@/lib/targets';
-import type { OutboxEntry } from '@/sync/outbox/types';
 
+import type { OutboxEntry } from '../outbox/types';
 import { listChangeFields, type ChangeTextContext } from './changeFields';
 
 /** The fields whose values tell one action on a record from another. */

@@ -1,6 +1,7 @@
 import type { Mutation } from '@/api/types';
-import { selectSendableEntries } from '@/sync/outbox/dependencies';
-import { isFailedEntry, type OutboxEntry } from '@/sync/outbox/types';
+
+import { selectSendableEntries } from '../outbox/dependencies';
+import { isFailedEntry, type OutboxEntry } from '../outbox/types';
 
 /** `blocked`: pending, but held back until the user decides on an earlier change to the same record. */
 export type ChangeState = 'conflict' | 'rejected' | 'blocked' | 'pending';
