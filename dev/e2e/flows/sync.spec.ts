@@ -47,10 +47,11 @@ test('one rejected change never blocks the rest, and can be corrected', async ({
 }) => {
   const unitId = company.addUnit().id;
   const [renamedItem, otherItem] = [company.addItem({ unitId }), company.addItem({ unitId })];
+  const takenSerial = `${renamedItem.serial}B`;
   const device = await openDevice(company, { isOffline: true });
-  await editItem(device, renamedItem, { serial: 'TAKEN-1' });
+  await editItem(device, renamedItem, { serial: takenSerial });
   await editItem(device, otherItem, { notes: 'Still sent' });
-  company.addItem({ unitId, serial: 'TAKEN-1' });
+  company.addItem({ unitId, serial: takenSerial });
   await company.flush();
 
   await device.setOffline(false);

@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import { useCompanyRecords } from '@/hooks/data';
 import { useSafetyForm } from '@/hooks/safety/useSafetyForm';
+import { joinDetails } from '@/lib/equipment/targetDisplay';
 import { findKitMembers } from '@/lib/lookups';
 import { listConsequences } from '@/lib/safety/consequences';
 import { listReasons, type SafetyAction } from '@/lib/safety/safetyForm';
@@ -38,13 +39,22 @@ export function SafetyEditor({ action, target }: { action: SafetyAction; target:
   const { control, formState } = form;
   const members = target.targetType === 'kit' ? findKitMembers(records, target.record) : [];
   const isService = action === 'service';
+  const isFall = selection.reason === 'fallArrest';
+  const hasAnchor =
+    target.targetType === 'fallSystem' ||
+    selection.anchorId !== null ||
+    selection.addedIds.length > 0;
+  const caption = joinDetails(
+    involvedCount > 0 && t('fall.summary', { count: involvedCount }),
+    isFall && !hasAnchor && t('fall.anchorReminder'),
+  );
   return (
     <Screen
       header={<Header leading="close" title={t(`${action}.title`)} />}
       footer={
         <ActionBar
           errorMessage={formState.errors.reason ? t('errors.reasonRequired') : errorMessage}
-          caption={involvedCount > 0 ? t('fall.summary', { count: involvedCount }) : undefined}
+          caption={caption}
         >
           <Button
             variant={isService ? 'primary' : 'danger'}
@@ -66,6 +76,7 @@ export function SafetyEditor({ action, target }: { action: SafetyAction; target:
         label={t(`${action}.reasonLabel`)}
         reasons={listReasons(action, target)}
       />
+      {isFall && <FallEquipmentFields form={form} target={target} selection={selection} />}
       <TextField
         control={control}
         name="note"
@@ -79,9 +90,6 @@ export function SafetyEditor({ action, target }: { action: SafetyAction; target:
       {members.map((record) => (
         <TargetRow key={record.id} target={{ targetType: 'item', record }} onPress={null} />
       ))}
-      {selection.reason === 'fallArrest' && (
-        <FallEquipmentFields form={form} target={target} selection={selection} />
-      )}
     </Screen>
   );
 }
