@@ -1,6 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildItem, buildItemCreatePayload, createTestId } from '../../../test/builders';
+import {
+  buildItem,
+  buildItemCreatePayload,
+  createTestId,
+  TEST_USER_ID,
+} from '../../../test/builders';
 import { createApiError } from '../../../test/fakeApi';
 import { passRemaining, signAndSave } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, restartApp, setOnline } from '../../../test/renderApp';
@@ -282,7 +287,7 @@ describe('after the last membership has ended', () => {
       await quarantineItem(otherItem);
       await editNotes('Mine');
     });
-    server.changeMembership({ status: 'active' });
+    server.seedMember({ id: TEST_USER_ID, role: 'admin' });
 
     await pressButton('More actions');
     await pressButton('Try again');
