@@ -6,6 +6,8 @@ import { useToday } from '@/hooks/data';
 import { ActivityFilterForm } from '@/lib/activity/activity';
 import { createFormResolver } from '@/lib/forms/formRules';
 
+const DATE_FIELDS = ['fromOn', 'toOn'] as const;
+
 interface ActivityFilterSheetProps {
   filters: ActivityFilterForm;
   userOptions: readonly { value: string; label: string }[];
@@ -62,7 +64,7 @@ export function ActivityFilterSheet({
         options={userOptions}
         isOptional
       />
-      {(['fromOn', 'toOn'] as const).map((name) => (
+      {DATE_FIELDS.map((name) => (
         <DateField
           key={name}
           control={control}

@@ -9,6 +9,8 @@ import type { RecallForm } from '@/lib/recalls/recallForm';
 import { getModelName } from '@/lib/targets';
 import { sortByText } from '@/lib/text';
 
+const MODEL_FIELDS = ['manufacturer', 'model'] as const;
+
 /** A recall matches by exact name, so the company's own spellings are offered before typing. */
 export function RecallModelFields({ form }: { form: UseFormReturn<RecallForm> }) {
   const { t } = useTranslation(['safety', 'items']);
@@ -29,7 +31,7 @@ export function RecallModelFields({ form }: { form: UseFormReturn<RecallForm> })
   function copyModel(itemId: string) {
     const item = records.items.get(itemId);
     if (!item) return;
-    for (const name of ['manufacturer', 'model'] as const)
+    for (const name of MODEL_FIELDS)
       form.setValue(name, item[name], { shouldDirty: true, shouldValidate: true });
   }
 
@@ -43,7 +45,7 @@ export function RecallModelFields({ form }: { form: UseFormReturn<RecallForm> })
           onPress={() => setIsOpen(true)}
         />
       )}
-      {(['manufacturer', 'model'] as const).map((name) => (
+      {MODEL_FIELDS.map((name) => (
         <TextField
           key={name}
           control={form.control}

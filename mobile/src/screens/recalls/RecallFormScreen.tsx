@@ -18,6 +18,8 @@ import { useRole } from '@/hooks/data';
 import { useRecallForm } from '@/hooks/recalls/useRecallForm';
 import { canCreateRecall } from '@/lib/permissions';
 
+const SERIAL_FIELDS = ['serialFrom', 'serialTo'] as const;
+
 export function RecallFormScreen() {
   const { t } = useTranslation('safety');
   const { form, reviewedRecall, openReview, closeReview, submit, isSubmitting, errorMessage } =
@@ -46,7 +48,7 @@ export function RecallFormScreen() {
         <RecallModelFields form={form} />
         <SectionLabel label={t('recall.form.ranges')} />
         <Text variant="secondary">{t('recall.form.rangesHint')}</Text>
-        {(['serialFrom', 'serialTo'] as const).map((name) => (
+        {SERIAL_FIELDS.map((name) => (
           <TextField
             key={name}
             control={control}
