@@ -7,7 +7,7 @@ import {
   TEST_USER_ID,
 } from '../../../test/builders';
 import { createApiError } from '../../../test/fakeApi';
-import { passRemaining, signAndSave } from '../../../test/inspectionSteps';
+import { passRemaining, signAndSave, tapTag } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, restartApp, setOnline } from '../../../test/renderApp';
 import { fillField, pressButton, selectOption } from '../../../test/userActions';
 
@@ -115,6 +115,24 @@ describe('a conflict', () => {
     await openChange(/^Item edited/);
 
     expect(await screen.findByText(/either choice gives the same result/)).toBeVisible();
+  });
+
+  test('over a deletion deletes the item after "Keep mine"', async () => {
+    const environment = await renderOffline();
+    const { server } = environment;
+    await navigateTo('ItemDetail', { itemId: item.id });
+    await pressButton('More actions');
+    await pressButton('Delete');
+    await pressButton(/^Delete/);
+    server.applyMutations([
+      { type: 'item.update', recordId: item.id, baseVersion: 1, payload: { notes: 'Theirs' } },
+    ]);
+    await setOnline(environment, true);
+    await openChange(/^Item deleted.*Conflict/);
+
+    await pressButton('Keep mine');
+
+    await waitFor(() => expect(getServerItem(server, item)).toBeUndefined());
   });
 
   test("is marked on the item's detail, which links to the choice", async () => {
@@ -246,6 +264,26 @@ describe('a rejected change', () => {
     expect(await screen.findByText('Everything is synced')).toBeVisible();
     expect(server.getRecords().items.size).toBe(3);
   });
+});
+
+test('"Move the tag here" takes a tag that a colleague bound first', async () => {
+  const environment = await renderOffline();
+  const { server } = environment;
+  const tagUid = '04A1B2C3D4E5F6';
+  await navigateTo('ItemDetail', { itemId: item.id });
+  await pressButton('More actions');
+  await pressButton(/^Bind tag/);
+  await tapTag(environment, tagUid);
+  server.applyMutations([
+    { type: 'tag.bind', recordId: otherItem.id, payload: { targetType: 'item', tagUid } },
+  ]);
+  await setOnline(environment, true);
+  await openChange(/^Tag bound.*Refused/);
+
+  await pressButton('Move the tag here');
+  await pressButton('Move the tag');
+
+  await waitFor(() => expect(getServerItem(server, item).tagUid).toBe(tagUid));
 });
 
 describe('after the last membership has ended', () => {
