@@ -87,16 +87,22 @@ func (c *Client) SendJSON(method, path string, body any) *Response {
 // Upload sends content to POST /files.
 func (c *Client) Upload(companyID, fileID string, content []byte) *Response {
 	c.t.Helper()
+	return c.postForm("/files", map[string]string{"companyId": companyID, "id": fileID}, content)
+}
+
+func (c *Client) postForm(path string, fields map[string]string, content []byte) *Response {
+	c.t.Helper()
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
-	require.NoError(c.t, form.WriteField("companyId", companyID))
-	require.NoError(c.t, form.WriteField("id", fileID))
+	for name, value := range fields {
+		require.NoError(c.t, form.WriteField(name, value))
+	}
 	part, err := form.CreateFormFile("file", "upload")
 	require.NoError(c.t, err)
 	_, err = part.Write(content)
 	require.NoError(c.t, err)
 	require.NoError(c.t, form.Close())
-	return c.Send(http.MethodPost, "/files", http.Header{"Content-Type": {form.FormDataContentType()}}, &body)
+	return c.Send(http.MethodPost, path, http.Header{"Content-Type": {form.FormDataContentType()}}, &body)
 }
 
 // Send sends a request with the given headers, which may be nil.

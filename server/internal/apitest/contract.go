@@ -10,6 +10,7 @@ import (
 	"github.com/getkin/kin-openapi/routers/legacy"
 
 	"holdfast/server/api"
+	"holdfast/server/internal/spreadsheet"
 )
 
 // LoadSpec returns the parsed openapi.yaml.
@@ -18,7 +19,7 @@ var LoadSpec = sync.OnceValues(func() (*openapi3.T, error) {
 })
 
 var loadRouter = sync.OnceValues(func() (routers.Router, error) {
-	for _, contentType := range []string{"image/jpeg", "image/png", "application/pdf"} {
+	for _, contentType := range []string{"image/jpeg", "image/png", "application/pdf", spreadsheet.ContentTypeXLSX} {
 		openapi3filter.RegisterBodyDecoder(contentType, openapi3filter.FileBodyDecoder)
 	}
 	spec, err := LoadSpec()

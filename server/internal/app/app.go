@@ -21,6 +21,7 @@ import (
 	"holdfast/server/internal/digest"
 	"holdfast/server/internal/files"
 	"holdfast/server/internal/httpserver"
+	"holdfast/server/internal/imports"
 	"holdfast/server/internal/jobs"
 	"holdfast/server/internal/mail"
 )
@@ -52,6 +53,10 @@ func New(ctx context.Context, settings config.Config, clock clockwork.Clock, log
 	if err != nil {
 		return nil, errors.Join(err, db.Close())
 	}
+	importService, err := imports.NewService(db, clock, settings.DataDir)
+	if err != nil {
+		return nil, errors.Join(err, db.Close())
+	}
 	authService := auth.NewService(db, clock, sender, logger, settings.JWTSecret)
 
 	router := httpserver.New(settings, logger)
@@ -64,10 +69,12 @@ func New(ctx context.Context, settings config.Config, clock clockwork.Clock, log
 	account.NewService(db, clock).RegisterRoutes(router)
 	companies.NewService(db, clock, sender, logger).RegisterRoutes(router)
 	fileService.RegisterRoutes(router)
+	importService.RegisterRoutes(router)
 	registerDomainRoutes(router, db, clock, logger)
 
 	scheduledJobs := []jobs.Job{
 		{Name: "cleanup", Interval: jobInterval, Run: authService.DeleteExpired},
+		{Name: "import-cleanup", Interval: jobInterval, Run: importService.DeleteExpired},
 		{Name: "digest", Interval: jobInterval, Run: digest.NewService(db, clock, sender).SendDue},
 	}
 	if settings.Backup.Dir != "" {

@@ -16,7 +16,7 @@ import (
 // unscopedOperations concern the caller alone and name no company, so no role applies.
 var unscopedOperations = []string{
 	"GET /health", "POST /auth/request-code", "POST /auth/verify", "POST /auth/refresh", "POST /auth/sign-out",
-	"GET /me", "PATCH /me", "DELETE /me", "POST /companies", "POST /memberships/join",
+	"GET /me", "PATCH /me", "DELETE /me", "POST /companies", "POST /memberships/join", "GET /import-template",
 }
 
 func prepareRequest(method, path string, body any) request {
@@ -25,6 +25,10 @@ func prepareRequest(method, path string, body any) request {
 
 func prepareGet(path string) request {
 	return prepareRequest(http.MethodGet, path, nil)
+}
+
+func (f *roleFixture) createImportPath() string {
+	return "/imports/" + f.PreviewImport(api.ImportKindWorkers, []byte("Full name,Unit\nAda Rossi,Dept A"), nil).ID
 }
 
 var endpointCases = []struct {
@@ -53,6 +57,33 @@ var endpointCases = []struct {
 	}},
 	{"POST /sync/push", "no mutations", members, func(f *roleFixture) request {
 		return prepareRequest(http.MethodPost, "/sync/push", object{"companyId": f.CompanyID, "mutations": []object{}})
+	}},
+	{"POST /imports", "items", members, func(f *roleFixture) request {
+		return func(device *apitest.Device) *apitest.Response {
+			return device.UploadImport(api.ImportKindItems, []byte("Serial,Model\n1,Oval"), nil)
+		}
+	}},
+	{"POST /imports", "workers", adminsAndManagers, func(f *roleFixture) request {
+		return func(device *apitest.Device) *apitest.Response {
+			return device.UploadImport(api.ImportKindWorkers, []byte("Full name\nAda Rossi"), nil)
+		}
+	}},
+	{"POST /imports", "default unit", branchReaders, func(f *roleFixture) request {
+		return func(device *apitest.Device) *apitest.Response {
+			return device.UploadImport(api.ImportKindItems, []byte("Serial,Model\n1,Oval"), object{"defaultUnitId": f.DepartmentAID})
+		}
+	}},
+	{"GET /imports/{id}", "of the admin", admins, func(f *roleFixture) request {
+		return prepareGet(f.createImportPath())
+	}},
+	{"PATCH /imports/{id}", "of the admin", admins, func(f *roleFixture) request {
+		return prepareRequest(http.MethodPatch, f.createImportPath(), object{})
+	}},
+	{"POST /imports/{id}/commit", "of the admin", admins, func(f *roleFixture) request {
+		return prepareRequest(http.MethodPost, f.createImportPath()+"/commit", nil)
+	}},
+	{"GET /imports/{id}/failed-rows", "of the admin", admins, func(f *roleFixture) request {
+		return prepareGet(f.createImportPath() + "/failed-rows")
 	}},
 	{"POST /files", "", members, func(f *roleFixture) request {
 		return func(device *apitest.Device) *apitest.Response {

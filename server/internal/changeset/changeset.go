@@ -4,6 +4,8 @@ package changeset
 import (
 	"encoding/json"
 	"fmt"
+	"slices"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,6 +13,17 @@ import (
 
 	"holdfast/server/api"
 	"holdfast/server/internal/instant"
+)
+
+// InsertBatchSize is the number of rows in one INSERT statement.
+const InsertBatchSize = 100
+
+const (
+	eventValuesSQL = `(?, ?, ?, ?, ?, nullif(?, ''), ?, ?, ?, ?, nullif(?, ''), nullif(?, ''), ?,
+		nullif(?, ''), nullif(?, ''), nullif(?, 0), nullif(?, ''), nullif(?, ''), nullif(?, ''))`
+	insertEventSQL = `INSERT INTO events (id, company_id, target_type, target_id, target_label, unit_id, kind, user_id,
+		at, received_at, detail, reason, changes, worker_id, worker_name, quantity, photo_ref, inspection_id, mutation_id)
+		VALUES ` + eventValuesSQL
 )
 
 // Changeset is one user's changes to one company in one transaction.
@@ -70,8 +83,37 @@ func (c *Changeset) AllocateSequence() int64 {
 	return c.lastSequence
 }
 
+// GetLastSequence returns the company's latest sequence number. It is unchanged only while no record changes.
+func (c *Changeset) GetLastSequence() int64 {
+	return c.lastSequence
+}
+
 // RecordEvent appends event to the history.
 func (c *Changeset) RecordEvent(event Event) error {
+	return c.RecordEvents([]Event{event})
+}
+
+// RecordEvents appends events to the history, in order, with few statements.
+func (c *Changeset) RecordEvents(events []Event) error {
+	receivedAt := instant.Format(c.Now)
+	for batch := range slices.Chunk(events, InsertBatchSize) {
+		var args []any
+		for _, event := range batch {
+			values, err := c.listEventValues(event, receivedAt)
+			if err != nil {
+				return err
+			}
+			args = append(args, values...)
+		}
+		if err := c.Tx.Exec(insertEventSQL+strings.Repeat(", "+eventValuesSQL, len(batch)-1), args...).Error; err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// listEventValues returns the arguments of eventValuesSQL.
+func (c *Changeset) listEventValues(event Event, receivedAt string) ([]any, error) {
 	if event.At.IsZero() {
 		event.At = c.Now
 	}
@@ -80,17 +122,15 @@ func (c *Changeset) RecordEvent(event Event) error {
 	}
 	changesJSON, err := json.Marshal(event.Changes)
 	if err != nil {
-		return fmt.Errorf("encode event changes: %w", err)
+		return nil, fmt.Errorf("encode event changes: %w", err)
 	}
 	id, err := uuid.NewV7()
 	if err != nil {
-		return err
+		return nil, err
 	}
-	return c.Tx.Exec(`INSERT INTO events (id, company_id, target_type, target_id, target_label, unit_id, kind, user_id,
-		at, received_at, detail, reason, changes, worker_id, worker_name, quantity, photo_ref, inspection_id, mutation_id)
-		VALUES (?, ?, ?, ?, ?, nullif(?, ''), ?, ?, ?, ?, nullif(?, ''), nullif(?, ''), ?,
-		nullif(?, ''), nullif(?, ''), nullif(?, 0), nullif(?, ''), nullif(?, ''), nullif(?, ''))`,
+	return []any{
 		id.String(), c.CompanyID, event.TargetType, event.TargetID, event.TargetLabel, event.UnitID, event.Kind, c.UserID,
-		instant.Format(event.At), instant.Format(c.Now), event.Detail, event.Reason, string(changesJSON),
-		event.WorkerID, event.WorkerName, event.Quantity, event.PhotoRef, event.InspectionID, event.MutationID).Error
+		instant.Format(event.At), receivedAt, event.Detail, event.Reason, string(changesJSON),
+		event.WorkerID, event.WorkerName, event.Quantity, event.PhotoRef, event.InspectionID, event.MutationID,
+	}, nil
 }

@@ -122,7 +122,11 @@ func saveAssignment(op *operation.Operation, target model.Target, unitField *str
 	if err := moveToUnit(op, target, unitField, worker.UnitID); err != nil {
 		return err
 	}
-	return op.Save(target, changeset.Event{Kind: api.EventKindAssigned, WorkerID: worker.ID, WorkerName: worker.FullName})
+	return op.Save(target, newAssignedEvent(worker))
+}
+
+func newAssignedEvent(worker *model.Worker) changeset.Event {
+	return changeset.Event{Kind: api.EventKindAssigned, WorkerID: worker.ID, WorkerName: worker.FullName}
 }
 
 // clearHolder clears holderField, which belongs to target, if it is set.

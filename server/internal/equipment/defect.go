@@ -84,19 +84,27 @@ func quarantineEquipment(op *operation.Operation, equipment model.Equipment, def
 
 // OpenDefect stores a defect and adds it to the open defects of equipment, which the caller saves.
 func OpenDefect(op *operation.Operation, equipment model.Equipment, defect api.Defect) (isNew bool, err error) {
-	result := op.Tx.Exec("INSERT INTO defects (target_id, id, kind, at, note) VALUES (?, ?, ?, ?, ?) ON CONFLICT DO NOTHING",
-		equipment.GetRecord().ID, defect.ID, defect.Kind, instant.Format(defect.At), defect.Note)
-	if result.Error != nil || result.RowsAffected == 0 {
-		return false, result.Error
+	if isNew, err := insertDefect(op, equipment.GetRecord().ID, defect); err != nil || !isNew {
+		return false, err
 	}
 	condition := equipment.GetCondition()
 	condition.OpenDefects = append(condition.OpenDefects, defect)
 	return true, nil
 }
 
+func insertDefect(op *operation.Operation, targetID string, defect api.Defect) (isNew bool, err error) {
+	result := op.Tx.Exec("INSERT INTO defects (target_id, id, kind, at, note) VALUES (?, ?, ?, ?, ?) ON CONFLICT DO NOTHING",
+		targetID, defect.ID, defect.Kind, instant.Format(defect.At), defect.Note)
+	return result.RowsAffected > 0, result.Error
+}
+
 // QuarantineRecalledItem opens the defect of a recall on an item that it matches.
 func QuarantineRecalledItem(op *operation.Operation, item *model.Item, recall *model.Recall) error {
-	return quarantineEquipment(op, item, api.Defect{ID: recall.ID, Kind: api.DefectKindRecall, At: op.OccurredAt, Note: recall.Note}, "")
+	return quarantineEquipment(op, item, newRecallDefect(op, recall), "")
+}
+
+func newRecallDefect(op *operation.Operation, recall *model.Recall) api.Defect {
+	return api.Defect{ID: recall.ID, Kind: api.DefectKindRecall, At: op.OccurredAt, Note: recall.Note}
 }
 
 // ApplyRecalls quarantines an item for each stored recall that matches it now and did not match oldFields, if given.
@@ -128,7 +136,11 @@ func recordQuarantine(op *operation.Operation, target model.Target, defect api.D
 	if err := op.LinkFiles(target, photoRef); err != nil {
 		return err
 	}
-	return op.RecordEventOn(target, changeset.Event{
+	return op.RecordEventOn(target, newQuarantinedEvent(defect, photoRef))
+}
+
+func newQuarantinedEvent(defect api.Defect, photoRef string) changeset.Event {
+	return changeset.Event{
 		Kind: api.EventKindQuarantined, At: defect.At, Reason: string(defect.Kind), Detail: model.GetText(defect.Note), PhotoRef: photoRef,
-	})
+	}
 }

@@ -68,11 +68,9 @@ func FindItemBySerialKey(op *operation.Operation, serialKey string) (*model.Item
 
 // prepareItem checks the editable fields against each other and other items, and sets the columns derived from them.
 func prepareItem(op *operation.Operation, item *model.Item) error {
-	if err := validateItemDates(op, item.ItemCreatePayload); err != nil {
+	if err := deriveItemColumns(op, item); err != nil {
 		return err
 	}
-	model.RefreshNextDueOn(item)
-	item.SerialKey = serials.BuildKey(item.Manufacturer, item.Model, item.Serial)
 	duplicate, err := FindItemBySerialKey(op, item.SerialKey)
 	if err != nil || duplicate == nil || duplicate.ID == item.ID {
 		return err
@@ -83,6 +81,15 @@ func prepareItem(op *operation.Operation, item *model.Item) error {
 		return refusal.WithRelatedRecord(duplicate).WithServerRecord(duplicate)
 	}
 	return refusal
+}
+
+func deriveItemColumns(op *operation.Operation, item *model.Item) error {
+	if err := validateItemDates(op, item.ItemCreatePayload); err != nil {
+		return err
+	}
+	model.RefreshNextDueOn(item)
+	item.SerialKey = serials.BuildKey(item.Manufacturer, item.Model, item.Serial)
+	return nil
 }
 
 func validateItemDates(op *operation.Operation, item api.ItemCreatePayload) error {

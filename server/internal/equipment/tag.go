@@ -23,8 +23,8 @@ type TagOwner struct {
 
 // FindTagOwner returns the company's record with this tag, in any branch, or nil.
 func FindTagOwner(tx *gorm.DB, companyID, tagUID string) (*TagOwner, error) {
-	if !tagUIDPattern.MatchString(tagUID) {
-		return nil, operation.RefuseField("tagUid", api.FieldErrorCodeInvalid, "tagUid must be 8 to 32 upper-case hex digits")
+	if err := validateTagUID(tagUID); err != nil {
+		return nil, err
 	}
 	var owner TagOwner
 	err := tx.Raw(`SELECT 'item', id, unit_id FROM items WHERE company_id = @company AND tag_uid = @tag
@@ -67,9 +67,20 @@ func UnbindTag(op *operation.Operation, id string, payload api.TagUnbindPayload)
 	return setTag(op, target, nil)
 }
 
-func releaseTag(op *operation.Operation, owner *TagOwner, payload api.TagBindPayload) error {
-	refusal := operation.Refuse(api.ErrorCodeTagInUse, "tagUid %s is bound to another record", payload.TagUID).
+func validateTagUID(tagUID string) error {
+	if !tagUIDPattern.MatchString(tagUID) {
+		return operation.RefuseField("tagUid", api.FieldErrorCodeInvalid, "tagUid must be 8 to 32 upper-case hex digits")
+	}
+	return nil
+}
+
+func refuseBoundTag(tagUID string) *operation.Refusal {
+	return operation.Refuse(api.ErrorCodeTagInUse, "tagUid %s is bound to another record", tagUID).
 		WithField("tagUid", api.FieldErrorCodeDuplicate)
+}
+
+func releaseTag(op *operation.Operation, owner *TagOwner, payload api.TagBindPayload) error {
+	refusal := refuseBoundTag(payload.TagUID)
 	if !op.Branch.ContainsUnit(owner.UnitID) {
 		return refusal
 	}
@@ -85,7 +96,11 @@ func releaseTag(op *operation.Operation, owner *TagOwner, payload api.TagBindPay
 
 func setTag(op *operation.Operation, target model.Target, tagUID *string) error {
 	inspectable := target.GetInspectable()
-	change := api.EventChange{Field: "tagUid", OldValue: inspectable.TagUID, NewValue: tagUID}
+	event := newTaggedEvent(inspectable.TagUID, tagUID)
 	inspectable.TagUID = tagUID
-	return op.Save(target, changeset.Event{Kind: api.EventKindTagged, Changes: []api.EventChange{change}})
+	return op.Save(target, event)
+}
+
+func newTaggedEvent(oldTagUID, newTagUID *string) changeset.Event {
+	return changeset.Event{Kind: api.EventKindTagged, Changes: []api.EventChange{{Field: "tagUid", OldValue: oldTagUID, NewValue: newTagUID}}}
 }

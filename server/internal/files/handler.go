@@ -3,6 +3,7 @@ package files
 import (
 	"errors"
 	"io"
+	"mime/multipart"
 	"net/url"
 
 	"github.com/gofiber/fiber/v2"
@@ -27,32 +28,45 @@ func (s *Service) RegisterRoutes(router fiber.Router) {
 	router.Get("/files/:fileRef", s.handleDownload)
 }
 
-func (s *Service) handleUpload(c *fiber.Ctx) error {
+// UploadedContent is the file of a multipart request. The handler closes it.
+type UploadedContent struct {
+	multipart.File
+	ByteCount int64
+}
+
+// OpenUploadForm returns the text fields of a multipart request, and its one part named file, of at most MaxByteCount.
+func OpenUploadForm(c *fiber.Ctx) (url.Values, *UploadedContent, error) {
 	form, err := httpserver.ReadMultipartForm(c, MaxByteCount+multipartOverheadByteCount)
 	if appErr, ok := errors.AsType[*apperror.Error](err); ok && appErr.Kind == apperror.TooLarge {
-		return newFileTooLargeError()
+		return nil, nil, newFileTooLargeError()
 	}
 	if err != nil {
-		return err
-	}
-	values := url.Values(form.Value)
-	fields := uploadFields{CompanyID: values.Get("companyId"), ID: values.Get("id")}
-	if err := validation.ValidateStruct(fields); err != nil {
-		return err
+		return nil, nil, err
 	}
 	parts := form.File["file"]
 	if len(parts) != 1 {
-		return apperror.NewInvalidField("file", api.FieldErrorCodeRequired, "expected 1 part named file, got %d", len(parts))
+		return nil, nil, apperror.NewInvalidField("file", api.FieldErrorCodeRequired, "expected 1 part named file, got %d", len(parts))
 	}
-	content, err := parts[0].Open()
+	if parts[0].Size > MaxByteCount {
+		return nil, nil, newFileTooLargeError()
+	}
+	file, err := parts[0].Open()
+	return form.Value, &UploadedContent{file, parts[0].Size}, err
+}
+
+func (s *Service) handleUpload(c *fiber.Ctx) error {
+	values, content, err := OpenUploadForm(c)
 	if err != nil {
 		return err
 	}
 	defer content.Close()
-
+	fields := uploadFields{CompanyID: values.Get("companyId"), ID: values.Get("id")}
+	if err := validation.ValidateStruct(fields); err != nil {
+		return err
+	}
 	err = s.uploadFile(c.UserContext(), upload{
 		userID: auth.GetUserID(c), companyID: fields.CompanyID, fileID: fields.ID,
-		content: io.NewSectionReader(content, 0, parts[0].Size),
+		content: io.NewSectionReader(content, 0, content.ByteCount),
 	})
 	if err != nil {
 		return err

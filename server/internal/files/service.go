@@ -133,9 +133,6 @@ func (s *Service) openFile(ctx context.Context, userID, fileID string) (*os.File
 
 // checkContent returns the content type that the first bytes indicate. The client's claim is ignored.
 func checkContent(content *io.SectionReader) (string, error) {
-	if content.Size() > MaxByteCount {
-		return "", newFileTooLargeError()
-	}
 	prefix := make([]byte, sniffByteCount)
 	byteCount, err := content.ReadAt(prefix, 0)
 	if err != nil && !errors.Is(err, io.EOF) {

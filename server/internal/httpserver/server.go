@@ -63,7 +63,7 @@ func New(settings config.Config, logger *slog.Logger) *fiber.App {
 }
 
 func selectTimeouts(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
-	if bytes.HasPrefix(header.RequestURI(), []byte("/files")) {
+	if uri := header.RequestURI(); bytes.HasPrefix(uri, []byte("/files")) || bytes.HasPrefix(uri, []byte("/imports")) {
 		return fasthttp.RequestConfig{ReadTimeout: fileTransferTimeout, WriteTimeout: fileTransferTimeout}
 	}
 	return fasthttp.RequestConfig{}

@@ -97,13 +97,17 @@ func (op *Operation) RequireInScope(entity model.Entity) error {
 
 // RecordEventOn appends event to the history of entity. A zero event.At means OccurredAt.
 func (op *Operation) RecordEventOn(entity model.Entity, event changeset.Event) error {
+	return op.RecordEvent(op.completeEvent(entity, event))
+}
+
+func (op *Operation) completeEvent(entity model.Entity, event changeset.Event) changeset.Event {
 	identity := entity.GetIdentity()
 	event.TargetType, event.TargetLabel, event.UnitID = identity.Type, identity.Label, identity.UnitID
 	event.TargetID, event.MutationID = entity.GetRecord().ID, op.MutationID
 	if event.At.IsZero() {
 		event.At = op.OccurredAt
 	}
-	return op.RecordEvent(event)
+	return event
 }
 
 // LinkFiles makes the files readable by the readers of entity. It skips empty references.

@@ -68,14 +68,18 @@ func (op *Operation) Insert(id string, entity model.Entity, event changeset.Even
 	if claim.RowsAffected == 0 {
 		return RefuseDuplicateID(id)
 	}
-	*entity.GetRecord() = model.Record{ID: id, CompanyID: op.CompanyID, Sequence: op.AllocateSequence()}
-	if editable, ok := entity.(model.Editable); ok {
-		editable.GetVersioned().Version, op.ResultVersion = 1, 1
-	}
+	op.initializeRecord(id, entity)
 	if err := op.Tx.Create(entity).Error; err != nil {
 		return err
 	}
 	return op.RecordEventOn(entity, event)
+}
+
+func (op *Operation) initializeRecord(id string, entity model.Entity) {
+	*entity.GetRecord() = model.Record{ID: id, CompanyID: op.CompanyID, Sequence: op.AllocateSequence()}
+	if editable, ok := entity.(model.Editable); ok {
+		editable.GetVersioned().Version, op.ResultVersion = 1, 1
+	}
 }
 
 // Create is Insert with a plain `created` event.

@@ -1,0 +1,132 @@
+package imports
+
+import (
+	"slices"
+	"strings"
+
+	"holdfast/server/internal/model"
+	"holdfast/server/internal/operation"
+	"holdfast/server/internal/serials"
+)
+
+// directory finds by name the company's units, workers, kits and systems: the stored ones and those of accepted rows.
+// It covers every branch.
+type directory struct {
+	unitsByID     map[string]*model.Unit
+	unitsByName   map[string][]*model.Unit
+	workersByID   map[string]*model.Worker
+	workersByName map[string][]*model.Worker
+	workersByCode map[string][]*model.Worker
+	// The keys of kitsByName and systemsByName include the unit.
+	kitsByName        map[string][]*model.Kit
+	systemsByName     map[string][]*model.FallSystem
+	hasMembersByKitID map[string]bool
+}
+
+func loadDirectory(op *operation.Operation) (*directory, error) {
+	d := &directory{
+		unitsByID: map[string]*model.Unit{}, unitsByName: map[string][]*model.Unit{},
+		workersByID: map[string]*model.Worker{}, workersByName: map[string][]*model.Worker{}, workersByCode: map[string][]*model.Worker{},
+		kitsByName: map[string][]*model.Kit{}, systemsByName: map[string][]*model.FallSystem{}, hasMembersByKitID: map[string]bool{},
+	}
+	var kitIDs []string
+	err := op.Tx.Raw("SELECT id FROM kits WHERE company_id = ? AND EXISTS (SELECT 1 FROM items WHERE kit_id = kits.id)", op.CompanyID).
+		Scan(&kitIDs).Error
+	for _, kitID := range kitIDs {
+		d.hasMembersByKitID[kitID] = true
+	}
+	return d, operation.GetFirstError(err, loadAll[model.Unit](op, d), loadAll[model.Worker](op, d),
+		loadAll[model.Kit](op, d), loadAll[model.FallSystem](op, d))
+}
+
+func loadAll[T any, P operation.EntityPointer[T]](op *operation.Operation, d *directory) error {
+	entities, err := operation.FindAll[T](op, "TRUE")
+	for _, entity := range entities {
+		d.addEntity(P(entity))
+	}
+	return err
+}
+
+func (d *directory) addEntity(entity model.Entity) {
+	switch entity := entity.(type) {
+	case *model.Unit:
+		d.unitsByID[entity.ID] = entity
+		appendByKey(d.unitsByName, buildNameKey(entity.Name), entity)
+	case *model.Worker:
+		d.workersByID[entity.ID] = entity
+		appendByKey(d.workersByName, buildPersonKey(entity.FullName), entity)
+		if entity.EmployeeCode != nil {
+			appendByKey(d.workersByCode, buildNameKey(*entity.EmployeeCode), entity)
+		}
+	case *model.Kit:
+		appendByKey(d.kitsByName, entity.UnitID+buildNameKey(entity.Name), entity)
+	case *model.FallSystem:
+		appendByKey(d.systemsByName, entity.UnitID+buildNameKey(entity.Name), entity)
+	}
+}
+
+// listUnitsEndingIn returns the units whose path ends in names, and those of them whose whole path it is.
+func (d *directory) listUnitsEndingIn(names []string) (units, wholePathUnits []*model.Unit) {
+	for _, candidate := range d.unitsByName[buildNameKey(names[len(names)-1])] {
+		ancestor, remainingNames := d.getParent(candidate), names[:len(names)-1]
+		for ancestor != nil && len(remainingNames) > 0 && buildNameKey(ancestor.Name) == buildNameKey(remainingNames[len(remainingNames)-1]) {
+			ancestor, remainingNames = d.getParent(ancestor), remainingNames[:len(remainingNames)-1]
+		}
+		if len(remainingNames) > 0 {
+			continue
+		}
+		units = append(units, candidate)
+		if ancestor == nil {
+			wholePathUnits = append(wholePathUnits, candidate)
+		}
+	}
+	return units, wholePathUnits
+}
+
+func (d *directory) getParent(unit *model.Unit) *model.Unit {
+	return d.unitsByID[model.GetText(unit.ParentID)]
+}
+
+func (d *directory) listPathNames(unit *model.Unit) []string {
+	if unit == nil {
+		return nil
+	}
+	return append(d.listPathNames(d.getParent(unit)), unit.Name)
+}
+
+// listKits takes an empty code to match any.
+func (d *directory) listKits(unitID, name, code string) []*model.Kit {
+	return filter(d.kitsByName[unitID+buildNameKey(name)], func(kit *model.Kit) bool {
+		return code == "" || buildNameKey(model.GetText(kit.Code)) == buildNameKey(code)
+	})
+}
+
+func (d *directory) listSystems(unitID, name string) []*model.FallSystem {
+	return d.systemsByName[unitID+buildNameKey(name)]
+}
+
+// buildNameKey ignores letter case and repeated spaces.
+func buildNameKey(name string) string {
+	return serials.BuildKey(strings.Fields(name)...)
+}
+
+// buildPersonKey also ignores the order of the names: "Rossi, Ada" is "Ada Rossi".
+func buildPersonKey(fullName string) string {
+	names := strings.Fields(strings.ToLower(strings.ReplaceAll(fullName, ",", " ")))
+	slices.Sort(names)
+	return serials.BuildKey(names...)
+}
+
+func appendByKey[Value any](valuesByKey map[string][]Value, key string, value Value) {
+	valuesByKey[key] = append(valuesByKey[key], value)
+}
+
+func filter[Value any](values []Value, isIncluded func(Value) bool) []Value {
+	var includedValues []Value
+	for _, value := range values {
+		if isIncluded(value) {
+			includedValues = append(includedValues, value)
+		}
+	}
+	return includedValues
+}

@@ -1,0 +1,154 @@
+package imports
+
+import (
+	"encoding/json"
+	"slices"
+
+	"holdfast/server/api"
+	"holdfast/server/internal/equipment"
+	"holdfast/server/internal/model"
+	"holdfast/server/internal/operation"
+	"holdfast/server/internal/policy"
+)
+
+// chunkRowCount bounds how long one transaction keeps other writers waiting.
+const chunkRowCount = 1000
+
+// planner decides what each row does, chunk by chunk. A preview discards each chunk's batch and a commit stores it, so
+// both reach the same outcome.
+type planner struct {
+	source *source
+	// rowOrder lists row indexes, with kits and systems before the items that name them.
+	rowOrder  []int
+	op        *operation.Operation
+	directory *directory
+	registrar *equipment.Registrar
+	// lastSequence is the company's sequence number at which directory and registrar are current.
+	lastSequence int64
+}
+
+// outcome is what one row does. Without an error, it is either new or existing.
+type outcome struct {
+	rowIndex int
+	err      *rowError
+	entity   model.Entity
+	// isExisting says that the company has the record already.
+	isExisting bool
+}
+
+func newPlanner(s *source) *planner {
+	var parentIndexes, otherIndexes []int
+	for index := range s.Rows {
+		if s.isExport && s.newRowReader(index).readRecordType() != api.TargetTypeItem {
+			parentIndexes = append(parentIndexes, index)
+		} else {
+			otherIndexes = append(otherIndexes, index)
+		}
+	}
+	return &planner{source: s, rowOrder: slices.Concat(parentIndexes, otherIndexes)}
+}
+
+func getPermission(kind api.ImportKind) policy.Permission {
+	if kind == api.ImportKindWorkers {
+		return policy.EditWorkers
+	}
+	return policy.EditEquipment
+}
+
+// attachOperation prepares for planning in op's transaction. It reloads the directory if another writer has changed
+// the company since the last chunk.
+func (p *planner) attachOperation(op *operation.Operation) (err error) {
+	if err := op.Actor.RequirePermission(getPermission(p.source.kind)); err != nil {
+		return err
+	}
+	if unitID := p.source.options.DefaultUnitID; unitID != "" {
+		if err := op.RequireUnit(unitID); err != nil {
+			return err
+		}
+	}
+	p.op = op
+	if p.directory != nil && p.lastSequence == op.GetLastSequence() {
+		p.registrar = p.registrar.WithOperation(op)
+		return nil
+	}
+	if p.directory, err = loadDirectory(op); err != nil {
+		return err
+	}
+	p.registrar, err = equipment.LoadRegistrar(op)
+	return err
+}
+
+// planChunk plans the chunk that starts at offset in rowOrder.
+func (p *planner) planChunk(offset int) ([]outcome, *operation.Batch, error) {
+	rowIndexes := p.rowOrder[offset:min(offset+chunkRowCount, len(p.rowOrder))]
+	storedItemsByKey, err := p.loadStoredItems(rowIndexes)
+	if err != nil {
+		return nil, nil, err
+	}
+	batch, outcomes := p.op.NewBatch(), make([]outcome, len(rowIndexes))
+	for position, rowIndex := range rowIndexes {
+		row := &rowPlanner{planner: p, rowReader: p.source.newRowReader(rowIndex), batch: batch}
+		entity, isExisting := row.planRow(storedItemsByKey[row.identity.key])
+		outcomes[position] = outcome{rowIndex, row.err, entity, isExisting}
+	}
+	return outcomes, batch, nil
+}
+
+// planAll plans every row and writes nothing.
+func (p *planner) planAll(visitChunk func([]outcome, *operation.Batch)) error {
+	for offset := 0; offset < len(p.rowOrder); offset += chunkRowCount {
+		outcomes, batch, err := p.planChunk(offset)
+		if err != nil {
+			return err
+		}
+		visitChunk(outcomes, batch)
+	}
+	return nil
+}
+
+func (p *planner) storeBatch(batch *operation.Batch) error {
+	err := p.registrar.Flush(batch)
+	p.lastSequence = p.op.GetLastSequence()
+	return err
+}
+
+func (p *planner) loadStoredItems(rowIndexes []int) (map[string]*model.Item, error) {
+	if p.source.kind != api.ImportKindItems {
+		return nil, nil
+	}
+	keys := make([]string, len(rowIndexes))
+	for position, rowIndex := range rowIndexes {
+		keys[position] = p.source.identities[rowIndex].key
+	}
+	keysJSON, err := json.Marshal(keys)
+	if err != nil {
+		return nil, err
+	}
+	items, err := operation.FindAll[model.Item](p.op, "serial_key IN (SELECT value FROM json_each(?))", string(keysJSON))
+	itemsByKey := make(map[string]*model.Item, len(items))
+	for _, item := range items {
+		itemsByKey[item.SerialKey] = item
+	}
+	return itemsByKey, err
+}
+
+func addToCounts(counts *api.ImportCounts, outcomes []outcome) {
+	for _, outcome := range outcomes {
+		switch {
+		case outcome.err != nil:
+			counts.FailedCount++
+		case outcome.isExisting:
+			counts.ExistingCount++
+		default:
+			counts.NewCount++
+			if isOutOfService(outcome.entity) {
+				counts.OutOfServiceCount++
+			}
+		}
+	}
+}
+
+func isOutOfService(entity model.Entity) bool {
+	equipment, isEquipment := entity.(model.Equipment)
+	return isEquipment && !equipment.GetCondition().IsRetired() && len(equipment.GetCondition().OpenDefects) > 0
+}

@@ -1,0 +1,225 @@
+package imports
+
+import (
+	"cmp"
+	"regexp"
+	"slices"
+	"strings"
+
+	"holdfast/server/api"
+	"holdfast/server/internal/duedate"
+	"holdfast/server/internal/register"
+	"holdfast/server/internal/serials"
+	"holdfast/server/internal/spreadsheet"
+)
+
+// A spreadsheet keeps 15 digits of a number, and replaces the rest with zeros.
+const maxExactDigitCount = 15
+
+var (
+	placeholders = []string{"n/a", "na", "n.a.", "n.a", "n/d", "n.d.", "nd", "#n/a", "null", "none", "nessuno", "nessuna", "-", "--", "–", "—", "/"}
+	// noDateTerms say that there is no such date, as in "Expiry: unlimited".
+	noDateTerms       = []string{"unlimited", "indefinite", "never", "illimitata", "illimitato", "mai", "illimitee", "unbegrenzt"}
+	scientificPattern = regexp.MustCompile(`^\d+([.,]\d+)?[Ee]\+\d+$`)
+	// A spreadsheet turns a typed "04/21" into 21 April of the current year, and shows it without the year.
+	yearlessDatePattern = regexp.MustCompile(`^\d{1,2}-\pL{3}$`)
+	integerPattern      = regexp.MustCompile(`^(\d{1,9})(?:[.,]0{1,2})?\s*(\pL*)$`)
+	monthUnits          = []string{"m", "month", "months", "mese", "mesi", "mois", "monate"}
+	yearUnits           = []string{"y", "year", "years", "anno", "anni", "ans", "jahre"}
+	// statusesBySeverity is ordered from the best to the worst.
+	statusesBySeverity = []duedate.Status{duedate.InService, duedate.Due, duedate.Overdue, duedate.OutOfService, duedate.Retired}
+)
+
+// rowReader converts the cells of one row. After a failure it returns zero values, and keeps the first error.
+type rowReader struct {
+	*source
+	row      spreadsheet.Row
+	identity rowIdentity
+	err      *rowError
+}
+
+func (s *source) newRowReader(rowIndex int) *rowReader {
+	reader := &rowReader{source: s, row: s.Rows[rowIndex], identity: s.identities[rowIndex]}
+	if reader.row.HasUnclosedQuote {
+		reader.fail(api.ImportErrorCodeUnclosedQuote, "")
+	} else if s.IsCSV() && len(reader.row.Cells) > s.Header.FieldCount {
+		// An unquoted delimiter in a value has shifted the cells after it.
+		reader.fail(api.ImportErrorCodeExtraCells, "")
+	}
+	return reader
+}
+
+// fail takes an empty field when the whole row is at fault.
+func (r *rowReader) fail(code api.ImportErrorCode, field api.ImportField) {
+	if r.err == nil {
+		r.err = &rowError{code: code, field: field}
+	}
+}
+
+// readOriginalText returns "" for a field without a column.
+func (r *rowReader) readOriginalText(field api.ImportField) string {
+	index, isMatched := r.indexesByField[field]
+	if !isMatched {
+		return ""
+	}
+	if r.IsCSV() {
+		return register.UnescapeCSVText(r.row.GetCell(index))
+	}
+	return r.row.GetCell(index)
+}
+
+// readText also returns "" for a placeholder such as "N/A".
+func (r *rowReader) readText(field api.ImportField) string {
+	text := r.readOriginalText(field)
+	if text == "" {
+		return ""
+	}
+	if isDamagedText(text) {
+		r.fail(api.ImportErrorCodeDamagedText, field)
+	}
+	if !r.isExport && slices.ContainsFunc(placeholders, func(placeholder string) bool { return strings.EqualFold(text, placeholder) }) {
+		return ""
+	}
+	return text
+}
+
+func (r *rowReader) readOptionalText(field api.ImportField) *string {
+	return getPointerUnlessEmpty(r.readText(field))
+}
+
+// readCode reads an identifier that a spreadsheet may have treated as a number.
+func (r *rowReader) readCode(field api.ImportField) string {
+	text := r.readText(field)
+	if text == "" || r.isExport {
+		return text
+	}
+	// ="000123" is the usual way to keep leading zeros in CSV.
+	if quotedText, isFormula := strings.CutPrefix(text, `="`); isFormula {
+		return strings.TrimSuffix(quotedText, `"`)
+	}
+	rawText := r.row.GetRawCell(r.indexesByField[field])
+	isExactNumber := isDigits(rawText) && len(rawText) <= maxExactDigitCount
+	switch {
+	case isExactNumber && (scientificPattern.MatchString(text) || strings.ReplaceAll(text, ",", "") == rawText):
+		return rawText
+	case scientificPattern.MatchString(text) || scientificPattern.MatchString(rawText):
+		r.fail(api.ImportErrorCodeDamagedNumber, field)
+	}
+	return text
+}
+
+func (r *rowReader) readDate(field api.ImportField) *string {
+	text := r.readText(field)
+	if text == "" {
+		return nil
+	}
+	readings := parseDate(r.row.GetRawCell(r.indexesByField[field]), r.Uses1904Dates)
+	if date := readings.selectDate(r.dateOrdersByField[field]); date != "" && !yearlessDatePattern.MatchString(text) {
+		return &date
+	}
+	if !slices.Contains(noDateTerms, register.NormalizeTerm(text)) {
+		r.fail(api.ImportErrorCodeInvalidDate, field)
+	}
+	return nil
+}
+
+func (r *rowReader) readRequiredDate(field api.ImportField) string {
+	date := r.readDate(field)
+	if date == nil {
+		r.fail(api.ImportErrorCodeRequired, field)
+		return ""
+	}
+	return *date
+}
+
+// readInteger accepts one of units after the number.
+func (r *rowReader) readInteger(field api.ImportField, units ...string) *int {
+	text := r.readText(field)
+	if text == "" {
+		return nil
+	}
+	match := integerPattern.FindStringSubmatch(text)
+	if match == nil || (match[2] != "" && !slices.Contains(units, strings.ToLower(match[2]))) {
+		r.fail(api.ImportErrorCodeInvalidNumber, field)
+		return nil
+	}
+	return new(parseDigits(match[1]))
+}
+
+// readTerm returns "" for an empty cell, and fails with code for text that is not in the vocabulary.
+func readTerm[Value ~string](r *rowReader, field api.ImportField, vocabulary register.Vocabulary[Value], code api.ImportErrorCode) Value {
+	text := r.readText(field)
+	if text == "" {
+		return ""
+	}
+	value, isKnown := vocabulary.Parse(text)
+	if !isKnown {
+		r.fail(code, field)
+	}
+	return value
+}
+
+// readStatus returns the worse of the result and the status.
+func (r *rowReader) readStatus() duedate.Status {
+	severity := 0
+	for _, field := range []api.ImportField{api.ImportFieldResult, api.ImportFieldStatus} {
+		status := readTerm(r, field, register.Statuses, api.ImportErrorCodeUnknownResult)
+		// "OK?" and "!OK" normalize to "ok", but are no pass.
+		if status == duedate.InService && strings.ContainsAny(r.readText(field), "?!*") {
+			r.fail(api.ImportErrorCodeUnknownResult, field)
+		}
+		severity = max(severity, slices.Index(statusesBySeverity, status))
+	}
+	return statusesBySeverity[severity]
+}
+
+func isUnusable(status duedate.Status) bool {
+	return status == duedate.OutOfService || status == duedate.Retired
+}
+
+func (r *rowReader) readRecordType() api.TargetType {
+	return cmp.Or(readTerm(r, api.ImportFieldRecordType, register.RecordTypes, api.ImportErrorCodeInvalid), api.TargetTypeItem)
+}
+
+func (r *rowReader) readUnitPath() []string {
+	return append(register.ParseUnitPath(r.readText(api.ImportFieldSite)), register.ParseUnitPath(r.readText(api.ImportFieldUnit))...)
+}
+
+func (r *rowReader) readFullName() string {
+	return cmp.Or(r.readText(api.ImportFieldFullName),
+		strings.TrimSpace(r.readText(api.ImportFieldFirstName)+" "+r.readText(api.ImportFieldLastName)))
+}
+
+// readIdentityKey returns an item's serial key, or a worker's code, or else the worker's name and unit.
+func (r *rowReader) readIdentityKey() string {
+	if r.kind == api.ImportKindWorkers {
+		if code := r.readCode(api.ImportFieldEmployeeCode); code != "" {
+			return serials.BuildKey(code)
+		}
+		if fullName := r.readFullName(); fullName != "" {
+			return serials.BuildKey(append(r.readUnitPath(), "", fullName)...)
+		}
+	}
+	serial := r.readCode(api.ImportFieldSerial)
+	if serial == "" {
+		return ""
+	}
+	return serials.BuildKey(r.readText(api.ImportFieldManufacturer), r.readText(api.ImportFieldModel), serial)
+}
+
+// readKitName names a kit that has only a code after it.
+func (r *rowReader) readKitName() (name, code string) {
+	code = r.readCode(api.ImportFieldKitCode)
+	return cmp.Or(r.readText(api.ImportFieldKit), code), code
+}
+
+func (r *rowReader) readTagUID() *string {
+	return getPointerUnlessEmpty(strings.ToUpper(register.NormalizeTerm(r.readCode(api.ImportFieldTagUID))))
+}
+
+func getPointerUnlessEmpty(text string) *string {
+	if text == "" {
+		return nil
+	}
+	return &text
+}
