@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { sizes } from '@/constants/tokens';
 
+import { ListCell } from './ListCell';
 import { BottomPaddingContext } from './screenContexts';
 import { SectionLabel } from './SectionLabel';
 import { ListSkeleton } from './Skeleton';
@@ -59,6 +60,7 @@ export function List<Item>({
       data={items}
       keyExtractor={getKey}
       getItemType={getItemType}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
         <View className={isSpaced ? 'pb-2.5' : ''}>{renderItem(item, index)}</View>
       )}
