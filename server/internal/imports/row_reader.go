@@ -13,9 +13,6 @@ import (
 	"holdfast/server/internal/spreadsheet"
 )
 
-// A spreadsheet keeps 15 digits of a number, and replaces the rest with zeros.
-const maxExactDigitCount = 15
-
 var (
 	placeholders = []string{"n/a", "na", "n.a.", "n.a", "n/d", "n.d.", "nd", "#n/a", "null", "none", "nessuno", "nessuna", "-", "--", "–", "—", "/"}
 	// noDateTerms say that there is no such date, as in "Expiry: unlimited".
@@ -98,7 +95,7 @@ func (r *rowReader) readCode(field api.ImportField) string {
 		return strings.TrimSuffix(quotedText, `"`)
 	}
 	rawText := r.row.GetRawCell(r.indexesByField[field])
-	isExactNumber := isDigits(rawText) && len(rawText) <= maxExactDigitCount
+	isExactNumber := isDigits(rawText) && len(rawText) <= spreadsheet.MaxExactDigitCount
 	switch {
 	case isExactNumber && (scientificPattern.MatchString(text) || strings.ReplaceAll(text, ",", "") == rawText):
 		return rawText
@@ -159,7 +156,8 @@ func readTerm[Value ~string](r *rowReader, field api.ImportField, vocabulary reg
 	return value
 }
 
-// readStatus returns the worse of the result and the status.
+// readStatus returns the worse of the result and the status. In an export, a system and its components show each
+// other's status, so it is ignored where one of them states its own defect or retirement.
 func (r *rowReader) readStatus() duedate.Status {
 	severity := 0
 	for _, field := range []api.ImportField{api.ImportFieldResult, api.ImportFieldStatus} {
@@ -167,6 +165,9 @@ func (r *rowReader) readStatus() duedate.Status {
 		// "OK?" and "!OK" normalize to "ok", but are no pass.
 		if status == duedate.InService && strings.ContainsAny(r.readText(field), "?!*") {
 			r.fail(api.ImportErrorCodeUnknownResult, field)
+		}
+		if field == api.ImportFieldStatus && r.isExport && r.hasOwnCauseBySystemKey[r.readSystemKey()] {
+			continue
 		}
 		severity = max(severity, slices.Index(statusesBySeverity, status))
 	}
@@ -183,6 +184,14 @@ func (r *rowReader) readRecordType() api.TargetType {
 
 func (r *rowReader) readUnitPath() []string {
 	return append(register.ParseUnitPath(r.readText(api.ImportFieldSite)), register.ParseUnitPath(r.readText(api.ImportFieldUnit))...)
+}
+
+// readSystemKey returns "" for a row that is neither a fall system nor a component.
+func (r *rowReader) readSystemKey() string {
+	if name := r.readText(api.ImportFieldFallSystem); name != "" {
+		return serials.BuildKey(append(r.readUnitPath(), name)...)
+	}
+	return ""
 }
 
 func (r *rowReader) readFullName() string {

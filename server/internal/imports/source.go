@@ -21,6 +21,8 @@ type source struct {
 	questions         api.ImportQuestions
 	// isExport marks a register that this server wrote. Its names are exact, so none is matched loosely.
 	isExport bool
+	// hasOwnCauseBySystemKey marks the systems with a row, their own or a component's, that states a defect or retirement.
+	hasOwnCauseBySystemKey map[string]bool
 	// identities has an entry for each row.
 	identities []rowIdentity
 }
@@ -178,9 +180,13 @@ func isDamagedText(text string) bool {
 
 func (s *source) identifyRows() {
 	s.identities = make([]rowIdentity, len(s.Rows))
+	s.hasOwnCauseBySystemKey = map[string]bool{}
 	firstIndexesByKey := make(map[string]int, len(s.Rows))
 	for index := range s.Rows {
 		reader := s.newRowReader(index)
+		if systemKey := reader.readSystemKey(); systemKey != "" && reader.readText(api.ImportFieldDefects)+reader.readText(api.ImportFieldRetiredOn) != "" {
+			s.hasOwnCauseBySystemKey[systemKey] = true
+		}
 		key := reader.readIdentityKey()
 		s.identities[index].key = key
 		if firstIndex, isDuplicate := firstIndexesByKey[key]; isDuplicate {

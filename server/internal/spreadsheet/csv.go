@@ -43,21 +43,27 @@ func readCSV(content []byte, options Options) (*Table, error) {
 			return nil, newTooLargeError("a line must have at most %d bytes, got %d", maxLineByteCount, len(line))
 		}
 	}
-	rows, err := parseRows(text, selectDelimiter(text, options), math.MaxInt)
+	delimiter, err := selectDelimiter(text, options)
+	if err != nil {
+		return nil, err
+	}
+	rows, err := parseRows(text, delimiter, math.MaxInt)
 	return &Table{Rows: rows}, err
 }
 
 // selectDelimiter returns the delimiter that gives the best header.
-func selectDelimiter(text string, options Options) rune {
+func selectDelimiter(text string, options Options) (rune, error) {
 	bestDelimiter, bestScore := delimiters[0], 0
 	for _, delimiter := range delimiters {
-		// The full parse reports a limit that the selected delimiter exceeds.
-		rows, _ := parseRows(text, delimiter, headerSearchRowCount)
+		rows, err := parseRows(text, delimiter, headerSearchRowCount)
+		if err != nil {
+			return 0, err
+		}
 		if _, score := findHeader(rows, options); score > bestScore {
 			bestDelimiter, bestScore = delimiter, score
 		}
 	}
-	return bestDelimiter
+	return bestDelimiter, nil
 }
 
 // parseRows reads strictly, because lazy quoting lets one unclosed quote swallow the rows after it. A line that fails

@@ -14,6 +14,9 @@ import (
 // ContentTypeXLSX is the media type of a workbook.
 const ContentTypeXLSX = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
+// MaxExactDigitCount is how many digits of a number a spreadsheet keeps. It replaces the rest with zeros.
+const MaxExactDigitCount = 15
+
 const (
 	maxRowCount    = 50_000
 	maxColumnCount = 256

@@ -36,11 +36,12 @@ func readXLSX(content []byte, options Options) (*Table, error) {
 	if table.Rows, err = readSheetRows(workbook, table.SheetName, math.MaxInt); err != nil {
 		return nil, err
 	}
-	mergedRanges, err := scanSheet(archive, table.SheetName)
+	scan, err := scanSheet(archive, table.SheetName)
 	if err != nil {
 		return nil, newUnreadableError(err)
 	}
-	return table, fillMergedCells(table.Rows, mergedRanges)
+	markRoundedCells(table.Rows, scan.roundedCellNames)
+	return table, fillMergedCells(table.Rows, scan.mergedRanges)
 }
 
 // openArchive checks the declared sizes, which archive/zip enforces while it reads.
