@@ -13,6 +13,8 @@ export interface ApiServerOptions {
   jwtSecret: string;
   smtpPort: number;
   corsOrigins: string[];
+  /** Polled every second for rule set files. */
+  ruleSetDirectory?: string;
   onOutput: (line: string) => void;
 }
 
@@ -44,6 +46,8 @@ export async function startApiServer(options: ApiServerOptions): Promise<Running
       HOLDFAST_SMTP_FROM: 'holdfast@example.com',
       HOLDFAST_SMTP_TLS: 'none',
       HOLDFAST_CORS_ORIGINS: options.corsOrigins.join(','),
+      HOLDFAST_RULE_SET_DIR: options.ruleSetDirectory ?? '',
+      HOLDFAST_RULE_SET_POLL_INTERVAL: '1s',
     },
   });
   try {

@@ -11,6 +11,8 @@ import { startSmtpSink } from './smtpSink';
 export interface Backend {
   apiUrl: string;
   inbox: Inbox;
+  /** The server publishes the rule set files that a test writes here. */
+  ruleSetDirectory: string;
   /** The lines that the server has logged so far. */
   serverLog: readonly string[];
   stop(): Promise<void>;
@@ -28,6 +30,7 @@ export async function startBackend(corsOrigins: string[] = []): Promise<Backend>
   const inbox = new Inbox();
   const serverLog: string[] = [];
   const dataDirectory = await mkdtemp(path.join(os.tmpdir(), 'holdfast-'));
+  const ruleSetDirectory = await mkdtemp(path.join(dataDirectory, 'rule-sets-'));
   const sink = await startSmtpSink((message) => inbox.addMessage(message));
   const releaseResources = async () => {
     await sink.stop();
@@ -43,11 +46,13 @@ export async function startBackend(corsOrigins: string[] = []): Promise<Backend>
       jwtSecret: generateJwtSecret(),
       smtpPort: sink.port,
       corsOrigins,
+      ruleSetDirectory,
       onOutput: (line) => serverLog.push(line),
     });
     return {
       apiUrl: `http://${LOOPBACK_HOST}:${port}`,
       inbox,
+      ruleSetDirectory,
       serverLog,
       stop: () => server.stop().then(releaseResources),
     };

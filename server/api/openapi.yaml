@@ -626,6 +626,10 @@ components:
         kind: { allOf: [{ $ref: '#/components/schemas/DefectKind' }], x-oapi-codegen-extra-tags: { validate: 'oneof=failedInspection fallArrest damage recall missing importedUnfit componentRemoved' } }
         at: { type: string, format: date-time, x-oapi-codegen-extra-tags: { validate: required } }
         note: { type: string, maxLength: 2000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=2000' } }
+    QualificationIssue:
+      type: string
+      enum: [missing, lapsed]
+
     InspectionSummary:
       type: object
       required: [id, parentInspectionId, doneOn, verdict, inspectorUserId, inspectorName, reportRef, isVoid]
@@ -638,6 +642,7 @@ components:
         inspectorName: { type: string }
         reportRef: { type: string, format: uuid }
         isVoid: { type: boolean }
+        qualificationIssue: { allOf: [{ $ref: '#/components/schemas/QualificationIssue' }], description: 'Only in a lastInspection, and absent when the inspector had a valid qualification on the day' }
     ChecklistPoint:
       type: object
       additionalProperties: false
@@ -645,9 +650,50 @@ components:
       properties:
         key: { type: string, minLength: 1, maxLength: 100, x-oapi-codegen-extra-tags: { validate: 'notblank,max=100' } }
         text: { type: string, minLength: 1, maxLength: 500, nullable: true, description: Null for an unedited default point, x-oapi-codegen-extra-tags: { validate: 'omitnil,notblank,max=500' } }
+    LocalizedText:
+      type: object
+      additionalProperties: false
+      required: [en, it]
+      properties:
+        en: { type: string, minLength: 1, maxLength: 1000, x-oapi-codegen-extra-tags: { validate: 'notblank,max=1000' } }
+        it: { type: string, minLength: 1, maxLength: 1000, x-oapi-codegen-extra-tags: { validate: 'notblank,max=1000' } }
+
+    RuleForce:
+      type: string
+      enum: [law, standard, guidance]
+
+    InspectionRule:
+      type: object
+      additionalProperties: false
+      required: [source, edition, force, categories, maxIntervalMonths, defaultIntervalMonths, inspector, note]
+      properties:
+        source: { type: string, minLength: 1, maxLength: 120, x-oapi-codegen-extra-tags: { validate: 'notblank,max=120' } }
+        edition: { type: string, maxLength: 40, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,notblank,max=40' } }
+        force: { allOf: [{ $ref: '#/components/schemas/RuleForce' }], x-oapi-codegen-extra-tags: { validate: 'oneof=law standard guidance' } }
+        categories: { type: array, items: { type: string }, minItems: 1, x-oapi-codegen-extra-tags: { validate: 'min=1,unique' } }
+        maxIntervalMonths: { type: integer, minimum: 1, maximum: 60, nullable: true, description: Null when the rule sets no figure for the whole category, x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,max=60' } }
+        defaultIntervalMonths: { type: integer, minimum: 1, maximum: 60, nullable: true, description: Null means maxIntervalMonths, x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,max=60' } }
+        inspector: { allOf: [{ $ref: '#/components/schemas/LocalizedText' }], nullable: true, description: Who may inspect }
+        note: { allOf: [{ $ref: '#/components/schemas/LocalizedText' }], nullable: true }
+
+    RuleSet:
+      description: One immutable version of the inspection rules of a jurisdiction. Its key is `<id>@<version>`.
+      type: object
+      additionalProperties: false
+      required: [id, version, name, countries, reviewedOn, summary, rules, productStandards]
+      properties:
+        id: { type: string, minLength: 1, maxLength: 20, x-oapi-codegen-extra-tags: { validate: 'required,max=20,alphanum,lowercase' } }
+        version: { type: integer, minimum: 1, maximum: 9999, x-oapi-codegen-extra-tags: { validate: 'min=1,max=9999' } }
+        name: { $ref: '#/components/schemas/LocalizedText' }
+        countries: { type: array, items: { type: string, pattern: '^[A-Z]{2}$' }, description: Empty only for the general set, x-oapi-codegen-extra-tags: { validate: 'required,unique,dive,iso3166_1_alpha2' } }
+        reviewedOn: { type: string, format: date, x-oapi-codegen-extra-tags: { validate: 'datetime=2006-01-02' } }
+        summary: { $ref: '#/components/schemas/LocalizedText' }
+        rules: { type: array, items: { $ref: '#/components/schemas/InspectionRule' }, minItems: 1, maxItems: 50, x-oapi-codegen-extra-tags: { validate: 'min=1,max=50,dive' } }
+        productStandards: { type: object, additionalProperties: { type: string }, description: By category, x-oapi-codegen-extra-tags: { validate: 'required,dive,notblank,max=120' } }
+
     Company:
       type: object
-      required: [id, version, name, country, timeZone, address, createdAt]
+      required: [id, version, name, country, timeZone, address, createdAt, ruleSetKey, ruleSets]
       properties:
         id: { type: string, format: uuid }
         version: { type: integer }
@@ -656,6 +702,8 @@ components:
         timeZone: { type: string, maxLength: 64 }
         address: { type: string, maxLength: 500, nullable: true }
         createdAt: { type: string, format: date-time }
+        ruleSetKey: { type: string, description: The key of the applied rule set }
+        ruleSets: { type: array, items: { $ref: '#/components/schemas/RuleSet' }, minItems: 1, maxItems: 2, description: 'The applied rule set, then the latest for the country if that is another' }
     Unit:
       type: object
       required: [id, companyId, version, parentId, name, kind]
@@ -1172,6 +1220,7 @@ components:
         country: { type: string, pattern: '^[A-Z]{2}$', x-oapi-codegen-extra-tags: { validate: 'omitnil,iso3166_1_alpha2' } }
         timeZone: { type: string, maxLength: 64, x-oapi-codegen-extra-tags: { validate: 'omitnil,timezone' } }
         address: { type: string, maxLength: 500, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=500' } }
+        ruleSetKey: { type: string, maxLength: 25, description: Applies a newer rule set of the country, x-oapi-codegen-extra-tags: { validate: 'omitnil,notblank,max=25' } }
     UnitCreatePayload:
       type: object
       additionalProperties: false

@@ -8,6 +8,7 @@ import type {
 
 import { getCalendarDateInZone } from './calendarDate';
 import type { CompanyRecords } from './companyRecords';
+import { getAppliedRuleSet, getRuleSetLabel } from './compliance/ruleSets';
 import { computeNextDueOn, getLatestInspectedOn } from './dueDate';
 import { getModelName, type Target } from './targets';
 
@@ -21,7 +22,6 @@ export interface InspectionSnapshotInput {
   /** Empty for an unfit verdict, which clears nothing. */
   clearedDefectIds: readonly string[];
   absentMemberIds: readonly string[];
-  ruleSetVersion: string | null;
 }
 
 function buildTargetSnapshot(
@@ -82,7 +82,6 @@ export function buildInspectionSnapshot(
     target,
     inspector,
     language,
-    ruleSetVersion,
   } = input;
   const { firm, qualification, qualificationExpiresOn } = inspector;
   const equipment = target.targetType === 'kit' ? undefined : target.record;
@@ -103,6 +102,6 @@ export function buildInspectionSnapshot(
       const item = records.items.get(id);
       return item ? { id, name: getModelName(item), serial: item.serial } : [];
     }),
-    ruleSetVersion,
+    ruleSetVersion: getRuleSetLabel(getAppliedRuleSet(input.company), language),
   };
 }

@@ -15,6 +15,7 @@ export const canDeleteRecall = isAdmin;
 export const canEditWorkers = isAdminOrManager;
 /** Covers returns and handovers too. */
 export const canAssignEquipment = isAdminOrManager;
+export const canReadCompliance = isAdminOrManager;
 export const canReadWorkwear = isAdminOrManager;
 /** Covers returning and dismissing too. */
 export const canIssueWorkwear = isAdminOrManager;

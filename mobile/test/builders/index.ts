@@ -1,3 +1,4 @@
 export * from './mutations';
 export * from './records';
 export * from './reducerHarness';
+export * from './ruleSets';

@@ -14,6 +14,9 @@ import type {
   WorkwearStock,
 } from '@/api/types';
 import { createCompanyRecords, type CompanyRecords } from '@/lib/companyRecords';
+import { getRuleSetKey } from '@/lib/compliance/ruleSets';
+
+import { buildRuleSet } from './ruleSets';
 
 let sequenceNumber = 0;
 
@@ -34,7 +37,9 @@ export const TEST_TODAY = '2027-01-10';
 
 const buildIdentity = () => ({ id: createTestId(), companyId: TEST_COMPANY_ID, version: 1 });
 
+/** Applies the first of `ruleSets`. */
 export function buildCompany(overrides: Partial<Company> = {}): Company {
+  const ruleSet = overrides.ruleSets?.[0] ?? buildRuleSet();
   return {
     id: TEST_COMPANY_ID,
     version: 1,
@@ -43,6 +48,8 @@ export function buildCompany(overrides: Partial<Company> = {}): Company {
     timeZone: 'Europe/Rome',
     address: null,
     createdAt: '2026-01-01T09:00:00.000Z',
+    ruleSetKey: getRuleSetKey(ruleSet),
+    ruleSets: [ruleSet],
     ...overrides,
   };
 }

@@ -7,6 +7,7 @@ import type { Membership, UpdateMembershipRequest } from '@/api/types';
 import { createCompanyRecords } from '@/lib/companyRecords';
 import { canManageMembers } from '@/lib/permissions';
 
+import { buildCompany } from '../builders';
 import {
   addRevision,
   addUser,
@@ -116,7 +117,7 @@ export function createAccountHandlers({ database, token, now, getUserId }: FakeR
       const userId = getUserId();
       const companyId = request.id;
       if (getRevisions(database, companyId).length === 0) {
-        const company = { ...request, version: 1, address: null, createdAt: now };
+        const company = buildCompany({ ...request, createdAt: now });
         addRevision(database, companyId, {
           records: createCompanyRecords({ companies: [company] }),
         });

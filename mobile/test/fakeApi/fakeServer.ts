@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@/api/ApiError';
 import type { Credentials } from '@/api/client';
 import type { ApiFactory, HoldfastApi } from '@/api/holdfastApi';
-import type { Company, Membership, Role, SyncRecords, User } from '@/api/types';
+import type { Company, Membership, Role, RuleSet, SyncRecords, User } from '@/api/types';
 import type { Clock, FileStore } from '@/device/types';
-import type { CompanyRecords } from '@/lib/companyRecords';
+import { putRecords, type CompanyRecords } from '@/lib/companyRecords';
+import { getAppliedRuleSet } from '@/lib/compliance/ruleSets';
 import type { MutationInput } from '@/sync/enqueue';
 
 import {
@@ -21,6 +22,7 @@ import {
   addUser,
   copyDatabase,
   createDatabase,
+  getCompany,
   getRecords,
   putMembership,
   requireMembership,
@@ -197,6 +199,15 @@ export function createFakeServer({ clock, pageSize = 1000 }: { clock: Clock; pag
       { userId = TEST_USER_ID, companyId = TEST_COMPANY_ID } = {},
     ): void {
       putMembership(database, { ...requireMembership(database, userId, companyId), ...changes });
+    },
+    /** Offers `ruleSet` to the company as the latest for its country. */
+    publishRuleSet(ruleSet: RuleSet, companyId = TEST_COMPANY_ID): void {
+      const company = getCompany(database, companyId);
+      const ruleSets = [getAppliedRuleSet(company), ruleSet];
+      const records = putRecords(getRecords(database, companyId), 'companies', [
+        { ...company, ruleSets },
+      ]);
+      addRevision(database, companyId, { records });
     },
     revokeSessions: () => database.userIdsByToken.clear(),
     createBackup: () => copyDatabase(database),

@@ -1,13 +1,14 @@
 import type { FallSystem, HistoryEvent, Inspection, Item, MutationByType } from '@/api/types';
 import { getCalendarDateInZone } from '@/lib/calendarDate';
 import { putRecords, type CompanyRecords } from '@/lib/companyRecords';
+import { findQualificationIssue } from '@/lib/compliance/qualification';
 import { computeNextDueOn } from '@/lib/dueDate';
 import { canVoidInspection } from '@/lib/permissions';
 import type { Refusal } from '@/lib/refusal';
 import { findTargetById } from '@/lib/targets';
 import type { MutationContext } from '@/sync/reducers';
 
-import { getCompany, getRecords, type FakeDatabase } from './database';
+import { getCompany, getRecords, requireValue, type FakeDatabase } from './database';
 
 type VoidMutation = MutationByType['inspection.void'];
 
@@ -36,6 +37,13 @@ function recomputeTarget(
       .filter((event) => event.targetId === voided.targetId && event.kind === 'inspected')
       .flatMap((event) => event.inspection ?? [])
       .filter(({ id }) => !database.inspections.get(id)?.void)
+      .map((summary) => {
+        const { snapshot } = requireValue(
+          database.inspections.get(summary.id),
+          `inspection ${summary.id}`,
+        );
+        return { ...summary, qualificationIssue: findQualificationIssue(snapshot, summary.doneOn) };
+      })
       .sort((left, right) => Date.parse(left.doneOn) - Date.parse(right.doneOn))
       .at(-1) ?? null;
   const { timeZone } = getCompany(database, voided.companyId);

@@ -23,7 +23,8 @@ import (
 const usage = `usage:
   holdfast serve
   holdfast backup <parent directory>
-  holdfast restore <backup directory>`
+  holdfast restore <backup directory>
+  holdfast check-rule-set <file>`
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), syscall.SIGTERM, os.Interrupt)
@@ -43,6 +44,8 @@ func runCommand(ctx context.Context, args []string, environment map[string]strin
 		return runBackup(ctx, args[1], environment, output)
 	case len(args) == 2 && args[0] == "restore":
 		return runRestore(ctx, args[1], environment, output)
+	case len(args) == 2 && args[0] == "check-rule-set":
+		return runCheckRuleSet(args[1], output)
 	default:
 		return errors.New(usage)
 	}

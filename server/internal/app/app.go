@@ -24,6 +24,7 @@ import (
 	"holdfast/server/internal/imports"
 	"holdfast/server/internal/jobs"
 	"holdfast/server/internal/mail"
+	"holdfast/server/internal/rulesets"
 )
 
 const (
@@ -57,6 +58,9 @@ func New(ctx context.Context, settings config.Config, clock clockwork.Clock, log
 	if err != nil {
 		return nil, errors.Join(err, db.Close())
 	}
+	if err := rulesets.PublishAtStart(ctx, db, settings.RuleSets.Dir, logger); err != nil {
+		return nil, errors.Join(err, db.Close())
+	}
 	authService := auth.NewService(db, clock, sender, logger, settings.JWTSecret)
 
 	router := httpserver.New(settings, logger)
@@ -80,6 +84,11 @@ func New(ctx context.Context, settings config.Config, clock clockwork.Clock, log
 	if settings.Backup.Dir != "" {
 		scheduledJobs = append(scheduledJobs, jobs.Job{Name: "backup", Interval: jobInterval, Run: func(ctx context.Context) error {
 			return backup.CreateIfDue(ctx, settings.DataDir, settings.Backup, clock.Now())
+		}})
+	}
+	if settings.RuleSets.Dir != "" {
+		scheduledJobs = append(scheduledJobs, jobs.Job{Name: "ruleSets", Interval: settings.RuleSets.PollInterval, Run: func(ctx context.Context) error {
+			return rulesets.PublishDirectory(ctx, db, settings.RuleSets.Dir, logger)
 		}})
 	}
 	return &App{DB: db, HTTP: router, Jobs: scheduledJobs}, nil

@@ -15,6 +15,7 @@ import (
 	"holdfast/server/internal/database"
 	"holdfast/server/internal/instant"
 	"holdfast/server/internal/mail"
+	"holdfast/server/internal/rulesets"
 )
 
 // Service holds what companies and memberships depend on.
@@ -73,9 +74,13 @@ func (s *Service) createCompany(ctx context.Context, userID string, request api.
 
 func (s *Service) insertCompany(tx *gorm.DB, userID string, request api.CreateCompanyRequest) error {
 	now := s.clock.Now()
+	ruleSetKey, err := rulesets.FindLatestKey(tx, request.Country)
+	if err != nil {
+		return err
+	}
 	company := companyRow{
 		ID: request.ID, Name: request.Name, Country: request.Country, TimeZone: request.TimeZone,
-		CreatedBy: userID, CreatedAt: instant.Format(now), Version: 1,
+		CreatedBy: userID, CreatedAt: instant.Format(now), Version: 1, RuleSetKey: ruleSetKey, LatestRuleSetKey: ruleSetKey,
 	}
 	if err := tx.Create(&company).Error; err != nil {
 		return err

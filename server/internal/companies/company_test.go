@@ -23,6 +23,7 @@ func TestCreateCompanyMakesTheCallerItsAdmin(t *testing.T) {
 
 	assert.Equal(t, api.Company{
 		ID: companyID, Version: 1, Name: "Test Co", Country: "IT", TimeZone: "Europe/Rome", CreatedAt: apitest.StartTime,
+		RuleSetKey: "it@1", RuleSets: created.Company.RuleSets,
 	}, created.Company)
 	assert.Equal(t, api.Membership{
 		ID: created.Membership.ID, CompanyID: companyID, UserID: &user.UserID, Role: api.RoleAdmin,

@@ -1,11 +1,14 @@
 package companies
 
 import (
+	"slices"
+
 	"gorm.io/gorm"
 
 	"holdfast/server/api"
 	"holdfast/server/internal/database"
 	"holdfast/server/internal/instant"
+	"holdfast/server/internal/rulesets"
 )
 
 type companyRow struct {
@@ -17,6 +20,9 @@ type companyRow struct {
 	CreatedBy string
 	CreatedAt string `gorm:"autoCreateTime:false"`
 	Version   int
+	// RuleSetKey is the applied rule set, and LatestRuleSetKey the newest one for Country.
+	RuleSetKey       string
+	LatestRuleSetKey string
 }
 
 func (companyRow) TableName() string { return "companies" }
@@ -74,11 +80,15 @@ func findUnitName(tx *gorm.DB, companyID string, unitID *string) (*string, error
 		Where("id = ? AND company_id = ? AND deleted_at IS NULL", unitID, companyID))
 }
 
-func (r companyRow) toAPI() (api.Company, error) {
+func (r companyRow) toAPI(tx *gorm.DB) (api.Company, error) {
+	ruleSets, err := rulesets.LoadAll(tx, slices.Compact([]string{r.RuleSetKey, r.LatestRuleSetKey}))
+	if err != nil {
+		return api.Company{}, err
+	}
 	createdAt, err := instant.Parse(r.CreatedAt)
 	return api.Company{
 		ID: r.ID, Version: r.Version, Name: r.Name, Country: r.Country, TimeZone: r.TimeZone, Address: r.Address,
-		CreatedAt: createdAt,
+		CreatedAt: createdAt, RuleSetKey: r.RuleSetKey, RuleSets: ruleSets,
 	}, err
 }
 
@@ -106,7 +116,7 @@ func loadCompanyMembership(tx *gorm.DB, membershipID string) (result api.Company
 	if err := tx.Where("id = ?", membership.CompanyID).Take(&company).Error; err != nil {
 		return result, err
 	}
-	if result.Company, err = company.toAPI(); err != nil {
+	if result.Company, err = company.toAPI(tx); err != nil {
 		return result, err
 	}
 	result.Membership, err = membership.toAPI()

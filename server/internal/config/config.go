@@ -32,6 +32,7 @@ type Config struct {
 	AuthRequestsPerMinute int      `env:"AUTH_REQUESTS_PER_MINUTE" envDefault:"60"`
 	SMTP                  SMTP     `envPrefix:"SMTP_"`
 	Backup                Backup   `envPrefix:"BACKUP_"`
+	RuleSets              RuleSets `envPrefix:"RULE_SET_"`
 }
 
 // Storage is the part of the configuration that the backup and restore commands need.
@@ -56,13 +57,19 @@ type Backup struct {
 	RetentionCount int           `env:"RETENTION_COUNT" envDefault:"14"`
 }
 
+// RuleSets locates the operator's rule set files. An empty Dir leaves only the embedded ones.
+type RuleSets struct {
+	Dir          string        `env:"DIR"`
+	PollInterval time.Duration `env:"POLL_INTERVAL" envDefault:"10m"`
+}
+
 // Load parses environment and reports every invalid variable at once.
 func Load(environment map[string]string) (Config, error) {
 	config, err := parseEnvironment[Config](environment)
 	if err != nil {
 		return Config{}, err
 	}
-	return config, errors.Join(config.validateHTTP(), config.SMTP.validate(), config.Backup.validate())
+	return config, errors.Join(config.validateHTTP(), config.SMTP.validate(), config.Backup.validate(), config.RuleSets.validate())
 }
 
 // LoadStorage parses only the variables that locate the data.
@@ -128,4 +135,11 @@ func (b Backup) validate() error {
 		errs = append(errs, fmt.Errorf("HOLDFAST_BACKUP_RETENTION_COUNT must be at least 1, got %d", b.RetentionCount))
 	}
 	return errors.Join(errs...)
+}
+
+func (r RuleSets) validate() error {
+	if r.PollInterval < time.Second {
+		return fmt.Errorf("HOLDFAST_RULE_SET_POLL_INTERVAL must be at least 1s, got %s", r.PollInterval)
+	}
+	return nil
 }

@@ -2,6 +2,7 @@ package inspections
 
 import (
 	"slices"
+	"strings"
 	"time"
 
 	"holdfast/server/api"
@@ -50,6 +51,7 @@ func setLastInspection(op *operation.Operation, target model.Target, record *ins
 		inspectable.LastInspection = &api.InspectionSummary{
 			ID: record.ID, ParentInspectionID: record.ParentInspectionID, DoneOn: record.DoneOn.UTC(), Verdict: record.Verdict,
 			InspectorUserID: record.InspectorUserID, InspectorName: record.Snapshot.Inspector.Name, ReportRef: record.ReportRef,
+			QualificationIssue: findQualificationIssue(record.Snapshot.Inspector, calendar.GetDateInZone(record.DoneOn, op.Location)),
 		}
 		inspectable.LastInspectionAt = new(instant.Format(record.EffectiveAt))
 		lastInspectedOn = new(calendar.GetDateInZone(record.EffectiveAt, op.Location))
@@ -57,5 +59,17 @@ func setLastInspection(op *operation.Operation, target model.Target, record *ins
 	if equipment, ok := target.(model.Equipment); ok {
 		equipment.GetCondition().LastInspectedOn = lastInspectedOn
 		model.RefreshNextDueOn(equipment)
+	}
+}
+
+// findQualificationIssue judges the qualification that the report printed. It returns nil for one valid on inspectedOn.
+func findQualificationIssue(inspector api.InspectorSnapshot, inspectedOn string) *api.QualificationIssue {
+	switch {
+	case inspector.Qualification == nil || strings.TrimSpace(*inspector.Qualification) == "":
+		return new(api.QualificationIssueMissing)
+	case inspector.QualificationExpiresOn != nil && inspectedOn > *inspector.QualificationExpiresOn:
+		return new(api.QualificationIssueLapsed)
+	default:
+		return nil
 	}
 }

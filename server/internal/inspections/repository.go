@@ -84,11 +84,14 @@ func listHeaders(tx *gorm.DB, condition string, args ...any) ([]header, error) {
 // findLatestInspection returns the fields that setLastInspection reads, or nil when every inspection is void.
 func findLatestInspection(tx *gorm.DB, targetID string) (*inspection, error) {
 	record := inspection{Snapshot: &api.InspectionSnapshot{}}
+	inspector := &record.Snapshot.Inspector
 	var doneOn, effectiveAt string
 	err := tx.Raw(`SELECT id, parent_inspection_id, done_on, effective_at, verdict, inspector_user_id, report_ref,
-		snapshot ->> '$.inspector.name' FROM inspections WHERE target_id = ? AND NOT `+isVoidSQL+`
+		snapshot ->> '$.inspector.name', snapshot ->> '$.inspector.qualification', snapshot ->> '$.inspector.qualificationExpiresOn'
+		FROM inspections WHERE target_id = ? AND NOT `+isVoidSQL+`
 		ORDER BY effective_at DESC, rowid DESC LIMIT 1`, targetID).Row().Scan(&record.ID, &record.ParentInspectionID,
-		&doneOn, &effectiveAt, &record.Verdict, &record.InspectorUserID, &record.ReportRef, &record.Snapshot.Inspector.Name)
+		&doneOn, &effectiveAt, &record.Verdict, &record.InspectorUserID, &record.ReportRef, &inspector.Name,
+		&inspector.Qualification, &inspector.QualificationExpiresOn)
 	if errors.Is(err, sql.ErrNoRows) {
 		return nil, nil
 	}

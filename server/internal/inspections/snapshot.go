@@ -6,6 +6,7 @@ import (
 	"holdfast/server/internal/duedate"
 	"holdfast/server/internal/model"
 	"holdfast/server/internal/operation"
+	"holdfast/server/internal/rulesets"
 )
 
 // buildSnapshot describes the current state for a client that sent no snapshot. Call it before the target's dates change.
@@ -19,6 +20,11 @@ func buildSnapshot(op *operation.Operation, record *inspection, target model.Tar
 	if err != nil {
 		return nil, err
 	}
+	ruleSetLabel, err := rulesets.GetAppliedLabel(op.Tx, op.CompanyID, snapshot.Language)
+	if err != nil {
+		return nil, err
+	}
+	snapshot.RuleSetVersion = &ruleSetLabel
 	if snapshot.Target, err = buildTargetSnapshot(op, target); err != nil {
 		return nil, err
 	}

@@ -35,7 +35,9 @@ var collections = []collection{
 		name: api.CollectionCompanies, targetType: api.EventTargetTypeCompany,
 		source: "(SELECT *, id AS company_id, NULL AS deleted_at FROM companies)",
 		fields: `'id', id, 'version', version, 'name', name, 'country', country, 'timeZone', time_zone, 'address', address,
-			'createdAt', created_at`,
+			'createdAt', created_at, 'ruleSetKey', rule_set_key,
+			'ruleSets', json((SELECT json_group_array(json(content) ORDER BY key <> rule_set_key) FROM rule_sets
+				WHERE key IN (rule_set_key, latest_rule_set_key)))`,
 	},
 	{
 		name: api.CollectionUnits, targetType: api.EventTargetTypeUnit, source: "units", unitColumn: "id",

@@ -25,7 +25,7 @@ export function ProductStep({ registration }: { registration: BulkRegistration }
         </ActionBar>
       }
     >
-      <ItemProductFields form={form} suggestsModels />
+      <ItemProductFields form={form} isNew />
       <UnitField control={form.control} name="unitId" />
       <ItemScheduleFields control={form.control} item={undefined} />
       <ItemAttachmentFields control={form.control} />

@@ -3,13 +3,13 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField, TextField } from '@/components/ui';
-import { resolveLanguage } from '@/i18n';
+import { useLanguage } from '@/i18n/useLanguage';
 import type { CompanyForm } from '@/lib/auth/companyForms';
 import { listCountryOptions, listTimeZoneOptions } from '@/lib/auth/regions';
 
 export function CompanyFields({ control }: { control: Control<CompanyForm> }) {
-  const { t, i18n } = useTranslation('auth');
-  const language = resolveLanguage([i18n.language]);
+  const { t } = useTranslation('auth');
+  const language = useLanguage();
   const timeZone = useWatch({ control, name: 'timeZone' });
   const countryOptions = useMemo(() => listCountryOptions(language), [language]);
   const timeZoneOptions = useMemo(

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useStatusChip } from '@/components/status/useStatusChip';
 import { Pictogram, StatusChip, SummaryCard, SummaryFacts, Text } from '@/components/ui';
+import { useRuleSet } from '@/hooks/compliance/useRuleSet';
 import { useCompanyRecords } from '@/hooks/data';
 import { useStatusWindow } from '@/hooks/equipment/useStatusWindow';
 import { useFormats } from '@/i18n/useFormats';
@@ -22,6 +23,7 @@ export function TargetSummaryCard({ target }: { target: Target }) {
   const { t: tCatalog } = useTranslation('catalog');
   const formats = useFormats();
   const records = useCompanyRecords();
+  const ruleSet = useRuleSet();
   const statusWindow = useStatusWindow();
   const getStatusChip = useStatusChip();
   const summary = summarizeTargetStatus(records, target, statusWindow);
@@ -37,7 +39,7 @@ export function TargetSummaryCard({ target }: { target: Target }) {
             {summary.isNeverInspected && <Text variant="caption">{t('row.neverInspected')}</Text>}
           </View>
           <Text variant="title">{getTargetName(target)}</Text>
-          <Text variant="secondary">{getSummaryDescription(t, tCatalog, target)}</Text>
+          <Text variant="secondary">{getSummaryDescription(t, tCatalog, ruleSet, target)}</Text>
         </View>
         {photoRef ? (
           <PhotoView

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { RuleSetUpdateNotice } from '@/components/compliance/RuleSetUpdateNotice';
 import { UpcomingDeadlines } from '@/components/deadlines/UpcomingDeadlines';
 import { Row, RowGroup } from '@/components/ui';
 import type { Dashboard } from '@/lib/home/dashboard';
@@ -19,6 +20,7 @@ export function OverviewSection({ dashboard }: { dashboard: Dashboard }) {
     <>
       <StatusCard dashboard={dashboard} />
       <CountTiles counts={dashboard.counts} showsOverdue={false} />
+      <RuleSetUpdateNotice />
       <QualificationNotice />
       <InviteTeamRow />
       <UpcomingDeadlines />

@@ -37,7 +37,7 @@ export function ItemEditor(props: ItemFormOptions) {
         </ActionBar>
       }
     >
-      <ItemProductFields form={form} suggestsModels={!item} />
+      <ItemProductFields form={form} isNew={!item} />
       <ItemIdentityFields form={form} />
       <TagField control={control} name="tagUid" binding={tagBinding} />
       <UnitField

@@ -5,15 +5,19 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { ModelSuggestions } from '@/components/bulk/ModelSuggestions';
 import { SectionLabel, SelectField, TextField } from '@/components/ui';
+import { useIntervalRule } from '@/hooks/compliance/useIntervalRule';
+import { useRuleSet } from '@/hooks/compliance/useRuleSet';
 import { useCompanyView } from '@/hooks/data';
 import { findBuiltInCategory, getCategoryName } from '@/lib/categories';
 import { listCategoryKeys } from '@/lib/checklists';
+import { findProductStandard } from '@/lib/compliance/ruleSets';
 import { ITEM_TYPES, type ItemForm } from '@/lib/items/itemForm';
 
 /** The form's initial and current category stay on offer even when the company has no checklist for them. */
 function useCategoryOptions({ control, formState }: UseFormReturn<ItemForm>) {
   const { t } = useTranslation('catalog');
   const companyKeys = useCompanyView(useShallow((view) => listCategoryKeys(view.records)));
+  const ruleSet = useRuleSet();
   const initialCategory = formState.defaultValues?.category;
   const currentCategory = useWatch({ control, name: 'category' });
   return useMemo(() => {
@@ -23,29 +27,35 @@ function useCategoryOptions({ control, formState }: UseFormReturn<ItemForm>) {
     return Array.from(keys, (key) => ({
       value: key,
       label: getCategoryName(t, key),
-      description: findBuiltInCategory(key)?.standard ?? undefined,
+      description: findProductStandard(ruleSet, key),
       pictogram: key,
     }));
-  }, [companyKeys, initialCategory, currentCategory, t]);
+  }, [companyKeys, initialCategory, currentCategory, ruleSet, t]);
 }
 
 interface ItemProductFieldsProps {
   form: UseFormReturn<ItemForm>;
-  suggestsModels: boolean;
+  /** New items are offered known models and the default interval of their category. */
+  isNew: boolean;
 }
 
 /** What all items of one model have in common. */
 export const ItemProductFields = memo(function ItemProductFields({
   form,
-  suggestsModels,
+  isNew,
 }: ItemProductFieldsProps) {
   const { t } = useTranslation(['items', 'catalog']);
-  const { control, setValue } = form;
+  const { control, getValues, setValue } = form;
   const categoryOptions = useCategoryOptions(form);
+  const { getIntervalForCategory } = useIntervalRule();
+  const shownCategory = useWatch({ control, name: 'category' });
 
-  function applyCategoryType(category: string) {
+  function applyCategoryDefaults(category: string) {
     const itemType = findBuiltInCategory(category)?.itemType;
     if (itemType) setValue('type', itemType, { shouldDirty: true });
+    if (!isNew) return;
+    const previous = { category: shownCategory, intervalMonths: getValues('intervalMonths') };
+    setValue('intervalMonths', getIntervalForCategory(previous, category), { shouldDirty: true });
   }
 
   return (
@@ -65,14 +75,14 @@ export const ItemProductFields = memo(function ItemProductFields({
         autoCapitalize="words"
         autoCorrect={false}
       />
-      {suggestsModels && <ModelSuggestions form={form} />}
+      {isNew && <ModelSuggestions form={form} />}
       <SelectField
         control={control}
         name="category"
         label={t('fields.category')}
         hint={t('form.hints.category')}
         options={categoryOptions}
-        onSelect={applyCategoryType}
+        onSelect={applyCategoryDefaults}
       />
       <SelectField
         control={control}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Item } from '@/api/types';
 import { NextDueNotice } from '@/components/equipment/NextDueNotice';
 import { DateField, NumberField, SectionLabel } from '@/components/ui';
+import { useIntervalRule } from '@/hooks/compliance/useIntervalRule';
 import { useFormats } from '@/i18n/useFormats';
 import { findBuiltInCategory } from '@/lib/categories';
 import { previewNextDueOn, type ItemForm } from '@/lib/items/itemForm';
@@ -35,6 +36,7 @@ export const ItemScheduleFields = memo(function ItemScheduleFields({
   const { t } = useTranslation(['items', 'catalog']);
   const { today } = useFormats();
   const [category, type] = useWatch({ control, name: ['category', 'type'] });
+  const { getIntervalHint } = useIntervalRule();
   const serviceLifeHint = category ? findBuiltInCategory(category)?.serviceLifeHint : undefined;
   const optionalPastDate = { control, maximumDate: today, isOptional: true };
   return (
@@ -83,7 +85,7 @@ export const ItemScheduleFields = memo(function ItemScheduleFields({
         control={control}
         name="intervalMonths"
         label={t('form.intervalMonths')}
-        hint={t('form.hints.intervalMonths')}
+        hint={getIntervalHint(category)}
       />
       <NextDuePreview control={control} item={item} />
     </>

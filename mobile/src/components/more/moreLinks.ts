@@ -1,7 +1,13 @@
 import type { Role } from '@/api/types';
 import type { IconName } from '@/components/ui';
 import type { resources } from '@/i18n';
-import { canAssignEquipment, canManageMembers, canReadWorkwear } from '@/lib/permissions';
+import {
+  canAssignEquipment,
+  canEditChecklists,
+  canManageMembers,
+  canReadCompliance,
+  canReadWorkwear,
+} from '@/lib/permissions';
 
 type MoreTexts = typeof resources.en.home.more;
 
@@ -31,9 +37,12 @@ const SECTIONS: readonly MoreSection[] = [
   {
     key: 'company',
     links: [
+      { route: 'Compliance', icon: 'shield-checkmark-outline', isAllowed: canReadCompliance },
       { route: 'Organization', icon: 'git-network-outline' },
       { route: 'Workers', icon: 'people-outline' },
       { route: 'Members', icon: 'key-outline', isAllowed: canManageMembers },
+      { route: 'Checklists', icon: 'list-outline', isAllowed: canEditChecklists },
+      { route: 'RuleSet', icon: 'library-outline' },
       { route: 'Activity', icon: 'pulse-outline' },
     ],
   },

@@ -9,6 +9,7 @@ import { TargetFormScreen } from '@/components/equipment/TargetFormScreen';
 import { UnitField } from '@/components/equipment/UnitField';
 import { TagField } from '@/components/scan/TagField';
 import { DateField, NumberField, SectionLabel, SelectField, TextField } from '@/components/ui';
+import { useIntervalRule } from '@/hooks/compliance/useIntervalRule';
 import { useToday } from '@/hooks/data';
 import { useTargetForm } from '@/hooks/equipment/useTargetForm';
 import {
@@ -26,9 +27,10 @@ interface ScheduleFieldsProps {
 function ScheduleFields({ control, system }: ScheduleFieldsProps) {
   const { t } = useTranslation(['systems', 'items']);
   const today = useToday();
-  const [installedOn, priorInspectedOn, intervalMonths] = useWatch({
+  const { getIntervalHint } = useIntervalRule();
+  const [kind, installedOn, priorInspectedOn, intervalMonths] = useWatch({
     control,
-    name: ['installedOn', 'priorInspectedOn', 'intervalMonths'],
+    name: ['kind', 'installedOn', 'priorInspectedOn', 'intervalMonths'],
   });
   const nextDueOn = previewSystemDueOn({ installedOn, priorInspectedOn, intervalMonths }, system);
   return (
@@ -53,13 +55,17 @@ function ScheduleFields({ control, system }: ScheduleFieldsProps) {
         control={control}
         name="intervalMonths"
         label={t('items:form.intervalMonths')}
-        hint={t('items:form.hints.intervalMonths')}
+        hint={getIntervalHint(kind)}
       />
       {!!nextDueOn && !system?.retiredOn && (
         <NextDueNotice nextDueOn={nextDueOn} overdueMessage={t('form.wasDueMessage')} />
       )}
     </>
   );
+}
+
+function toCategoryInterval({ kind, intervalMonths }: FallSystemForm) {
+  return { category: kind, intervalMonths };
 }
 
 interface FallSystemEditorProps {
@@ -72,6 +78,7 @@ interface FallSystemEditorProps {
 
 export function FallSystemEditor({ title, system, defaultValues, onSaved }: FallSystemEditorProps) {
   const { t } = useTranslation(['systems', 'items', 'catalog']);
+  const { confirmInterval, getIntervalForCategory } = useIntervalRule();
   const { form, tagBinding, submission } = useTargetForm({
     targetType: 'fallSystem',
     record: system,
@@ -80,9 +87,19 @@ export function FallSystemEditor({ title, system, defaultValues, onSaved }: Fall
     toPayload: toFallSystemPayload,
     buildCreate: (input) => ({ type: 'fallSystem.create', ...input }),
     buildUpdate: (input) => ({ type: 'fallSystem.update', ...input }),
+    confirmSave: (values) =>
+      confirmInterval(toCategoryInterval(values), toCategoryInterval(defaultValues)),
     onSaved,
   });
-  const { control } = form;
+  const { control, getValues, setValue } = form;
+  const shownKind = useWatch({ control, name: 'kind' });
+
+  function applyKindDefaults(kind: string) {
+    if (system) return;
+    const previous = { category: shownKind, intervalMonths: getValues('intervalMonths') };
+    setValue('intervalMonths', getIntervalForCategory(previous, kind), { shouldDirty: true });
+  }
+
   const kindOptions = FALL_SYSTEM_KINDS.map((kind) => ({
     value: kind,
     label: t(`catalog:systemKind.${kind}`),
@@ -102,6 +119,7 @@ export function FallSystemEditor({ title, system, defaultValues, onSaved }: Fall
         label={t('form.kind')}
         hint={t('items:form.hints.category')}
         options={kindOptions}
+        onSelect={applyKindDefaults}
       />
       <UnitField control={control} name="unitId" hint={t('form.unitHint')} />
       <TextField

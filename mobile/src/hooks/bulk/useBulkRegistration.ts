@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/components/feedback/useAction';
 import { useDiscardGuard, useToast } from '@/components/ui';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
+import { useIntervalRule } from '@/hooks/compliance/useIntervalRule';
 import { useCompanyRecords, useEnqueue, useToday } from '@/hooks/data';
 import { useSuggestedExpiry } from '@/hooks/items/useSuggestedExpiry';
 import { buildBulkPreview } from '@/lib/bulk/bulkPreview';
@@ -26,6 +27,7 @@ export function useBulkRegistration(defaultValues: ItemForm, onSaved: (itemIds: 
   const today = useToday();
   const enqueue = useEnqueue();
   const showToast = useToast();
+  const { confirmInterval } = useIntervalRule();
   const { runAction, isRunning, errorMessage } = useAction();
   const form = useForm({ defaultValues, resolver: createProductResolver(today) });
   const [step, setStep] = useState<BulkStep>('product');
@@ -81,7 +83,8 @@ export function useBulkRegistration(defaultValues: ItemForm, onSaved: (itemIds: 
     setStep,
     form,
     product,
-    submitProduct: form.handleSubmit((values) => {
+    submitProduct: form.handleSubmit(async (values) => {
+      if (!(await confirmInterval(values, product ?? undefined))) return;
       setProduct(values);
       setStep('serials');
     }),

@@ -27,6 +27,8 @@ interface TargetFormOptions<Form, Payload> {
     baseVersion: number;
     payload: Partial<Payload>;
   }) => MutationInput;
+  /** Runs after validation; false keeps the form open and saves nothing. */
+  confirmSave?: (values: Form) => Promise<boolean>;
   onSaved: (recordId: string) => void;
 }
 
@@ -53,6 +55,7 @@ export function useTargetForm<Form extends { tagUid: string | null }, Payload ex
   }
 
   const submission = useFormSubmit(form, async (values) => {
+    if (options.confirmSave && !(await options.confirmSave(values))) return;
     const mutations = [
       ...listFieldMutations(toPayload(values)),
       ...tagBinding.listMutations(values.tagUid),

@@ -5,7 +5,7 @@ import { useAction } from '@/components/feedback/useAction';
 import { useSignature } from '@/components/signature/useSignature';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import { useCompany, useCompanyRecords, useEnqueue, useUser } from '@/hooks/data';
-import { resolveLanguage } from '@/i18n';
+import { useLanguage } from '@/i18n/useLanguage';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
 import type { SigningContext } from '@/lib/inspection/payload';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -26,7 +26,8 @@ interface SignAndSaveOptions<Work> {
 /** Signs an inspection or a batch, and saves it in place of its drafts. */
 export function useSignAndSave<Work>(options: SignAndSaveOptions<Work>) {
   const { work, completedDrafts, buildMutations, openResult } = options;
-  const { t, i18n } = useTranslation('inspection');
+  const { t } = useTranslation('inspection');
+  const language = useLanguage();
   const navigation = useRootNavigation();
   const { clock, haptics, uuidGenerator } = useDeviceAdapters();
   const user = useUser();
@@ -46,8 +47,7 @@ export function useSignAndSave<Work>(options: SignAndSaveOptions<Work>) {
       records,
       company,
       inspector,
-      language: resolveLanguage([i18n.language]),
-      ruleSetVersion: null,
+      language,
       signatureRef,
       signedAt: clock.now().toISOString(),
       createUuid: () => uuidGenerator.createUuid(),

@@ -6,6 +6,7 @@ import type { Item } from '@/api/types';
 import { useFormSubmit } from '@/components/feedback/useAction';
 import { useDiscardGuard, useToast } from '@/components/ui';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
+import { useIntervalRule } from '@/hooks/compliance/useIntervalRule';
 import { useEnqueue, useToday } from '@/hooks/data';
 import { useTagBinding } from '@/hooks/scan/useTagBinding';
 import { createFormResolver } from '@/lib/forms/formRules';
@@ -46,9 +47,11 @@ export function useItemForm({ item, fallSystemId, defaultValues, onSaved }: Item
   const form = useForm({ defaultValues, resolver: createFormResolver(ItemForm, today) });
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
   const tagBinding = useTagBinding('item', itemId, item?.tagUid ?? null);
+  const { confirmInterval } = useIntervalRule();
   useSuggestedExpiry(form);
 
   const submission = useFormSubmit(form, async (values) => {
+    if (!(await confirmInterval(values, item))) return;
     const mutations = [
       ...listFieldMutations(itemId, item, values),
       ...tagBinding.listMutations(values.tagUid),

@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 
+import type { RuleSet } from '@/api/types';
 import type { Formats } from '@/i18n/formats';
-import { findBuiltInCategory } from '@/lib/categories';
 import type { CompanyRecords } from '@/lib/companyRecords';
+import { findProductStandard } from '@/lib/compliance/ruleSets';
 import { getLatestInspectedOn } from '@/lib/dueDate';
 import { findKitMembers } from '@/lib/lookups';
 import type { StatusWindow } from '@/lib/status';
@@ -20,13 +21,14 @@ interface SummaryFact {
 export function getSummaryDescription(
   t: TFunction<'items'>,
   tCatalog: TFunction<'catalog'>,
+  ruleSet: RuleSet,
   { targetType, record }: Target,
 ): string {
   const tagText = t(record.tagUid ? 'summary.tagBound' : 'summary.noTag');
   if (targetType === 'kit') return joinDetails(record.code, tagText);
   if (targetType === 'fallSystem')
     return joinDetails(tCatalog(`systemKind.${record.kind}`), tagText);
-  return joinDetails(record.manufacturer, findBuiltInCategory(record.category)?.standard, tagText);
+  return joinDetails(record.manufacturer, findProductStandard(ruleSet, record.category), tagText);
 }
 
 function getDeadlineColor(date: string, window: StatusWindow): SummaryFact['color'] {

@@ -16,7 +16,7 @@ import type { InspectionAssessment } from './inspectionDraft';
 
 export interface SigningContext extends Pick<
   InspectionSnapshotInput,
-  'company' | 'inspector' | 'language' | 'ruleSetVersion'
+  'company' | 'inspector' | 'language'
 > {
   records: CompanyRecords;
   signatureRef: string;

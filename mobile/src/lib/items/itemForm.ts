@@ -1,6 +1,7 @@
 import type { AttachedDocument, Item, ItemCreatePayload, ItemType } from '@/api/types';
 import { addCalendarMonths, type CalendarDate } from '@/lib/calendarDate';
 import type { CompanyRecords } from '@/lib/companyRecords';
+import { FALLBACK_INTERVAL_MONTHS } from '@/lib/compliance/ruleSets';
 import { computeNextDueOn } from '@/lib/dueDate';
 import {
   checkInteger,
@@ -22,7 +23,6 @@ export const ITEM_TYPES: readonly ItemType[] = ['ppe', 'fallSystem', 'lifeline',
 
 const SERVICE_LIFE_YEARS_RANGE: IntegerRange = { min: 1, max: 50 };
 const WASH_LIMIT_RANGE: IntegerRange = { min: 1, max: 1000 };
-const DEFAULT_INTERVAL_MONTHS = 12;
 const MONTHS_PER_YEAR = 12;
 
 type DateFieldName =
@@ -82,7 +82,7 @@ export class ItemForm {
   @Rule((months: number | null) =>
     isInRange(months, INTERVAL_MONTHS_RANGE) ? undefined : 'items:form.errors.intervalMonths',
   )
-  intervalMonths: number | null = DEFAULT_INTERVAL_MONTHS;
+  intervalMonths: number | null = FALLBACK_INTERVAL_MONTHS;
 
   @Rule((years: number | null) =>
     isEmptyOrInRange(years, SERVICE_LIFE_YEARS_RANGE)

@@ -1,6 +1,6 @@
 import type { Inspection, InspectionBatchDetail } from '@/api/types';
 import { html } from '@/lib/pdf/html';
-import { renderBanner, renderPdfPage, renderSignature } from '@/lib/pdf/page';
+import { renderBanner, renderFacts, renderPdfPage, renderSignature } from '@/lib/pdf/page';
 import { sortByText } from '@/lib/text';
 
 import { renderInspectionTable } from './inspectionTable';
@@ -56,6 +56,7 @@ export function renderBatchCertificate(
           { label: translateCatalog('verdict.unfit'), value: String(unfitCount) },
         ],
       }),
+      renderFacts([{ label: t('fact.ruleSet'), value: snapshot.ruleSetVersion }]),
       sections,
       renderSignature({
         statement: t('certificate.statement'),

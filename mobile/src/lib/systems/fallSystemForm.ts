@@ -6,6 +6,7 @@ import type {
 } from '@/api/types';
 
 import type { CalendarDate } from '../calendarDate';
+import { FALLBACK_INTERVAL_MONTHS } from '../compliance/ruleSets';
 import { computeNextDueOn } from '../dueDate';
 import { checkFallSystemDates, checkInteger, INTERVAL_MONTHS_RANGE } from '../fieldRules';
 import {
@@ -23,8 +24,6 @@ export const FALL_SYSTEM_KINDS: readonly FallSystemKind[] = [
   'verticalLifeline',
   'rigidRail',
 ];
-
-const DEFAULT_INTERVAL_MONTHS = 12;
 
 function SystemDate(name: 'installedOn' | 'priorInspectedOn') {
   return Rule<FallSystemForm>((_, { today = '', installedOn, priorInspectedOn }) => {
@@ -78,7 +77,7 @@ export function toFallSystemFormValues(source: Partial<FallSystem>): FallSystemF
     locationNote: source.locationNote ?? '',
     installedOn: source.installedOn ?? null,
     priorInspectedOn: source.priorInspectedOn ?? null,
-    intervalMonths: source.intervalMonths ?? DEFAULT_INTERVAL_MONTHS,
+    intervalMonths: source.intervalMonths ?? FALLBACK_INTERVAL_MONTHS,
     tagUid: source.tagUid ?? null,
     photoRef: source.photoRef ?? null,
     documents: source.documents ?? [],

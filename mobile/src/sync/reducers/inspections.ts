@@ -1,6 +1,7 @@
 import type { Defect, FallSystem, InspectionCreatePayload, Item } from '@/api/types';
 import type { CalendarDate } from '@/lib/calendarDate';
 import { putRecords, type CompanyRecords } from '@/lib/companyRecords';
+import { findQualificationIssue } from '@/lib/compliance/qualification';
 import { computeNextDueOn } from '@/lib/dueDate';
 import type { Refusal } from '@/lib/refusal';
 import { TARGET_COLLECTIONS, type Target } from '@/lib/targets';
@@ -97,9 +98,10 @@ function applyPart(
   const summary = summarizeInspectionPart(part, mutation, context);
   const inspectedOn = getCompanyDate(records, summary.doneOn, context);
   const isLatest = isLatestInspection(record, summary.doneOn, inspectedOn);
+  const qualificationIssue = part.snapshot && findQualificationIssue(part.snapshot, summary.doneOn);
   const history = {
     inspectionCount: record.inspectionCount + 1,
-    lastInspection: isLatest ? summary : record.lastInspection,
+    lastInspection: isLatest ? { ...summary, qualificationIssue } : record.lastInspection,
   };
   if (!('openDefects' in record)) return putRecords(records, 'kits', [{ ...record, ...history }]);
 

@@ -1,5 +1,6 @@
 import type { UnitUpdatePayload } from '@/api/types';
 import { removeRecords, type CompanyRecords } from '@/lib/companyRecords';
+import { findRuleSet } from '@/lib/compliance/ruleSets';
 import { checkRequiredText } from '@/lib/fieldRules';
 import {
   findHandoversByWorker,
@@ -28,6 +29,15 @@ function createsCycle(
   return parentId ? isUnitInBranch(records, parentId, unitId) : false;
 }
 
+function isUnknownRuleSet(
+  records: CompanyRecords,
+  companyId: string,
+  key: string | undefined,
+): boolean {
+  const company = records.companies.get(companyId);
+  return company !== undefined && key !== undefined && !findRuleSet(company, key);
+}
+
 function hasWorkerRecords(records: CompanyRecords, workerId: string): boolean {
   return [findItemsByHolder, findKitsByHolder, findIssuesByWorker, findHandoversByWorker].some(
     (findRecords) => findRecords(records, workerId).length > 0,
@@ -40,8 +50,15 @@ export const organizationHandlers: MutationHandlers<
   'company.update': {
     check: (records, { recordId, payload }) =>
       checkExists(records, 'companies', recordId) ??
-      toFieldRefusal({ name: checkRequiredText(payload.name) }),
-    apply: (records, { recordId, payload }) => editRecord(records, 'companies', recordId, payload),
+      toFieldRefusal({
+        name: checkRequiredText(payload.name),
+        ruleSetKey: isUnknownRuleSet(records, recordId, payload.ruleSetKey) ? 'invalid' : undefined,
+      }),
+    // The rule set of a new country arrives with the next pull. So does one that a still newer version has displaced.
+    apply: (records, { recordId, payload }) =>
+      isUnknownRuleSet(records, recordId, payload.ruleSetKey)
+        ? records
+        : editRecord(records, 'companies', recordId, payload),
   },
 
   'unit.create': {

@@ -38,7 +38,6 @@ function buildDefaultSnapshot(
     doneOn: clampToNow(mutation.payload.doneOn, context),
     clearedDefectIds: part.verdict === 'fit' ? part.clearedDefectIds : [],
     absentMemberIds: getAbsentMemberIds(part, mutation),
-    ruleSetVersion: null,
   });
 }
 

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChecklistEditor } from '@/components/checklists/ChecklistEditor';
+import { WorkwearGate } from '@/components/workwear/WorkwearGate';
+import { getCategoryName } from '@/lib/categories';
+import { canEditChecklists } from '@/lib/permissions';
+import type { RootScreenProps } from '@/navigation/types';
+
+export function ChecklistEditorScreen({ route }: RootScreenProps<'ChecklistEditor'>) {
+  const { t } = useTranslation('compliance');
+  const { t: tCatalog } = useTranslation('catalog');
+  const category = route.params?.category ?? '';
+  const title = category ? getCategoryName(tCatalog, category) : t('editor.newTitle');
+  return (
+    <WorkwearGate title={title} isAllowed={canEditChecklists}>
+      <ChecklistEditor title={title} category={category} />
+    </WorkwearGate>
+  );
+}

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionBar,
+  Button,
+  Header,
+  ListRow,
+  NoMatchState,
+  Screen,
+  SearchField,
+  SectionList,
+  Thumbnail,
+} from '@/components/ui';
+import { WorkwearGate } from '@/components/workwear/WorkwearGate';
+import { useCompanyRecords, useRefresh } from '@/hooks/data';
+import { findBuiltInCategory, getCategoryName } from '@/lib/categories';
+import { findCompanyChecklist, getChecklistPoints, listCategoryKeys } from '@/lib/checklists';
+import { joinDetails } from '@/lib/equipment/targetDisplay';
+import { groupBy } from '@/lib/groupBy';
+import { canEditChecklists } from '@/lib/permissions';
+import { filterByQuery } from '@/lib/textSearch';
+import type { RootScreenProps } from '@/navigation/types';
+
+const SECTION_KEYS = ['own', 'fallProtection', 'generalProtection', 'fixedSystem'] as const;
+
+export function ChecklistsScreen({ navigation }: RootScreenProps<'Checklists'>) {
+  const { t } = useTranslation('compliance');
+  const { t: tCatalog } = useTranslation('catalog');
+  const records = useCompanyRecords();
+  const { refresh } = useRefresh();
+  const [query, setQuery] = useState('');
+
+  const categories = filterByQuery(listCategoryKeys(records), query, (category) => [
+    getCategoryName(tCatalog, category),
+  ]);
+  const groups = groupBy(categories, (category) => findBuiltInCategory(category)?.group ?? 'own');
+  const sections = SECTION_KEYS.map((key) => ({
+    key,
+    label: key === 'own' ? t('checklists.ownCategories') : tCatalog(`categoryGroup.${key}`),
+    items: groups.get(key) ?? [],
+  }));
+
+  function renderCategory(category: string) {
+    const isEdited = !!findBuiltInCategory(category) && !!findCompanyChecklist(records, category);
+    const count = getChecklistPoints(records, category).length;
+    return (
+      <ListRow
+        title={getCategoryName(tCatalog, category)}
+        subtitle={joinDetails(
+          t('checklists.pointCount', { count }),
+          isEdited && t('checklists.edited'),
+        )}
+        leading={<Thumbnail pictogram={category} />}
+        onPress={() => navigation.navigate('ChecklistEditor', { category })}
+      />
+    );
+  }
+
+  return (
+    <WorkwearGate title={t('checklists.title')} isAllowed={canEditChecklists}>
+      <Screen
+        layout="list"
+        header={
+          <>
+            <Header title={t('checklists.title')} />
+            <SearchField
+              placeholder={t('checklists.search')}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </>
+        }
+        footer={
+          <ActionBar>
+            <Button
+              label={t('checklists.addCategory')}
+              icon="add"
+              onPress={() => navigation.navigate('ChecklistEditor')}
+            />
+          </ActionBar>
+        }
+      >
+        <SectionList
+          sections={sections}
+          getKey={(category) => category}
+          renderItem={renderCategory}
+          emptyState={<NoMatchState onReset={() => setQuery('')} />}
+          onRefresh={refresh}
+          scrollResetKey={query}
+        />
+      </Screen>
+    </WorkwearGate>
+  );
+}
