@@ -284,6 +284,34 @@ paths:
       responses:
         '200': { description: OK, content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: { schema: { type: string, format: binary } } } }
         default: { $ref: '#/components/responses/Error' }
+  /exports/tables/{kind}:
+    get:
+      operationId: exportTable
+      summary: Download one kind of record as a spreadsheet. An inspector may not export workwear
+      parameters:
+        - { name: kind, in: path, required: true, schema: { $ref: '#/components/schemas/ExportKind' } }
+        - { name: format, in: query, required: true, schema: { $ref: '#/components/schemas/ExportFormat' } }
+        - { name: companyId, in: query, required: true, schema: { type: string, format: uuid } }
+        - { name: language, in: query, required: true, schema: { $ref: '#/components/schemas/Language' } }
+        - { name: unitId, in: query, description: 'With its sub-units. By default, all that the caller may read', schema: { type: string, format: uuid } }
+        - { name: fromOn, in: query, description: 'Inclusive. The register is always that of today', schema: { type: string, format: date } }
+        - { name: toOn, in: query, description: Inclusive, schema: { type: string, format: date } }
+      responses:
+        '200': { description: OK, content: { application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: { schema: { type: string, format: binary } }, text/csv: { schema: { type: string, format: binary } } } }
+        default: { $ref: '#/components/responses/Error' }
+  /exports/audit-pack:
+    get:
+      operationId: exportAuditPack
+      summary: 'Download the register, a summary, an index and the signed documents. A failure midway breaks the connection'
+      parameters:
+        - { name: companyId, in: query, required: true, schema: { type: string, format: uuid } }
+        - { name: language, in: query, required: true, schema: { $ref: '#/components/schemas/Language' } }
+        - { name: unitId, in: query, description: 'With its sub-units. By default, all that the caller may read', schema: { type: string, format: uuid } }
+        - { name: fromOn, in: query, description: 'Inclusive. The register is always that of today', schema: { type: string, format: date } }
+        - { name: toOn, in: query, description: Inclusive, schema: { type: string, format: date } }
+      responses:
+        '200': { description: OK, content: { application/zip: { schema: { type: string, format: binary } } } }
+        default: { $ref: '#/components/responses/Error' }
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -1884,6 +1912,12 @@ components:
       allOf:
         - { $ref: '#/components/schemas/MutationEnvelope' }
         - { type: object, required: [type, payload], properties: { type: { type: string, enum: [recall.delete] }, payload: { $ref: '#/components/schemas/EmptyPayload' } } }
+    ExportKind:
+      type: string
+      enum: [register, inspections, workwear, events]
+    ExportFormat:
+      type: string
+      enum: [xlsx, csv]
     ImportKind:
       type: string
       enum: [items, workers]

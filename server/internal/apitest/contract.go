@@ -19,7 +19,7 @@ var LoadSpec = sync.OnceValues(func() (*openapi3.T, error) {
 })
 
 var loadRouter = sync.OnceValues(func() (routers.Router, error) {
-	for _, contentType := range []string{"image/jpeg", "image/png", "application/pdf", spreadsheet.ContentTypeXLSX} {
+	for _, contentType := range []string{"image/jpeg", "image/png", "application/pdf", "application/zip", "text/csv", spreadsheet.ContentTypeXLSX} {
 		openapi3filter.RegisterBodyDecoder(contentType, openapi3filter.FileBodyDecoder)
 	}
 	spec, err := LoadSpec()

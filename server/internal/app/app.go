@@ -19,6 +19,7 @@ import (
 	"holdfast/server/internal/config"
 	"holdfast/server/internal/database"
 	"holdfast/server/internal/digest"
+	"holdfast/server/internal/export"
 	"holdfast/server/internal/files"
 	"holdfast/server/internal/httpserver"
 	"holdfast/server/internal/imports"
@@ -74,6 +75,7 @@ func New(ctx context.Context, settings config.Config, clock clockwork.Clock, log
 	companies.NewService(db, clock, sender, logger).RegisterRoutes(router)
 	fileService.RegisterRoutes(router)
 	importService.RegisterRoutes(router)
+	export.RegisterRoutes(router, db, clock, logger, settings.DataDir)
 	registerDomainRoutes(router, db, clock, logger)
 
 	scheduledJobs := []jobs.Job{

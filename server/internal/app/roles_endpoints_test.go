@@ -133,6 +133,18 @@ var endpointCases = []struct {
 		f.author.Push(batch).RequireStatus(http.StatusOK)
 		return prepareGet("/inspection-batches/" + batch.RecordID)
 	}},
+	{"GET /exports/tables/{kind}", "register", members, func(f *roleFixture) request {
+		return prepareGet("/exports/tables/register?format=csv&language=en&companyId=" + f.CompanyID)
+	}},
+	{"GET /exports/tables/{kind}", "inspections of a unit", branchReaders, func(f *roleFixture) request {
+		return prepareGet("/exports/tables/inspections?format=csv&language=en&companyId=" + f.CompanyID + "&unitId=" + f.DepartmentAID)
+	}},
+	{"GET /exports/tables/{kind}", "workwear", adminsAndManagers, func(f *roleFixture) request {
+		return prepareGet("/exports/tables/workwear?format=csv&language=en&companyId=" + f.CompanyID)
+	}},
+	{"GET /exports/audit-pack", "unit", branchReaders, func(f *roleFixture) request {
+		return prepareGet("/exports/audit-pack?language=en&companyId=" + f.CompanyID + "&unitId=" + f.DepartmentAID)
+	}},
 	{"GET /workwear-stocks/{id}/movements", "", adminsAndManagers, func(f *roleFixture) request {
 		return prepareGet("/workwear-stocks/" + f.createStock(1) + "/movements")
 	}},

@@ -15,6 +15,7 @@ import (
 	"holdfast/server/internal/instant"
 	"holdfast/server/internal/mail"
 	"holdfast/server/internal/policy"
+	"holdfast/server/internal/status"
 	"holdfast/server/internal/users"
 )
 
@@ -97,8 +98,12 @@ func (s *Service) loadMessage(ctx context.Context, recipient recipient, today st
 		if err != nil {
 			return err
 		}
+		statuses, err := status.LoadResolver(tx, actor.CompanyID, today, user.ReminderDays)
+		if err != nil {
+			return err
+		}
 		deadlines, err := listDeadlines(tx, actor, calendar.AddDays(today, user.ReminderDays))
-		message = buildMessage(user, recipient.CompanyName, today, deadlines)
+		message = buildMessage(user, recipient.CompanyName, today, deadlines, statuses)
 		return err
 	})
 	return message, err

@@ -75,6 +75,26 @@ func TestDigestIsNotSentForRetiredDeletedOutOfServiceOrForeignEquipment(t *testi
 	assert.Empty(t, listDigests(org, org.Device))
 }
 
+func TestDigestOmitsTheComponentsOfASystemThatIsOutOfService(t *testing.T) {
+	org := apitest.StartOrganization(t)
+	systemID := org.CreateFallSystem(org.CreateItem(apitest.Object{"firstUseOn": "2026-04-01"}))
+	org.Apply("fallSystem.quarantine", systemID, apitest.Object{"reason": "damage"})
+
+	runDigestAt(t, org, firstWeekStart)
+
+	assert.Empty(t, listDigests(org, org.Device))
+}
+
+func TestDigestListsADueComponentOfAnOverdueSystemAsOverdue(t *testing.T) {
+	org := apitest.StartOrganization(t)
+	systemID := org.CreateFallSystem(org.CreateItem(apitest.Object{"firstUseOn": "2026-04-01"}))
+	org.Edit("fallSystem.update", systemID, apitest.Object{"intervalMonths": 1})
+
+	runDigestAt(t, org, firstWeekStart)
+
+	assert.Equal(t, "Test Co: 2 overdue, 0 due soon", getOnlyDigest(t, org, org.Device).Subject)
+}
+
 func TestDigestUsesTheRecipientsReminderDays(t *testing.T) {
 	org := apitest.StartOrganization(t)
 	org.Patch("/me", apitest.Object{"reminderDays": 365}).RequireStatus(http.StatusOK)

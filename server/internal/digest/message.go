@@ -9,6 +9,7 @@ import (
 	"holdfast/server/internal/calendar"
 	"holdfast/server/internal/duedate"
 	"holdfast/server/internal/mail"
+	"holdfast/server/internal/status"
 	"holdfast/server/internal/users"
 )
 
@@ -56,12 +57,12 @@ var textsByLanguage = map[api.Language]texts{
 }
 
 // buildMessage returns a message without sections when nothing is overdue or due.
-func buildMessage(user users.User, companyName, today string, deadlines []deadline) mail.Message {
+func buildMessage(user users.User, companyName, today string, deadlines []deadline, statuses status.Resolver) mail.Message {
 	deadlinesByStatus := map[duedate.Status][]deadline{}
 	for _, deadline := range deadlines {
 		facts := duedate.Facts{NextDueOn: deadline.NextDueOn, OpenDefectCount: deadline.OpenDefectCount}
-		status := duedate.GetStatus(facts, today, user.ReminderDays)
-		deadlinesByStatus[status] = append(deadlinesByStatus[status], deadline)
+		shownStatus := statuses.GetStatus(facts, deadline.SystemID)
+		deadlinesByStatus[shownStatus] = append(deadlinesByStatus[shownStatus], deadline)
 	}
 	overdue, due := deadlinesByStatus[duedate.Overdue], deadlinesByStatus[duedate.Due]
 

@@ -24,6 +24,8 @@ type deadline struct {
 	NextDueOn       string
 	IsExpiry        bool
 	OpenDefectCount int
+	// SystemID is a component's system, or a system's own id.
+	SystemID *string
 }
 
 func listRecipients(tx *gorm.DB) ([]recipient, error) {
@@ -49,8 +51,8 @@ func listDeadlines(tx *gorm.DB, actor policy.Actor, lastDueOn string) ([]deadlin
 	}
 	var deadlines []deadline
 	err := tx.Raw("SELECT * FROM (? UNION ALL ?) ORDER BY next_due_on, name, serial",
-		selectFrom("items", "manufacturer || ' ' || model AS name, serial, expires_on IS next_due_on AS is_expiry"),
-		selectFrom("fall_systems", "record.name, NULL, FALSE"),
+		selectFrom("items", "manufacturer || ' ' || model AS name, serial, expires_on IS next_due_on AS is_expiry, system_id"),
+		selectFrom("fall_systems", "record.name, NULL, FALSE, record.id"),
 	).Scan(&deadlines).Error
 	return deadlines, err
 }

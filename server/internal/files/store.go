@@ -24,6 +24,11 @@ func GetPath(dataDir, fileID string) string {
 	return filepath.Join(dataDir, filesDirName, fileID[len(fileID)-shardSuffixLength:], fileID)
 }
 
+// GetStagingDir returns the directory for temporary files, which every start of the server empties.
+func GetStagingDir(dataDir string) string {
+	return filepath.Join(dataDir, stagingDirName)
+}
+
 // stagedFile is an upload that is on disk but not yet visible under its id.
 type stagedFile struct {
 	path      string
@@ -33,7 +38,7 @@ type stagedFile struct {
 
 // PrepareDirectories creates the file directories in dataDir, and removes the uploads that a crash interrupted.
 func PrepareDirectories(dataDir string) error {
-	path := filepath.Join(dataDir, stagingDirName)
+	path := GetStagingDir(dataDir)
 	if err := os.RemoveAll(path); err != nil {
 		return err
 	}
@@ -41,7 +46,7 @@ func PrepareDirectories(dataDir string) error {
 }
 
 func stageFile(dataDir string, content io.Reader) (stagedFile, error) {
-	path := filepath.Join(dataDir, stagingDirName, rand.Text())
+	path := filepath.Join(GetStagingDir(dataDir), rand.Text())
 	hash := sha256.New()
 	byteCount, err := disk.WriteFile(path, io.TeeReader(content, hash))
 	return stagedFile{path: path, byteCount: byteCount, sha256: hex.EncodeToString(hash.Sum(nil))}, err

@@ -2,6 +2,7 @@ package history
 
 import (
 	"encoding/json"
+	"time"
 
 	"gorm.io/gorm"
 
@@ -65,7 +66,7 @@ func listEvents(tx *gorm.DB, userID string, filter eventFilter) (*eventPage, err
 	if err != nil {
 		return nil, err
 	}
-	query := selectReadableEvents(tx, actor)
+	query := tx.Table("events").Select("at, position, " + eventJSON + " AS record").Scopes(ScopeToReadableEvents(actor))
 	if query, err = filterByTime(tx, filterByRecord(query, filter), filter); err != nil {
 		return nil, err
 	}
@@ -74,20 +75,22 @@ func listEvents(tx *gorm.DB, userID string, filter eventFilter) (*eventPage, err
 	return &page, err
 }
 
-// selectReadableEvents scopes an event by its target's current unit, so a record's whole history moves with it.
-func selectReadableEvents(tx *gorm.DB, actor policy.Actor) *gorm.DB {
-	query := tx.Table("events").Select("at, position, " + eventJSON + " AS record")
-	if !actor.HasPermission(policy.ManageMembers) {
-		query = query.Where("target_type <> ?", api.EventTargetTypeMembership)
+// ScopeToReadableEvents scopes an event by its target's current unit, so a record's whole history moves with it.
+// It does not restrict the company.
+func ScopeToReadableEvents(actor policy.Actor) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		if !actor.HasPermission(policy.ManageMembers) {
+			query = query.Where("target_type <> ?", api.EventTargetTypeMembership)
+		}
+		if !actor.HasPermission(policy.ReadWorkwear) {
+			query = query.Where("target_type NOT IN ?", workwearTargetTypes)
+		}
+		if actor.IsBranchLimited() {
+			branchCondition, branchArgs := actor.BuildBranchCondition("(SELECT unit_id FROM record_scopes WHERE record_scopes.id = target_id)")
+			query = query.Where("(target_type IN ? OR "+branchCondition+")", append([]any{companyWideTargetTypes}, branchArgs...)...)
+		}
+		return query
 	}
-	if !actor.HasPermission(policy.ReadWorkwear) {
-		query = query.Where("target_type NOT IN ?", workwearTargetTypes)
-	}
-	if actor.IsBranchLimited() {
-		branchCondition, branchArgs := actor.BuildBranchCondition("(SELECT unit_id FROM record_scopes WHERE record_scopes.id = target_id)")
-		query = query.Where("(target_type IN ? OR "+branchCondition+")", append([]any{companyWideTargetTypes}, branchArgs...)...)
-	}
-	return query
 }
 
 func filterByRecord(query *gorm.DB, filter eventFilter) *gorm.DB {
@@ -117,16 +120,25 @@ func filterByTime(tx, query *gorm.DB, filter eventFilter) (*gorm.DB, error) {
 	if err != nil {
 		return nil, err
 	}
-	if filter.FromOn != "" {
-		query = query.Where("at >= ?", instant.Format(calendar.GetStartOfDay(filter.FromOn, location)))
-	}
-	if filter.ToOn != "" {
-		endOn := calendar.AddDays(min(filter.ToOn, latestFilterDate), 1)
-		query = query.Where("at < ?", instant.Format(calendar.GetStartOfDay(endOn, location)))
-	}
+	query = query.Scopes(ScopeToPeriod("at", filter.FromOn, filter.ToOn, location))
 	if filter.Cursor == "" {
 		return query, nil
 	}
 	position, err := decodeCursor(filter.Cursor)
 	return query.Where("(at, position) < (?, ?)", position.At, position.Position), err
+}
+
+// ScopeToPeriod keeps the rows whose instantColumn falls on a date from fromOn to toOn in location. An empty date
+// sets no bound. instantColumn is SQL text and must never come from a request.
+func ScopeToPeriod(instantColumn, fromOn, toOn string, location *time.Location) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		if fromOn != "" {
+			query = query.Where(instantColumn+" >= ?", instant.Format(calendar.GetStartOfDay(fromOn, location)))
+		}
+		if toOn != "" {
+			endOn := calendar.AddDays(min(toOn, latestFilterDate), 1)
+			query = query.Where(instantColumn+" < ?", instant.Format(calendar.GetStartOfDay(endOn, location)))
+		}
+		return query
+	}
 }

@@ -63,8 +63,10 @@ func New(settings config.Config, logger *slog.Logger) *fiber.App {
 }
 
 func selectTimeouts(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
-	if uri := header.RequestURI(); bytes.HasPrefix(uri, []byte("/files")) || bytes.HasPrefix(uri, []byte("/imports")) {
-		return fasthttp.RequestConfig{ReadTimeout: fileTransferTimeout, WriteTimeout: fileTransferTimeout}
+	for _, prefix := range []string{"/files", "/imports", "/exports"} {
+		if bytes.HasPrefix(header.RequestURI(), []byte(prefix)) {
+			return fasthttp.RequestConfig{ReadTimeout: fileTransferTimeout, WriteTimeout: fileTransferTimeout}
+		}
 	}
 	return fasthttp.RequestConfig{}
 }

@@ -34,6 +34,14 @@ func (a Actor) ScopeToBranch(unitColumn string) func(*gorm.DB) *gorm.DB {
 	}
 }
 
+// ScopeToUnit keeps the rows whose unitColumn is the unit or one of its descendants. The caller has checked that the
+// unit is in the actor's scope.
+func ScopeToUnit(unitColumn, unitID string) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		return query.Where(unitColumn+" IN ("+branchQuery+")", unitID)
+	}
+}
+
 // Branch is the actor's scope in memory, for requests that check many records.
 type Branch struct {
 	// unitIDs is nil when the scope is the whole company.

@@ -1,0 +1,103 @@
+package export
+
+import (
+	"archive/zip"
+	"crypto/sha256"
+	"encoding/hex"
+	"fmt"
+	"io"
+	"os"
+	"time"
+
+	"holdfast/server/api"
+	"holdfast/server/internal/duedate"
+	"holdfast/server/internal/files"
+)
+
+// auditPack is made in two steps: prepare reads the database, and write reads only files.
+type auditPack struct {
+	dataDir   string
+	createdAt time.Time
+	documents []*document
+}
+
+// prepare lists the documents, and writes the workbooks to output as an archive of their own.
+func (p *auditPack) prepare(s *selection, output io.Writer) (err error) {
+	p.createdAt = s.now
+	if p.documents, err = listDocuments(s); err != nil {
+		return err
+	}
+	itemCountsByStatus := map[duedate.Status]int{}
+	err = visitEquipment(s, func(row equipmentRow) error {
+		if row.targetType == api.TargetTypeItem {
+			itemCountsByStatus[row.status]++
+		}
+		return nil
+	})
+	if err != nil {
+		return err
+	}
+	archive := zip.NewWriter(output)
+	for _, tables := range [][]table{
+		{buildIndexTable(s, p.documents)},
+		{buildSummaryTable(s, itemCountsByStatus, p.documents), buildUnusableTable(s)},
+		{buildRegisterTable(s)},
+	} {
+		entry, err := p.createEntry(archive, tables[0].name.GetText(s.language)+".xlsx")
+		if err != nil {
+			return err
+		}
+		if err := writeXLSX(entry, s.language, tables...); err != nil {
+			return err
+		}
+	}
+	return archive.Close()
+}
+
+// write leaves the archive without its central directory after an error, so that no tool opens it as complete.
+func (p *auditPack) write(output io.Writer, workbooks *temporaryFile) error {
+	source, err := zip.NewReader(workbooks, workbooks.byteCount)
+	if err != nil {
+		return err
+	}
+	archive := zip.NewWriter(output)
+	for _, entry := range source.File {
+		if err := archive.Copy(entry); err != nil {
+			return err
+		}
+	}
+	for _, entry := range p.documents {
+		if entry.path == "" {
+			continue
+		}
+		if err := p.copyDocument(archive, entry); err != nil {
+			return err
+		}
+	}
+	return archive.Close()
+}
+
+func (p *auditPack) copyDocument(archive *zip.Writer, entry *document) error {
+	content, err := os.Open(files.GetPath(p.dataDir, entry.FileID))
+	if err != nil {
+		return err
+	}
+	defer content.Close()
+	output, err := p.createEntry(archive, entry.path)
+	if err != nil {
+		return err
+	}
+	hash := sha256.New()
+	if _, err := io.Copy(output, io.TeeReader(content, hash)); err != nil {
+		return err
+	}
+	if actualSHA256 := hex.EncodeToString(hash.Sum(nil)); actualSHA256 != *entry.SHA256 {
+		return fmt.Errorf("file %s must have SHA-256 %s, got %s", entry.FileID, *entry.SHA256, actualSHA256)
+	}
+	return nil
+}
+
+// createEntry deflates, because readers that extract a ZIP as a stream refuse a stored entry of unknown size.
+func (p *auditPack) createEntry(archive *zip.Writer, path string) (io.Writer, error) {
+	return archive.CreateHeader(&zip.FileHeader{Name: path, Method: zip.Deflate, Modified: p.createdAt})
+}

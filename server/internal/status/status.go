@@ -1,0 +1,60 @@
+// Package status gives equipment the status that the app shows, which includes that of related records.
+package status
+
+import (
+	"gorm.io/gorm"
+
+	"holdfast/server/internal/duedate"
+)
+
+// Resolver answers for one company, on one date.
+type Resolver struct {
+	today        string
+	reminderDays int
+	// factsByGroupID holds the worst facts of each fall system with its components, and of each kit's members.
+	factsByGroupID map[string]duedate.Facts
+}
+
+// LoadResolver reads the company's kits and fall systems.
+func LoadResolver(tx *gorm.DB, companyID, today string, reminderDays int) (Resolver, error) {
+	var groups []struct {
+		ID string
+		duedate.Facts
+	}
+	err := tx.Raw(`SELECT id, min(next_due_on) AS next_due_on, max(retired_on) AS retired_on,
+			coalesce(sum(json_array_length(open_defects)), 0) AS open_defect_count
+		FROM (
+			SELECT id, next_due_on, retired_on, open_defects FROM fall_systems WHERE company_id = ? AND deleted_at IS NULL
+			UNION ALL
+			SELECT coalesce(system_id, kit_id), next_due_on, NULL, open_defects FROM items
+			WHERE company_id = ? AND deleted_at IS NULL AND coalesce(system_id, kit_id) IS NOT NULL
+		) GROUP BY id`, companyID, companyID).Scan(&groups).Error
+	resolver := Resolver{today: today, reminderDays: reminderDays, factsByGroupID: make(map[string]duedate.Facts, len(groups))}
+	for _, group := range groups {
+		resolver.factsByGroupID[group.ID] = group.Facts
+	}
+	return resolver, err
+}
+
+// GetGroupStatus returns the worst status of a fall system and its components, or of a kit's members.
+// It is empty for a kit without members.
+func (r Resolver) GetGroupStatus(groupID string) duedate.Status {
+	facts, hasFacts := r.factsByGroupID[groupID]
+	if !hasFacts {
+		return ""
+	}
+	return duedate.GetStatus(facts, r.today, r.reminderDays)
+}
+
+// GetStatus returns the status of equipment. Whatever is part of a system takes the system's, which is never better
+// than its own.
+func (r Resolver) GetStatus(facts duedate.Facts, systemID *string) duedate.Status {
+	if systemID == nil {
+		return duedate.GetStatus(facts, r.today, r.reminderDays)
+	}
+	if systemStatus := r.GetGroupStatus(*systemID); systemStatus != duedate.Retired {
+		return systemStatus
+	}
+	// The component is not retired itself, but nobody may hang from it.
+	return duedate.OutOfService
+}
