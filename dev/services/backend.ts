@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 
@@ -13,6 +13,7 @@ export interface Backend {
   inbox: Inbox;
   /** The server publishes the rule set files that a test writes here. */
   ruleSetDirectory: string;
+  dataDirectory: string;
   /** The lines that the server has logged so far. */
   serverLog: readonly string[];
   stop(): Promise<void>;
@@ -23,10 +24,13 @@ export function generateJwtSecret(): string {
 }
 
 /**
- * Starts a real server and an SMTP sink for a test, on loopback, with an empty database that
- * `stop` deletes. Call `buildServer` first.
+ * Starts a real server and an SMTP sink for a test, on loopback, with data that `stop` deletes: a
+ * copy of `templateDirectory`, or else an empty database. Call `buildServer` first.
  */
-export async function startBackend(corsOrigins: string[] = []): Promise<Backend> {
+export async function startBackend(
+  corsOrigins: string[] = [],
+  templateDirectory?: string,
+): Promise<Backend> {
   const inbox = new Inbox();
   const serverLog: string[] = [];
   const dataDirectory = await mkdtemp(path.join(os.tmpdir(), 'holdfast-'));
@@ -38,6 +42,7 @@ export async function startBackend(corsOrigins: string[] = []): Promise<Backend>
   };
 
   try {
+    if (templateDirectory) await cp(templateDirectory, dataDirectory, { recursive: true });
     const port = await findFreePort();
     const server = await startApiServer({
       host: LOOPBACK_HOST,
@@ -53,6 +58,7 @@ export async function startBackend(corsOrigins: string[] = []): Promise<Backend>
       apiUrl: `http://${LOOPBACK_HOST}:${port}`,
       inbox,
       ruleSetDirectory,
+      dataDirectory,
       serverLog,
       stop: () => server.stop().then(releaseResources),
     };

@@ -20,7 +20,9 @@ interface DeviceOptions extends Partial<PreviewSettings> {
 }
 
 interface Fixtures {
-  /** This test's own server, with an empty database, and the address of its preview. */
+  /** The data that the server starts with a copy of. Undefined gives an empty database. */
+  templateDirectory: string | undefined;
+  /** This test's own server, and the address of its preview. */
   backend: Backend & { previewUrl: string };
   /** Signs in through the API, which creates the account at its first use. */
   signIn: (account: Account) => Promise<ApiSession>;
@@ -51,7 +53,9 @@ function collectPageErrors(page: Page, errors: string[]): void {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  backend: async ({ browser }, provide, testInfo) => {
+  templateDirectory: undefined,
+
+  backend: async ({ browser, templateDirectory }, provide, testInfo) => {
     const devService = await startDevService({
       port: 0,
       previewDirectory: PREVIEW_DIRECTORY,
@@ -59,7 +63,7 @@ export const test = baseTest.extend<Fixtures>({
       listMessages: () => backend.inbox.listMessages(),
       printPdf: (html) => printPdf(browser, html),
     });
-    const backend: Backend = await startBackend([devService.url]);
+    const backend: Backend = await startBackend([devService.url], templateDirectory);
 
     await provide({ ...backend, previewUrl: devService.url });
 
