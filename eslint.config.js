@@ -47,6 +47,13 @@ function restrictImports(directory, layers, ...patterns) {
   };
 }
 
+/** Names of the props and object properties whose value the user reads or hears. */
+const TEXT_PROPERTY_PATTERN =
+  '(title|subtitle|label|aria-label|message|placeholder|caption|hint|description|statusDetail|valueText|[a-z]+(Title|Label|Message|Hint))';
+
+const WORDS_SELECTOR =
+  ':matches(Literal[value=/^[A-Z][a-z]/], TemplateLiteral[quasis.0.value.raw=/^[A-Z][a-z]/])';
+
 const VIEW_LAYERS = ['screens', 'components'];
 
 module.exports = defineConfig([
@@ -85,9 +92,31 @@ module.exports = defineConfig([
             exclude: ['t', '(format|get|has|is|set)[A-Z].*', '.*(navigate|push|popTo|replace)'],
           },
           'jsx-attributes': {
-            include: ['title', 'label', 'message', 'placeholder', 'accessibility(Label|Hint)'],
+            include: [TEXT_PROPERTY_PATTERN],
           },
         },
+      ],
+    },
+  },
+  {
+    // The rule above reads only JSX. This one covers menus, confirmations, actions and toasts.
+    files: ['mobile/src/{screens,components,hooks}/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          `Property[key.name=/^${TEXT_PROPERTY_PATTERN}$/]`,
+          'CallExpression[callee.name=showToast]',
+        ]
+          .flatMap((parent) => [
+            `${parent} > ${WORDS_SELECTOR}`,
+            `${parent} > ConditionalExpression > ${WORDS_SELECTOR}`,
+          ])
+          .map((selector) => ({
+            selector,
+            message: 'Text for the user must come from a translation.',
+          })),
       ],
     },
   },

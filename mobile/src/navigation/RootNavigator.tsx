@@ -31,6 +31,7 @@ const ROUTES_BY_STAGE: Record<SessionStage, ReactElement> = {
     <>
       {noCompanyRoutes}
       {noCompanySyncRoutes}
+      {helpRoutes}
     </>
   ),
   ready: (

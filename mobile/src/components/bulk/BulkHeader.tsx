@@ -16,6 +16,7 @@ export function BulkHeader({ registration }: { registration: BulkRegistration })
         onLeadingPress={previousStep && (() => setStep(previousStep))}
         label={progress}
         title={t(`${step}.title`)}
+        helpTopic="bulk"
       />
       <SegmentBar
         accessibilityLabel={progress}

@@ -88,6 +88,7 @@ export function HandoverEditor({ worker, onChangeWorker }: HandoverEditorProps) 
           leading="close"
           label={t('step.collect')}
           title={t('title')}
+          helpTopic="handover"
           actions={
             hasLines && (
               <IconButton

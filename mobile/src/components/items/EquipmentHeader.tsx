@@ -2,16 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, LargeHeader, useActionMenu } from '@/components/ui';
 import { useCompanyView } from '@/hooks/data';
+import type { EquipmentSegment } from '@/hooks/items/useEquipmentFilters';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 interface EquipmentHeaderProps {
+  segment: EquipmentSegment;
   /** The unit that new equipment starts in. */
   unitId: string | undefined;
   /** Undefined when there is nothing to select. */
   onStartSelection: (() => void) | undefined;
 }
 
-export function EquipmentHeader({ unitId, onStartSelection }: EquipmentHeaderProps) {
+export function EquipmentHeader({ segment, unitId, onStartSelection }: EquipmentHeaderProps) {
   const { t } = useTranslation(['items', 'common']);
   const navigation = useRootNavigation();
   const showMenu = useActionMenu();
@@ -53,6 +55,7 @@ export function EquipmentHeader({ unitId, onStartSelection }: EquipmentHeaderPro
     <LargeHeader
       label={companyName}
       title={t('common:tabs.equipment')}
+      helpTopic={segment === 'fallSystems' ? 'systems' : segment}
       actions={
         <>
           {onStartSelection && (

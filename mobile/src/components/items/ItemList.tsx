@@ -63,6 +63,7 @@ export function ItemList({ list, selection, header, onResetFilters }: ItemListPr
         ) : (
           <EmptyState
             pictogram="fullBodyHarness"
+            helpTopic="items"
             title={t('list.emptyTitle')}
             message={t('list.emptyMessage')}
             action={{

@@ -41,6 +41,7 @@ function NoKitState() {
   return (
     <EmptyState
       pictogram="kit"
+      helpTopic="kits"
       title={t('list.emptyTitle')}
       message={t('list.emptyMessage')}
       action={{ label: t('list.add'), icon: 'add', onPress: () => navigation.navigate('KitForm') }}

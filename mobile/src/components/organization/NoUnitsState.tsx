@@ -13,6 +13,7 @@ export function NoUnitsState() {
   return (
     <EmptyState
       icon="business-outline"
+      helpTopic="organization"
       title={t('empty.title')}
       message={t(canAdd ? 'empty.message' : 'empty.askAdmin')}
       action={canAdd ? { label: t('empty.action'), icon: 'add', onPress: openForm } : undefined}

@@ -54,6 +54,7 @@ export function FallSystemList({ query }: { query: string }) {
         ) : (
           <EmptyState
             pictogram="horizontalLifeline"
+            helpTopic="systems"
             title={t('list.emptyTitle')}
             message={t('list.emptyMessage')}
             action={{

@@ -3,8 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/constants/tokens';
+import type { HelpTopic } from '@/help/topics';
+
+import { HelpIconButton } from './helpLinks';
 import { IconButton } from './IconButton';
 import { Text, type TextVariant } from './Text';
+
+/** Above this, a one-word title such as "Equipment" would break beside its buttons at 360 points. */
+const MAX_DISPLAY_FONT_SCALE = 1.1;
 
 interface TitleProps {
   /** The small upper-case line above the title. */
@@ -20,7 +27,12 @@ export function Title({ label, title, variant }: TitleProps & { variant: TextVar
           {label}
         </Text>
       )}
-      <Text variant={variant} role="heading" numberOfLines={2}>
+      <Text
+        variant={variant}
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
+      >
         {title}
       </Text>
     </View>
@@ -30,13 +42,16 @@ export function Title({ label, title, variant }: TitleProps & { variant: TextVar
 interface LargeHeaderProps extends TitleProps {
   /** One or two icon buttons. */
   actions?: ReactNode;
+  /** Adds a button that opens the topic's tutorial. */
+  helpTopic?: HelpTopic;
 }
 
 /** The header of a tab, or of a screen with nothing to go back to. */
-export function LargeHeader({ actions, ...titleProps }: LargeHeaderProps) {
+export function LargeHeader({ actions, helpTopic, ...titleProps }: LargeHeaderProps) {
   return (
     <View className="flex-row items-center gap-2">
       <Title variant="display" {...titleProps} />
+      {helpTopic && <HelpIconButton topic={helpTopic} />}
       {actions}
     </View>
   );
@@ -49,7 +64,13 @@ interface HeaderProps extends LargeHeaderProps {
   onLeadingPress?: () => void;
 }
 
-export function Header({ leading = 'back', onLeadingPress, actions, ...titleProps }: HeaderProps) {
+export function Header({
+  leading = 'back',
+  onLeadingPress,
+  actions,
+  helpTopic,
+  ...titleProps
+}: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -60,6 +81,7 @@ export function Header({ leading = 'back', onLeadingPress, actions, ...titleProp
         onPress={onLeadingPress ?? navigation.goBack}
       />
       <Title variant="heading" {...titleProps} />
+      {helpTopic && <HelpIconButton topic={helpTopic} />}
       {actions && <View className="flex-row gap-2">{actions}</View>}
     </View>
   );

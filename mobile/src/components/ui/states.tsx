@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Tone } from '@/constants/tokens';
+import type { HelpTopic } from '@/help/topics';
 
 import { Button } from './Button';
 import { useCardClassName } from './Card';
+import { HelpButton } from './helpLinks';
 import { Icon, type IconName } from './Icon';
 import { joinClassNames } from './joinClassNames';
 import { Pictogram } from './Pictogram';
@@ -19,10 +21,12 @@ type EmptyStateProps = ({ icon: IconName } | { pictogram: string }) & {
   tone?: Tone;
   action?: Action & { icon?: IconName };
   secondaryAction?: Action;
+  /** Adds a button that opens the topic's tutorial. Not for use in a sheet, which would cover it. */
+  helpTopic?: HelpTopic;
 };
 
 export function EmptyState(props: EmptyStateProps) {
-  const { title, message, tone, action, secondaryAction } = props;
+  const { title, message, tone, action, secondaryAction, helpTopic } = props;
   const isLight = useSurface() === 'light';
   return (
     <View className="grow items-center justify-center gap-2 px-3 py-8">
@@ -50,6 +54,7 @@ export function EmptyState(props: EmptyStateProps) {
       </Text>
       {action && <Button className="mt-4 self-stretch" {...action} />}
       {secondaryAction && <Button variant="plain" size="small" {...secondaryAction} />}
+      {helpTopic && <HelpButton topic={helpTopic} />}
     </View>
   );
 }

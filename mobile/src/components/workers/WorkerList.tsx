@@ -57,7 +57,11 @@ export function WorkerList({ query, unitId, onClearQuery, onAdd }: WorkerListPro
         )
       }
       emptyState={
-        hasWorkers ? <NoMatchState onReset={resetFilters} /> : <NoWorkersState onAdd={onAdd} />
+        hasWorkers ? (
+          <NoMatchState onReset={resetFilters} />
+        ) : (
+          <NoWorkersState onAdd={onAdd} helpTopic="workers" />
+        )
       }
       onRefresh={refresh}
       renderItem={(worker) => (

@@ -14,6 +14,7 @@ export function NoStockState({ hasAction = true }: { hasAction?: boolean }) {
   return (
     <EmptyState
       pictogram="garment"
+      helpTopic={hasAction ? 'workwear' : undefined}
       title={t('empty.title')}
       message={t(canAdd ? 'empty.message' : 'empty.adminAdds')}
       action={

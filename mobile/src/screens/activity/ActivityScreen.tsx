@@ -67,6 +67,7 @@ export function ActivityScreen() {
           <Header
             label={company.name}
             title={t('title')}
+            helpTopic="sync"
             actions={
               <IconButton
                 icon="options-outline"

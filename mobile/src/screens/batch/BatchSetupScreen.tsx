@@ -100,7 +100,7 @@ export function BatchSetupScreen({ route, navigation }: RootScreenProps<'BatchSe
 
   return (
     <Screen
-      header={<Header leading="close" title={t('title')} />}
+      header={<Header leading="close" title={t('title')} helpTopic="batch" />}
       footer={
         <ActionBar caption={getCaption()} errorMessage={errorMessage}>
           <Button

@@ -27,6 +27,7 @@ export function DeadlinesScreen({ route, navigation }: TabScreenProps<'Deadlines
       <LargeHeader
         label={unit?.name ?? t('allUnits')}
         title={t('common:tabs.deadlines')}
+        helpTopic="deadlines"
         actions={
           <>
             {unit && (
@@ -70,6 +71,7 @@ export function DeadlinesScreen({ route, navigation }: TabScreenProps<'Deadlines
       <Screen header={header} onRefresh={refresh}>
         <EmptyState
           icon="calendar-outline"
+          helpTopic="deadlines"
           title={unit ? t('empty.unitTitle', { unit: unit.name }) : t('empty.title')}
           message={t(unit ? 'empty.unitMessage' : 'empty.message')}
           action={

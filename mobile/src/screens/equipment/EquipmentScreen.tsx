@@ -42,6 +42,7 @@ export function EquipmentScreen(screenProps: TabScreenProps<'Equipment'>) {
       ) : (
         <>
           <EquipmentHeader
+            segment={segment}
             unitId={filters.unitId}
             onStartSelection={showsItems ? () => selection.selectItems([]) : undefined}
           />

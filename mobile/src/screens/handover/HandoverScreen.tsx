@@ -20,10 +20,11 @@ export function HandoverScreen({ route, navigation }: RootScreenProps<'Handover'
       {worker ? (
         <HandoverEditor key={worker.id} worker={worker} onChangeWorker={chooseWorker} />
       ) : (
-        <Screen header={<Header leading="close" title={t('title')} />}>
+        <Screen header={<Header leading="close" title={t('title')} helpTopic="handover" />}>
           <HandoverDraftNotices />
           <EmptyState
             icon="person-outline"
+            helpTopic="handover"
             title={t('start.title')}
             message={t('start.message')}
             action={{ label: t('start.action'), icon: 'arrow-forward', onPress: chooseWorker }}

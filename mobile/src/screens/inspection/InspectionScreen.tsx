@@ -68,6 +68,7 @@ function Checklists({ route, navigation, target, onDiscard }: ChecklistsProps) {
         leading="close"
         label={t('title')}
         title={getTargetShortLabel(target)}
+        helpTopic="inspection"
         actions={
           onDiscard && (
             <IconButton

@@ -22,7 +22,7 @@ const STATUSES = ['active', 'invited'] as const;
 export function MembersScreen({ navigation }: RootScreenProps<'Members'>) {
   const { t } = useTranslation('members');
   const query = useMemberships();
-  const header = <Header label={useCompany().name} title={t('title')} />;
+  const header = <Header label={useCompany().name} title={t('title')} helpTopic="account" />;
   const { memberships } = query;
   if (!query.isAllowed || !memberships) {
     return (
@@ -76,6 +76,7 @@ export function MembersScreen({ navigation }: RootScreenProps<'Members'>) {
           memberships.length === 1 && (
             <EmptyState
               icon="people-outline"
+              helpTopic="account"
               title={t('alone.title')}
               message={t('alone.message')}
             />

@@ -25,7 +25,9 @@ export function OrganizationScreen({ navigation }: RootScreenProps<'Organization
       onPress={() => navigation.navigate('UnitForm')}
     />
   );
-  const header = <Header label={company.name} title={t('title')} actions={addButton} />;
+  const header = (
+    <Header label={company.name} title={t('title')} helpTopic="organization" actions={addButton} />
+  );
 
   if (!isReady || !hasUnits) {
     return (

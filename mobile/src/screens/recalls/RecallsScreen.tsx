@@ -21,7 +21,9 @@ export function RecallsScreen({ navigation }: RootScreenProps<'Recalls'>) {
       ),
     [recallTable],
   );
-  const header = <Header label={useCompany().name} title={t('recall.listTitle')} />;
+  const header = (
+    <Header label={useCompany().name} title={t('recall.listTitle')} helpTopic="safety" />
+  );
 
   if (!isReady) {
     return (
@@ -58,6 +60,7 @@ export function RecallsScreen({ navigation }: RootScreenProps<'Recalls'>) {
         emptyState={
           <EmptyState
             icon="megaphone-outline"
+            helpTopic="safety"
             title={t('recall.empty.title')}
             message={t(canCreate ? 'recall.empty.message' : 'recall.empty.managerMessage')}
           />

@@ -39,7 +39,7 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
 
   const header = (
     <>
-      <Header leading="close" label={companyName} title={t(`title.${mode}`)} />
+      <Header leading="close" label={companyName} title={t(`title.${mode}`)} helpTopic="scan" />
       <ScanModeControl value={mode} onChange={changeMode} />
       {mode === 'serial' && <TargetSearchField autoFocus value={query} onChangeText={setQuery} />}
     </>

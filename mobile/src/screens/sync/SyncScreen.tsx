@@ -53,6 +53,7 @@ export function SyncScreen({ navigation }: RootScreenProps<'Sync'>) {
       header={
         <Header
           title={t('title')}
+          helpTopic="sync"
           actions={
             rejectedCount > 1 && (
               <IconButton

@@ -33,7 +33,7 @@ export function WorkersScreen({ route, navigation }: RootScreenProps<'Workers'>)
       layout={isReady ? 'list' : 'scroll'}
       header={
         <>
-          <Header label={scopeName} title={t('title')} actions={addButton} />
+          <Header label={scopeName} title={t('title')} helpTopic="workers" actions={addButton} />
           <SearchField placeholder={t('search')} value={query} onChangeText={setQuery} />
         </>
       }

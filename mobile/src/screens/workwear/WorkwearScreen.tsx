@@ -85,6 +85,7 @@ function StockList() {
           <Header
             label={company.name}
             title={t('title')}
+            helpTopic="workwear"
             actions={hasStock && canEditStock(role) && <AddStockButton />}
           />
           {hasStock && (
