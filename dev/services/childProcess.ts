@@ -22,6 +22,8 @@ export interface RunningProcess {
   /** Rejects if the process exits before `isReady` returns true. */
   waitUntilReady(description: string, isReady: () => Promise<boolean>): Promise<void>;
   stop(): Promise<void>;
+  /** Ends the process with SIGKILL, as a crash would. */
+  kill(): Promise<void>;
 }
 
 export function findExecutable(name: string): string | undefined {
@@ -76,6 +78,10 @@ export function startProcess(
       const killTimer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
       await exited;
       clearTimeout(killTimer);
+    },
+    async kill() {
+      child.kill('SIGKILL');
+      await exited;
     },
   };
 }
