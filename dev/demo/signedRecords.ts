@@ -153,6 +153,7 @@ export function addHandover(
       employeeCode: worker.employeeCode ?? null,
       unitName: null,
       issuerName: company.author.user.name ?? company.author.user.email,
+      statement: i18n.getFixedT('en', 'handover')('statement'),
       lines: [...itemLines, ...workwearLines],
     },
   });

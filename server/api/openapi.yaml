@@ -366,6 +366,7 @@ components:
         - outOfService
         - overdue
         - expired
+        - washLimitExceeded
         - alreadyAssigned
         - holderMismatch
         - itemInKit
@@ -893,7 +894,7 @@ components:
       description: What the signed receipt printed.
       type: object
       additionalProperties: false
-      required: [language, company, workerName, employeeCode, unitName, issuerName, lines]
+      required: [language, company, workerName, employeeCode, unitName, issuerName, statement, lines]
       properties:
         language: { allOf: [{ $ref: '#/components/schemas/Language' }], x-oapi-codegen-extra-tags: { validate: 'oneof=en it' } }
         company: { $ref: '#/components/schemas/CompanySnapshot' }
@@ -901,6 +902,7 @@ components:
         employeeCode: { type: string, maxLength: 60, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=60' } }
         unitName: { type: string, maxLength: 120, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=120' } }
         issuerName: { type: string, maxLength: 254, x-oapi-codegen-extra-tags: { validate: 'max=254' } }
+        statement: { type: string, minLength: 1, maxLength: 2000, description: The declaration that the worker signed., x-oapi-codegen-extra-tags: { validate: 'notblank,max=2000' } }
         lines: { type: array, items: { $ref: '#/components/schemas/HandoverLine' }, minItems: 1, maxItems: 1000, x-oapi-codegen-extra-tags: { validate: 'min=1,max=1000,dive' } }
     Handover:
       type: object

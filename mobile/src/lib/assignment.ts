@@ -4,7 +4,7 @@ import type { CalendarDate } from './calendarDate';
 import type { CompanyRecords } from './companyRecords';
 import { findKitMembers } from './lookups';
 import { refuseTarget, type Refusal } from './refusal';
-import { getOwnStatus, isExpired } from './status';
+import { findServiceLifeEnd, getOwnStatus } from './status';
 
 function refuseItem(code: ErrorCode, item: Item): Refusal {
   return refuseTarget(code, { targetType: 'item', record: item });
@@ -14,7 +14,8 @@ function refuseItem(code: ErrorCode, item: Item): Refusal {
 export function checkItemUsable(item: Item, today: CalendarDate): Refusal | undefined {
   const status = getOwnStatus(item, { today, dueThroughOn: today });
   if (status === 'retired' || status === 'outOfService') return refuseItem(status, item);
-  if (isExpired(item, today)) return refuseItem('expired', item);
+  const serviceLifeEnd = findServiceLifeEnd(item, today);
+  if (serviceLifeEnd) return refuseItem(serviceLifeEnd, item);
   return status === 'overdue' ? refuseItem(status, item) : undefined;
 }
 

@@ -36,6 +36,15 @@ describe('item status', () => {
     });
   });
 
+  it('labels a garment that is past its wash limit', () => {
+    const item = buildItem({ washCount: 26, washLimit: 25 });
+
+    expect(summarize(item, { items: [item] })).toMatchObject({
+      status: 'overdue',
+      label: 'washLimitExceeded',
+    });
+  });
+
   it('is still due on its expiry date', () => {
     const item = buildItem({ expiresOn: TEST_TODAY, nextDueOn: TEST_TODAY });
 
@@ -109,6 +118,16 @@ describe('kit status', () => {
     expect(summarize(kit, { kits: [kit], items })).toMatchObject({
       status: 'outOfService',
       cause: { record: damaged },
+    });
+  });
+
+  it('shows and names a member that is past its wash limit', () => {
+    const vest = buildItem({ kitId: kit.id, washCount: 26, washLimit: 25 });
+    const items = [buildItem({ kitId: kit.id }), vest];
+
+    expect(summarize(kit, { kits: [kit], items })).toMatchObject({
+      label: 'washLimitExceeded',
+      cause: { record: vest },
     });
   });
 

@@ -5,11 +5,15 @@ import type { CompanyRecords } from './companyRecords';
 import { getLatestInspectedOn } from './dueDate';
 import { findKitMembers, findSystemComponents } from './lookups';
 import type { Target } from './targets';
+import { isPastWashLimit, type WashFacts } from './workwear/washLimit';
 
 export type Status = 'inService' | 'due' | 'overdue' | 'outOfService' | 'retired';
 
-/** What a badge shows; a key of `catalog:status`. `expired` refines `overdue`; `empty` is a kit without members. */
-export type StatusLabel = Status | 'expired' | 'empty';
+/** Why no inspection can make an item usable again. Its status is `overdue`, or worse. */
+export type ServiceLifeEnd = 'expired' | 'washLimitExceeded';
+
+/** What a badge shows; a key of `catalog:status`. `empty` is a kit without members. */
+export type StatusLabel = Status | ServiceLifeEnd | 'empty';
 
 export interface StatusWindow {
   today: CalendarDate;
@@ -26,7 +30,7 @@ export interface StatusSummary {
   cause?: Target;
 }
 
-type StatusFacts = Pick<Item, 'nextDueOn' | 'openDefects' | 'retiredOn'>;
+type StatusFacts = Pick<Item, 'nextDueOn' | 'openDefects' | 'retiredOn'> & WashFacts;
 
 /** The window of Home's "due within 30 days" count, whatever the user's reminder days are. */
 export const DASHBOARD_DUE_DAYS = 30;
@@ -52,11 +56,21 @@ export function isExpired({ expiresOn }: Pick<Item, 'expiresOn'>, today: Calenda
   return expiresOn !== null && today > expiresOn;
 }
 
+export function findServiceLifeEnd(item: Item, today: CalendarDate): ServiceLifeEnd | undefined {
+  if (isExpired(item, today)) return 'expired';
+  return isPastWashLimit(item) ? 'washLimitExceeded' : undefined;
+}
+
+/** Whether the item's own status would be `due` or `overdue` if it had no defect. */
+export function isItemDue(item: Item, window: StatusWindow): boolean {
+  return item.nextDueOn <= window.dueThroughOn || isPastWashLimit(item);
+}
+
 /** The status from a record's own facts. Screens show `getItemStatus` or a summary, which add related records. */
 export function getOwnStatus(facts: StatusFacts, window: StatusWindow): Status {
   if (facts.retiredOn) return 'retired';
   if (facts.openDefects.length > 0) return 'outOfService';
-  if (window.today > facts.nextDueOn) return 'overdue';
+  if (window.today > facts.nextDueOn || isPastWashLimit(facts)) return 'overdue';
   return facts.nextDueOn <= window.dueThroughOn ? 'due' : 'inService';
 }
 
@@ -75,7 +89,7 @@ function findWorstItem(items: readonly Item[], window: StatusWindow): Item | und
 
 function getOwnLabel(item: Item, window: StatusWindow): StatusLabel {
   const status = getOwnStatus(item, window);
-  return status === 'overdue' && isExpired(item, window.today) ? 'expired' : status;
+  return status === 'overdue' ? (findServiceLifeEnd(item, window.today) ?? status) : status;
 }
 
 export function summarizeFallSystemStatus(

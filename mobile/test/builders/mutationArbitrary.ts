@@ -31,6 +31,7 @@ const SNAPSHOT: HandoverSnapshot = {
   employeeCode: null,
   unitName: null,
   issuerName: 'Issuer',
+  statement: 'I have received the items listed.',
   lines: [
     {
       type: 'item',

@@ -63,6 +63,16 @@ func (o *Organization) CreateItem(overrides Object) string {
 	return o.Create("item.create", o.BuildItem(overrides))
 }
 
+// CreateGarment creates an item of type workwear, and records its washes.
+func (o *Organization) CreateGarment(washCount, washLimit int) string {
+	o.t.Helper()
+	itemID := o.CreateItem(Object{"type": "workwear", "category": "highVisibility", "model": "Vest", "washLimit": washLimit})
+	for range washCount {
+		o.Apply("item.service", itemID, Object{"reason": "wash"})
+	}
+	return itemID
+}
+
 // CreateWorker creates an active worker named "Ada Rossi".
 func (o *Organization) CreateWorker(unitID string) string {
 	o.t.Helper()
@@ -136,7 +146,7 @@ func BuildHandover(workerID string, lines Object) Object {
 		"signatureRef": uuid.NewString(), "receiptRef": uuid.NewString(),
 		"snapshot": api.HandoverSnapshot{
 			Language: api.LanguageEn, Company: api.CompanySnapshot{Name: "Test Co", TimeZone: "Europe/Rome"},
-			WorkerName: "Ada Rossi", IssuerName: "admin",
+			WorkerName: "Ada Rossi", IssuerName: "admin", Statement: "I have received the items listed.",
 			Lines: []api.HandoverLine{{Type: api.HandoverLineTypeItem, Name: "Petzl Avao", Quantity: 1}},
 		},
 	}, lines)

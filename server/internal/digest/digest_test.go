@@ -217,3 +217,13 @@ func TestDigestIsWrittenInTheRecipientsLanguage(t *testing.T) {
 	assert.Equal(t, "Test Co: 1 in ritardo, 0 in scadenza", digest.Subject)
 	assert.Contains(t, digest.HTML, "14 mar 2027")
 }
+
+func TestDigestListsAGarmentPastItsWashLimitAsOverdue(t *testing.T) {
+	org := apitest.StartOrganization(t)
+	org.CreateGarment(2, 2)
+	org.CreateGarment(3, 2)
+
+	runDigestAt(t, org, firstWeekStart)
+
+	assert.Regexp(t, `Overdue, do not use \(1\)\n- Petzl Vest \(Wash limit · .*\): 3 of 2 washes`, getOnlyDigest(t, org, org.Device).Text)
+}

@@ -22,7 +22,9 @@ type texts struct {
 	overdueTitleFormat string // count
 	dueTitleFormat     string // last date of the window, count
 	remainderFormat    string // count
+	washesFormat       string // wash count, wash limit
 	inspection, expiry string
+	washLimit          string
 	closing, footer    string
 	monthNames         []string
 }
@@ -37,6 +39,8 @@ var textsByLanguage = map[api.Language]texts{
 		remainderFormat:    "%d more in the app.",
 		inspection:         "Inspection",
 		expiry:             "Expiry",
+		washLimit:          "Wash limit",
+		washesFormat:       "%d of %d washes",
 		closing:            "Open Deadlines in the Holdfast app to plan the work. Equipment that is out of service is not listed here.",
 		footer:             "You get this email once a week when something is due. You can turn it off in the app's Settings.",
 		monthNames:         strings.Fields("Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec"),
@@ -50,6 +54,8 @@ var textsByLanguage = map[api.Language]texts{
 		remainderFormat:    "Altre voci nell'app: %d.",
 		inspection:         "Ispezione",
 		expiry:             "Fine vita",
+		washLimit:          "Limite di lavaggi",
+		washesFormat:       "%d lavaggi su %d",
 		closing:            "Apri Scadenze nell'app Holdfast per pianificare il lavoro. Le attrezzature fuori servizio non sono in questo elenco.",
 		footer:             "Ricevi questa email una volta a settimana, quando ci sono scadenze. Puoi disattivarla nelle Impostazioni dell'app.",
 		monthNames:         strings.Fields("gen feb mar apr mag giu lug ago set ott nov dic"),
@@ -60,8 +66,7 @@ var textsByLanguage = map[api.Language]texts{
 func buildMessage(user users.User, companyName, today string, deadlines []deadline, statuses status.Resolver) mail.Message {
 	deadlinesByStatus := map[duedate.Status][]deadline{}
 	for _, deadline := range deadlines {
-		facts := duedate.Facts{NextDueOn: deadline.NextDueOn, OpenDefectCount: deadline.OpenDefectCount}
-		shownStatus := statuses.GetStatus(facts, deadline.SystemID)
+		shownStatus := statuses.GetStatus(deadline.Facts, deadline.SystemID)
 		deadlinesByStatus[shownStatus] = append(deadlinesByStatus[shownStatus], deadline)
 	}
 	overdue, due := deadlinesByStatus[duedate.Overdue], deadlinesByStatus[duedate.Due]
@@ -93,18 +98,25 @@ func (t texts) buildSection(title string, deadlines []deadline) mail.Section {
 		deadlines = deadlines[:maxRowCount]
 	}
 	for _, deadline := range deadlines {
-		details := []string{t.inspection, deadline.UnitName}
-		if deadline.IsExpiry {
-			details[0] = t.expiry
-		}
+		reason, value := t.describeDeadline(deadline)
+		details := []string{reason, deadline.UnitName}
 		if deadline.Serial != nil {
 			details = append(details, *deadline.Serial)
 		}
-		section.Rows = append(section.Rows, mail.Row{
-			Title: deadline.Name, Detail: strings.Join(details, " · "), Value: t.formatDate(deadline.NextDueOn),
-		})
+		section.Rows = append(section.Rows, mail.Row{Title: deadline.Name, Detail: strings.Join(details, " · "), Value: value})
 	}
 	return section
+}
+
+func (t texts) describeDeadline(deadline deadline) (reason, value string) {
+	switch {
+	case deadline.IsPastWashLimit():
+		return t.washLimit, fmt.Sprintf(t.washesFormat, deadline.WashCount, *deadline.WashLimit)
+	case deadline.IsExpiry:
+		return t.expiry, t.formatDate(deadline.NextDueOn)
+	default:
+		return t.inspection, t.formatDate(deadline.NextDueOn)
+	}
 }
 
 func (t texts) formatDate(date string) string {

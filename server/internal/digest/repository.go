@@ -3,6 +3,7 @@ package digest
 import (
 	"gorm.io/gorm"
 
+	"holdfast/server/internal/duedate"
 	"holdfast/server/internal/policy"
 )
 
@@ -18,12 +19,11 @@ type recipient struct {
 }
 
 type deadline struct {
-	Name            string
-	Serial          *string
-	UnitName        string
-	NextDueOn       string
-	IsExpiry        bool
-	OpenDefectCount int
+	Name     string
+	Serial   *string
+	UnitName string
+	IsExpiry bool
+	duedate.Facts
 	// SystemID is a component's system, or a system's own id.
 	SystemID *string
 }
@@ -39,20 +39,23 @@ func listRecipients(tx *gorm.DB) ([]recipient, error) {
 }
 
 // listDeadlines returns the items and fall systems in the actor's scope that are due by lastDueOn, earliest first.
+// Garments past their wash limit lead, whatever their dates are.
 func listDeadlines(tx *gorm.DB, actor policy.Actor, lastDueOn string) ([]deadline, error) {
 	selectFrom := func(table, columns string) *gorm.DB {
 		return tx.Table(table+" AS record").
 			Select(columns+`, units.name AS unit_name, next_due_on,
 				coalesce(json_array_length(open_defects), 0) AS open_defect_count`).
 			Joins("JOIN units ON units.id = record.unit_id").
-			Where("record.company_id = ? AND record.deleted_at IS NULL AND retired_on IS NULL AND next_due_on <= ?",
-				actor.CompanyID, lastDueOn).
+			Where("record.company_id = ? AND record.deleted_at IS NULL AND retired_on IS NULL", actor.CompanyID).
 			Scopes(actor.ScopeToBranch("record.unit_id"))
 	}
 	var deadlines []deadline
-	err := tx.Raw("SELECT * FROM (? UNION ALL ?) ORDER BY next_due_on, name, serial",
-		selectFrom("items", "manufacturer || ' ' || model AS name, serial, expires_on IS next_due_on AS is_expiry, system_id"),
-		selectFrom("fall_systems", "record.name, NULL, FALSE, record.id"),
+	err := tx.Raw(`SELECT * FROM (? UNION ALL ?) WHERE next_due_on <= ? OR wash_count > wash_limit
+		ORDER BY (wash_count > wash_limit) IS TRUE DESC, next_due_on, name, serial`,
+		selectFrom("items", `manufacturer || ' ' || model AS name, serial, expires_on IS next_due_on AS is_expiry, system_id,
+			wash_count, wash_limit`),
+		selectFrom("fall_systems", "record.name, NULL, FALSE, record.id, 0, NULL"),
+		lastDueOn,
 	).Scan(&deadlines).Error
 	return deadlines, err
 }

@@ -56,6 +56,13 @@ type Facts struct {
 	NextDueOn       string
 	OpenDefectCount int
 	RetiredOn       *string
+	WashCount       int
+	WashLimit       *int
+}
+
+// IsPastWashLimit reports whether a garment has had more washes than its label allows.
+func (f Facts) IsPastWashLimit() bool {
+	return f.WashLimit != nil && f.WashCount > *f.WashLimit
 }
 
 // GetStatus returns the status on the date today. The reminder window includes its last day.
@@ -65,7 +72,7 @@ func GetStatus(facts Facts, today string, reminderDays int) Status {
 		return Retired
 	case facts.OpenDefectCount > 0:
 		return OutOfService
-	case today > facts.NextDueOn:
+	case today > facts.NextDueOn || facts.IsPastWashLimit():
 		return Overdue
 	case facts.NextDueOn <= calendar.AddDays(today, reminderDays):
 		return Due

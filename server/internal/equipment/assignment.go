@@ -82,7 +82,7 @@ func LoadActiveWorker(op *operation.Operation, id string) (*model.Worker, error)
 // an assignment that was valid offline still syncs later.
 func requireUsable(op *operation.Operation, item *model.Item) error {
 	occurredOn := op.GetOccurredOn()
-	facts := duedate.Facts{NextDueOn: item.NextDueOn, OpenDefectCount: len(item.OpenDefects), RetiredOn: item.RetiredOn}
+	facts := item.GetStatusFacts()
 	switch status := duedate.GetStatus(facts, occurredOn, 0); {
 	case status == duedate.Retired:
 		return requireNotRetired(item)
@@ -90,6 +90,9 @@ func requireUsable(op *operation.Operation, item *model.Item) error {
 		return operation.Refuse(api.ErrorCodeOutOfService, "item %s has open defects", item.ID).WithRelatedRecord(item)
 	case item.ExpiresOn != nil && occurredOn > *item.ExpiresOn:
 		return operation.Refuse(api.ErrorCodeExpired, "item %s expired on %s", item.ID, *item.ExpiresOn).WithRelatedRecord(item)
+	case facts.IsPastWashLimit():
+		return operation.Refuse(api.ErrorCodeWashLimitExceeded, "item %s has washCount %d, above washLimit %d",
+			item.ID, item.WashCount, *item.WashLimit).WithRelatedRecord(item)
 	case status == duedate.Overdue:
 		return operation.Refuse(api.ErrorCodeOverdue, "item %s was due on %s", item.ID, item.NextDueOn).WithRelatedRecord(item)
 	default:

@@ -58,6 +58,41 @@ func TestExpiredItemCannotBeAssigned(t *testing.T) {
 	org.RequireRefusal(newAssignment(org, "item.assign", org.CreateItem(apitest.Object{"expiresOn": "2027-03-09"})), api.ErrorCodeExpired)
 }
 
+func TestGarmentAtItsWashLimitCanBeAssigned(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+
+	org.Push(newAssignment(org, "item.assign", org.CreateGarment(2, 2))).RequireStatus(http.StatusOK)
+}
+
+func TestGarmentPastItsWashLimitIsRefusedOnEveryRouteToAWorker(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	workerID := org.CreateWorker(org.DepartmentAID)
+	heldKitID := org.CreateKit(org.CreateItem(nil))
+	org.Apply("kit.assign", heldKitID, apitest.Object{"workerId": workerID})
+	garmentID := org.CreateGarment(3, 2)
+
+	for _, mutation := range []apitest.Mutation{
+		newAssignment(org, "item.assign", garmentID),
+		newAssignment(org, "kit.assign", org.CreateKit(org.CreateGarment(3, 2))),
+		org.NewMutation("kit.addMember", heldKitID, apitest.Object{"itemId": garmentID}),
+		org.NewCreation("handover.create", apitest.BuildHandover(workerID, apitest.Object{"itemIds": []string{garmentID}})),
+	} {
+		org.RequireRefusal(mutation, api.ErrorCodeWashLimitExceeded)
+	}
+}
+
+func TestFitInspectionLeavesAGarmentPastItsWashLimitUnassignable(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	garmentID := org.CreateGarment(3, 2)
+
+	org.InspectItem(garmentID, api.VerdictFit, nil)
+
+	org.RequireRefusal(newAssignment(org, "item.assign", garmentID), api.ErrorCodeWashLimitExceeded)
+}
+
 func TestItemDueTodayBecomesUnassignableAtCompanyMidnight(t *testing.T) {
 	t.Parallel()
 	org := apitest.StartOrganization(t)

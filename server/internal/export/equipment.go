@@ -129,8 +129,7 @@ func (r *equipmentReader) buildKitRow(kit *model.Kit) equipmentRow {
 }
 
 func (r *equipmentReader) buildItemRow(item *model.Item) equipmentRow {
-	facts := duedate.Facts{NextDueOn: item.NextDueOn, OpenDefectCount: len(item.OpenDefects), RetiredOn: item.RetiredOn}
-	row := r.startRow(api.TargetTypeItem, item, r.statuses.GetStatus(facts, item.SystemID))
+	row := r.startRow(api.TargetTypeItem, item, r.statuses.GetStatus(item.GetStatusFacts(), item.SystemID))
 	r.addCondition(row, item)
 	r.addHolder(row, item.HolderWorkerID)
 	cells := row.cells

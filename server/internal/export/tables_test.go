@@ -48,6 +48,12 @@ func TestRegisterShowsTheStatusOfRelatedEquipment(t *testing.T) {
 		{"a kit shows its worst member and does not change the others", func(org *apitest.Organization) {
 			org.CreateKit(org.CreateItem(apitest.Merge(overdue, object{"serial": "A"})), org.CreateItem(object{"serial": "B"}))
 		}, []string{"Overdue", "Overdue", "In service"}},
+		{"a garment past its wash limit makes its kit overdue", func(org *apitest.Organization) {
+			org.CreateKit(org.CreateItem(nil), org.CreateGarment(2, 1))
+		}, []string{"Overdue", "In service", "Overdue"}},
+		{"one garment's washes do not count against another's limit", func(org *apitest.Organization) {
+			org.CreateKit(org.CreateGarment(2, 2), org.CreateGarment(0, 1))
+		}, []string{"In service", "In service", "In service"}},
 		{"an empty kit has no status", func(org *apitest.Organization) { org.CreateKit() }, []string{""}},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {

@@ -68,6 +68,14 @@ type Item struct {
 // GetName returns the manufacturer and model.
 func (i *Item) GetName() string { return i.Manufacturer + " " + i.Model }
 
+// GetStatusFacts returns the facts that decide the item's own status.
+func (i *Item) GetStatusFacts() duedate.Facts {
+	return duedate.Facts{
+		NextDueOn: i.NextDueOn, OpenDefectCount: len(i.OpenDefects), RetiredOn: i.RetiredOn,
+		WashCount: i.WashCount, WashLimit: i.WashLimit,
+	}
+}
+
 // GetIdentity implements Entity.
 func (i *Item) GetIdentity() Identity {
 	return Identity{api.EventTargetTypeItem, i.GetName() + " · " + i.Serial, i.UnitID}

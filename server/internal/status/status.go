@@ -22,11 +22,14 @@ func LoadResolver(tx *gorm.DB, companyID, today string, reminderDays int) (Resol
 		duedate.Facts
 	}
 	err := tx.Raw(`SELECT id, min(next_due_on) AS next_due_on, max(retired_on) AS retired_on,
-			coalesce(sum(json_array_length(open_defects)), 0) AS open_defect_count
+			coalesce(sum(json_array_length(open_defects)), 0) AS open_defect_count,
+			coalesce(max(wash_count) FILTER (WHERE wash_count > wash_limit), 0) AS wash_count,
+			min(wash_limit) FILTER (WHERE wash_count > wash_limit) AS wash_limit
 		FROM (
-			SELECT id, next_due_on, retired_on, open_defects FROM fall_systems WHERE company_id = ? AND deleted_at IS NULL
+			SELECT id, next_due_on, retired_on, open_defects, 0 AS wash_count, NULL AS wash_limit
+			FROM fall_systems WHERE company_id = ? AND deleted_at IS NULL
 			UNION ALL
-			SELECT coalesce(system_id, kit_id), next_due_on, NULL, open_defects FROM items
+			SELECT coalesce(system_id, kit_id), next_due_on, NULL, open_defects, wash_count, wash_limit FROM items
 			WHERE company_id = ? AND deleted_at IS NULL AND coalesce(system_id, kit_id) IS NOT NULL
 		) GROUP BY id`, companyID, companyID).Scan(&groups).Error
 	resolver := Resolver{today: today, reminderDays: reminderDays, factsByGroupID: make(map[string]duedate.Facts, len(groups))}

@@ -8,7 +8,7 @@ import { useCompanyRecords } from '@/hooks/data';
 import { useOpenTarget } from '@/hooks/equipment/useOpenTarget';
 import { useStatusWindow } from '@/hooks/equipment/useStatusWindow';
 import { useFormats } from '@/i18n/useFormats';
-import { OUT_OF_SERVICE_PERIOD, type Deadline } from '@/lib/deadlines/deadlines';
+import { isDatedDeadline, type Deadline } from '@/lib/deadlines/deadlines';
 import { getDeadlineSubtitle } from '@/lib/deadlines/deadlineText';
 import { getTargetName } from '@/lib/equipment/targetDisplay';
 import { summarizeTargetStatus } from '@/lib/status';
@@ -45,11 +45,11 @@ function DatedRow({ deadline }: { deadline: Deadline }) {
   );
 }
 
-/** Equipment that is out of service shows why, and no date that could read as "good until". */
+/** Equipment that no date stopped shows why, and no date that could read as "good until". */
 export const DeadlineRow = memo(function DeadlineRow({ deadline }: { deadline: Deadline }) {
-  return deadline.period === OUT_OF_SERVICE_PERIOD ? (
-    <TargetRow target={deadline.target} />
-  ) : (
+  return isDatedDeadline(deadline) ? (
     <DatedRow deadline={deadline} />
+  ) : (
+    <TargetRow target={deadline.target} />
   );
 });

@@ -26,7 +26,7 @@ export function ChecklistActionBar(props: ChecklistActionBarProps) {
   const { assessment, isDraftSaved, isBusy, errorMessage, nextAction, onAcceptChanges } = props;
   const { t } = useTranslation('inspection');
   const { haptics } = useDeviceAdapters();
-  const { findings, blocker, isExpired } = assessment;
+  const { findings, blocker, serviceLifeEnd } = assessment;
   const unansweredCount = countUnansweredPoints(findings);
   const total = findings.points.length;
   const progress = joinDetails(
@@ -36,7 +36,7 @@ export function ChecklistActionBar(props: ChecklistActionBarProps) {
 
   function passRemaining(): void {
     haptics.play('selection');
-    props.onChange((current) => passRemainingPoints(current, isExpired));
+    props.onChange((current) => passRemainingPoints(current, serviceLifeEnd !== undefined));
   }
 
   if (onAcceptChanges) {

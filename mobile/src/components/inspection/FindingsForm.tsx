@@ -23,7 +23,7 @@ interface FindingsFormProps {
 export function FindingsForm({ assessment, onChange }: FindingsFormProps) {
   const { t } = useTranslation('inspection');
   const navigation = useRootNavigation();
-  const { target, findings, openDefects, isExpired } = assessment;
+  const { target, findings, openDefects, serviceLifeEnd } = assessment;
   const needsClearanceNote = openDefects.some(
     (defect) => requiresClearanceNote(defect) && findings.defectDecisions[defect.id] === 'resolved',
   );
@@ -45,14 +45,14 @@ export function FindingsForm({ assessment, onChange }: FindingsFormProps) {
 
   return (
     <>
-      {isExpired && (
+      {serviceLifeEnd && (
         <Notice
           tone="danger"
           icon="hourglass"
-          title={t('expired.title')}
-          message={t('expired.message')}
+          title={t(`reason.${serviceLifeEnd}`)}
+          message={t('serviceLifeEnd.message')}
           action={{
-            label: t('expired.retire'),
+            label: t('serviceLifeEnd.retire'),
             onPress: () =>
               navigation.navigate('Retire', { targetType: 'item', targetId: target.record.id }),
           }}

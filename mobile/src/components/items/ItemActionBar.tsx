@@ -5,10 +5,10 @@ import { AssignmentButton } from '@/components/assignment/AssignmentButton';
 import { ActionBar, Button } from '@/components/ui';
 import { useRole, useToday } from '@/hooks/data';
 import { canAssignEquipment } from '@/lib/permissions';
-import { isExpired } from '@/lib/status';
+import { findServiceLifeEnd } from '@/lib/status';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
-/** The main actions on an item that is not retired. No inspection can save an expired one, so Retire leads there. */
+/** The main actions on an item that is not retired. No inspection can save one past its service life, so Retire leads. */
 export function ItemActionBar({ item }: { item: Item }) {
   const { t } = useTranslation('items');
   const navigation = useRootNavigation();
@@ -19,7 +19,7 @@ export function ItemActionBar({ item }: { item: Item }) {
     <ActionBar
       secondary={canAssign && <AssignmentButton target={{ targetType: 'item', record: item }} />}
     >
-      {isExpired(item, today) ? (
+      {findServiceLifeEnd(item, today) ? (
         <Button
           label={t('actions.retire')}
           icon="archive-outline"

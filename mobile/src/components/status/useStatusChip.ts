@@ -9,6 +9,7 @@ const STATUS_APPEARANCES: Record<StatusLabel, Omit<StatusChipProps, 'label'>> = 
   due: { icon: 'time', tone: 'warning' },
   overdue: { icon: 'alert-circle', tone: 'danger' },
   expired: { icon: 'hourglass', tone: 'danger' },
+  washLimitExceeded: { icon: 'water', tone: 'danger' },
   outOfService: { icon: 'ban', tone: 'danger', isSolid: true },
   retired: { icon: 'archive', tone: 'neutral' },
   empty: { icon: 'remove-circle', tone: 'neutral' },

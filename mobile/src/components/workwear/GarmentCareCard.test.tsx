@@ -39,6 +39,7 @@ describe('a tagged garment', () => {
     [{ washLimit: null }, '4 washes'],
     [{ washCount: 20 }, '5 washes left. Plan a replacement.'],
     [{ washCount: 25 }, 'Wash limit reached'],
+    [{ washCount: 26 }, 'It has been washed more often than its label allows. Retire it.'],
   ])('with %j shows "%s"', async (fields, expectedText) => {
     await openGarment(fields);
 

@@ -16,7 +16,8 @@ const TONES: Record<WashState, Tone> = {
   noLimit: 'neutral',
   withinLimit: 'success',
   nearLimit: 'warning',
-  limitReached: 'danger',
+  limitReached: 'warning',
+  limitExceeded: 'danger',
 };
 
 /** The wash count of a tagged garment against its limit. Other items have no such card. */
@@ -32,7 +33,7 @@ export function GarmentCareCard({ item }: { item: Item }) {
       ? t('care.count', { count: washCount })
       : t('care.countOfLimit', { washCount, count: washLimit });
   return (
-    <Card outline={state === 'limitReached' ? 'danger' : 'hairline'}>
+    <Card outline={state === 'limitExceeded' ? 'danger' : 'hairline'}>
       <View>
         <Text variant="label">{t('care.title')}</Text>
         <Text variant="title">{countText}</Text>
@@ -52,7 +53,7 @@ export function GarmentCareCard({ item }: { item: Item }) {
         />
       )}
       {state === 'limitReached' && (
-        <Notice tone="danger" title={t('care.limitReached')} message={t('care.replace')} />
+        <Notice tone="warning" title={t('care.limitReached')} message={t('care.replace')} />
       )}
       {!item.retiredOn && (
         <View className="flex-row flex-wrap gap-2">

@@ -44,9 +44,12 @@ export function GarmentCareSheet({ item, reason, onClose }: GarmentCareSheetProp
       onClose={onClose}
     >
       {isWash && stateAfterWash === 'limitReached' && (
+        <Notice tone="warning" message={t('care.lastWash', { number: item.washCount + 1 })} />
+      )}
+      {isWash && stateAfterWash === 'limitExceeded' && (
         <Notice
-          tone="warning"
-          message={t('care.lastWash', { number: item.washCount + 1, limit: item.washLimit })}
+          tone="danger"
+          message={t('care.excessWash', { number: item.washCount + 1, limit: item.washLimit })}
         />
       )}
       <TextField

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Worker } from '@/api/types';
 import { useCompanyRecords } from '@/hooks/data';
@@ -10,6 +11,7 @@ import { useHandoverDraft } from './useHandoverDraft';
 
 /** Takes the worker's signature, and saves the handover as one mutation in place of its draft. */
 export function useSignHandover(worker: Worker) {
+  const { t } = useTranslation('handover');
   const navigation = useRootNavigation();
   const records = useCompanyRecords();
   const { assessment, address } = useHandoverDraft(worker.id);
@@ -24,6 +26,7 @@ export function useSignHandover(worker: Worker) {
           ...context,
           worker,
           issuerName: context.inspector.name,
+          statement: t('statement'),
         }),
       },
     ],

@@ -6,7 +6,7 @@ import { useToday } from '@/hooks/data';
 import { useTargetMenuActions } from '@/hooks/equipment/useTargetMenuActions';
 import { useAddToKit } from '@/hooks/kits/useAddToKit';
 import { useTagActions } from '@/hooks/scan/useTagActions';
-import { isExpired } from '@/lib/status';
+import { findServiceLifeEnd } from '@/lib/status';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 /** Returns a function that opens the menu of the item's less frequent actions. */
@@ -31,9 +31,9 @@ export function useItemMenu(item: Item) {
           icon: 'create-outline',
           onPress: () => navigation.navigate('ItemForm', { itemId: item.id }),
         },
-        // The action bar offers Retire in place of Inspect once the item has expired.
+        // The action bar offers Retire in place of Inspect once the item's service life has ended.
         isActive &&
-          isExpired(item, today) && {
+          findServiceLifeEnd(item, today) !== undefined && {
             title: t('actions.inspect'),
             icon: 'clipboard-outline',
             onPress: () =>

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Item } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import { findItemsByHolder } from '@/lib/lookups';
-import type { StatusWindow } from '@/lib/status';
+import { isItemDue, type StatusWindow } from '@/lib/status';
 import { getBranchUnitIds } from '@/lib/unitTree';
 
 /** The server's limit for one certificate. */
@@ -32,7 +32,7 @@ function findScopeItems(
     case 'items':
       return scope.itemIds.flatMap((id) => records.items.get(id) ?? []);
     case 'due':
-      return records.items.toArray().filter(({ nextDueOn }) => nextDueOn <= window.dueThroughOn);
+      return records.items.toArray().filter((item) => isItemDue(item, window));
     case 'none':
       return [];
   }

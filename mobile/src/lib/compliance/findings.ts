@@ -7,7 +7,7 @@ import { createShardSelector, memoizeByIdentity } from '../records';
 import {
   createStatusWindow,
   getOwnStatus,
-  isExpired,
+  findServiceLifeEnd,
   summarizeTargetStatus,
   type Status,
 } from '../status';
@@ -65,7 +65,7 @@ function assessTarget(
     isInDate,
     findings: {
       unsafeHeld: !isInDate && !!item?.holderWorkerId,
-      expired: !!item && isExpired(item, today),
+      expired: !!item && !!findServiceLifeEnd(item, today),
       neverInspected: !getLatestInspectedOn(record),
       longInterval: !!findExceededRule(ruleSet, getCategoryInterval(target)),
       qualification: !!record.lastInspection?.qualificationIssue,

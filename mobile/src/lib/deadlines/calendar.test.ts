@@ -30,6 +30,12 @@ test('overdue deadlines come first, then items and systems by date', () => {
   ]);
 });
 
+test('a garment past its wash limit is overdue once, whatever its dates are', () => {
+  const garment = buildItem({ washCount: 26, washLimit: 25, expiresOn: '2030-01-01' });
+
+  expect(listEntries({ items: [garment] })).toEqual([`overdue ${TEST_TODAY} expiry`]);
+});
+
 test.each([
   [
     'after its next inspection has both deadlines',

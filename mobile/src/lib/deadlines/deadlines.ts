@@ -14,6 +14,7 @@ import {
 } from '../status';
 import type { Target } from '../targets';
 import { compareStrings } from '../text';
+import { isPastWashLimit } from '../workwear/washLimit';
 
 type DatedTarget = Exclude<Target, { targetType: 'kit' }>;
 
@@ -38,6 +39,15 @@ export function isMonthPeriod(period: DeadlinePeriod): boolean {
   return period !== OVERDUE_PERIOD && period !== OUT_OF_SERVICE_PERIOD;
 }
 
+/** False when a defect or the wash limit stops the equipment now, whatever its dates are. */
+export function isDatedDeadline({ target, period }: Deadline): boolean {
+  return period !== OUT_OF_SERVICE_PERIOD && !isGarmentPastWashLimit(target);
+}
+
+function isGarmentPastWashLimit({ targetType, record }: DatedTarget): boolean {
+  return targetType === 'item' && isPastWashLimit(record);
+}
+
 export function getDeadlineKey({ target, kind }: Deadline): string {
   return `${target.record.id}/${kind}`;
 }
@@ -55,6 +65,8 @@ function listTargetDeadlines(target: DatedTarget, status: Status, today: Calenda
   // Its date is not when it needs attention: it must not be used from now until it passes.
   if (status === 'outOfService')
     return [{ target, kind: 'inspection', dueOn: nextDueOn, period: OUT_OF_SERVICE_PERIOD }];
+  if (isGarmentPastWashLimit(target))
+    return [{ target, kind: 'expiry', dueOn: today, period: OVERDUE_PERIOD }];
 
   function createDeadline(kind: Deadline['kind'], dueOn: CalendarDate): Deadline {
     return { target, kind, dueOn, period: dueOn < today ? OVERDUE_PERIOD : getMonthPeriod(dueOn) };

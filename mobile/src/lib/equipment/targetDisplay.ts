@@ -63,6 +63,8 @@ function getStatusDateText(
   }
   if (label === 'expired' && 'expiresOn' in record && record.expiresOn)
     return t('row.since', { date: formats.formatShortDate(record.expiresOn) });
+  if (label === 'washLimitExceeded' && 'washCount' in record)
+    return t('row.washes', { washCount: record.washCount, washLimit: record.washLimit });
   if (label === 'overdue')
     return t('row.overdueBy', { count: countDaysBetween(nextDueOn, formats.today) });
   if (label === 'due') return formats.formatRelativeDay(nextDueOn);

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Formats } from '@/i18n/formats';
-import { isExpired, type StatusSummary } from '@/lib/status';
+import { findServiceLifeEnd, type StatusSummary } from '@/lib/status';
 import type { Target } from '@/lib/targets';
 
 import { getTargetShortLabel } from './targetDisplay';
@@ -25,8 +25,9 @@ export function getTargetWarning(
     return { title: t('warning.retiredTitle'), message: t('warning.retired') };
 
   const title = t('warning.title');
-  if (target.targetType === 'item' && isExpired(target.record, formats.today))
-    return { title, message: t('warning.expired') };
+  const serviceLifeEnd =
+    target.targetType === 'item' && findServiceLifeEnd(target.record, formats.today);
+  if (serviceLifeEnd) return { title, message: t(`warning.${serviceLifeEnd}`) };
   if (cause) {
     const isRetired = cause.targetType === 'fallSystem' && cause.record.retiredOn !== null;
     const message = t(`warning.cause.${target.targetType}.${status}`, {

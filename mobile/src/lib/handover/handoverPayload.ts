@@ -62,6 +62,8 @@ interface HandoverSigning {
   worker: Worker;
   issuerName: string;
   language: Language;
+  /** The declaration that the worker read above the signature. */
+  statement: string;
   signatureRef: string;
   signedAt: string;
   createUuid(): string;
@@ -71,7 +73,7 @@ export function buildHandoverPayload(
   assessment: HandoverAssessment,
   signing: HandoverSigning,
 ): HandoverCreatePayload {
-  const { records, worker, issuerName, language, signatureRef, createUuid } = signing;
+  const { records, worker, issuerName, language, statement, signatureRef, createUuid } = signing;
   const { name, address, timeZone } = signing.company;
   const listIds = (targetType: TargetType) =>
     assessment.equipment
@@ -96,6 +98,7 @@ export function buildHandoverPayload(
       employeeCode: worker.employeeCode,
       unitName: records.units.get(worker.unitId)?.name ?? null,
       issuerName,
+      statement,
       lines: buildReceiptLines(records, assessment),
     },
   };

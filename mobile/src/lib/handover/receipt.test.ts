@@ -14,6 +14,7 @@ function render(snapshotFields) {
       employeeCode: 'E-17',
       unitName: 'Depot',
       issuerName: 'Sam Rivera',
+      statement: 'I have received the items listed.',
       lines: [{ ...LINE, type: 'workwear', name: 'Shirt', size: 'M', quantity: 2 }],
       ...snapshotFields,
     },
@@ -22,7 +23,7 @@ function render(snapshotFields) {
 }
 
 describe('renderReceipt', () => {
-  test.each(['Test Co', 'Marta Conti', 'E-17', 'Sam Rivera', 'training', 'base64,AAAA'])(
+  test.each(['Test Co', 'Marta Conti', 'E-17', 'Sam Rivera', 'base64,AAAA'])(
     'prints %s',
     (expectedText) => {
       expect(render({})).toContain(expectedText);
@@ -41,6 +42,10 @@ describe('renderReceipt', () => {
 
   test("prints the time of signing in the company's time zone", () => {
     expect(render({})).toMatch(/11 Jan 2027.{1,4}00:30 \(Europe\/Rome\)/);
+  });
+
+  test('prints the declaration as it was worded at signing', () => {
+    expect(render({ statement: 'An earlier wording.' })).toContain('An earlier wording.');
   });
 
   test('uses the language in which it was signed', () => {

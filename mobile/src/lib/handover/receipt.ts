@@ -71,7 +71,7 @@ export function renderReceipt(handover: Handover, signatureDataUri: string): str
         html`<h2>${t('workwear')}</h2>
           ${garmentTable}`,
       renderSignature({
-        statement: t('statement'),
+        statement: snapshot.statement,
         name: snapshot.workerName,
         details: [snapshot.employeeCode],
         imageDataUri: signatureDataUri,

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Defect, Verdict } from '@/api/types';
-import { isExpired } from '@/lib/status';
+import { findServiceLifeEnd, type ServiceLifeEnd } from '@/lib/status';
 import type { Target } from '@/lib/targets';
 import { isBlank } from '@/lib/text';
 import { findFitBlocker, requiresClearanceNote } from '@/lib/verdict';
@@ -15,7 +15,8 @@ import {
   type RecordChange,
 } from './findings';
 
-type UnfitReason = 'absent' | 'failedPoint' | 'retired' | 'expired' | 'defectPresent' | 'marked';
+type UnfitReason =
+  'absent' | 'failedPoint' | 'retired' | ServiceLifeEnd | 'defectPresent' | 'marked';
 
 /** What must be done before the findings can be signed. */
 type SaveBlocker =
@@ -31,7 +32,7 @@ export interface Assessment {
   target: Target;
   findings: Findings;
   openDefects: readonly Defect[];
-  isExpired: boolean;
+  serviceLifeEnd: ServiceLifeEnd | undefined;
   changes: RecordChange[];
   unfitReason: UnfitReason | undefined;
   /** Provisional while there is a `blocker`. */
@@ -46,7 +47,7 @@ function findUnfitReason(facts: AssessmentFacts): UnfitReason | undefined {
   if (findings.isAbsent) return 'absent';
   if (listFailedPoints(findings).length > 0) return 'failedPoint';
   if (target.targetType !== 'kit' && target.record.retiredOn) return 'retired';
-  if (facts.isExpired) return 'expired';
+  if (facts.serviceLifeEnd) return facts.serviceLifeEnd;
   if (openDefects.some(({ id }) => findings.defectDecisions[id] === 'present'))
     return 'defectPresent';
   return findings.isMarkedUnfit ? 'marked' : undefined;
@@ -78,7 +79,8 @@ export function assessFindings(
     target,
     findings,
     openDefects: target.targetType === 'kit' ? [] : target.record.openDefects,
-    isExpired: target.targetType === 'item' && isExpired(target.record, today),
+    serviceLifeEnd:
+      target.targetType === 'item' ? findServiceLifeEnd(target.record, today) : undefined,
     changes: listRecordChanges(records, target, findings),
   };
   const unfitReason = findUnfitReason(facts);

@@ -130,10 +130,10 @@ export function updatePoint(
   return { ...findings, points };
 }
 
-/** Decides no defect, and never states that an expired item is within its service life. */
-export function passRemainingPoints(findings: Findings, isExpired: boolean): Findings {
+/** Decides no defect, and never states that an item past its service life is within it. */
+export function passRemainingPoints(findings: Findings, isPastServiceLife: boolean): Findings {
   const points = findings.points.map((point): PointFinding => {
-    const isContradicted = isExpired && point.key === SERVICE_LIFE_POINT_KEY;
+    const isContradicted = isPastServiceLife && point.key === SERVICE_LIFE_POINT_KEY;
     return { ...point, outcome: point.outcome ?? (isContradicted ? 'fail' : 'pass') };
   });
   return { ...findings, points };

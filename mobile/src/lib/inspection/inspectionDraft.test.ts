@@ -87,6 +87,12 @@ describe('verdict', () => {
     expect(assess(createDraft()).verdict).toBe('unfit');
   });
 
+  it('is unfit for a garment past its wash limit whose points all pass', () => {
+    const { assess, createDraft } = inspectItem({ washCount: 26, washLimit: 25 });
+
+    expect(assess(createDraft()).own.unfitReason).toBe('washLimitExceeded');
+  });
+
   it('is blocked when every point is N/A', () => {
     const { assess, createDraft } = inspectItem();
     const draft = createDraft((findings) => ({

@@ -3,7 +3,7 @@ import type { CompanyRecords } from '@/lib/companyRecords';
 import { findMatchingItems } from '@/lib/itemSearch';
 import { findItemsBySerial } from '@/lib/lookups';
 import { memoizeByIdentity, type RecordTable } from '@/lib/records';
-import { getItemStatus, type Status, type StatusWindow } from '@/lib/status';
+import { getItemStatus, isItemDue, type Status, type StatusWindow } from '@/lib/status';
 import { foldText, isBlank } from '@/lib/text';
 import { getBranchUnitIds } from '@/lib/unitTree';
 
@@ -48,7 +48,7 @@ function createQueryMatcher(records: CompanyRecords, query: string): (item: Item
 }
 
 function isDueInWindow(item: Item, status: Status, window: StatusWindow): boolean {
-  if (status === 'outOfService') return item.nextDueOn <= window.dueThroughOn;
+  if (status === 'outOfService') return isItemDue(item, window);
   return status === 'due' || status === 'overdue';
 }
 

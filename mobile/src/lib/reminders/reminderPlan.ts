@@ -11,7 +11,7 @@ import {
   type CalendarDate,
 } from '../calendarDate';
 import type { CompanyRecords } from '../companyRecords';
-import { listDeadlines, OUT_OF_SERVICE_PERIOD, type Deadline } from '../deadlines/deadlines';
+import { isDatedDeadline, listDeadlines, type Deadline } from '../deadlines/deadlines';
 import { groupBy } from '../groupBy';
 import { compareStrings } from '../text';
 
@@ -71,7 +71,7 @@ function groupByDueDate(
   windowEndsOn: CalendarDate,
 ): [CalendarDate, Deadline[]][] {
   const deadlines = listDeadlines(records, getCalendarDateInZone(now, company.timeZone)).filter(
-    ({ period }) => period !== OUT_OF_SERVICE_PERIOD,
+    isDatedDeadline,
   );
   const groups = [...groupBy(deadlines, ({ dueOn }) => dueOn)].sort(([first], [second]) =>
     compareStrings(first, second),
@@ -120,7 +120,7 @@ function planCompanyReminders(
 /**
  * Each deadline is mentioned `reminderDays` ahead and on its date, in at most one notification per
  * company and day. One that missed its advance day is mentioned next morning, once: the returned
- * `log` tells the next plan what was delivered. Equipment that is out of service gets no reminder.
+ * `log` tells the next plan what was delivered. A deadline without a date gets no reminder.
  */
 export function planReminders(
   companies: readonly ReminderCompany[],

@@ -31,6 +31,7 @@ describe('item.assign', () => {
     ['outOfService', { openDefects: [buildDefect()] }],
     ['overdue', { nextDueOn: '2027-01-09' }],
     ['expired', { nextDueOn: '2027-01-09', expiresOn: '2027-01-09' }],
+    ['washLimitExceeded', { washCount: 26, washLimit: 25 }],
     ['retired', { retiredOn: '2027-01-09' }],
     ['itemInKit', { kitId: createTestId() }],
     ['itemInSystem', { systemId: createTestId() }],

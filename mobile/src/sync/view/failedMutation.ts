@@ -26,6 +26,7 @@ function mergeWorseFacts<Equipment extends Item | FallSystem>(
 function mergeWorseItem(current: Item, attempted: Item): Item {
   return {
     ...mergeWorseFacts(current, attempted),
+    washCount: Math.max(current.washCount, attempted.washCount),
     systemId: current.systemId ?? attempted.systemId,
   };
 }
