@@ -87,10 +87,11 @@ func (c *Client) SendJSON(method, path string, body any) *Response {
 // Upload sends content to POST /files.
 func (c *Client) Upload(companyID, fileID string, content []byte) *Response {
 	c.t.Helper()
-	return c.postForm("/files", map[string]string{"companyId": companyID, "id": fileID}, content)
+	return c.PostForm("/files", map[string]string{"companyId": companyID, "id": fileID}, content)
 }
 
-func (c *Client) postForm(path string, fields map[string]string, content []byte) *Response {
+// PostForm sends fields, and content as the part named file.
+func (c *Client) PostForm(path string, fields map[string]string, content []byte) *Response {
 	c.t.Helper()
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)

@@ -18,7 +18,7 @@ func (d *Device) UploadImport(kind api.ImportKind, content []byte, options Objec
 		require.NoError(d.t, err)
 		fields["options"] = string(optionsJSON)
 	}
-	return d.postForm("/imports", fields, content)
+	return d.PostForm("/imports", fields, content)
 }
 
 // PreviewImport is UploadImport for a file that the server can read.

@@ -45,7 +45,7 @@ type roleFixture struct {
 	author *apitest.Device
 }
 
-func startRoleFixture(t *testing.T) *roleFixture {
+func startRoleFixture(t testing.TB) *roleFixture {
 	org := apitest.StartOrganization(t)
 	removedMember := org.Company.AddMember(api.RoleAdmin, "")
 	org.Delete("/memberships/" + removedMember.MembershipID).RequireStatus(http.StatusNoContent)

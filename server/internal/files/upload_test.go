@@ -119,6 +119,17 @@ func TestUploadIsRefusedPastTheCompanyQuota(t *testing.T) {
 	otherCompany.Admin.Upload(otherCompany.ID, uuid.NewString(), apitest.PDF).RequireStatus(http.StatusCreated)
 }
 
+func TestInspectionIsAcceptedWhenItsFilesExceedTheCompanyQuota(t *testing.T) {
+	org := apitest.StartWithEnvironment(t, map[string]string{"HOLDFAST_COMPANY_FILE_QUOTA_MB": "1"}).CreateOrganization()
+	org.Company.UploadFile(org.Client, buildPDF(1<<20))
+	itemID, reportID := org.CreateItem(nil), uuid.NewString()
+	org.Upload(org.CompanyID, reportID, apitest.PDF).RequireError(http.StatusInsufficientStorage, api.ErrorCodeStorageFull)
+
+	org.InspectItem(itemID, api.VerdictUnfit, apitest.Object{"reportRef": reportID})
+
+	assert.Len(t, org.GetItem(itemID).OpenDefects, 1)
+}
+
 func TestUploadStoresNoRowWhenTheFileCannotBePublished(t *testing.T) {
 	server := apitest.Start(t)
 	company, fileID := server.CreateCompany(), uuid.NewString()

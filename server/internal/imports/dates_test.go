@@ -2,8 +2,10 @@ package imports
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 )
 
 func TestParseDateReadsUnambiguousSpellings(t *testing.T) {
@@ -27,4 +29,27 @@ func TestParseDateReadsUnambiguousSpellings(t *testing.T) {
 
 func TestParseDateReturnsBothReadingsOfAnAmbiguousDate(t *testing.T) {
 	assert.Equal(t, dateReadings{"2026-07-10", "2026-10-07"}, parseDate("10/07/26", false))
+}
+
+func FuzzParseDateReturnsOnlyExistingDatesThatItReadsBack(f *testing.F) {
+	for _, text := range []string{
+		"", "2021-04-15", "20210415", "10/07/26", "April 15th, 2021", "44301.75", "4/15/2021 12:00:00 AM", "31/02/2023",
+		"1/1/99999999999999999999", "9223372036854775807/1/2021", "２０２１", "–1–2–", "\xff\xfe20", ":",
+	} {
+		f.Add(text, false)
+	}
+	f.Add("80000", true)
+
+	f.Fuzz(func(t *testing.T, text string, uses1904Dates bool) {
+		readings := parseDate(text, uses1904Dates)
+
+		for _, reading := range []string{readings.dayFirstOn, readings.monthFirstOn} {
+			if reading == "" {
+				continue
+			}
+			_, err := time.Parse(time.DateOnly, reading)
+			require.NoError(t, err)
+			assert.Equal(t, dateReadings{reading, reading}, parseDate(reading, uses1904Dates))
+		}
+	})
 }

@@ -21,6 +21,10 @@ type feedIdentity struct {
 	ScopeCounter int64  `json:"c"`
 }
 
+func (c cursor) isInFeed(feed feedIdentity, lastSequence int64) bool {
+	return c.Feed == feed && 0 <= c.MutationSequence && c.MutationSequence <= c.Sequence && c.Sequence <= lastSequence
+}
+
 func encodeCursor(position cursor) (string, error) {
 	encoded, err := json.Marshal(position)
 	return base64.RawURLEncoding.EncodeToString(encoded), err
@@ -30,7 +34,7 @@ func encodeCursor(position cursor) (string, error) {
 // stale or damaged cursor recovers by itself.
 func resumeCursor(text string, feed feedIdentity, lastSequence int64) (position cursor, isFullResync bool) {
 	encoded, err := base64.RawURLEncoding.DecodeString(text)
-	if err != nil || json.Unmarshal(encoded, &position) != nil || position.Feed != feed || position.Sequence > lastSequence {
+	if err != nil || json.Unmarshal(encoded, &position) != nil || !position.isInFeed(feed, lastSequence) {
 		return cursor{Feed: feed}, true
 	}
 	return position, false
