@@ -14,17 +14,10 @@ interface PdfActionsProps {
   openLabel: string;
   /** Makes the PDF without waiting for a press, for a record that has just been signed. */
   isPreparedOnMount?: boolean;
-  canShare?: boolean;
 }
 
 /** The action bar of a signed record. After a failure, either button tries again. */
-export function PdfActions({
-  pdf,
-  name,
-  openLabel,
-  isPreparedOnMount = false,
-  canShare = true,
-}: PdfActionsProps) {
+export function PdfActions({ pdf, name, openLabel, isPreparedOnMount = false }: PdfActionsProps) {
   const { t } = useTranslation(['inspection', 'common']);
   const { sharing } = useDeviceAdapters();
   const providePdf = useGeneratedPdf();
@@ -50,14 +43,12 @@ export function PdfActions({
     <ActionBar
       errorMessage={errorMessage && `${t('pdf.failed')}. ${errorMessage}`}
       secondary={
-        canShare && (
-          <Button
-            variant="secondary"
-            label={t('common:actions.share')}
-            disabled={isRunning}
-            onPress={() => runAction(shareDocument)}
-          />
-        )
+        <Button
+          variant="secondary"
+          label={t('common:actions.share')}
+          disabled={isRunning}
+          onPress={() => runAction(shareDocument)}
+        />
       }
     >
       <Button

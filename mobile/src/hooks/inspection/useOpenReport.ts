@@ -5,11 +5,10 @@ import type { InspectionDetail } from '@/api/types';
 import { useApi, useCompanyId, useSyncEngine, useUser } from '@/hooks/data';
 import { useFailureDialog } from '@/hooks/equipment/useFailureDialog';
 import { useOpenPdf } from '@/hooks/equipment/useOpenPdf';
+import { getReportName, getReportPdf } from '@/hooks/pdf/signedPdfs';
 import { useGeneratedPdf } from '@/hooks/pdf/useGeneratedPdf';
 import { getCompanyQueryKey } from '@/sync/queryCache';
 import { findLocalInspection } from '@/sync/view/localHistory';
-
-import { getReportName, getReportPdf } from './reportPdf';
 
 /**
  * Returns a function that opens the report of an inspection, and makes it first if it does not exist.

@@ -11,6 +11,8 @@ export type ImageLoader = (fileRef: string, maxSidePixels?: number) => Promise<s
 export interface GeneratedPdf {
   /** Allocated when the signed record was saved. */
   fileRef: string;
+  /** An inspection in it was voided, which the file that was stored at signing does not say. */
+  hasVoidInspection?: boolean;
   renderHtml(loadImage: ImageLoader): Promise<string>;
 }
 
@@ -24,9 +26,10 @@ function isFileUnavailable(error: unknown): boolean {
 /**
  * Returns a function that provides the PDF of a signed record: the phone's copy, the server's, or else a
  * new one, which it stores and uploads. It rejects if an image is unavailable, because a stored file is final.
+ * A document with a void inspection is printed again each time, and that copy is not uploaded.
  */
 export function useGeneratedPdf() {
-  const { fetchFile, findFile, saveGeneratedFile } = useFiles();
+  const { fetchFile, findFile, importFile, saveGeneratedFile } = useFiles();
   const { connectivity, fileStore, pdfPrinter, photoResizer, uuidGenerator } = useDeviceAdapters();
 
   return useMemo(() => {
@@ -48,16 +51,21 @@ export function useGeneratedPdf() {
         : `data:${mimeType};base64,${await fileStore.readBase64(path)}`;
     }
 
-    async function fetchOrGenerate({ fileRef, renderHtml }: GeneratedPdf): Promise<LocalFile> {
+    async function printPdf({ renderHtml }: GeneratedPdf) {
+      return pdfPrinter.printToPdf(await renderHtml(loadImage));
+    }
+
+    async function fetchOrGenerate(pdf: GeneratedPdf): Promise<LocalFile> {
       try {
-        if (connectivity.isOnline()) return await fetchFile(fileRef);
+        if (connectivity.isOnline()) return await fetchFile(pdf.fileRef);
       } catch (error) {
         if (!isFileUnavailable(error)) throw error;
       }
-      return saveGeneratedFile(fileRef, await pdfPrinter.printToPdf(await renderHtml(loadImage)));
+      return saveGeneratedFile(pdf.fileRef, await printPdf(pdf));
     }
 
     return async function providePdf(pdf: GeneratedPdf): Promise<LocalFile> {
+      if (pdf.hasVoidInspection) return importFile(await printPdf(pdf), { kind: 'pdf' });
       const localFile = findFile(pdf.fileRef);
       if (localFile) return localFile;
       const request =
@@ -71,6 +79,7 @@ export function useGeneratedPdf() {
     fetchFile,
     fileStore,
     findFile,
+    importFile,
     pdfPrinter,
     photoResizer,
     saveGeneratedFile,

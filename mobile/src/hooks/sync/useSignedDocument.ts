@@ -1,11 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import { useFiles, useUser } from '@/hooks/data';
+import { useSyncEngine, useUser } from '@/hooks/data';
 import { useFailureDialog } from '@/hooks/equipment/useFailureDialog';
 import { useOpenPdf } from '@/hooks/equipment/useOpenPdf';
-import { getReportName, getReportPdf } from '@/hooks/inspection/reportPdf';
-import { useGeneratedPdf } from '@/hooks/pdf/useGeneratedPdf';
-import { buildUnsentInspection } from '@/sync/changes/unsentInspection';
+import {
+  getCertificatePdf,
+  getReceiptPdf,
+  getReportName,
+  getReportPdf,
+} from '@/hooks/pdf/signedPdfs';
+import { useGeneratedPdf, type GeneratedPdf } from '@/hooks/pdf/useGeneratedPdf';
+import {
+  buildUnsentBatch,
+  buildUnsentHandover,
+  buildUnsentInspection,
+} from '@/sync/changes/unsentRecords';
 import type { OutboxEntry } from '@/sync/outbox/types';
 
 interface SignedDocument {
@@ -18,31 +28,31 @@ interface SignedDocument {
 export function useSignedDocument(entry: OutboxEntry): SignedDocument | undefined {
   const { t } = useTranslation('sync');
   const user = useUser();
-  const { findFile } = useFiles();
   const providePdf = useGeneratedPdf();
   const openPdf = useOpenPdf();
   const showFailure = useFailureDialog();
-  const { mutation, companyName } = entry;
+  const { outboxStore, retentionStore } = useSyncEngine();
+  const outboxEntries = useStore(outboxStore, (state) => state.entries);
+  const retainedEntries = useStore(retentionStore, (state) => state.entries);
+  const { mutation } = entry;
+  const defaultName = `${t(`mutation.${mutation.type}`)} ${entry.recordLabel ?? entry.companyName}`;
 
-  function findStoredDocument(kind: SignedDocument['kind'], fileRef: string) {
-    const name = `${t(`mutation.${mutation.type}`)} ${entry.recordLabel ?? companyName}`;
-    return findFile(fileRef) && { kind, open: () => openPdf({ fileRef, name }) };
+  function createDocument(kind: SignedDocument['kind'], pdf: GeneratedPdf, name = defaultName) {
+    const open = () =>
+      providePdf(pdf).then(
+        ({ fileRef }) => openPdf({ fileRef, name }),
+        (error: unknown) => showFailure(t('document.failed'), error),
+      );
+    return { kind, open };
   }
 
-  if (mutation.type === 'handover.create')
-    return findStoredDocument('receipt', mutation.payload.receiptRef);
-  if (mutation.type === 'inspectionBatch.create')
-    return findStoredDocument('certificate', mutation.payload.certificateRef);
+  const inspection = buildUnsentInspection(user, entry);
+  if (inspection)
+    return createDocument('report', getReportPdf(inspection), getReportName(inspection));
 
-  // The report of an item in a batch may not have been printed yet.
-  const detail = buildUnsentInspection(user, entry);
-  if (!detail) return undefined;
-  return {
-    kind: 'report',
-    open: () =>
-      providePdf(getReportPdf(detail)).then(
-        ({ fileRef }) => openPdf({ fileRef, name: getReportName(detail) }),
-        (error: unknown) => showFailure(t('document.failed'), error),
-      ),
-  };
+  const handover = buildUnsentHandover(user, entry);
+  if (handover) return createDocument('receipt', getReceiptPdf(handover));
+
+  const batch = buildUnsentBatch(user, entry, [...retainedEntries, ...outboxEntries]);
+  return batch && createDocument('certificate', getCertificatePdf(batch));
 }

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { InspectionBatchDetail } from '@/api/types';
 import { BatchResultCard } from '@/components/batch/BatchResultCard';
 import { DetailFallback } from '@/components/inspection/DetailFallback';
 import { InspectionRow } from '@/components/inspection/InspectionRow';
@@ -9,18 +8,10 @@ import { SyncStateNotice } from '@/components/inspection/SyncStateNotice';
 import { PdfActions } from '@/components/pdf/PdfActions';
 import { Header, Screen, SectionList } from '@/components/ui';
 import { useInspectionBatch } from '@/hooks/data';
-import type { GeneratedPdf } from '@/hooks/pdf/useGeneratedPdf';
+import { getCertificatePdf } from '@/hooks/pdf/signedPdfs';
 import { useFormats } from '@/i18n/useFormats';
-import { groupBatchInspections, renderBatchCertificate } from '@/lib/report/batchCertificate';
+import { groupBatchInspections } from '@/lib/report/batchCertificate';
 import type { RootScreenProps } from '@/navigation/types';
-
-function getCertificatePdf(detail: InspectionBatchDetail): GeneratedPdf {
-  return {
-    fileRef: detail.batch.certificateRef,
-    renderHtml: async (loadImage) =>
-      renderBatchCertificate(detail, await loadImage(detail.batch.signatureRef)),
-  };
-}
 
 export function BatchDetailScreen({ route }: RootScreenProps<'BatchDetail'>) {
   const { t } = useTranslation(['batch', 'inspection']);

@@ -16,11 +16,10 @@ import {
 import { RejectedWorkwearNotices } from '@/components/workwear/RejectedWorkwearNotices';
 import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useCompanyView, useWaitingEntries } from '@/hooks/data';
-import type { GeneratedPdf } from '@/hooks/pdf/useGeneratedPdf';
+import { getReceiptPdf } from '@/hooks/pdf/signedPdfs';
 import { useFormats } from '@/i18n/useFormats';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
 import { countPieces } from '@/lib/handover/handoverPayload';
-import { renderReceipt } from '@/lib/handover/receipt';
 import { canReadWorkwear } from '@/lib/permissions';
 import { isRejectedWorkwear } from '@/lib/workwear/rejectedWorkwear';
 import type { RootScreenProps } from '@/navigation/types';
@@ -35,17 +34,12 @@ function HandoverDetail({ handover, isJustSigned, isUnsent }: HandoverDetailProp
   const { t } = useTranslation('handover');
   const { formatDate } = useFormats();
   const { snapshot, issuedOn } = handover;
-  const receipt: GeneratedPdf = {
-    fileRef: handover.receiptRef,
-    renderHtml: async (loadImage) =>
-      renderReceipt(handover, await loadImage(handover.signatureRef)),
-  };
   return (
     <Screen
       header={<Header leading={isJustSigned ? 'close' : 'back'} title={t('receipt.title')} />}
       footer={
         <PdfActions
-          pdf={receipt}
+          pdf={getReceiptPdf(handover)}
           name={`${t('receipt.title')} ${snapshot.workerName} ${issuedOn}`}
           openLabel={t('detail.open')}
           isPreparedOnMount={isJustSigned}

@@ -95,6 +95,23 @@ describe('voiding', () => {
     expect(await screen.findByText(/^Voided by Sam Rivera .*: Wrong harness$/)).toBeOnTheScreen();
   });
 
+  it('opens a report that says void, in place of the stored one', async () => {
+    const { devices } = await openColleagueInspection();
+    await pressControl('Open report');
+    await waitFor(() => expect(devices.pdfViewer.openPdf).toHaveBeenCalledTimes(1));
+    await pressControl(/^Void this inspection/);
+    fireEvent.changeText(screen.getByLabelText('Reason'), 'Wrong harness');
+    await pressControl('Void inspection');
+    await screen.findByText(/^Voided by/);
+
+    await pressControl('Open report');
+
+    await waitFor(() => expect(devices.pdfViewer.openPdf).toHaveBeenCalledTimes(2));
+    const [{ path }] = devices.pdfViewer.openPdf.mock.lastCall;
+    const content = Buffer.from(await devices.fileStore.readBase64(path), 'base64').toString();
+    expect(content).toContain('Wrong harness');
+  });
+
   it('needs a reason', async () => {
     const { server } = await openColleagueInspection();
 

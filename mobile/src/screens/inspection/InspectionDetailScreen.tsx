@@ -10,7 +10,7 @@ import { PdfActions } from '@/components/pdf/PdfActions';
 import { Header, Row, RowGroup, Screen, SummaryFacts } from '@/components/ui';
 import { useInspection } from '@/hooks/data';
 import { useOpenTarget } from '@/hooks/equipment/useOpenTarget';
-import { getReportName, getReportPdf } from '@/hooks/inspection/reportPdf';
+import { getReportName, getReportPdf } from '@/hooks/pdf/signedPdfs';
 import { useFormats } from '@/i18n/useFormats';
 import { getNextDueOn } from '@/lib/report/reportFacts';
 import type { RootScreenProps } from '@/navigation/types';
@@ -45,7 +45,6 @@ export function InspectionDetailScreen({ route, navigation }: RootScreenProps<'I
             name={getReportName(reportDetail)}
             openLabel={t('detail.openReport')}
             isPreparedOnMount={isJustSaved}
-            canShare={!inspection.void}
           />
         )
       }

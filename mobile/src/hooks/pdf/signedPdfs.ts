@@ -1,7 +1,10 @@
-import type { InspectionDetail } from '@/api/types';
-import type { GeneratedPdf } from '@/hooks/pdf/useGeneratedPdf';
+import type { Handover, InspectionBatchDetail, InspectionDetail } from '@/api/types';
+import { renderReceipt } from '@/lib/handover/receipt';
+import { renderBatchCertificate } from '@/lib/report/batchCertificate';
 import { listPhotoRefs, renderInspectionReport } from '@/lib/report/inspectionReport';
 import { getInspectedLabel, getSnapshotLocale } from '@/lib/report/reportFacts';
+
+import type { GeneratedPdf } from './useGeneratedPdf';
 
 const REPORT_PHOTO_MAX_SIDE_PIXELS = 900;
 
@@ -10,6 +13,7 @@ export function getReportPdf(detail: InspectionDetail): GeneratedPdf {
   const { reportRef, signatureRef } = detail.inspection;
   return {
     fileRef: reportRef,
+    hasVoidInspection: detail.inspection.void !== null,
     async renderHtml(loadImage) {
       const images = new Map([[signatureRef, await loadImage(signatureRef)]]);
       for (const fileRef of listPhotoRefs(detail))
@@ -24,4 +28,21 @@ export function getReportName({ inspection }: InspectionDetail): string {
   const { t, formats } = getSnapshotLocale(inspection);
   const date = formats.getInstantDate(inspection.doneOn);
   return t('fileName', { label: getInspectedLabel(inspection), date });
+}
+
+export function getCertificatePdf(detail: InspectionBatchDetail): GeneratedPdf {
+  return {
+    fileRef: detail.batch.certificateRef,
+    hasVoidInspection: detail.inspections.some((inspection) => inspection.void !== null),
+    renderHtml: async (loadImage) =>
+      renderBatchCertificate(detail, await loadImage(detail.batch.signatureRef)),
+  };
+}
+
+export function getReceiptPdf(handover: Handover): GeneratedPdf {
+  return {
+    fileRef: handover.receiptRef,
+    renderHtml: async (loadImage) =>
+      renderReceipt(handover, await loadImage(handover.signatureRef)),
+  };
 }
