@@ -13,11 +13,15 @@ import { RESULT_PULSE_SIZE, ScanMessage } from './ScanMessage';
 interface OtherCompanyResultProps {
   company: Company;
   target: Target;
+  scanKind: 'tag' | 'code';
+  /** Offered for a code only, since different products can share a serial. */
+  onDecline: () => void;
   onScanAgain: () => void;
 }
 
 /** Offers the switch to the user's other company, in which the scanned record is registered. */
-export function OtherCompanyResult({ company, target, onScanAgain }: OtherCompanyResultProps) {
+export function OtherCompanyResult(props: OtherCompanyResultProps) {
+  const { company, target, scanKind, onDecline, onScanAgain } = props;
   const { t } = useTranslation('scan');
   const switchCompany = useSwitchCompany();
   const { runAction, isRunning, errorMessage } = useAction();
@@ -35,8 +39,8 @@ export function OtherCompanyResult({ company, target, onScanAgain }: OtherCompan
       icon="business-outline"
       tone="neutral"
       size={RESULT_PULSE_SIZE}
-      title={t('otherCompany.title', { company: company.name })}
-      message={t('otherCompany.message', { label: getTargetLabel(target) })}
+      title={t(`otherCompany.${scanKind}.title`, { company: company.name })}
+      message={t(`otherCompany.${scanKind}.message`, { label: getTargetLabel(target) })}
     >
       {!!errorMessage && <Notice tone="danger" message={errorMessage} />}
       <Button
@@ -45,6 +49,9 @@ export function OtherCompanyResult({ company, target, onScanAgain }: OtherCompan
         isLoading={isRunning}
         onPress={() => runAction(openInCompany)}
       />
+      {scanKind === 'code' && (
+        <Button variant="secondary" label={t('otherCompany.code.decline')} onPress={onDecline} />
+      )}
       <Button variant="plain" label={t('scanAgain')} onPress={onScanAgain} />
     </ScanMessage>
   );

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordsPendingState } from '@/components/equipment/RecordsPendingState';
 import { Screen } from '@/components/ui';
 import { useCompanyView, useCompanyViews } from '@/hooks/data';
-import type { Scan } from '@/lib/scan/scan';
-import { findTargetByTagUid, type Target } from '@/lib/targets';
+import { findScannedTarget, type Scan } from '@/lib/scan/scan';
+import type { Target } from '@/lib/targets';
 import type { CompanyView } from '@/sync/view/companyView';
 
 import { BarcodeResult } from './BarcodeResult';
@@ -13,9 +13,9 @@ import { OtherCompanyResult } from './OtherCompanyResult';
 import { RESULT_PULSE_SIZE, ScanMessage } from './ScanMessage';
 import { UnknownTagResult } from './UnknownTagResult';
 
-function findTagInOtherCompany(views: readonly CompanyView[], companyId: string, tagUid: string) {
+function findInOtherCompany(views: readonly CompanyView[], companyId: string, scan: Scan) {
   for (const { company, records } of views) {
-    const target = company.id !== companyId && findTargetByTagUid(records, tagUid);
+    const target = company.id !== companyId && findScannedTarget(records, scan);
     if (target) return { company, target };
   }
   return undefined;
@@ -39,6 +39,7 @@ export function UnresolvedScanResult({
   const companyId = useCompanyView((view) => view.companyId);
   const isReady = useCompanyView((view) => view.status === 'ready');
   const views = useCompanyViews();
+  const [isMatchDeclined, setIsMatchDeclined] = useState(false);
 
   function renderScreen(content: ReactNode, layout?: 'list') {
     return (
@@ -61,18 +62,23 @@ export function UnresolvedScanResult({
     );
     return renderScreen(<RecordsPendingState skeleton={loadingMessage} />);
   }
-  if ('barcode' in scan) {
+  const isBarcode = 'barcode' in scan;
+  const otherCompanyMatch = findInOtherCompany(views, companyId, scan);
+  if (otherCompanyMatch && !isMatchDeclined) {
+    return renderScreen(
+      <OtherCompanyResult
+        {...otherCompanyMatch}
+        scanKind={isBarcode ? 'code' : 'tag'}
+        onDecline={() => setIsMatchDeclined(true)}
+        onScanAgain={onScanAgain}
+      />,
+    );
+  }
+  if (isBarcode) {
     return renderScreen(
       <BarcodeResult barcode={scan.barcode} onOpen={onOpen} onScanAgain={onScanAgain} />,
       'list',
     );
   }
-  const otherCompanyMatch = findTagInOtherCompany(views, companyId, scan.tagUid);
-  return renderScreen(
-    otherCompanyMatch ? (
-      <OtherCompanyResult {...otherCompanyMatch} onScanAgain={onScanAgain} />
-    ) : (
-      <UnknownTagResult tagUid={scan.tagUid} onScanAgain={onScanAgain} />
-    ),
-  );
+  return renderScreen(<UnknownTagResult tagUid={scan.tagUid} onScanAgain={onScanAgain} />);
 }

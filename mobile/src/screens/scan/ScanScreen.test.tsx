@@ -298,6 +298,37 @@ describe('the camera', () => {
     expect(await findHeading('000123')).toBeOnTheScreen();
   });
 
+  describe('when another of my companies has the serial', () => {
+    async function scanCodeOfOtherCompany() {
+      const companyId = createTestId();
+      const unit = buildUnit({ companyId });
+      const item = buildItem({ companyId, unitId: unit.id, serial: '000123' });
+      const environment = await openCamera({
+        prepare: ({ server }) => {
+          server.seedCompany({ units: [unit], items: [item] }, { id: companyId, name: 'Zenith' });
+          server.seedMember({ id: TEST_USER_ID, companyId, role: 'inspector' });
+        },
+      });
+      await scanCode(environment, GS1_TEXT);
+    }
+
+    it('opens the item in that company', async () => {
+      await scanCodeOfOtherCompany();
+
+      await pressControl('Switch company and open');
+
+      expect(await findHeading('000123')).toBeOnTheScreen();
+    });
+
+    it('offers a new item once the user says that it is a different one', async () => {
+      await scanCodeOfOtherCompany();
+
+      await pressControl('This is a different item');
+
+      expect(await screen.findByRole('button', { name: 'Create a new item' })).toBeOnTheScreen();
+    });
+  });
+
   it('lets the user choose between items that share the serial', async () => {
     const items = ['Ledge', 'Summit'].map((model) => buildItem({ model, serial: '000123' }));
     await scanCode(await openCamera({ records: { items } }), GS1_TEXT);
