@@ -29,7 +29,8 @@ export function ModelSuggestions({ form }: { form: UseFormReturn<ItemForm> }) {
   const source = appliedTemplate ?? initialValues;
 
   function applyTemplate(template: ModelTemplate) {
-    const values = { ...template, ...mergeAttachments(getValues(), source, template) };
+    const attachments = mergeAttachments(getValues(), template, records.items.toArray());
+    const values = { ...template, ...attachments };
     for (const name of Object.keys(values) as (keyof ModelTemplate)[])
       setValue(name, values[name], { shouldDirty: true, shouldValidate: true });
     setAppliedTemplate(template);

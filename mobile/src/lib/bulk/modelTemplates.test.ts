@@ -38,12 +38,12 @@ describe('mergeAttachments', () => {
   const template = { photoRef: 'new', documents: [buildDocument('new')] };
 
   it('drops the files of the model that was chosen before', () => {
-    expect(mergeAttachments(previous, previous, template)).toEqual(template);
+    expect(mergeAttachments(previous, template, [previous, template])).toEqual(template);
   });
 
   it('keeps the files that the user added', () => {
     const current = { photoRef: 'own', documents: [buildDocument('own')] };
-    expect(mergeAttachments(current, previous, template)).toEqual({
+    expect(mergeAttachments(current, template, [previous, template])).toEqual({
       photoRef: 'own',
       documents: ['new', 'own'].map(buildDocument),
     });

@@ -83,19 +83,19 @@ export function suggestModels(records: CompanyRecords, typed: ModelIdentity): Mo
 
 type Attachments = Pick<ItemForm, 'photoRef' | 'documents'>;
 
-/** Replaces the files that came from `previous` with those of `template`, and keeps the user's own. */
+/** Takes the files of `template`, and keeps the user's own: those that none of `registeredItems` has. */
 export function mergeAttachments(
   current: Attachments,
-  previous: Attachments,
   template: Attachments,
+  registeredItems: readonly Attachments[],
 ): Attachments {
-  const templateRefs = new Set(
-    [...previous.documents, ...template.documents].map(({ fileRef }) => fileRef),
+  const isOwnPhoto = !registeredItems.some(({ photoRef }) => photoRef === current.photoRef);
+  const registeredRefs = new Set(
+    registeredItems.flatMap(({ documents }) => documents.map(({ fileRef }) => fileRef)),
   );
-  const ownPhotoRef = current.photoRef === previous.photoRef ? null : current.photoRef;
-  const ownDocuments = current.documents.filter(({ fileRef }) => !templateRefs.has(fileRef));
+  const ownDocuments = current.documents.filter(({ fileRef }) => !registeredRefs.has(fileRef));
   return {
-    photoRef: ownPhotoRef ?? template.photoRef,
+    photoRef: (isOwnPhoto ? current.photoRef : null) ?? template.photoRef,
     documents: [...template.documents, ...ownDocuments],
   };
 }
