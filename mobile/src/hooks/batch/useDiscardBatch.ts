@@ -8,7 +8,7 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { Batch } from './useBatch';
 
 /** Returns a function that confirms, removes the batch's drafts and leaves. */
-export function useDiscardBatch({ entries, draftAddresses }: Batch) {
+export function useDiscardBatch({ entries, removedLabels, draftAddresses }: Batch) {
   const { t } = useTranslation('batch');
   const navigation = useRootNavigation();
   const { drafts } = useSyncEngine();
@@ -16,11 +16,13 @@ export function useDiscardBatch({ entries, draftAddresses }: Batch) {
   const showFailure = useFailureDialog();
 
   return async function discardBatch(): Promise<void> {
+    // While the records are still being read, every entry counts as removed.
+    const count = entries.length + removedLabels.length;
     const isConfirmed =
-      entries.length === 0 ||
+      count === 0 ||
       (await confirm({
         title: t('discard.title'),
-        message: t('discard.message', { count: entries.length }),
+        message: t('discard.message', { count }),
         confirmLabel: t('discard.confirm'),
         isDestructive: true,
       }));
