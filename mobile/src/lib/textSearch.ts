@@ -1,15 +1,28 @@
-import { foldText } from './text';
+import { foldText, isBlank } from './text';
 
-/** Keeps the values whose texts hold every word of `query`, whatever the letter case. */
+const NON_ASCII_PATTERN = /[^ -~]+/g;
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+
+/** Drops letter case and accents, so that "tomas" finds "Tomáš". */
+export function toSearchText(text: string): string {
+  return foldText(text).replace(NON_ASCII_PATTERN, (letters) =>
+    letters.normalize('NFD').replace(COMBINING_MARK_PATTERN, ''),
+  );
+}
+
+/** Returns a test of whether a result of `toSearchText` contains every word of `query`. */
+export function createQueryMatcher(query: string): (searchText: string) => boolean {
+  const words = toSearchText(query).split(/\s+/);
+  return (searchText) => words.every((word) => searchText.includes(word));
+}
+
+/** Keeps the values whose texts hold every word of `query`, whatever the letter case and accents. */
 export function filterByQuery<Value>(
   values: readonly Value[],
   query: string,
   getTexts: (value: Value) => (string | null | undefined)[],
 ): readonly Value[] {
-  if (query.trim() === '') return values;
-  const words = foldText(query).split(/\s+/);
-  return values.filter((value) => {
-    const text = foldText(getTexts(value).join(' '));
-    return words.every((word) => text.includes(word));
-  });
+  if (isBlank(query)) return values;
+  const isMatch = createQueryMatcher(query);
+  return values.filter((value) => isMatch(toSearchText(getTexts(value).join(' '))));
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { UnitField } from '@/components/equipment/UnitField';
+import { FormScreen } from '@/components/feedback/FormScreen';
 import { TagField } from '@/components/scan/TagField';
-import { ActionBar, Button, Header, Screen } from '@/components/ui';
 import { useItemForm, type ItemFormOptions } from '@/hooks/items/useItemForm';
 import { isItemUnitReadOnly } from '@/lib/assignment';
 
@@ -14,28 +14,14 @@ import { ItemScheduleFields } from './ItemScheduleFields';
 export function ItemEditor(props: ItemFormOptions) {
   const { item, fallSystemId } = props;
   const { t } = useTranslation(['items', 'common']);
-  const { form, tagBinding, submit, isSubmitting, errorMessage } = useItemForm(props);
+  const { form, tagBinding, submission } = useItemForm(props);
   const { control } = form;
   const isUnitReadOnly = item ? isItemUnitReadOnly(item) : fallSystemId !== undefined;
   return (
-    <Screen
-      header={
-        <Header
-          leading="close"
-          label={item?.serial}
-          title={t(item ? 'form.editTitle' : 'form.newTitle')}
-        />
-      }
-      footer={
-        <ActionBar errorMessage={errorMessage}>
-          <Button
-            label={t('common:actions.save')}
-            icon="checkmark"
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </ActionBar>
-      }
+    <FormScreen
+      label={item?.serial}
+      title={t(item ? 'form.editTitle' : 'form.newTitle')}
+      submission={submission}
     >
       <ItemProductFields form={form} isNew={!item} />
       <ItemIdentityFields form={form} />
@@ -48,6 +34,6 @@ export function ItemEditor(props: ItemFormOptions) {
       />
       <ItemScheduleFields control={control} item={item} />
       <ItemAttachmentFields control={control} />
-    </Screen>
+    </FormScreen>
   );
 }

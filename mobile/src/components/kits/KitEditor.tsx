@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Kit } from '@/api/types';
 import { PhotoField } from '@/components/equipment/PhotoField';
-import { TargetFormScreen } from '@/components/equipment/TargetFormScreen';
 import { UnitField } from '@/components/equipment/UnitField';
+import { FormScreen } from '@/components/feedback/FormScreen';
 import { TagField } from '@/components/scan/TagField';
 import { Notice, TextField } from '@/components/ui';
 import { useTargetForm } from '@/hooks/equipment/useTargetForm';
@@ -34,7 +34,7 @@ export function KitEditor({ title, kit, defaultValues, chosenItemCount, onSaved 
   const { control } = form;
   const isHeld = Boolean(kit?.holderWorkerId);
   return (
-    <TargetFormScreen title={title} label={kit?.name} submission={submission}>
+    <FormScreen title={title} label={kit?.name} submission={submission}>
       <TextField
         control={control}
         name="name"
@@ -67,6 +67,6 @@ export function KitEditor({ title, kit, defaultValues, chosenItemCount, onSaved 
           }
         />
       )}
-    </TargetFormScreen>
+    </FormScreen>
   );
 }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Unit } from '@/api/types';
 import { UnitField } from '@/components/equipment/UnitField';
-import { ActionBar, Button, Field, FilterChips, Header, Screen, TextField } from '@/components/ui';
+import { FormScreen } from '@/components/feedback/FormScreen';
+import { Field, FilterChips, TextField } from '@/components/ui';
 import { useCompanyRecords } from '@/hooks/data';
 import { useUnitForm } from '@/hooks/organization/useUnitForm';
 import { isUnitInBranch } from '@/lib/unitTree';
@@ -22,26 +23,14 @@ export function UnitEditor({ unit, parentId }: UnitEditorProps) {
   const { t } = useTranslation(['organization', 'catalog', 'common']);
   const records = useCompanyRecords();
   const parent = records.units.get(parentId);
-  const { form, submit, isSubmitting, errorMessage } = useUnitForm(unit, parent);
+  const { form, ...submission } = useUnitForm(unit, parent);
   const { value: kind, onChange: setKind } = useController({
     control: form.control,
     name: 'kind',
   }).field;
   const hasOtherUnits = records.units.size > (unit ? 1 : 0);
   return (
-    <Screen
-      header={<Header leading="close" title={t(unit ? 'form.editTitle' : 'form.newTitle')} />}
-      footer={
-        <ActionBar errorMessage={errorMessage}>
-          <Button
-            label={t('common:actions.save')}
-            icon="checkmark"
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </ActionBar>
-      }
-    >
+    <FormScreen title={t(unit ? 'form.editTitle' : 'form.newTitle')} submission={submission}>
       <TextField
         control={form.control}
         name="name"
@@ -74,6 +63,6 @@ export function UnitEditor({ unit, parentId }: UnitEditorProps) {
           isUnitDisabled={unit && (({ id }) => isUnitInBranch(records, id, unit.id))}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { UnitField } from '@/components/equipment/UnitField';
+import { FormScreen } from '@/components/feedback/FormScreen';
 import { WorkerField } from '@/components/safety/WorkerField';
-import { ActionBar, Button, DateField, Header, Screen, TextField } from '@/components/ui';
+import { DateField, TextField } from '@/components/ui';
 import { useChangeForm } from '@/hooks/sync/useChangeForm';
 import { useChangeTextContext } from '@/hooks/sync/useChangeTextContext';
 import { getFieldLabel } from '@/sync/changes/changeFields';
@@ -18,7 +19,7 @@ const MULTILINE_FIELDS = ['note', 'notes', 'locationNote', 'address'];
 export function ChangeEditor({ entry }: { entry: OutboxEntry }) {
   const { t } = useTranslation('sync');
   const context = useChangeTextContext(entry.companyId);
-  const { control, submit, isSubmitting, errorMessage } = useChangeForm(entry);
+  const { control, ...submission } = useChangeForm(entry);
   const { title, subject } = describeChange(context, entry);
 
   function renderField({ kind, name, isOptional }: EditableField) {
@@ -43,21 +44,14 @@ export function ChangeEditor({ entry }: { entry: OutboxEntry }) {
   }
 
   return (
-    <Screen
-      header={<Header leading="close" label={title} title={subject} />}
-      footer={
-        <ActionBar errorMessage={errorMessage}>
-          <Button
-            label={t('edit.submit')}
-            icon="checkmark"
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </ActionBar>
-      }
+    <FormScreen
+      label={title}
+      title={subject}
+      submitLabel={t('edit.submit')}
+      submission={submission}
     >
       {entry.failure && <RejectionNotice companyId={entry.companyId} failure={entry.failure} />}
       {listEditableFields(entry.mutation).map(renderField)}
-    </Screen>
+    </FormScreen>
   );
 }

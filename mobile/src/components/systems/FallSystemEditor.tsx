@@ -5,8 +5,8 @@ import type { FallSystem } from '@/api/types';
 import { DocumentsField } from '@/components/equipment/DocumentsField';
 import { NextDueNotice } from '@/components/equipment/NextDueNotice';
 import { PhotoField } from '@/components/equipment/PhotoField';
-import { TargetFormScreen } from '@/components/equipment/TargetFormScreen';
 import { UnitField } from '@/components/equipment/UnitField';
+import { FormScreen } from '@/components/feedback/FormScreen';
 import { TagField } from '@/components/scan/TagField';
 import { DateField, NumberField, SectionLabel, SelectField, TextField } from '@/components/ui';
 import { useIntervalRule } from '@/hooks/compliance/useIntervalRule';
@@ -106,7 +106,7 @@ export function FallSystemEditor({ title, system, defaultValues, onSaved }: Fall
     pictogram: kind,
   }));
   return (
-    <TargetFormScreen title={title} label={system?.name} submission={submission}>
+    <FormScreen title={title} label={system?.name} submission={submission}>
       <TextField
         control={control}
         name="name"
@@ -135,6 +135,6 @@ export function FallSystemEditor({ title, system, defaultValues, onSaved }: Fall
       <SectionLabel label={t('items:form.sections.attachments')} />
       <PhotoField control={control} name="photoRef" />
       <DocumentsField control={control} name="documents" />
-    </TargetFormScreen>
+    </FormScreen>
   );
 }

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Worker } from '@/api/types';
 import { UnitField } from '@/components/equipment/UnitField';
-import { ActionBar, Button, Header, Screen, SwitchField, TextField } from '@/components/ui';
+import { FormScreen } from '@/components/feedback/FormScreen';
+import { SwitchField, TextField } from '@/components/ui';
 import { useCompanyView } from '@/hooks/data';
 import { useWorkerForm } from '@/hooks/workers/useWorkerForm';
 import { findItemsByHolder } from '@/lib/lookups';
@@ -15,25 +16,13 @@ interface WorkerEditorProps {
 
 export function WorkerEditor({ worker, unitId }: WorkerEditorProps) {
   const { t } = useTranslation(['workers', 'common']);
-  const { form, submit, isSubmitting, errorMessage } = useWorkerForm(worker, unitId);
+  const { form, ...submission } = useWorkerForm(worker, unitId);
   const { control } = form;
   const heldCount = useCompanyView(({ records }) =>
     worker ? findItemsByHolder(records, worker.id).length : 0,
   );
   return (
-    <Screen
-      header={<Header leading="close" title={t(worker ? 'form.editTitle' : 'form.newTitle')} />}
-      footer={
-        <ActionBar errorMessage={errorMessage}>
-          <Button
-            label={t('common:actions.save')}
-            icon="checkmark"
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </ActionBar>
-      }
-    >
+    <FormScreen title={t(worker ? 'form.editTitle' : 'form.newTitle')} submission={submission}>
       <TextField
         control={control}
         name="fullName"
@@ -62,6 +51,6 @@ export function WorkerEditor({ worker, unitId }: WorkerEditorProps) {
         label={t('form.active')}
         hint={t('form.activeHint')}
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -6,7 +6,7 @@ import { useConfirm } from '@/components/ui';
 import { showDialog, useOverlayStore } from '@/components/ui/overlay/overlay.store';
 import { WorkerSelectSheet } from '@/components/workers/WorkerSelectSheet';
 import { useCompanyRecords, useRole, useToday } from '@/hooks/data';
-import { useSaveAction } from '@/hooks/organization/useSaveAction';
+import { useSaveAction } from '@/hooks/equipment/useSaveAction';
 import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
 import { canAssignEquipment } from '@/lib/permissions';
 import type { Target } from '@/lib/targets';

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm, useToast } from '@/components/ui';
-import { useEnqueue } from '@/hooks/data';
+import { useConfirm } from '@/components/ui';
 import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
 import type { Target } from '@/lib/targets';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
-import { useFailureDialog } from './useFailureDialog';
+import { useSaveAction } from './useSaveAction';
 
 /**
  * Returns a function that deletes a record after a confirmation, and resolves with whether it did.
@@ -16,9 +15,7 @@ export function useDeleteTarget() {
   const { t } = useTranslation(['items', 'common']);
   const navigation = useRootNavigation();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const showFailure = useFailureDialog();
-  const enqueue = useEnqueue();
+  const { saveAction } = useSaveAction();
 
   async function explainBlock(target: Target): Promise<void> {
     const title = t('delete.blockedTitle', { name: getTargetShortLabel(target) });
@@ -45,18 +42,16 @@ export function useDeleteTarget() {
       isDestructive: true,
     });
     if (!isConfirmed) return false;
-    try {
-      await enqueue({
-        type: `${targetType}.delete`,
-        recordId: record.id,
-        baseVersion: record.version,
-        payload: {},
-      });
-    } catch (error) {
-      await showFailure(t('delete.failed'), error);
-      return false;
-    }
-    showToast(t('delete.done'));
-    return true;
+    return saveAction(
+      [
+        {
+          type: `${targetType}.delete`,
+          recordId: record.id,
+          baseVersion: record.version,
+          payload: {},
+        },
+      ],
+      { successMessage: t('delete.done'), failureTitle: t('delete.failed') },
+    );
   };
 }

@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
-import { useConfirm, useToast } from '@/components/ui';
-import { useCompanyView, useEnqueue } from '@/hooks/data';
+import { useConfirm } from '@/components/ui';
+import { useCompanyView } from '@/hooks/data';
 import { PARENT_NAMESPACES, toRemovePartInput, type ParentTarget } from '@/lib/equipment/parts';
 import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
 
-import { useFailureDialog } from './useFailureDialog';
+import { useSaveAction } from './useSaveAction';
 
 /** Returns a function that takes an item out of `parent`, after saying what follows from that. */
 export function useRemovePart(parent: ParentTarget) {
   const { t } = useTranslation([PARENT_NAMESPACES[parent.targetType], 'kits', 'systems', 'common']);
   const workers = useCompanyView((view) => view.records.workers);
-  const enqueue = useEnqueue();
+  const { saveAction } = useSaveAction();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const showFailure = useFailureDialog();
 
   function describeConsequence(item: Item): string {
     const holder = workers.get(item.holderWorkerId)?.fullName;
@@ -33,11 +31,9 @@ export function useRemovePart(parent: ParentTarget) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    try {
-      await enqueue(toRemovePartInput(parent, item));
-      showToast(t('parts.remove.done'));
-    } catch (error) {
-      await showFailure(t('parts.remove.failed'), error);
-    }
+    await saveAction([toRemovePartInput(parent, item)], {
+      successMessage: t('parts.remove.done'),
+      failureTitle: t('parts.remove.failed'),
+    });
   };
 }

@@ -20,7 +20,7 @@ interface TargetFormOptions<Form, Payload> {
   formClass: ClassConstructor<Form>;
   defaultValues: Form & DefaultValues<Form>;
   toPayload: (values: Form) => Payload;
-  buildCreate: (input: { recordId: string; payload: Payload }) => MutationInput;
+  buildCreate: (input: { recordId: string; payload: Payload }) => MutationInput | MutationInput[];
   /** Its `payload` holds only the fields that the user changed. */
   buildUpdate: (input: {
     recordId: string;
@@ -48,7 +48,7 @@ export function useTargetForm<Form extends { tagUid: string | null }, Payload ex
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
 
   function listFieldMutations(payload: Payload): MutationInput[] {
-    if (!record) return [options.buildCreate({ recordId, payload })];
+    if (!record) return [options.buildCreate({ recordId, payload })].flat();
     const changes = pickChangedFields(toPayload(defaultValues), payload);
     if (Object.keys(changes).length === 0) return [];
     return [options.buildUpdate({ recordId, baseVersion: record.version, payload: changes })];

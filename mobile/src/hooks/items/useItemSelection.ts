@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import { useCompanyView } from '@/hooks/data';
+import { useAndroidBack } from '@/navigation/useAndroidBack';
 
 export type ItemSelection = ReturnType<typeof useItemSelection>;
 
@@ -33,16 +32,7 @@ export function useItemSelection() {
     });
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        endSelection();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting, endSelection]),
-  );
+  useAndroidBack(isSelecting ? endSelection : undefined);
 
   return { isSelecting, selectedIds, selectedItems, selectItems, toggleItem, endSelection };
 }

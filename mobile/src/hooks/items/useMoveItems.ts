@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
 import { useConfirm, useToast } from '@/components/ui';
-import { useEnqueue } from '@/hooks/data';
-import { useFailureDialog } from '@/hooks/equipment/useFailureDialog';
+import { useSaveAction } from '@/hooks/equipment/useSaveAction';
 import { isItemUnitReadOnly } from '@/lib/assignment';
 
 /**
@@ -14,8 +13,7 @@ export function useMoveItems() {
   const { t } = useTranslation(['items', 'common']);
   const confirm = useConfirm();
   const showToast = useToast();
-  const showFailure = useFailureDialog();
-  const enqueue = useEnqueue();
+  const { saveAction } = useSaveAction();
 
   async function confirmPartialMove(fixedCount: number, movableCount: number): Promise<boolean> {
     const explanation = {
@@ -38,20 +36,15 @@ export function useMoveItems() {
     }
     if (fixedCount > 0 && !(await confirmPartialMove(fixedCount, movableItems.length)))
       return false;
-    try {
-      await enqueue(
-        movableItems.map(({ id, version }) => ({
-          type: 'item.update' as const,
-          recordId: id,
-          baseVersion: version,
-          payload: { unitId },
-        })),
-      );
-    } catch (error) {
-      await showFailure(t('move.failed'), error);
-      return false;
-    }
-    showToast(t('move.done', { count: movableItems.length }));
-    return true;
+    const mutations = movableItems.map(({ id, version }) => ({
+      type: 'item.update' as const,
+      recordId: id,
+      baseVersion: version,
+      payload: { unitId },
+    }));
+    return saveAction(mutations, {
+      successMessage: t('move.done', { count: movableItems.length }),
+      failureTitle: t('move.failed'),
+    });
   };
 }

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Unit } from '@/api/types';
 import { useConfirm } from '@/components/ui';
 import { useCompanyRecords, useCompanyView } from '@/hooks/data';
+import { useSaveAction } from '@/hooks/equipment/useSaveAction';
 import { checkUnitEmpty } from '@/lib/unitTree';
-
-import { useSaveAction } from './useSaveAction';
 
 /** Returns a function that deletes an empty unit, or says what is inside. It resolves with whether it deleted. */
 export function useDeleteUnit() {

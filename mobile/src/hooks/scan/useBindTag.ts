@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/ui';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
-import { useEnqueue } from '@/hooks/data';
-import { useFailureDialog } from '@/hooks/equipment/useFailureDialog';
+import { useSaveAction } from '@/hooks/equipment/useSaveAction';
 import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
 import type { Target } from '@/lib/targets';
 
@@ -18,12 +16,10 @@ import { useReadTag } from './useReadTag';
 export function useBindTag() {
   const { t } = useTranslation('scan');
   const { haptics } = useDeviceAdapters();
-  const enqueue = useEnqueue();
+  const { saveAction } = useSaveAction();
   const readTag = useReadTag();
   const findTagOwner = useFindTagOwner();
   const confirmRebind = useConfirmRebind();
-  const showToast = useToast();
-  const showFailure = useFailureDialog();
 
   return async function bindTag(target: Target, knownTagUid?: string): Promise<boolean> {
     const { targetType, record } = target;
@@ -33,18 +29,11 @@ export function useBindTag() {
     const owner = findTagOwner(tagUid);
     const rebind = owner !== undefined && owner.record.id !== record.id;
     if (rebind && !(await confirmRebind(owner))) return false;
-    try {
-      await enqueue({
-        type: 'tag.bind',
-        recordId: record.id,
-        payload: { targetType, tagUid, rebind },
-      });
-    } catch (error) {
-      await showFailure(t('bind.failed'), error);
-      return false;
-    }
-    haptics.play('success');
-    showToast(t('bind.done', { label }));
-    return true;
+    const isBound = await saveAction(
+      [{ type: 'tag.bind', recordId: record.id, payload: { targetType, tagUid, rebind } }],
+      { successMessage: t('bind.done', { label }), failureTitle: t('bind.failed') },
+    );
+    if (isBound) haptics.play('success');
+    return isBound;
   };
 }

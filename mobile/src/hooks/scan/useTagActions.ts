@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm, useToast, type MenuAction } from '@/components/ui';
-import { useEnqueue } from '@/hooks/data';
-import { useFailureDialog } from '@/hooks/equipment/useFailureDialog';
+import { useConfirm, type MenuAction } from '@/components/ui';
+import { useSaveAction } from '@/hooks/equipment/useSaveAction';
 import { getTargetLabel, type Target } from '@/lib/targets';
 
 import { useBindTag } from './useBindTag';
@@ -10,11 +9,9 @@ import { useBindTag } from './useBindTag';
 /** Returns a function that lists the menu actions for the tag of a record. */
 export function useTagActions() {
   const { t } = useTranslation('scan');
-  const enqueue = useEnqueue();
+  const { saveAction } = useSaveAction();
   const bindTag = useBindTag();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const showFailure = useFailureDialog();
 
   async function unbindTag(target: Target, tagUid: string) {
     const { targetType, record } = target;
@@ -25,12 +22,10 @@ export function useTagActions() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    try {
-      await enqueue({ type: 'tag.unbind', recordId: record.id, payload: { targetType, tagUid } });
-      showToast(t('unbind.done'));
-    } catch (error) {
-      await showFailure(t('unbind.failed'), error);
-    }
+    await saveAction(
+      [{ type: 'tag.unbind', recordId: record.id, payload: { targetType, tagUid } }],
+      { successMessage: t('unbind.done'), failureTitle: t('unbind.failed') },
+    );
   }
 
   return function listTagActions(target: Target): MenuAction[] {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Worker } from '@/api/types';
 import { useConfirm } from '@/components/ui';
 import { useRefusal } from '@/hooks/data';
-import { useSaveAction } from '@/hooks/organization/useSaveAction';
+import { useSaveAction } from '@/hooks/equipment/useSaveAction';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { useConfirmDeactivation } from './useConfirmDeactivation';

@@ -1,8 +1,7 @@
 import type { Unit } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
+import { createQueryMatcher, toSearchText } from '@/lib/textSearch';
 import { flattenUnitTree, getUnitPath, type UnitTreeRow } from '@/lib/unitTree';
-
-import { createQueryMatcher, toSearchText } from './textSearch';
 
 /** A larger tree opens with only its top level visible. */
 const MAX_EXPANDED_UNIT_COUNT = 25;

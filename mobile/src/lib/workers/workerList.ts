@@ -1,8 +1,8 @@
 import type { Unit, Worker } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
-import { createQueryMatcher, toSearchText } from '@/lib/organization/textSearch';
 import { memoizeByIdentity, type RecordTable } from '@/lib/records';
 import { isBlank, sortByText } from '@/lib/text';
+import { createQueryMatcher, toSearchText } from '@/lib/textSearch';
 
 import type { HoldingSummary } from './heldEquipment';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FallbackScreen } from '@/components/organization/FallbackScreen';
 import { UnitEditor } from '@/components/organization/UnitEditor';
 import { useCompanyView, useRole } from '@/hooks/data';
-import { useInitialRecord } from '@/hooks/organization/useInitialRecord';
+import { useEditedRecord } from '@/hooks/equipment/useEditedRecord';
 import { canEditUnits } from '@/lib/permissions';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -12,7 +12,7 @@ export function UnitFormScreen({ route }: RootScreenProps<'UnitForm'>) {
   const { unitId, parentId } = route.params ?? {};
   const isAllowed = canEditUnits(useRole());
   const isReady = useCompanyView((view) => view.status === 'ready');
-  const unit = useInitialRecord(useCompanyView((view) => view.records.units.get(unitId)));
+  const unit = useEditedRecord(useCompanyView((view) => view.records.units.get(unitId)));
   if (isReady && isAllowed && (unit || !unitId))
     return <UnitEditor unit={unit} parentId={parentId} />;
   const title = t(unitId ? 'form.editTitle' : 'form.newTitle');

@@ -5,7 +5,7 @@ import { NoUnitsState } from '@/components/organization/NoUnitsState';
 import { Header, Screen } from '@/components/ui';
 import { WorkerEditor } from '@/components/workers/WorkerEditor';
 import { useCompanyView, useRole } from '@/hooks/data';
-import { useInitialRecord } from '@/hooks/organization/useInitialRecord';
+import { useEditedRecord } from '@/hooks/equipment/useEditedRecord';
 import { canEditWorkers } from '@/lib/permissions';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -15,7 +15,7 @@ export function WorkerFormScreen({ route }: RootScreenProps<'WorkerForm'>) {
   const isAllowed = canEditWorkers(useRole());
   const isReady = useCompanyView((view) => view.status === 'ready');
   const units = useCompanyView((view) => view.records.units);
-  const worker = useInitialRecord(useCompanyView((view) => view.records.workers.get(workerId)));
+  const worker = useEditedRecord(useCompanyView((view) => view.records.workers.get(workerId)));
   const title = t(workerId ? 'form.editTitle' : 'form.newTitle');
 
   if (!isReady || !isAllowed || (workerId && !worker))

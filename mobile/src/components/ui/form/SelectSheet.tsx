@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { foldText } from '@/lib/text';
+import { filterByQuery } from '@/lib/textSearch';
 
 import { Divider, RowGroup } from '../Card';
 import { joinClassNames } from '../joinClassNames';
@@ -50,7 +50,10 @@ function OpenSelectSheet<Value extends string | number | null>({
 }: SelectSheetProps<Value>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const matches = useMatchingOptions(options, query);
+  const matches = useMemo(
+    () => filterByQuery(options, query, ({ label, description }) => [label, description]),
+    [options, query],
+  );
 
   const renderOption = (option: SelectOption<Value>) => (
     <RadioRow
@@ -115,15 +118,4 @@ function OpenSelectSheet<Value extends string | number | null>({
       />
     </Sheet>
   );
-}
-
-function useMatchingOptions<Value>(options: readonly SelectOption<Value>[], query: string) {
-  return useMemo(() => {
-    if (query.trim() === '') return options;
-    const words = foldText(query).split(/\s+/);
-    return options.filter(({ label, description = '' }) => {
-      const text = foldText(`${label} ${description}`);
-      return words.every((word) => text.includes(word));
-    });
-  }, [options, query]);
 }

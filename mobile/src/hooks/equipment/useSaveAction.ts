@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm, useToast } from '@/components/ui';
 import { useEnqueue } from '@/hooks/data';
-import { useFailureDialog } from '@/hooks/equipment/useFailureDialog';
 import { getRefusalMessage, type Refusal } from '@/lib/refusal';
 import type { MutationInput } from '@/sync/enqueue';
+
+import { useFailureDialog } from './useFailureDialog';
 
 interface SaveTexts {
   successMessage: string;
