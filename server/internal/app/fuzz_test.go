@@ -114,10 +114,10 @@ func (c fuzzCase) buildParameter(f *roleFixture, parameter *openapi3.Parameter) 
 	switch {
 	case parameter.Name == "companyId":
 		return f.CompanyID
+	case parameter.Required && len(parameter.Schema.Value.Enum) > 0:
+		return parameter.Schema.Value.Enum[0]
 	case parameter.In == openapi3.ParameterInPath:
 		return createRecordForPath(f, c.path)
-	case parameter.Required:
-		return parameter.Schema.Value.Enum[0]
 	default:
 		return nil
 	}
