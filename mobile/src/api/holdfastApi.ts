@@ -3,6 +3,7 @@ import type { FileStore } from '@/device/types';
 import { createApiClient, type Credentials } from './client';
 import { createAuthApi } from './modules/auth.api';
 import { createCompaniesApi } from './modules/companies.api';
+import { createExportsApi } from './modules/exports.api';
 import { createFilesApi } from './modules/files.api';
 import { createHistoryApi } from './modules/history.api';
 import { createMeApi } from './modules/me.api';
@@ -17,6 +18,7 @@ function createHttpApi(baseUrl: string, credentials: Credentials, fileStore: Fil
     ...createCompaniesApi(client),
     ...createSyncApi(client),
     ...createFilesApi(client, fileStore),
+    ...createExportsApi(client, fileStore),
     ...createHistoryApi(client),
     ...createTagsApi(client),
   };

@@ -1,4 +1,4 @@
-import { disk, File, resetDisk } from '../../test/deviceMocks/expoFileSystem';
+import { disk, resetDisk, runDownload } from '../../test/deviceMocks/expoFileSystem';
 import { fileStore } from './fileStore';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../test/deviceMocks/expoFileSystem'));
@@ -42,7 +42,7 @@ test('writeBase64 keeps the old content when the disk fills up halfway', async (
 });
 
 test('downloadFile sends the headers and stores the body', async () => {
-  File.downloadFileAsync.mockImplementation(async (_url, file, { headers }) =>
+  runDownload.mockImplementation(async (_url, file, { headers }) =>
     file.write(headers.Authorization),
   );
 
@@ -52,7 +52,7 @@ test('downloadFile sends the headers and stores the body', async () => {
 });
 
 test('downloadFile leaves no file when the transfer breaks off', async () => {
-  File.downloadFileAsync.mockImplementation(async (_url, file) => {
+  runDownload.mockImplementation(async (_url, file) => {
     file.write('half');
     throw new Error('unexpected end of stream');
   });
@@ -63,10 +63,10 @@ test('downloadFile leaves no file when the transfer breaks off', async () => {
 });
 
 test.each([
-  ['iOS', 'Unable to download a file: response has status 404'],
-  ['Android', 'Unable to download a file: response has status: 404'],
+  ['iOS', 'Unable to download a file: server returned HTTP 404'],
+  ['Android', 'Unable to download a file: HTTP 404'],
 ])('downloadFile rejects with the HTTP status on %s', async (_platform, message) => {
-  File.downloadFileAsync.mockRejectedValue(new Error(message));
+  runDownload.mockRejectedValue(new Error(message));
 
   await expect(fileStore.downloadFile(DOWNLOAD)).rejects.toMatchObject({ status: 404 });
 });

@@ -5,8 +5,8 @@ import { getFileName } from './filePaths';
 import { createScratchDirectory } from './scratchFiles';
 import type { DownloadRequest, FileStore } from './types';
 
-/** The library reports the HTTP status only in the message; Android adds the colon. */
-const DOWNLOAD_STATUS_PATTERN = /response has status:? (\d{3})/;
+/** The library reports the HTTP status only in the message. */
+const DOWNLOAD_STATUS_PATTERN = /HTTP (\d{3})/;
 
 /** React Native's FormData streams a file from such a part. The DOM types do not know it. */
 interface NativeFormData {
@@ -49,9 +49,20 @@ async function writeAtomically(path: string, writeContent: (file: File) => unkno
   }
 }
 
-async function downloadFile({ url, headers, path }: DownloadRequest): Promise<void> {
+/** A task waits 60 s for the server. `File.downloadFileAsync` waits 10 s on Android, too little for an export. */
+async function runDownloadTask({ url, headers }: DownloadRequest, file: File): Promise<void> {
+  // A background session on iOS waits for a connection instead of failing without one.
+  const task = File.createDownloadTask(url, file, { headers, sessionType: 'foreground' });
   try {
-    await writeAtomically(path, (file) => File.downloadFileAsync(url, file, { headers }));
+    await task.downloadAsync();
+  } finally {
+    task.release();
+  }
+}
+
+async function downloadFile(request: DownloadRequest): Promise<void> {
+  try {
+    await writeAtomically(request.path, (file) => runDownloadTask(request, file));
   } catch (cause) {
     const status = DOWNLOAD_STATUS_PATTERN.exec(String(cause))?.[1];
     throw new DownloadError(status ? Number(status) : null, { cause });

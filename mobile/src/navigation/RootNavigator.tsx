@@ -5,6 +5,7 @@ import { authRoutes, noCompanyRoutes, profileMissingRoutes, signedOutRoutes } fr
 import { batchRoutes } from './routes/batch';
 import { bulkRoutes } from './routes/bulk';
 import { complianceRoutes } from './routes/compliance';
+import { exportRoutes } from './routes/export';
 import { handoverRoutes } from './routes/handover';
 import { helpRoutes } from './routes/help';
 import { inspectionRoutes } from './routes/inspection';
@@ -41,6 +42,7 @@ const ROUTES_BY_STAGE: Record<SessionStage, ReactElement> = {
       {batchRoutes}
       {bulkRoutes}
       {complianceRoutes}
+      {exportRoutes}
       {handoverRoutes}
       {helpRoutes}
       {inspectionRoutes}

@@ -12,6 +12,7 @@ import type { AuthParamList } from './routes/auth';
 import type { BatchParamList } from './routes/batch';
 import type { BulkParamList } from './routes/bulk';
 import type { ComplianceParamList } from './routes/compliance';
+import type { ExportParamList } from './routes/export';
 import type { HandoverParamList } from './routes/handover';
 import type { HelpParamList } from './routes/help';
 import type { InspectionParamList } from './routes/inspection';
@@ -41,6 +42,7 @@ export type RootParamList = {
   BatchParamList &
   BulkParamList &
   ComplianceParamList &
+  ExportParamList &
   HandoverParamList &
   HelpParamList &
   InspectionParamList &

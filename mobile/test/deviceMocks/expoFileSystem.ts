@@ -72,8 +72,14 @@ export class Directory extends Entry {
   }
 }
 
+/** Performs the transfer of every download task. */
+export const runDownload = jest.fn();
+
 export class File extends Entry {
-  static downloadFileAsync = jest.fn();
+  static createDownloadTask = (url: string, file: File, options: object) => ({
+    downloadAsync: () => runDownload(url, file, options),
+    release() {},
+  });
   static pickFileAsync = jest.fn();
 
   get exists(): boolean {

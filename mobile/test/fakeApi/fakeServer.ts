@@ -31,6 +31,7 @@ import {
   type FakeRequest,
 } from './database';
 import { createApiError } from './errors';
+import { createExportHandlers } from './exports';
 import { createFileHandlers } from './files';
 import { pullChanges } from './pull';
 import { pushMutations } from './push';
@@ -75,6 +76,7 @@ export function createFakeServer({ clock, pageSize = 1000 }: { clock: Clock; pag
       ...createAccountHandlers(request),
       ...createReadHandlers(request),
       ...createFileHandlers(request, fileStore),
+      ...createExportHandlers(request, fileStore),
       pullChanges: async (companyId, since) => pullChanges(request, { companyId, since, pageSize }),
       pushMutations: async (body) => pushMutations(request, body, isConflictForced),
     };

@@ -1,9 +1,8 @@
-import { DownloadError } from '@/device/DownloadError';
 import type { FileStore } from '@/device/types';
 
-import { ApiError } from '../ApiError';
 import type { ApiClient } from '../client';
 import type { UploadedFile } from '../types';
+import { downloadToFile } from './download';
 
 /** Enough for the largest file at about 300 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 600_000;
@@ -14,14 +13,6 @@ export interface FileUpload {
   /** In the `FileStore`. */
   path: string;
   mimeType: string;
-}
-
-/** A download reports its status without the body, so a 401 may be a proxy's and signs nobody out. */
-function toApiError({ status }: DownloadError): ApiError {
-  if (status !== 403 && status !== 404) return ApiError.fromNetworkFailure(status);
-  return ApiError.fromResponse(status, {
-    error: { code: status === 403 ? 'forbidden' : 'notFound' },
-  });
 }
 
 export function createFilesApi(client: ApiClient, fileStore: FileStore) {
@@ -40,12 +31,7 @@ export function createFilesApi(client: ApiClient, fileStore: FileStore) {
       });
     },
     /** Writes the response body to `path` in the `FileStore`. */
-    async downloadFile(fileRef: string, path: string): Promise<void> {
-      try {
-        await fileStore.downloadFile({ ...client.describeRequest(`/files/${fileRef}`), path });
-      } catch (error) {
-        throw error instanceof DownloadError ? toApiError(error) : error;
-      }
-    },
+    downloadFile: (fileRef: string, path: string) =>
+      downloadToFile(client, fileStore, `/files/${fileRef}`, path),
   };
 }

@@ -44,6 +44,7 @@ const SECTIONS: readonly MoreSection[] = [
       { route: 'Checklists', icon: 'list-outline', isAllowed: canEditChecklists },
       { route: 'RuleSet', icon: 'library-outline' },
       { route: 'Activity', icon: 'pulse-outline' },
+      { route: 'Export', icon: 'share-outline' },
     ],
   },
   {
@@ -51,6 +52,7 @@ const SECTIONS: readonly MoreSection[] = [
     links: [
       { route: 'Sync', icon: 'sync-outline' },
       { route: 'Settings', icon: 'settings-outline' },
+      { route: 'Help', icon: 'help-circle-outline' },
     ],
   },
 ];

@@ -13,7 +13,13 @@ export { useDraft, useDrafts } from './useDraft';
 export { useEnqueue, useRefusal } from './useEnqueue';
 export { useErrorMessage } from './useErrorMessage';
 export { FileCompanyContext, useFiles, useFileUri } from './useFiles';
-export { useCompanyQuery, useEvents, useInspection, useInspectionBatch } from './useHistory';
+export {
+  useCompanyQuery,
+  useEvents,
+  useInspection,
+  useInspectionBatch,
+  useInspectionLoader,
+} from './useHistory';
 export {
   useApi,
   useSession,

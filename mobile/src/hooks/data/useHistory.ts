@@ -1,10 +1,10 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { HoldfastApi } from '@/api/holdfastApi';
-import type { EventPage } from '@/api/types';
+import type { EventPage, InspectionDetail } from '@/api/types';
 import { getCompanyQueryKey } from '@/sync/queryCache';
 import {
   findLocalInspection,
@@ -72,6 +72,7 @@ export function useEvents(eventFilter: EventFilter) {
     /** False while `events` holds only this phone's work, because no page was ever fetched. */
     hasServerEvents: data !== undefined,
     isLoading: query.isLoading,
+    isFetching: query.isFetching,
     error: query.error,
     hasMore: hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
@@ -109,6 +110,21 @@ export function useInspection(inspectionId: string) {
   return useDetail('inspection', inspectionId, findLocalInspection, (api) =>
     api.getInspection(inspectionId),
   );
+}
+
+/** Returns a function that reads an inspection as `useInspection` does. It gives undefined for one out of reach. */
+export function useInspectionLoader() {
+  const api = useApi();
+  const companyId = useCompanyId();
+  const queryClient = useQueryClient();
+  const sources = useLocalHistorySources();
+  return async function loadInspection(id: string): Promise<InspectionDetail | undefined> {
+    const local = findLocalInspection(sources, id);
+    if (local && local.syncState !== 'synced') return local;
+    const queryKey = getCompanyQueryKey(companyId, 'inspection', id);
+    await queryClient.prefetchQuery({ queryKey, queryFn: () => api.getInspection(id) });
+    return queryClient.getQueryData<InspectionDetail>(queryKey) ?? local;
+  };
 }
 
 export function useInspectionBatch(batchId: string) {

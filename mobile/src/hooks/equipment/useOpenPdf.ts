@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { AttachedDocument } from '@/api/types';
-import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import { useFiles } from '@/hooks/data';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useShowPdf } from '@/hooks/pdf/useShowPdf';
 
 import { useFailureDialog } from './useFailureDialog';
 
@@ -13,15 +12,13 @@ import { useFailureDialog } from './useFailureDialog';
  */
 export function useOpenPdf() {
   const { t } = useTranslation('items');
-  const navigation = useRootNavigation();
-  const { pdfViewer } = useDeviceAdapters();
+  const showPdf = useShowPdf();
   const { fetchFile } = useFiles();
   const showFailure = useFailureDialog();
   return async function openPdf({ fileRef, name }: AttachedDocument): Promise<void> {
     try {
       const { path } = await fetchFile(fileRef);
-      if (pdfViewer.kind === 'embedded') navigation.navigate('PdfViewer', { path, name });
-      else await pdfViewer.openPdf({ path, displayName: `${name}.pdf` });
+      await showPdf(path, name);
     } catch (error) {
       await showFailure(t('documents.openFailed'), error);
     }

@@ -11,7 +11,7 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 /** Returns a function that opens the menu of the item's less frequent actions. */
 export function useItemMenu(item: Item) {
-  const { t } = useTranslation(['items', 'common']);
+  const { t } = useTranslation(['items', 'common', 'export']);
   const navigation = useRootNavigation();
   const today = useToday();
   const showMenu = useActionMenu();
@@ -51,6 +51,11 @@ export function useItemMenu(item: Item) {
           icon: 'copy-outline',
           onPress: () =>
             navigation.navigate('BulkRegister', { templateItemId: item.id, unitId: item.unitId }),
+        },
+        {
+          title: t('export:card.title'),
+          icon: 'document-text-outline',
+          onPress: () => navigation.navigate('RecordCard', { itemId: item.id }),
         },
         ...lifecycleActions,
       ],

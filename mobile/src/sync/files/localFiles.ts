@@ -67,6 +67,11 @@ function assertSizeWithinLimit(sizeBytes: number): void {
   }
 }
 
+/** Emptied at each start of the user's session. */
+export function getTemporaryDirectory(userId: string): string {
+  return `${userId}/incoming`;
+}
+
 export async function openLocalFiles({
   userId,
   api,
@@ -74,8 +79,8 @@ export async function openLocalFiles({
   uuidGenerator,
 }: LocalFilesOptions): Promise<LocalFiles> {
   const filesDirectory = `${userId}/files`;
-  const incomingDirectory = `${userId}/incoming`;
-  await fileStore.deleteDirectory(incomingDirectory);
+  const temporaryDirectory = getTemporaryDirectory(userId);
+  await fileStore.deleteDirectory(temporaryDirectory);
   const storedFiles = (await fileStore.listFiles(filesDirectory)).flatMap(parseFilePath);
   const filesByRef = new Map(storedFiles.map((file) => [file.fileRef, file]));
   const pinnedRefs = new Set<string>();
@@ -87,7 +92,7 @@ export async function openLocalFiles({
     writeContent: (path: string) => Promise<void>,
     kind?: ImportOptions['kind'],
   ): Promise<LocalFile> {
-    const temporaryPath = `${incomingDirectory}/${uuidGenerator.createUuid()}`;
+    const temporaryPath = `${temporaryDirectory}/${uuidGenerator.createUuid()}`;
     try {
       await writeContent(temporaryPath);
       assertSizeWithinLimit(await fileStore.getSizeBytes(temporaryPath));

@@ -9,6 +9,7 @@ import compliance from './compliance.json';
 import deadlines from './deadlines.json';
 import device from './device.json';
 import errors from './errors.json';
+import exportTexts from './export.json';
 import handover from './handover.json';
 import help from './help.json';
 import history from './history.json';
@@ -40,6 +41,7 @@ export const en = {
   deadlines,
   device,
   errors,
+  export: exportTexts,
   handover,
   help,
   history,
