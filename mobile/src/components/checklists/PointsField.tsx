@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ChecklistPoint } from '@/api/types';
-import { Button, Field, RowGroup } from '@/components/ui';
+import { Button, Field, RowGroup, Text } from '@/components/ui';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import {
   buildPoint,
@@ -41,9 +41,10 @@ export function PointsField({ control, category }: PointsFieldProps) {
     <>
       <Field
         label={t('checklists.pointCount', { count: points.length })}
-        hint={isFull ? t('editor.full', { limit: MAX_POINT_COUNT }) : t('editor.pointsHint')}
+        hint={isFull ? t('editor.full', { limit: MAX_POINT_COUNT }) : undefined}
         error={fieldState.error?.message}
       >
+        <Text variant="caption">{t('editor.pointsHint')}</Text>
         {points.length > 0 && (
           <RowGroup>
             {points.map((point, index) => (

@@ -5,6 +5,7 @@ import {
   ActionBar,
   Button,
   Header,
+  Icon,
   ListRow,
   NoMatchState,
   Screen,
@@ -52,6 +53,7 @@ export function ChecklistsScreen({ navigation }: RootScreenProps<'Checklists'>) 
           isEdited && t('checklists.edited'),
         )}
         leading={<Thumbnail pictogram={category} />}
+        trailing={<Icon name="chevron-forward" size={18} />}
         onPress={() => navigation.navigate('ChecklistEditor', { category })}
       />
     );

@@ -10,7 +10,6 @@ import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useAffectedTargets } from '@/hooks/compliance/useAffectedTargets';
 import { usePendingRuleSet } from '@/hooks/compliance/useRuleSet';
 import { useRole } from '@/hooks/data';
-import { getFindingSubtitle } from '@/lib/compliance/findingText';
 import { countHolders } from '@/lib/compliance/ruleSetChanges';
 import { canEditCompany, canReadCompliance } from '@/lib/permissions';
 import type { RootScreenProps } from '@/navigation/types';
@@ -38,12 +37,7 @@ function UpdateReview({
       <List
         items={targets}
         getKey={({ record }) => record.id}
-        renderItem={(target) => (
-          <TargetRow
-            target={target}
-            subtitle={getFindingSubtitle(t, pending, 'longInterval', target)}
-          />
-        )}
+        renderItem={(target) => <TargetRow target={target} />}
         header={
           <>
             <RuleSetSummary ruleSet={pending} />
