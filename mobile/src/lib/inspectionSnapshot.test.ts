@@ -4,6 +4,8 @@ import {
   buildDefect,
   buildItem,
   buildKit,
+  buildRuleSet,
+  buildStricterRuleSet,
   buildWorker,
 } from '../../test/builders';
 import { buildInspectionSnapshot } from './inspectionSnapshot';
@@ -32,6 +34,12 @@ describe('buildInspectionSnapshot', () => {
       previousInspectedOn: '2026-08-01',
       nextDueOn: '2028-01-11',
     });
+  });
+
+  it('names the applied rule set, not a newer one that is only offered', () => {
+    const company = buildCompany({ ruleSets: [buildRuleSet(), buildStricterRuleSet()] });
+
+    expect(snapshotItem(buildItem(), {}, { company }).ruleSetVersion).toBe('Italy v1');
   });
 
   it('records the names of the unit and the holder', () => {

@@ -38,6 +38,10 @@ describe('renderInspectionReport', () => {
     expect(renderReport(buildInspection('fit'))).toContain('10 Jan 2028');
   });
 
+  it('prints the rule set and version that were applied', () => {
+    expect(renderReport(buildInspection('fit'))).toContain('Italy v1');
+  });
+
   it('prints no due date for an unfit item', () => {
     expect(renderReport(buildInspection('unfit'))).not.toContain('10 Jan 2028');
   });
