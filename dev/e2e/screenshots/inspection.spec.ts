@@ -33,6 +33,7 @@ test('passing inspection, report and void', async ({ demo, openDevice }) => {
   await device.captureScreen('inspection/result-fit', { fullHeight: true });
 
   await captureReport(device, 'inspection/report-fit');
+  await device.press(t('common:actions.back'));
 
   await device.press(matchPart(t('inspection:void.hint')));
   await device.fill(t('inspection:reasonLabel'), 'Recorded on the wrong harness');

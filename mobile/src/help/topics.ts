@@ -2,7 +2,7 @@
 export const HELP_GROUPS = [
   { key: 'start', topics: ['account', 'organization', 'tags', 'scan'] },
   { key: 'equipment', topics: ['items', 'bulk', 'kits', 'systems'] },
-  { key: 'inspections', topics: ['inspection', 'batch', 'deadlines', 'safety'] },
+  { key: 'inspections', topics: ['inspection', 'batch', 'deadlines', 'safety', 'compliance'] },
   { key: 'people', topics: ['workers', 'workwear', 'handover'] },
   { key: 'data', topics: ['sync'] },
 ] as const;

@@ -2,6 +2,9 @@ import { View } from 'react-native';
 
 import { Card, Divider, Text } from '@/components/ui';
 
+/** A word that half of the card would break, such as a tag UID or a long serial number. */
+const LONG_WORD_PATTERN = /\S{13}/;
+
 interface Fact {
   label: string;
   value: string;
@@ -18,7 +21,11 @@ export function FactsCard({ facts, note }: FactsCardProps) {
     <Card>
       <View className="flex-row flex-wrap gap-y-3.5">
         {facts.map(({ label, value }) => (
-          <View key={label} accessible className="w-1/2 pr-2">
+          <View
+            key={label}
+            accessible
+            className={LONG_WORD_PATTERN.test(value) ? 'w-full' : 'w-1/2 pr-2'}
+          >
             <Text variant="caption">{label}</Text>
             <Text variant="secondaryStrong">{value}</Text>
           </View>

@@ -21,6 +21,7 @@ const NAMESPACES = [
   'auth',
   'batch',
   'bulk',
+  'compliance',
   'deadlines',
   'handover',
   'inspection',
@@ -362,6 +363,23 @@ const ILLUSTRATIONS: Record<HelpTopic, (t: Translate) => ReactNode[]> = {
     <>
       <RecordSketch icon="clipboard-outline" />
       <RecordSketch icon="person-outline" />
+    </>,
+  ],
+  compliance: (t) => [
+    <>
+      <RecordSketch pictogram="fullBodyHarness" status="inService" />
+      <RecordSketch pictogram="rope" status="expired" />
+    </>,
+    <>
+      <SymbolsSketch
+        symbols={[{ icon: 'library-outline' }, { icon: 'calendar-outline' }]}
+        separator="arrow-forward"
+      />
+      <ButtonSketch label={t('compliance:update.apply')} icon="checkmark" />
+    </>,
+    <>
+      <AnswerSketch answer="pass" />
+      <ButtonSketch label={t('compliance:editor.addPoint')} icon="add" />
     </>,
   ],
 };

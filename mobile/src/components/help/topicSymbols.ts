@@ -20,4 +20,5 @@ export const TOPIC_SYMBOLS: Record<HelpTopic, SymbolProps> = {
   workwear: { pictogram: 'garment' },
   handover: { icon: 'document-text-outline' },
   sync: { icon: 'sync-outline' },
+  compliance: { icon: 'shield-checkmark-outline' },
 };

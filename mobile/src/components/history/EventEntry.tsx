@@ -13,6 +13,8 @@ import type { WithSyncState } from '@/sync/view/localHistory';
 import { getEventAppearance } from './eventAppearance';
 import { SignedRecordLinks } from './SignedRecordLinks';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface EventEntryProps {
   event: WithSyncState<HistoryEvent>;
   isLast: boolean;
@@ -48,7 +50,10 @@ export const EventEntry = memo(function EventEntry({
         </Text>
       )}
       <Text variant="secondary">
-        {joinDetails(event.actorName, formats.formatRecentInstant(event.at))}
+        {joinDetails(
+          event.actorName,
+          formats.formatRecentInstant(event.at).replaceAll(' ', NO_BREAK_SPACE),
+        )}
       </Text>
       {changeLines.map((line) => (
         <Text key={line} variant="caption" className="mt-1">

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Header, IconButton, Notice, SegmentBar } from '@/components/ui';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import { useTagScanner } from '@/hooks/scan/useTagScanner';
-import { getTargetName, getTargetShortLabel, joinDetails } from '@/lib/equipment/targetDisplay';
+import { getTargetName, joinDetails } from '@/lib/equipment/targetDisplay';
+import { getTargetTitle } from '@/lib/equipment/targetTitle';
 import type { Assessment } from '@/lib/inspection/assessment';
 import type { Target } from '@/lib/targets';
 
@@ -72,7 +73,7 @@ export function StepsHeader({ target, steps, step, onSelect, onDiscard }: StepsH
       <Header
         leading="close"
         label={joinDetails(step.target !== target && name, position)}
-        title={getTargetShortLabel(step.target)}
+        {...getTargetTitle(step.target)}
         actions={
           <>
             {canRequestScan && (

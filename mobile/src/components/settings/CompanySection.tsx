@@ -4,7 +4,6 @@ import { Row, RowGroup, SectionLabel } from '@/components/ui';
 import { useCompany, useCompanyView } from '@/hooks/data';
 import { useRoleText } from '@/hooks/members/useRoleText';
 import { getTimeZoneLabel } from '@/lib/auth/regions';
-import { joinDetails } from '@/lib/equipment/targetDisplay';
 import { canEditCompany, canManageMembers } from '@/lib/permissions';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
@@ -23,7 +22,7 @@ export function CompanySection() {
         <Row
           icon="business-outline"
           title={t('company.details')}
-          subtitle={joinDetails(address, getTimeZoneLabel(timeZone))}
+          subtitle={[address, getTimeZoneLabel(timeZone)].filter(Boolean).join('\n')}
           onPress={
             canEditCompany(scope.role) ? () => navigation.navigate('EditCompany') : undefined
           }

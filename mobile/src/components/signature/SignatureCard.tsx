@@ -45,7 +45,7 @@ export function SignatureCard({
         />
       </View>
       <Divider />
-      <Text variant="secondary" numberOfLines={1} className="pt-2">
+      <Text variant="caption" numberOfLines={2} className="pt-2">
         {caption}
       </Text>
     </View>

@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import type { Tone } from '@/constants/tokens';
 import { useFormats } from '@/i18n/useFormats';
@@ -34,6 +35,23 @@ export function FilterChips<Value extends string | number | null>({
   onChange,
   layout = 'scroll',
 }: FilterChipsProps<Value>) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+  const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
+  const selectedCenter = chipCenters[String(value)];
+
+  // Another screen may have selected a chip that lies beyond the edge.
+  useEffect(() => {
+    if (selectedCenter === undefined) return;
+    const x = Math.max(selectedCenter - windowWidth / 2, 0);
+    scrollViewRef.current?.scrollTo({ x, animated: false });
+  }, [selectedCenter, windowWidth]);
+
+  function storeChipCenter(chipValue: Value, { nativeEvent }: LayoutChangeEvent): void {
+    const center = nativeEvent.layout.x + nativeEvent.layout.width / 2;
+    setChipCenters((centers) => ({ ...centers, [String(chipValue)]: center }));
+  }
+
   const chips = (
     <View
       role="radiogroup"
@@ -41,12 +59,17 @@ export function FilterChips<Value extends string | number | null>({
       className={joinClassNames('flex-row gap-x-2', layout === 'wrap' ? 'flex-wrap' : 'px-gutter')}
     >
       {options.map((option) => (
-        <FilterChip
+        <View
           key={String(option.value)}
-          option={option}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          className="max-w-full"
+          onLayout={(event) => storeChipCenter(option.value, event)}
+        >
+          <FilterChip
+            option={option}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </View>
   );
@@ -55,6 +78,7 @@ export function FilterChips<Value extends string | number | null>({
   return (
     <View className="-mx-gutter -my-1">
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -84,7 +108,7 @@ function FilterChip({
       aria-checked={isSelected}
       accessibilityLabel={text}
       onPress={onPress}
-      className="max-w-full justify-center py-[3px]"
+      className="justify-center py-[3px]"
     >
       <View
         className={joinClassNames(

@@ -17,9 +17,11 @@ interface TitleProps {
   /** The small upper-case line above the title. */
   label?: string;
   title: string;
+  /** Follows the title and stays whole, while a long title is truncated to one line. */
+  serial?: string | null;
 }
 
-export function Title({ label, title, variant }: TitleProps & { variant: TextVariant }) {
+export function Title({ label, title, serial, variant }: TitleProps & { variant: TextVariant }) {
   return (
     <View className="flex-1">
       {!!label && (
@@ -27,14 +29,30 @@ export function Title({ label, title, variant }: TitleProps & { variant: TextVar
           {label}
         </Text>
       )}
-      <Text
-        variant={variant}
-        role="heading"
-        numberOfLines={2}
-        maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
-      >
-        {title}
-      </Text>
+      {serial ? (
+        <View
+          accessible
+          role="heading"
+          aria-label={`${title} ${serial}`}
+          className="flex-row flex-wrap gap-x-1.5"
+        >
+          <Text variant={variant} numberOfLines={1} className="shrink">
+            {title}
+          </Text>
+          <Text variant={variant} numberOfLines={2} className="shrink">
+            {serial}
+          </Text>
+        </View>
+      ) : (
+        <Text
+          variant={variant}
+          role="heading"
+          numberOfLines={3}
+          maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
+        >
+          {title}
+        </Text>
+      )}
     </View>
   );
 }

@@ -8,8 +8,8 @@ import { StatusChip, type StatusChipProps } from './StatusChip';
 import { Text } from './Text';
 import { joinLabelParts, Touchable } from './Touchable';
 
-/** With larger text, a trailing chip would leave the title too little width. */
-const MAX_TRAILING_STATUS_FONT_SCALE = 1.15;
+/** Window width in points at 100% text size, below which a trailing chip would squeeze the title. */
+const MIN_TRAILING_STATUS_WIDTH = 380;
 
 interface ListRowProps {
   title: string;
@@ -46,9 +46,9 @@ export function ListRow({
   accessibilityLabel = joinLabelParts(title, subtitle, status?.label, statusDetail),
   children,
 }: ListRowProps) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isStatusTrailing =
-    statusPosition === 'trailing' && fontScale <= MAX_TRAILING_STATUS_FONT_SCALE;
+    statusPosition === 'trailing' && width / fontScale >= MIN_TRAILING_STATUS_WIDTH;
   const className = joinClassNames(
     useCardClassName(isSelected ? 'selected' : 'hairline'),
     'flex-row items-center gap-3 px-3.5 py-3',

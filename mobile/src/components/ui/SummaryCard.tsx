@@ -45,9 +45,9 @@ export function SummaryFacts({ facts }: { facts: readonly SummaryFact[] }) {
   return (
     <View className="gap-3 pt-1">
       <Divider />
-      <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-3">
+      <View className="flex-row flex-wrap gap-x-2 gap-y-3">
         {facts.map(({ label, value, color }) => (
-          <View key={label} accessible className="gap-0.5">
+          <View key={label} accessible className="grow gap-0.5">
             <Text variant="label">{label}</Text>
             <Text variant="secondaryStrong" color={color}>
               {value}

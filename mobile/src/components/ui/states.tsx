@@ -29,20 +29,23 @@ export function EmptyState(props: EmptyStateProps) {
   const { title, message, tone, action, secondaryAction, helpTopic } = props;
   const isLight = useSurface() === 'light';
   return (
-    <View className="grow items-center justify-center gap-2 px-3 py-8">
+    <View className="grow items-center justify-center gap-2 px-3 py-4">
       <View
         className={joinClassNames(
-          'mb-3 h-36 w-36 items-center justify-center rounded-full',
+          'mb-2 h-28 w-28 items-center justify-center rounded-full',
           isLight ? 'bg-surfaceSunken' : 'bg-surfaceInverseMuted',
         )}
       >
         <View
-          className={joinClassNames(useCardClassName(), 'h-20 w-20 items-center justify-center')}
+          className={joinClassNames(
+            useCardClassName(),
+            'h-[72px] w-[72px] items-center justify-center',
+          )}
         >
           {'icon' in props ? (
             <Icon name={props.icon} size={36} color={tone} />
           ) : (
-            <Pictogram name={props.pictogram} size={48} />
+            <Pictogram name={props.pictogram} size={44} />
           )}
         </View>
       </View>

@@ -7,7 +7,7 @@ import { FindingsForm } from '@/components/inspection/FindingsForm';
 import { Header, IconButton, NotFoundState, Screen } from '@/components/ui';
 import { useBatchEntry } from '@/hooks/batch/useBatchEntry';
 import { useCompanyView } from '@/hooks/data';
-import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
+import { getTargetTitle } from '@/lib/equipment/targetTitle';
 import { getItemLabel } from '@/lib/targets';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -32,7 +32,7 @@ function Checklist({ item }: { item: Item }) {
       header={
         <Header
           label={t('title')}
-          title={getTargetShortLabel(target)}
+          {...getTargetTitle(target)}
           actions={
             isStored && (
               <IconButton

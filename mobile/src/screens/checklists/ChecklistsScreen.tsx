@@ -65,7 +65,7 @@ export function ChecklistsScreen({ navigation }: RootScreenProps<'Checklists'>) 
         layout="list"
         header={
           <>
-            <Header title={t('checklists.title')} />
+            <Header title={t('checklists.title')} helpTopic="compliance" />
             <SearchField
               placeholder={t('checklists.search')}
               value={query}

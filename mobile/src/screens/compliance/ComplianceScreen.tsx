@@ -52,6 +52,7 @@ export function ComplianceScreen({ route, navigation }: RootScreenProps<'Complia
   const emptyState = (
     <EmptyState
       icon="shield-checkmark-outline"
+      helpTopic="compliance"
       title={t('overview.empty.title')}
       message={t('overview.empty.message')}
       action={{
@@ -67,7 +68,9 @@ export function ComplianceScreen({ route, navigation }: RootScreenProps<'Complia
       {!isUnitGone && (
         <Screen
           layout="list"
-          header={<Header label={unit?.name ?? company.name} title={t('title')} />}
+          header={
+            <Header label={unit?.name ?? company.name} title={t('title')} helpTopic="compliance" />
+          }
         >
           <List
             items={overview.unitShares}

@@ -23,7 +23,10 @@ export function RuleSetScreen() {
     );
   });
   return (
-    <Screen header={<Header title={t('ruleSet.title')} />} onRefresh={refresh}>
+    <Screen
+      header={<Header title={t('ruleSet.title')} helpTopic="compliance" />}
+      onRefresh={refresh}
+    >
       <RuleSetSummary ruleSet={ruleSet} />
       <RuleSetUpdateNotice />
       <Text variant="caption">{t('ruleSet.disclaimer')}</Text>

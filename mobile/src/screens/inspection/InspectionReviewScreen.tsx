@@ -10,7 +10,7 @@ import { TargetGate } from '@/components/inspection/TargetGate';
 import { Header, SegmentedControl } from '@/components/ui';
 import { useInspectionDraft } from '@/hooks/inspection/useInspectionDraft';
 import { useSignAndSave } from '@/hooks/inspection/useSignAndSave';
-import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
+import { getTargetTitle } from '@/lib/equipment/targetTitle';
 import type { Assessment } from '@/lib/inspection/assessment';
 import { buildInspectionPayload } from '@/lib/inspection/payload';
 import type { Target } from '@/lib/targets';
@@ -62,7 +62,7 @@ function Review({ target }: { target: Target }) {
   return (
     <SigningScreen
       {...saving}
-      header={<Header label={getTargetShortLabel(target)} title={t('review.title')} />}
+      header={<Header label={t('review.title')} {...getTargetTitle(target)} />}
       saveLabel={t('review.save')}
       blockerMessage={blocker && t(`blocker.${blocker}`)}
       errorMessage={errorMessage ?? writeErrorMessage}

@@ -11,7 +11,7 @@ import { Header, IconButton, Notice, RowGroup, Screen, SwitchRow } from '@/compo
 import { useDiscardInspection } from '@/hooks/inspection/useDiscardInspection';
 import { useInspectionDraft } from '@/hooks/inspection/useInspectionDraft';
 import { useFormats } from '@/i18n/useFormats';
-import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
+import { getTargetTitle } from '@/lib/equipment/targetTitle';
 import type { Assessment } from '@/lib/inspection/assessment';
 import type { FindingsUpdate } from '@/lib/inspection/findings';
 import type { Target } from '@/lib/targets';
@@ -67,7 +67,7 @@ function Checklists({ route, navigation, target, onDiscard }: ChecklistsProps) {
       <Header
         leading="close"
         label={t('title')}
-        title={getTargetShortLabel(target)}
+        {...getTargetTitle(target)}
         helpTopic="inspection"
         actions={
           onDiscard && (
