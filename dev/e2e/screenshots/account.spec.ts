@@ -64,6 +64,8 @@ test('Home, More and Settings', async ({ demo, openDevice }) => {
   const device = await openDevice(demo.company);
   await captureWithText(device, t('home:summary.danger'), 'home/overview');
   await device.captureScreen('home/overview-full', { fullHeight: true });
+  await device.press(matchNameStart(t('home:counts.due', { days: 30 })));
+  await captureWithText(device, t('items:list.segments.items'), 'home/due-list');
   await device.press(t('common:tabs.more'));
   await captureWithText(device, t('home:more.Settings.title'), 'home/more', { fullHeight: true });
 

@@ -23,6 +23,7 @@ const NAMESPACES = [
   'bulk',
   'compliance',
   'deadlines',
+  'export',
   'handover',
   'inspection',
   'items',
@@ -380,6 +381,28 @@ const ILLUSTRATIONS: Record<HelpTopic, (t: Translate) => ReactNode[]> = {
     <>
       <AnswerSketch answer="pass" />
       <ButtonSketch label={t('compliance:editor.addPoint')} icon="add" />
+    </>,
+  ],
+  export: (t) => [
+    <>
+      <SymbolsSketch
+        symbols={[{ icon: 'phone-portrait-outline' }, { icon: 'cloud-done-outline' }]}
+        separator="arrow-forward"
+      />
+    </>,
+    <>
+      <SymbolsSketch
+        symbols={[
+          { icon: 'grid-outline' },
+          { icon: 'document-text-outline' },
+          { icon: 'archive-outline' },
+        ]}
+      />
+      <ButtonSketch label={t('export:submit')} icon="share-outline" />
+    </>,
+    <>
+      <RecordSketch pictogram="fullBodyHarness" status="inService" />
+      <ButtonSketch label={t('export:card.title')} icon="document-text-outline" />
     </>,
   ],
 };

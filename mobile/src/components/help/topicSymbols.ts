@@ -21,4 +21,5 @@ export const TOPIC_SYMBOLS: Record<HelpTopic, SymbolProps> = {
   handover: { icon: 'document-text-outline' },
   sync: { icon: 'sync-outline' },
   compliance: { icon: 'shield-checkmark-outline' },
+  export: { icon: 'share-outline' },
 };

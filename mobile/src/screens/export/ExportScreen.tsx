@@ -20,7 +20,7 @@ export function ExportScreen() {
 
   return (
     <Screen
-      header={<Header label={company.name} title={t('title')} />}
+      header={<Header label={company.name} title={t('title')} helpTopic="export" />}
       footer={
         <SubmitBar
           label={t('submit')}

@@ -35,7 +35,8 @@ export function InspectionDetailScreen({ route, navigation }: RootScreenProps<'I
         <Header
           leading={isJustSaved ? 'close' : 'back'}
           label={t(isJustSaved ? 'detail.saved' : 'title')}
-          title={model ? `${model} ${serial}` : name}
+          title={model ?? name}
+          serial={serial}
         />
       }
       footer={
