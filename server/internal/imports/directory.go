@@ -4,6 +4,8 @@ import (
 	"slices"
 	"strings"
 
+	"golang.org/x/text/unicode/norm"
+
 	"holdfast/server/internal/model"
 	"holdfast/server/internal/operation"
 	"holdfast/server/internal/serials"
@@ -105,9 +107,9 @@ func (d *directory) listSystems(unitID, name string) []*model.FallSystem {
 	return d.systemsByName[unitID+buildNameKey(name)]
 }
 
-// buildNameKey ignores letter case and repeated spaces.
+// buildNameKey ignores letter case and width, repeated spaces and a final period.
 func buildNameKey(name string) string {
-	return serials.BuildKey(strings.Fields(name)...)
+	return serials.BuildKey(strings.Fields(strings.TrimSuffix(norm.NFKC.String(name), "."))...)
 }
 
 // buildPersonKey also ignores the order of the names: "Rossi, Ada" is "Ada Rossi".

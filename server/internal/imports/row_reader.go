@@ -4,7 +4,10 @@ import (
 	"cmp"
 	"regexp"
 	"slices"
+	"strconv"
 	"strings"
+
+	"golang.org/x/text/unicode/norm"
 
 	"holdfast/server/api"
 	"holdfast/server/internal/duedate"
@@ -74,10 +77,17 @@ func (r *rowReader) readText(field api.ImportField) string {
 	if isDamagedText(text) {
 		r.fail(api.ImportErrorCodeDamagedText, field)
 	}
-	if !r.isExport && slices.ContainsFunc(placeholders, func(placeholder string) bool { return strings.EqualFold(text, placeholder) }) {
+	if r.isExport {
+		return text
+	}
+	if slices.ContainsFunc(placeholders, func(placeholder string) bool { return strings.EqualFold(text, placeholder) }) {
 		return ""
 	}
-	return text
+	if field == api.ImportFieldNotes {
+		return text
+	}
+	// A no-break space or a line break in a model would keep it from matching a recall or a stored item.
+	return strings.Join(strings.Fields(text), " ")
 }
 
 func (r *rowReader) readOptionalText(field api.ImportField) *string {
@@ -135,7 +145,10 @@ func (r *rowReader) readInteger(field api.ImportField, units ...string) *int {
 	if text == "" {
 		return nil
 	}
-	match := integerPattern.FindStringSubmatch(text)
+	if number, err := strconv.ParseFloat(text, 64); err == nil && scientificPattern.MatchString(text) {
+		text = strconv.FormatFloat(number, 'f', -1, 64)
+	}
+	match := integerPattern.FindStringSubmatch(norm.NFKC.String(text))
 	if match == nil || (match[2] != "" && !slices.Contains(units, strings.ToLower(match[2]))) {
 		r.fail(api.ImportErrorCodeInvalidNumber, field)
 		return nil

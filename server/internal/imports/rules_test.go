@@ -56,6 +56,21 @@ func TestStoredRecallPutsMatchingItemsOutOfService(t *testing.T) {
 	assert.Equal(t, recallID, f.findItem("S-2").OpenDefects[0].ID)
 }
 
+func TestRecallMatchesAModelWrittenWithANoBreakSpace(t *testing.T) {
+	f := startFixture(t)
+	f.Create("recall.create", object{"manufacturer": "K", "model": "Cima 3"})
+
+	assert.Equal(t, 1, f.previewItems(joinLines(requiredHeaders, "1,K,Cima\u00a03,2020"), nil).Counts.OutOfServiceCount)
+}
+
+func TestSpellingsOfAUnitNameGiveOneUnit(t *testing.T) {
+	f := startFixture(t)
+
+	preview := f.previewItems(joinLines(requiredHeaders+",Unit", "1,K,Oval,2020,Roof team", "2,K,Oval,2020,ROOF  TEAM.", "3,K,Oval,2020,Ｒoof team"), nil)
+
+	assert.Equal(t, []string{"Roof team"}, preview.NewUnits.Names)
+}
+
 func TestFitInspectionClosesAnImportedDefectAndItsVoidReopensIt(t *testing.T) {
 	f := startFixture(t)
 	f.importItems(joinLines(requiredHeaders+",Result", "1,K,Oval,2020,Fail"), nil)

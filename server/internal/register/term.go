@@ -40,7 +40,7 @@ func NormalizeTerm(text string) string {
 			return unicode.ToLower(character)
 		}
 		return -1
-	}, norm.NFD.String(text))
+	}, norm.NFKD.String(text))
 }
 
 // Vocabulary translates between stored values and cell text.

@@ -1,3 +1,8 @@
-export type TransferParamList = Record<never, never>;
+import type { ImportKind } from '@/api/types';
+import { ImportScreen } from '@/screens/import/ImportScreen';
 
-export const transferRoutes = <></>;
+import { Stack } from '../stack';
+
+export type TransferParamList = { Import: { kind: ImportKind } | undefined };
+
+export const transferRoutes = <Stack.Screen name="Import" component={ImportScreen} />;
