@@ -13,13 +13,13 @@ import (
 	"holdfast/server/internal/operation"
 	"holdfast/server/internal/policy"
 	"holdfast/server/internal/register"
+	"holdfast/server/internal/rulesets"
 	"holdfast/server/internal/validation"
 )
 
 const (
-	defaultIntervalMonths = 12
-	monthsPerYear         = 12
-	maxDefectNoteLength   = 2000
+	monthsPerYear       = 12
+	maxDefectNoteLength = 2000
 )
 
 func (r *rowPlanner) planWorker() (entity model.Entity, isExisting bool) {
@@ -58,7 +58,7 @@ func (r *rowPlanner) planFallSystem() (entity model.Entity, isExisting bool) {
 		FallSystemCreatePayload: api.FallSystemCreatePayload{
 			UnitID: r.resolveUnitID(), Name: r.readText(api.ImportFieldFallSystem), Kind: api.FallSystemKind(kind),
 			InstalledOn: r.readRequiredDate(api.ImportFieldInstalledOn), PriorInspectedOn: r.readDate(api.ImportFieldPriorInspectedOn),
-			IntervalMonths: r.readIntervalMonths(), LocationNote: r.readOptionalText(api.ImportFieldNotes),
+			IntervalMonths: r.readIntervalMonths(kind), LocationNote: r.readOptionalText(api.ImportFieldNotes),
 		},
 	}
 	if storedSystems := r.directory.listSystems(system.UnitID, system.Name); len(storedSystems) > 0 {
@@ -125,7 +125,7 @@ func (r *rowPlanner) readItem() *model.Item {
 			FirstUseOn:       r.readDate(api.ImportFieldFirstUseOn),
 			PriorInspectedOn: r.readDate(api.ImportFieldPriorInspectedOn),
 			ExpiresOn:        r.readDate(api.ImportFieldExpiresOn),
-			IntervalMonths:   r.readIntervalMonths(),
+			IntervalMonths:   r.readIntervalMonths(category),
 			ServiceLifeYears: r.readInteger(api.ImportFieldServiceLifeYears, yearUnits...),
 			WashLimit:        r.readInteger(api.ImportFieldWashLimit),
 			Notes:            r.readOptionalText(api.ImportFieldNotes),
@@ -139,8 +139,8 @@ func (r *rowPlanner) readItem() *model.Item {
 	return item
 }
 
-func (r *rowPlanner) readIntervalMonths() int {
-	return *cmp.Or(r.readInteger(api.ImportFieldIntervalMonths, monthUnits...), new(defaultIntervalMonths))
+func (r *rowPlanner) readIntervalMonths(category string) int {
+	return *cmp.Or(r.readInteger(api.ImportFieldIntervalMonths, monthUnits...), new(rulesets.GetDefaultInterval(r.ruleSet, category)))
 }
 
 // readCondition puts equipment out of service if any row about it says so.

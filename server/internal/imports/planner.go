@@ -9,6 +9,7 @@ import (
 	"holdfast/server/internal/model"
 	"holdfast/server/internal/operation"
 	"holdfast/server/internal/policy"
+	"holdfast/server/internal/rulesets"
 )
 
 // chunkRowCount bounds how long one transaction keeps other writers waiting.
@@ -23,7 +24,8 @@ type planner struct {
 	op        *operation.Operation
 	directory *directory
 	registrar *equipment.Registrar
-	// lastSequence is the company's sequence number at which directory and registrar are current.
+	ruleSet   api.RuleSet
+	// lastSequence is the company's sequence number at which directory, registrar and ruleSet are current.
 	lastSequence int64
 }
 
@@ -72,6 +74,9 @@ func (p *planner) attachOperation(op *operation.Operation) (err error) {
 		return nil
 	}
 	if p.directory, err = loadDirectory(op); err != nil {
+		return err
+	}
+	if p.ruleSet, err = rulesets.LoadApplied(op.Tx, op.CompanyID); err != nil {
 		return err
 	}
 	p.registrar, err = equipment.LoadRegistrar(op)

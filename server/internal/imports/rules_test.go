@@ -97,6 +97,15 @@ func TestItemIsNeverDueInALaterMonthThanTheFileSays(t *testing.T) {
 	assert.Equal(t, api.ImportCounts{NewCount: 2, FailedCount: 2}, counts)
 }
 
+func TestRowWithoutAnIntervalTakesThatOfTheRuleSet(t *testing.T) {
+	f := startFixture(t)
+	f.Server.Exec("UPDATE companies SET rule_set_key = (SELECT key FROM rule_sets WHERE country = 'GB')")
+
+	f.importItems(joinLines(requiredHeaders+",Category", "1,K,Cima,2020,Harness"), nil)
+
+	assert.Equal(t, 6, f.findItem("1").IntervalMonths)
+}
+
 func TestServiceLifeGivesTheExpiryOfARowWithoutOne(t *testing.T) {
 	f := startFixture(t)
 

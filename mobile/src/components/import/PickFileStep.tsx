@@ -16,7 +16,7 @@ import {
   TimelineEntry,
 } from '@/components/ui';
 import { useApi, useRole, useSyncStatus } from '@/hooks/data';
-import { resolveLanguage } from '@/i18n';
+import { useLanguage } from '@/i18n/useLanguage';
 import { canEditWorkers } from '@/lib/permissions';
 
 import { WorkbookRow } from './WorkbookRow';
@@ -37,7 +37,8 @@ export function PickFileStep({
   errorMessage,
   onPickFile,
 }: PickFileStepProps) {
-  const { t, i18n } = useTranslation('transfer');
+  const { t } = useTranslation('transfer');
+  const language = useLanguage();
   const api = useApi();
   const { isOffline } = useSyncStatus();
   const canImportWorkers = canEditWorkers(useRole());
@@ -112,9 +113,7 @@ export function PickFileStep({
         title={t('import.template.title')}
         subtitle={t('import.template.subtitle')}
         fileName={t(`import.template.${kind}`)}
-        download={(path) =>
-          api.downloadImportTemplate(kind, resolveLanguage([i18n.language]), path)
-        }
+        download={(path) => api.downloadImportTemplate(kind, language, path)}
       />
     </Screen>
   );

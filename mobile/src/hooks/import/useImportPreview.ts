@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ImportKind, ImportOptions, ImportPreview } from '@/api/types';
 import { useAction } from '@/components/feedback/useAction';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import type { PickedDocument } from '@/device/types';
 import { useApi, useCompanyId, useUser } from '@/hooks/data';
-import { resolveLanguage } from '@/i18n';
+import { useLanguage } from '@/i18n/useLanguage';
 import { assertSizeWithinLimit, getIncomingDirectory } from '@/sync/files/localFiles';
 
 /** A file that the server holds, and its preview under `options`. */
@@ -19,7 +18,7 @@ export interface UploadedSpreadsheet {
 
 /** Uploads a spreadsheet once, and previews it again whenever the user changes an option. */
 export function useImportPreview() {
-  const { i18n } = useTranslation();
+  const language = useLanguage();
   const { documentPicker, fileStore, uuidGenerator } = useDeviceAdapters();
   const api = useApi();
   const companyId = useCompanyId();
@@ -30,7 +29,7 @@ export function useImportPreview() {
   async function uploadDocument(kind: ImportKind, document: PickedDocument) {
     assertSizeWithinLimit(document.sizeBytes);
     const path = `${getIncomingDirectory(userId)}/${uuidGenerator.createUuid()}`;
-    const options = { language: resolveLanguage([i18n.language]) };
+    const options = { language };
     await fileStore.importFile(document.uri, path);
     const preview = await api
       .createImport({ companyId, kind, path, options })
