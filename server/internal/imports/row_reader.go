@@ -6,6 +6,7 @@ import (
 	"slices"
 	"strconv"
 	"strings"
+	"unicode"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -15,6 +16,8 @@ import (
 	"holdfast/server/internal/serials"
 	"holdfast/server/internal/spreadsheet"
 )
+
+const maxPlaceholderLength = len("nessuno")
 
 var (
 	placeholders = []string{"n/a", "na", "n.a.", "n.a", "n/d", "n.d.", "nd", "#n/a", "null", "none", "nessuno", "nessuna", "-", "--", "–", "—", "/"}
@@ -80,10 +83,10 @@ func (r *rowReader) readText(field api.ImportField) string {
 	if r.isExport {
 		return text
 	}
-	if slices.ContainsFunc(placeholders, func(placeholder string) bool { return strings.EqualFold(text, placeholder) }) {
+	if len(text) <= maxPlaceholderLength && slices.Contains(placeholders, strings.ToLower(text)) {
 		return ""
 	}
-	if field == api.ImportFieldNotes {
+	if field == api.ImportFieldNotes || !strings.ContainsFunc(text, unicode.IsSpace) {
 		return text
 	}
 	// A no-break space or a line break in a model would keep it from matching a recall or a stored item.

@@ -99,7 +99,7 @@ func TestItemIsNeverDueInALaterMonthThanTheFileSays(t *testing.T) {
 
 func TestRowWithoutAnIntervalTakesThatOfTheRuleSet(t *testing.T) {
 	f := startFixture(t)
-	f.Server.Exec("UPDATE companies SET rule_set_key = (SELECT key FROM rule_sets WHERE country = 'GB')")
+	f.Server.Exec("UPDATE companies SET rule_set_key = 'uk@1'")
 
 	f.importItems(joinLines(requiredHeaders+",Category", "1,K,Cima,2020,Harness"), nil)
 

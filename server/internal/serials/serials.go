@@ -6,6 +6,7 @@ import (
 	"regexp"
 	"strconv"
 	"strings"
+	"unicode"
 
 	"golang.org/x/text/cases"
 	"golang.org/x/text/unicode/norm"
@@ -21,10 +22,18 @@ var (
 func BuildKey(parts ...string) string {
 	var key strings.Builder
 	for _, part := range parts {
-		folded := cases.Fold().String(norm.NFC.String(strings.TrimSpace(part)))
+		folded := foldText(strings.TrimSpace(part))
 		key.WriteString(strconv.Itoa(len(folded)) + ":" + folded)
 	}
 	return key.String()
+}
+
+// foldText takes a shortcut for ASCII, whose case folding is its lower case.
+func foldText(text string) string {
+	if !strings.ContainsFunc(text, func(character rune) bool { return character > unicode.MaxASCII }) {
+		return strings.ToLower(text)
+	}
+	return cases.Fold().String(norm.NFC.String(text))
 }
 
 // Compare orders two serials run by run: digits as numbers and letters as text, ignoring case and other characters.

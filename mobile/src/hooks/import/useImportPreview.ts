@@ -4,9 +4,10 @@ import type { ImportKind, ImportOptions, ImportPreview } from '@/api/types';
 import { useAction } from '@/components/feedback/useAction';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import type { PickedDocument } from '@/device/types';
-import { useApi, useCompanyId, useUser } from '@/hooks/data';
+import { useApi, useCompanyId } from '@/hooks/data';
+import { useTemporaryPath } from '@/hooks/files/useTemporaryPath';
 import { useLanguage } from '@/i18n/useLanguage';
-import { assertSizeWithinLimit, getIncomingDirectory } from '@/sync/files/localFiles';
+import { assertSizeWithinLimit } from '@/sync/files/localFiles';
 
 /** A file that the server holds, and its preview under `options`. */
 export interface UploadedSpreadsheet {
@@ -19,16 +20,16 @@ export interface UploadedSpreadsheet {
 /** Uploads a spreadsheet once, and previews it again whenever the user changes an option. */
 export function useImportPreview() {
   const language = useLanguage();
-  const { documentPicker, fileStore, uuidGenerator } = useDeviceAdapters();
+  const { documentPicker, fileStore } = useDeviceAdapters();
   const api = useApi();
   const companyId = useCompanyId();
-  const userId = useUser().id;
+  const createTemporaryPath = useTemporaryPath();
   const { runAction, isRunning, errorMessage } = useAction();
   const [upload, setUpload] = useState<UploadedSpreadsheet | null>(null);
 
   async function uploadDocument(kind: ImportKind, document: PickedDocument) {
     assertSizeWithinLimit(document.sizeBytes);
-    const path = `${getIncomingDirectory(userId)}/${uuidGenerator.createUuid()}`;
+    const path = createTemporaryPath('upload');
     const options = { language };
     await fileStore.importFile(document.uri, path);
     const preview = await api
