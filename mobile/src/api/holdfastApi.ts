@@ -6,6 +6,7 @@ import { createCompaniesApi } from './modules/companies.api';
 import { createExportsApi } from './modules/exports.api';
 import { createFilesApi } from './modules/files.api';
 import { createHistoryApi } from './modules/history.api';
+import { createImportsApi } from './modules/imports.api';
 import { createMeApi } from './modules/me.api';
 import { createSyncApi } from './modules/sync.api';
 import { createTagsApi } from './modules/tags.api';
@@ -18,6 +19,7 @@ function createHttpApi(baseUrl: string, credentials: Credentials, fileStore: Fil
     ...createCompaniesApi(client),
     ...createSyncApi(client),
     ...createFilesApi(client, fileStore),
+    ...createImportsApi(client, fileStore),
     ...createExportsApi(client, fileStore),
     ...createHistoryApi(client),
     ...createTagsApi(client),

@@ -33,6 +33,7 @@ import {
 import { createApiError } from './errors';
 import { createExportHandlers } from './exports';
 import { createFileHandlers } from './files';
+import { importHandlers } from './imports';
 import { pullChanges } from './pull';
 import { pushMutations } from './push';
 import { createReadHandlers } from './reads';
@@ -76,6 +77,7 @@ export function createFakeServer({ clock, pageSize = 1000 }: { clock: Clock; pag
       ...createAccountHandlers(request),
       ...createReadHandlers(request),
       ...createFileHandlers(request, fileStore),
+      ...importHandlers,
       ...createExportHandlers(request, fileStore),
       pullChanges: async (companyId, since) => pullChanges(request, { companyId, since, pageSize }),
       pushMutations: async (body) => pushMutations(request, body, isConflictForced),

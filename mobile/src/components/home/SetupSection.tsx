@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button, Card, TimelineEntry } from '@/components/ui';
 import { useRole } from '@/hooks/data';
+import { useImportLink } from '@/hooks/import/useImportLink';
 import type { SetupStep } from '@/lib/home/dashboard';
 import { canEditUnits } from '@/lib/permissions';
 import type { StatusCounts } from '@/lib/statusCounts';
@@ -18,6 +19,7 @@ export function SetupSection({ step, counts }: { step: SetupStep; counts: Status
   const { t } = useTranslation('home');
   const navigation = useRootNavigation();
   const isAdmin = canEditUnits(useRole());
+  const importLink = useImportLink('items');
   const stepIndex = STEPS.indexOf(step);
   const progress = t('setup.progress', { step: stepIndex + 1, total: STEPS.length });
   return (
@@ -35,6 +37,7 @@ export function SetupSection({ step, counts }: { step: SetupStep; counts: Status
             icon="arrow-forward"
             onPress={() => navigation.navigate(step === 'unit' ? 'UnitForm' : 'ItemForm', {})}
           />
+          <Button variant="secondary" icon="document-attach-outline" {...importLink} />
         </PromptCard>
       )}
       <CountTiles counts={counts} showsOverdue />

@@ -4,6 +4,7 @@ import type { ImportOptions } from '@/api/types';
 import { ActionBar, Button, Header, Screen } from '@/components/ui';
 import type { UploadedSpreadsheet } from '@/hooks/import/useImportPreview';
 import { useFormats } from '@/i18n/useFormats';
+import { useAndroidBack } from '@/navigation/useAndroidBack';
 
 import { ColumnList } from './ColumnList';
 import { FileSettings } from './FileSettings';
@@ -22,6 +23,7 @@ export function MatchColumnsStep(props: MatchColumnsStepProps) {
   const { upload, isLoading, errorMessage, onChangeOptions, onContinue, onBack } = props;
   const { t } = useTranslation('transfer');
   const { formatNumber } = useFormats();
+  useAndroidBack(onBack);
   const { preview, options, fileName } = upload;
   const optionsProps = { preview, options, disabled: isLoading, onChange: onChangeOptions };
   const caption = preview.isReady

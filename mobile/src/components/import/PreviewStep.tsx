@@ -7,6 +7,7 @@ import { useAction } from '@/components/feedback/useAction';
 import { ActionBar, Button, FilterChips, Header, List, Screen } from '@/components/ui';
 import type { UploadedSpreadsheet } from '@/hooks/import/useImportPreview';
 import { useFormats } from '@/i18n/useFormats';
+import { useAndroidBack } from '@/navigation/useAndroidBack';
 
 import { ErrorRow, RecordRow } from './PreviewRows';
 import { OmittedCount, PreviewSummary } from './PreviewSummary';
@@ -23,6 +24,7 @@ interface PreviewStepProps {
 export function PreviewStep({ upload, onConfirm, onBack }: PreviewStepProps) {
   const { t } = useTranslation('transfer');
   const { formatNumber } = useFormats();
+  useAndroidBack(onBack);
   const { runAction, isRunning, errorMessage } = useAction();
   const { kind, fileName, preview } = upload;
   const { counts } = preview;

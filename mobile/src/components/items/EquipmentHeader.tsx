@@ -14,7 +14,7 @@ interface EquipmentHeaderProps {
 }
 
 export function EquipmentHeader({ segment, unitId, onStartSelection }: EquipmentHeaderProps) {
-  const { t } = useTranslation(['items', 'common']);
+  const { t } = useTranslation(['items', 'common', 'transfer']);
   const navigation = useRootNavigation();
   const showMenu = useActionMenu();
   const companyName = useCompanyView((view) => view.company.name);
@@ -34,6 +34,12 @@ export function EquipmentHeader({ segment, unitId, onStartSelection }: Equipment
           subtitle: t('add.manyHint'),
           icon: 'copy-outline',
           onPress: () => navigation.navigate('BulkRegister', { unitId }),
+        },
+        {
+          title: t('transfer:import.link.action'),
+          subtitle: t('transfer:import.link.hint'),
+          icon: 'document-attach-outline',
+          onPress: () => navigation.navigate('Import', { kind: 'items' }),
         },
         {
           title: t('add.kit'),

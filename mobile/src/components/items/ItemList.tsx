@@ -5,6 +5,7 @@ import type { Item } from '@/api/types';
 import { TargetRow } from '@/components/equipment/TargetRow';
 import { EmptyState, List, NoMatchState } from '@/components/ui';
 import { useRefresh } from '@/hooks/data';
+import { useImportLink } from '@/hooks/import/useImportLink';
 import type { ItemListModel } from '@/hooks/items/useItemList';
 import type { ItemSelection } from '@/hooks/items/useItemSelection';
 import type { StatusWindow } from '@/lib/status';
@@ -41,6 +42,7 @@ interface ItemListProps {
 export function ItemList({ list, selection, header, onResetFilters }: ItemListProps) {
   const { t } = useTranslation('items');
   const navigation = useRootNavigation();
+  const importLink = useImportLink('items');
   const { refresh } = useRefresh();
   return (
     <List
@@ -64,6 +66,7 @@ export function ItemList({ list, selection, header, onResetFilters }: ItemListPr
           <EmptyState
             pictogram="fullBodyHarness"
             helpTopic="items"
+            secondaryAction={importLink}
             title={t('list.emptyTitle')}
             message={t('list.emptyMessage')}
             action={{

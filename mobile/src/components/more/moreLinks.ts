@@ -44,6 +44,7 @@ const SECTIONS: readonly MoreSection[] = [
       { route: 'Checklists', icon: 'list-outline', isAllowed: canEditChecklists },
       { route: 'RuleSet', icon: 'library-outline' },
       { route: 'Activity', icon: 'pulse-outline' },
+      { route: 'Import', icon: 'document-attach-outline' },
       { route: 'Export', icon: 'share-outline' },
     ],
   },

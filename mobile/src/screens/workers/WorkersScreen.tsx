@@ -5,6 +5,7 @@ import { RecordsPendingState } from '@/components/equipment/RecordsPendingState'
 import { Header, IconButton, ListSkeleton, Screen, SearchField } from '@/components/ui';
 import { WorkerList } from '@/components/workers/WorkerList';
 import { useCompanyView, useRole } from '@/hooks/data';
+import { useImportLink } from '@/hooks/import/useImportLink';
 import { canEditWorkers } from '@/lib/permissions';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -17,6 +18,7 @@ export function WorkersScreen({ route, navigation }: RootScreenProps<'Workers'>)
     ({ records, scope, company }) => (records.units.get(unitId ?? scope.unitId) ?? company).name,
   );
   const [query, setQuery] = useState('');
+  const importLink = useImportLink('workers');
   const openForm = () => navigation.navigate('WorkerForm', { unitId });
 
   const addButton = canEditWorkers(role) && (
@@ -28,13 +30,26 @@ export function WorkersScreen({ route, navigation }: RootScreenProps<'Workers'>)
     />
   );
 
+  const importButton = canEditWorkers(role) && (
+    <IconButton
+      icon="document-attach-outline"
+      accessibilityLabel={importLink.label}
+      onPress={importLink.onPress}
+    />
+  );
+
   return (
     <Screen
       layout={isReady ? 'list' : 'scroll'}
       header={
         <>
           <Header label={scopeName} title={t('title')} helpTopic="workers" actions={addButton} />
-          <SearchField placeholder={t('search')} value={query} onChangeText={setQuery} />
+          <SearchField
+            placeholder={t('search')}
+            value={query}
+            onChangeText={setQuery}
+            action={importButton}
+          />
         </>
       }
     >

@@ -58,7 +58,7 @@ function parseFilePath(path: string): LocalFile[] {
   return [{ fileRef, path, mimeType: fileType.mimeType, sourceCompanyId: rest[0] ?? null }];
 }
 
-function assertSizeWithinLimit(sizeBytes: number): void {
+export function assertSizeWithinLimit(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_BYTES) {
     throw new FileError(
       'fileTooLarge',
