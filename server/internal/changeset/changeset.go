@@ -12,6 +12,7 @@ import (
 	"gorm.io/gorm"
 
 	"holdfast/server/api"
+	"holdfast/server/internal/database"
 	"holdfast/server/internal/instant"
 )
 
@@ -105,7 +106,7 @@ func (c *Changeset) RecordEvents(events []Event) error {
 			}
 			args = append(args, values...)
 		}
-		if err := c.Tx.Exec(insertEventSQL+strings.Repeat(", "+eventValuesSQL, len(batch)-1), args...).Error; err != nil {
+		if _, err := database.Exec(c.Tx, insertEventSQL+strings.Repeat(", "+eventValuesSQL, len(batch)-1), args...); err != nil {
 			return err
 		}
 	}

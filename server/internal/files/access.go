@@ -6,6 +6,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"holdfast/server/internal/database"
 	"holdfast/server/internal/policy"
 )
 
@@ -22,9 +23,9 @@ type Reference struct {
 // absent. Naming a file that is known but not readable by actor stores nothing, so it grants no access.
 func Link(tx *gorm.DB, actor policy.Actor, reference Reference) error {
 	var isKnown bool
-	err := tx.Raw(`SELECT EXISTS (SELECT 1 FROM files WHERE id = ?)
+	err := database.QueryRow(tx, `SELECT EXISTS (SELECT 1 FROM files WHERE id = ?)
 		OR EXISTS (SELECT 1 FROM file_references WHERE company_id = ? AND file_id = ?)`,
-		reference.FileID, actor.CompanyID, reference.FileID).Row().Scan(&isKnown)
+		reference.FileID, actor.CompanyID, reference.FileID).Scan(&isKnown)
 	if err != nil {
 		return err
 	}
@@ -33,9 +34,10 @@ func Link(tx *gorm.DB, actor policy.Actor, reference Reference) error {
 			return err
 		}
 	}
-	return tx.Exec(`INSERT INTO file_references (company_id, file_id, target_id, author_id, is_report)
+	_, err = database.Exec(tx, `INSERT INTO file_references (company_id, file_id, target_id, author_id, is_report)
 		VALUES (?, ?, ?, ?, ?) ON CONFLICT DO NOTHING`,
-		actor.CompanyID, reference.FileID, reference.TargetID, actor.UserID, reference.IsReport).Error
+		actor.CompanyID, reference.FileID, reference.TargetID, actor.UserID, reference.IsReport)
+	return err
 }
 
 // canReadFile reports whether actor uploaded the file or may read a record that references it.

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"holdfast/server/api"
+	"holdfast/server/internal/database"
 	"holdfast/server/internal/instant"
 	"holdfast/server/internal/model"
 	"holdfast/server/internal/operation"
@@ -32,7 +33,7 @@ type header struct {
 }
 
 func insertInspection(op *operation.Operation, record *inspection) error {
-	result := op.Tx.Exec(`INSERT INTO inspections (id, company_id, parent_inspection_id, batch_id, target_type, target_id,
+	insertedCount, err := database.Exec(op.Tx, `INSERT INTO inspections (id, company_id, parent_inspection_id, batch_id, target_type, target_id,
 		inspector_user_id, done_on, received_at, effective_at, results, verdict, note, cleared_defect_ids, absent_member_ids,
 		photos, signature_ref, report_ref, snapshot)
 		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT DO NOTHING`,
@@ -41,10 +42,10 @@ func insertInspection(op *operation.Operation, record *inspection) error {
 		newJSONList(record.Results), record.Verdict, record.Note, newJSONList(record.ClearedDefectIDs),
 		newJSONList(record.AbsentMemberIDs), newJSONList(record.Photos), record.SignatureRef, record.ReportRef,
 		jsonValue{record.Snapshot})
-	if result.Error == nil && result.RowsAffected == 0 {
+	if err == nil && insertedCount == 0 {
 		return operation.RefuseDuplicateID(record.ID)
 	}
-	return result.Error
+	return err
 }
 
 // saveFacts is op.Save for the columns that an inspection changes. It spares SQLite the upkeep of the other indexes.
@@ -58,7 +59,8 @@ func saveFacts(op *operation.Operation, target model.Target) error {
 		args = append(args, condition.LastInspectedOn, condition.NextDueOn, newJSONList(condition.OpenDefects))
 	}
 	table := tableByTargetType[target.GetIdentity().Type]
-	return op.Tx.Exec("UPDATE "+table+" SET "+assignments+" WHERE id = ?", append(args, target.GetRecord().ID)...).Error
+	_, err := database.Exec(op.Tx, "UPDATE "+table+" SET "+assignments+" WHERE id = ?", append(args, target.GetRecord().ID)...)
+	return err
 }
 
 var tableByTargetType = map[api.EventTargetType]string{

@@ -3,6 +3,7 @@ package mutation
 import (
 	"gorm.io/gorm"
 
+	"holdfast/server/internal/database"
 	"holdfast/server/internal/operation"
 )
 
@@ -26,8 +27,10 @@ func ListAppliedSince(tx *gorm.DB, userID, companyID string, sequence int64) ([]
 }
 
 func insertApplied(op *operation.Operation, mutation Mutation) error {
-	return op.Tx.Exec("INSERT INTO applied_mutations (user_id, id, company_id, record_id, version, sequence) VALUES (?, ?, ?, ?, ?, ?)",
-		op.UserID, mutation.ID, op.CompanyID, mutation.RecordID, op.ResultVersion, op.AllocateSequence()).Error
+	_, err := database.Exec(op.Tx,
+		"INSERT INTO applied_mutations (user_id, id, company_id, record_id, version, sequence) VALUES (?, ?, ?, ?, ?, ?)",
+		op.UserID, mutation.ID, op.CompanyID, mutation.RecordID, op.ResultVersion, op.AllocateSequence())
+	return err
 }
 
 // resolveBaseVersion returns 0, which no record has, for a base mutation that produced no version of this record.

@@ -68,6 +68,21 @@ func TestPushStopsAtFirstRefusalAndKeepsEarlierMutations(t *testing.T) {
 	assert.False(t, org.HasRecord(last.RecordID))
 }
 
+func TestRefusalKeepsOneEffectOfEachEarlierMutationAndNoneOfItsOwn(t *testing.T) {
+	org := apitest.StartOrganization(t)
+	garmentID, workerID := org.CreateGarment(0, 5), org.CreateWorker(org.DepartmentAID)
+	wash := org.NewMutation("item.service", garmentID, apitest.Object{"reason": "wash"})
+	// The handover assigns the garment before it finds that the kit is empty.
+	handover := org.NewCreation("handover.create",
+		apitest.BuildHandover(workerID, apitest.Object{"itemIds": []string{garmentID}, "kitIds": []string{org.CreateKit()}}))
+
+	org.Push(wash, wash, handover).RequireError(http.StatusUnprocessableEntity, api.ErrorCodeKitEmpty)
+
+	garment := org.GetItem(garmentID)
+	assert.Equal(t, 1, garment.WashCount)
+	assert.Nil(t, garment.HolderWorkerID)
+}
+
 func TestStaleBaseVersionGivesConflictWithServerRecord(t *testing.T) {
 	t.Parallel()
 	org := apitest.StartOrganization(t)
