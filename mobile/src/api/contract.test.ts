@@ -190,6 +190,14 @@ describe.each([
       });
     });
 
+    it("deletes the account of a company's only member", async () => {
+      const { admin } = await createCompany(server);
+
+      await admin.api.deleteMe();
+
+      await expect(admin.api.getMe()).rejects.toMatchObject({ kind: 'unauthorized' });
+    });
+
     it('refuses the push and the pull of a removed member as a whole', async () => {
       const { admin, addMember, item } = await setUpItem();
       const inspector = await addMember('inspector');

@@ -21,7 +21,8 @@ export interface SignedInSession {
 
 export type SessionState =
   | { status: 'loading' }
-  | { status: 'storageError' }
+  /** While `damagedEntryCount` is above 0, only `discardDamagedEntries` leads on. */
+  | { status: 'storageError'; damagedEntryCount: number }
   /** `expiredEmail` is set when the server, not the user, ended the session. */
   | { status: 'signedOut'; expiredEmail: string | null }
   | SignedInSession;

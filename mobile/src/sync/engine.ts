@@ -72,7 +72,7 @@ export async function openSyncEngine({
     .catch(reportError);
   const localFiles = await openLocalFiles({ userId: me.user.id, api, fileStore, uuidGenerator });
   localFiles.pinFiles(drafts.listUuids());
-  const uploadQueue = await openUploadQueue({ storage, api, fileStore, localFiles });
+  const uploadQueue = await openUploadQueue({ storage, api, fileStore, localFiles, reportError });
   const lastSyncStorage = storage.openNamespace<string>('lastSync', LAST_SYNC_FORMAT_VERSION);
   const statusStore = createSyncStatusStore({
     isOffline: !connectivity.isOnline(),

@@ -119,7 +119,12 @@ export function createPuller(options: PullerOptions) {
         previousEpoch: base?.epoch,
         appliedMutationIds: appliedIds,
       });
-      await onFullResync(companyId, base?.epoch === epoch);
+      const hasAccessChanged =
+        base?.scope.role !== scope.role || base.scope.unitId !== scope.unitId;
+      await onFullResync(
+        companyId,
+        base !== undefined && (base.epoch === epoch || hasAccessChanged),
+      );
     }
     if (!isCompanyActive(companyId)) return;
 

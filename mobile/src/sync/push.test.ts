@@ -2,6 +2,7 @@ import { ApiError } from '@/api/ApiError';
 
 import {
   buildItem,
+  buildKit,
   buildWorker,
   buildWorkwearStock,
   createTestId,
@@ -281,4 +282,52 @@ it('holds back an inspection whose item was not created, and sends another creat
     { state: 'rejected', failure: { code: 'duplicateSerial' } },
     { state: 'pending', mutation: { type: 'inspection.create' } },
   ]);
+});
+
+it('does not reject a mutation that the refusal of a former member acknowledges', async () => {
+  const { phone, server } = await setUp();
+  const [applied] = await phone.enqueue(buildInspectionCreate(item.id));
+  await phone.enqueue(buildInspectionCreate(otherItem.id));
+  server.intercept('pushMutations', async () => {
+    throw ApiError.fromResponse(403, {
+      appliedMutationIds: [applied.id],
+      error: { code: 'membershipInactive' },
+    });
+  });
+  server.intercept('pullChanges', () => Promise.reject(createApiError(403, 'membershipInactive')));
+
+  await phone.sync();
+
+  expect(phone.getEntries().map(({ state }) => state)).toEqual(['acknowledged', 'rejected']);
+});
+
+it('holds a kit quarantine back while the create of one of its members is rejected', async () => {
+  const kit = buildKit();
+  const { phone, server } = await setUpSyncedPhone({ records: { kits: [kit] } });
+  const create = buildItemCreate({ serial: 'H-1' });
+  await phone.enqueue(create, {
+    type: 'kit.quarantine',
+    recordId: kit.id,
+    payload: { reason: 'damage', memberIds: [create.recordId] },
+  });
+  server.applyMutations([buildItemCreate({ serial: 'H-1' })]);
+
+  await phone.sync();
+
+  expect(phone.getEntries().map(({ state }) => state)).toEqual(['rejected', 'pending']);
+});
+
+it('shows the defect of the existing item on a refused second registration of it', async () => {
+  const { phone, server } = await setUp();
+  const create = buildItemCreate({ serial: 'H-1' });
+  await phone.enqueue(create);
+  const otherCreate = buildItemCreate({ serial: 'H-1' });
+  server.applyMutations([
+    otherCreate,
+    { type: 'item.quarantine', recordId: otherCreate.recordId, payload: { reason: 'fallArrest' } },
+  ]);
+
+  await phone.sync();
+
+  expect(phone.getItem(create.recordId).openDefects).toMatchObject([{ kind: 'fallArrest' }]);
 });

@@ -34,7 +34,10 @@ export function createPusher({ api, outbox, clock, onAnswered }: PusherOptions) 
     const mutations = new Set(failedEntries.map((entry) => entry.mutation));
     const state = error.kind === 'conflict' ? 'conflict' : 'rejected';
     return outbox.update((entry) =>
-      mutations.has(entry.mutation) ? { ...entry, state, failure: error.failure } : entry,
+      // A refused request can still acknowledge the mutations that an earlier one applied.
+      mutations.has(entry.mutation) && entry.state !== 'acknowledged'
+        ? { ...entry, state, failure: error.failure }
+        : entry,
     );
   }
 

@@ -10,8 +10,11 @@ beforeAll(async () => {
 
 afterAll(() => server?.stop());
 
-it.each([1, 2, 3])('keeps saved work and shows every defect under the faults of seed %i', async (seed) => {
-  const { appliedMutations } = await runSimulation(server, seed);
+it.each([1, 2, 3])(
+  'keeps saved work and shows every defect under the faults of seed %i',
+  async (seed) => {
+    const { appliedMutations } = await runSimulation(server, seed);
 
-  expect(appliedMutations.length).toBeGreaterThan(0);
-});
+    expect(appliedMutations.length).toBeGreaterThan(0);
+  },
+);

@@ -35,7 +35,7 @@ function recomputeTarget(
   const lastInspection =
     database.events
       .filter((event) => event.targetId === voided.targetId && event.kind === 'inspected')
-      .flatMap((event) => event.inspection ?? [])
+      .flatMap(({ inspection, at }) => (inspection ? { ...inspection, doneOn: at } : []))
       .filter(({ id }) => !database.inspections.get(id)?.void)
       .map((summary) => {
         const { snapshot } = requireValue(

@@ -2,9 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Mutation, Role } from '@/api/types';
 import { findTargetById } from '@/lib/targets';
-import { MutationRefusedError, type MutationInput } from '@/sync/enqueue';
+import type { MutationInput } from '@/sync/enqueue';
+import { getErrorCode } from '@/sync/errorCode';
 import { isFailedEntry, type FailedEntry } from '@/sync/outbox/types';
-import { StorageError } from '@/sync/storage/StorageError';
 import type { CompanyView } from '@/sync/view/companyView';
 
 import { SAMPLE_PNG_BASE64 } from '../fakeDevices/sampleFiles';
@@ -18,8 +18,8 @@ const ROLES: readonly Role[] = ['admin', 'manager', 'inspector'];
 type Action = (world: World, member: Member) => Promise<void> | void;
 
 /** The app shows these errors to its user. Any other error fails the seed. */
-function ignoreVisibleError(error: unknown): undefined {
-  if (!(error instanceof MutationRefusedError || error instanceof StorageError)) throw error;
+export function ignoreVisibleError(error: unknown): undefined {
+  if (getErrorCode(error) === 'unknown') throw error;
 }
 
 /** Returns nothing for an inspection that no screen could start, since the phone lacks one of its targets. */
@@ -52,7 +52,12 @@ const startSync: Action = ({ random }, { phone }) => {
   const engine = phone.app.getEngine();
   void engine.syncRecords();
   if (random.rollPercent(40)) void engine.syncFiles();
-  if (random.rollPercent(20)) engine.cleanUp().catch(ignoreVisibleError);
+  if (random.rollPercent(25)) {
+    // What the app does on returning to the foreground.
+    Promise.all([phone.app.getActions().refreshAccount(), engine.cleanUp()]).catch(
+      ignoreVisibleError,
+    );
+  }
 };
 
 const deliverRequest: Action = async ({ network, random }) => {

@@ -4,7 +4,7 @@ import type { Mutation } from '@/api/types';
 import { isFailedEntry } from '@/sync/outbox/types';
 import type { CompanyView } from '@/sync/view/companyView';
 
-import { discardEntry, rejoinCompany, WEIGHTED_ACTIONS } from './actions';
+import { discardEntry, ignoreVisibleError, rejoinCompany, WEIGHTED_ACTIONS } from './actions';
 import {
   checkAppliedOnce,
   checkConvergence,
@@ -31,6 +31,14 @@ async function syncPhones({ network }: World, phones: readonly SimulatedPhone[])
   await Promise.all([...syncs, network.deliverAllRequests()]);
 }
 
+/** A phone whose token has expired is signed out afterwards. */
+async function refreshAccounts({ network, phones }: World): Promise<void> {
+  const refreshes = phones
+    .filter((phone) => phone.isSignedIn())
+    .map(({ app }) => app.getActions().refreshAccount().catch(ignoreVisibleError));
+  await Promise.all([...refreshes, network.deliverAllRequests()]);
+}
+
 async function runSteps(world: World): Promise<void> {
   const { random, members, phones } = world;
   const checkedViews = new WeakSet<CompanyView>();
@@ -54,11 +62,7 @@ async function recoverPhones(world: World): Promise<void> {
     phone.isOnline = true;
     await phone.restart();
   }
-  // The first sync finds the expired tokens.
-  await syncPhones(
-    world,
-    world.phones.filter((phone) => phone.isSignedIn()),
-  );
+  await refreshAccounts(world);
   await Promise.all(
     world.phones.filter((phone) => !phone.isSignedIn()).map((phone) => phone.signIn()),
   );
@@ -72,8 +76,8 @@ async function rejoinFormerMembers(world: World): Promise<void> {
     if (member.phone.membership.status === 'active') continue;
     checkReplicaPurged(member.phone);
     await rejoinCompany(world, member);
-    await Promise.all([member.phone.app.getActions().refreshAccount(), world.network.deliverAllRequests()]);
   }
+  await refreshAccounts(world);
 }
 
 /** A discard releases the entries that waited for it, which may fail in turn. */
@@ -108,7 +112,10 @@ async function checkOutcome(world: World): Promise<Mutation[]> {
 }
 
 /** Runs five phones of a new company through the random work and faults of `seed`. Rejects if a check fails. */
-export async function runSimulation(server: ControlledServer, seed: number): Promise<SimulationResult> {
+export async function runSimulation(
+  server: ControlledServer,
+  seed: number,
+): Promise<SimulationResult> {
   const world = await createWorld(server, seed);
   try {
     await syncPhones(world, world.phones);

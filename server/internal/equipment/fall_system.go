@@ -50,6 +50,9 @@ func DeleteFallSystem(op *operation.Operation, id string) error {
 			return err
 		}
 		return visitItems(op, "system_id", id, func(component *model.Item) error {
+			if err := inheritSystemDefects(op, component); err != nil {
+				return err
+			}
 			component.SystemID = nil
 			return op.SaveEdit(component, api.EventChange{Field: "systemId", OldValue: &system.Name})
 		})
@@ -67,7 +70,7 @@ func AddComponent(op *operation.Operation, systemID string, payload api.MemberPa
 	if err != nil {
 		return err
 	}
-	if err := leaveSystem(op, item); err != nil {
+	if err := takeOutComponent(op, item); err != nil {
 		return err
 	}
 	item.SystemID = &system.ID
@@ -86,7 +89,7 @@ func RemoveComponent(op *operation.Operation, systemID string, payload api.Membe
 	if err != nil || model.GetText(item.SystemID) != systemID {
 		return err
 	}
-	return leaveSystem(op, item)
+	return takeOutComponent(op, item)
 }
 
 func prepareFallSystem(op *operation.Operation, system *model.FallSystem) error {
@@ -114,6 +117,35 @@ func leaveSystem(op *operation.Operation, item *model.Item) error {
 	}
 	defect := api.Defect{ID: op.MutationID, Kind: api.DefectKindComponentRemoved, At: op.OccurredAt, Note: &item.Serial}
 	return quarantineEquipment(op, system, defect, "")
+}
+
+// takeOutComponent is leaveSystem for an item that stays in use.
+func takeOutComponent(op *operation.Operation, item *model.Item) error {
+	if err := inheritSystemDefects(op, item); err != nil {
+		return err
+	}
+	return leaveSystem(op, item)
+}
+
+// inheritSystemDefects opens the defects of an item's system on the item, so that leaving the system cannot return it
+// to service. A componentRemoved defect says nothing of the other components.
+func inheritSystemDefects(op *operation.Operation, item *model.Item) error {
+	if item.SystemID == nil {
+		return nil
+	}
+	system, err := operation.LoadIncludingDeleted[model.FallSystem](op, *item.SystemID)
+	if err != nil {
+		return err
+	}
+	for _, defect := range system.OpenDefects {
+		if defect.Kind == api.DefectKindComponentRemoved {
+			continue
+		}
+		if err := quarantineEquipment(op, item, defect, ""); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func requireNoSystem(item *model.Item) error {

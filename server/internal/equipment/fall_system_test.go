@@ -119,3 +119,26 @@ func TestQuarantinedSystemStaysOutOfServiceAfterRepair(t *testing.T) {
 
 	assert.Len(t, org.GetFallSystem(systemID).OpenDefects, 1)
 }
+
+func TestComponentKeepsTheDefectOfTheSystemThatItLeaves(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	for name, leaveSystem := range map[string]func(systemID, itemID string){
+		"removed": func(systemID, itemID string) {
+			org.Apply("fallSystem.removeComponent", systemID, apitest.Object{"itemId": itemID})
+		},
+		"moved": func(_, itemID string) {
+			org.Apply("fallSystem.addComponent", org.CreateFallSystem(), apitest.Object{"itemId": itemID})
+		},
+		"system deleted": func(systemID, _ string) { org.Edit("fallSystem.delete", systemID, apitest.Object{}) },
+	} {
+		itemID := org.CreateItem(nil)
+		systemID := org.CreateFallSystem(itemID)
+		org.Apply("fallSystem.quarantine", systemID, apitest.Object{"reason": "fallArrest"})
+		expectedDefects := org.GetFallSystem(systemID).OpenDefects
+
+		leaveSystem(systemID, itemID)
+
+		assert.Equal(t, expectedDefects, org.GetItem(itemID).OpenDefects, name)
+	}
+}

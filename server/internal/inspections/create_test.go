@@ -77,6 +77,16 @@ func TestFutureDoneOnCannotPostponeDueDate(t *testing.T) {
 	assert.Equal(t, "2028-03-10", org.GetItem(itemID).NextDueOn)
 }
 
+func TestFutureDoneOnShowsAsTheArrivalInTheLastInspection(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(nil)
+
+	org.InspectItem(itemID, api.VerdictFit, apitest.Object{"doneOn": "2030-01-01T00:00:00Z"})
+
+	assert.WithinDuration(t, apitest.StartTime, org.GetItem(itemID).LastInspection.DoneOn, 0)
+}
+
 func TestOlderInspectionThatArrivesLateKeepsLatestDate(t *testing.T) {
 	t.Parallel()
 	org := apitest.StartOrganization(t)

@@ -49,7 +49,7 @@ func setLastInspection(op *operation.Operation, target model.Target, record *ins
 	var lastInspectedOn *string
 	if record != nil {
 		inspectable.LastInspection = &api.InspectionSummary{
-			ID: record.ID, ParentInspectionID: record.ParentInspectionID, DoneOn: record.DoneOn.UTC(), Verdict: record.Verdict,
+			ID: record.ID, ParentInspectionID: record.ParentInspectionID, DoneOn: record.EffectiveAt.UTC(), Verdict: record.Verdict,
 			InspectorUserID: record.InspectorUserID, InspectorName: record.Snapshot.Inspector.Name, ReportRef: record.ReportRef,
 			QualificationIssue: findQualificationIssue(record.Snapshot.Inspector, calendar.GetDateInZone(record.DoneOn, op.Location)),
 		}

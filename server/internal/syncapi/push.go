@@ -3,6 +3,7 @@ package syncapi
 import (
 	"encoding/json"
 	"errors"
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -33,17 +34,16 @@ func (r *pushResult) pushMutations(tx *gorm.DB, userID, companyID string, now ti
 		return err
 	}
 	// A lost acknowledgement is repeated even after the membership has ended.
-	for len(mutations) > 0 && isApplied[mutations[0].ID] {
-		r.appliedMutationIDs, mutations = append(r.appliedMutationIDs, mutations[0].ID), mutations[1:]
-		if len(mutations) == 0 {
-			return nil
-		}
+	repeatedIDs := slices.DeleteFunc(ids, func(id string) bool { return !isApplied[id] })
+	if len(mutations) > 0 && len(repeatedIDs) == len(mutations) {
+		r.appliedMutationIDs = repeatedIDs
+		return nil
 	}
 	err = operation.Run(tx, userID, companyID, now, func(op *operation.Operation) error {
 		return r.applyMutations(op, mutations, isApplied)
 	})
 	if changeset.IsRefusal(err) {
-		r.refusal = err
+		r.refusal, r.appliedMutationIDs = err, append(r.appliedMutationIDs, repeatedIDs...)
 		return nil
 	}
 	return err

@@ -53,6 +53,20 @@ func TestRepeatedPushIsAcknowledgedAfterMembershipEnds(t *testing.T) {
 	assert.Equal(t, api.ErrorCodeMembershipInactive, refused.Error.Code)
 }
 
+func TestRepeatedMutationBehindNewOneIsAcknowledgedAfterMembershipEnds(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	inspector := org.AddInspector()
+	creation := inspector.NewCreation("item.create", org.BuildItem(nil))
+	inspector.Push(creation).RequireStatus(http.StatusOK)
+	org.Delete("/memberships/" + inspector.MembershipID).RequireStatus(http.StatusNoContent)
+
+	response := inspector.Push(inspector.NewCreation("item.create", org.BuildItem(nil)), creation)
+
+	refused := apitest.Decode[api.PushErrorResponse](response, http.StatusForbidden)
+	assert.Equal(t, []string{creation.ID}, refused.AppliedMutationIds)
+}
+
 func TestPushStopsAtFirstRefusalAndKeepsEarlierMutations(t *testing.T) {
 	t.Parallel()
 	org := apitest.StartOrganization(t)

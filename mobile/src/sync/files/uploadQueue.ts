@@ -47,6 +47,7 @@ interface UploadQueueOptions {
   api: HoldfastApi;
   fileStore: FileStore;
   localFiles: LocalFiles;
+  reportError(error: unknown): void;
 }
 
 export async function openUploadQueue({
@@ -54,9 +55,11 @@ export async function openUploadQueue({
   api,
   fileStore,
   localFiles,
+  reportError,
 }: UploadQueueOptions): Promise<UploadQueue> {
   const uploadStorage = storage.openNamespace<Upload>('uploads', FORMAT_VERSION);
-  const storedUploads = await uploadStorage.readAll();
+  // The clean-up at start queues the file of a damaged entry again.
+  const storedUploads = await uploadStorage.readAllIntact(reportError);
   const store = createStore<UploadsState>(() => ({
     uploadsByRef: new Map(storedUploads.map((upload) => [upload.fileRef, upload])),
   }));

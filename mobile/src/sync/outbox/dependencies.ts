@@ -17,6 +17,8 @@ function getSubjectIds(mutation: Mutation): string[] {
         ...absentMemberIds,
       ];
     }
+    case 'kit.quarantine':
+      return getReferencedIds(mutation);
     case 'handover.create': {
       const { itemIds, kitIds, workwear } = mutation.payload;
       return [mutation.recordId, ...itemIds, ...kitIds, ...workwear.map((line) => line.issueId)];

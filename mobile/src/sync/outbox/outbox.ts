@@ -52,6 +52,26 @@ function listSequenceKeys({ first, last }: SequenceRange): string[] {
   );
 }
 
+function openNamespaces(storage: UserStorage) {
+  return {
+    entryStorage: storage.openNamespace<OutboxEntry>('outbox', FORMAT_VERSION),
+    // A batch write is not atomic on iOS, so a marker names the entries of an unfinished `append`.
+    markerStorage: storage.openNamespace<SequenceRange>('outboxAppend', FORMAT_VERSION),
+  };
+}
+
+/** The number of stored values that keep `openOutbox` from ever succeeding. */
+export async function countDamagedEntries(storage: UserStorage): Promise<number> {
+  const namespaces = Object.values(openNamespaces(storage));
+  return (await Promise.all(namespaces.map((namespace) => namespace.listDamagedKeys()))).flat()
+    .length;
+}
+
+export async function removeDamagedEntries(storage: UserStorage): Promise<void> {
+  for (const namespace of Object.values(openNamespaces(storage)))
+    await namespace.removeMany(await namespace.listDamagedKeys());
+}
+
 /**
  * Rejects if any entry cannot be read: a partial outbox must never pass for the whole one.
  * New entries are numbered above `lastRetainedSequence`, so that a replay keeps the order of saving.
@@ -60,9 +80,7 @@ export async function openOutbox(
   storage: UserStorage,
   lastRetainedSequence: number,
 ): Promise<Outbox> {
-  const entryStorage = storage.openNamespace<OutboxEntry>('outbox', FORMAT_VERSION);
-  // A batch write is not atomic on iOS, so a marker names the entries of an unfinished `append`.
-  const markerStorage = storage.openNamespace<SequenceRange>('outboxAppend', FORMAT_VERSION);
+  const { entryStorage, markerStorage } = openNamespaces(storage);
   const runExclusive = createMutex();
 
   async function rollBackAppend(range: SequenceRange): Promise<void> {

@@ -16,6 +16,16 @@ export function leaveKit(records: CompanyRecords, item: Item): CompanyRecords {
   return patchRecords(updated, 'kits', [kit.id], { memberIds, holderWorkerId });
 }
 
+/**
+ * Opens the defects of the item's system on the item, so that leaving the system cannot return it to
+ * service. A `componentRemoved` defect says nothing of the other components.
+ */
+export function inheritSystemDefects(records: CompanyRecords, item: Item): CompanyRecords {
+  return (records.fallSystems.get(item.systemId)?.openDefects ?? [])
+    .filter(({ kind }) => kind !== 'componentRemoved')
+    .reduce((updated, defect) => openDefect(updated, 'items', [item.id], defect), records);
+}
+
 /** A system that loses a component is out of service until it passes an inspection. */
 export function leaveSystem(
   records: CompanyRecords,

@@ -10,7 +10,7 @@ import {
 import { findSystemComponents } from '@/lib/lookups';
 import { toFieldRefusal, type Refusal } from '@/lib/refusal';
 
-import { leaveSystem } from './detach';
+import { inheritSystemDefects, leaveSystem } from './detach';
 import { checkDeletable, UNINSPECTED } from './inspectable';
 import {
   checkExists,
@@ -91,9 +91,10 @@ export const fallSystemHandlers: MutationHandlers<`fallSystem.${'create' | 'upda
     'fallSystem.delete': {
       check: (records, { recordId }) => checkDeletable(records.fallSystems.get(recordId)),
       apply(records, { recordId }) {
-        const componentIds = getIds(findSystemComponents(records, recordId));
+        const components = findSystemComponents(records, recordId);
+        const updated = components.reduce(inheritSystemDefects, records);
         return removeRecords(
-          patchRecords(records, 'items', componentIds, { systemId: null }),
+          patchRecords(updated, 'items', getIds(components), { systemId: null }),
           'fallSystems',
           [recordId],
         );
@@ -112,7 +113,7 @@ export const fallSystemHandlers: MutationHandlers<`fallSystem.${'create' | 'upda
         const item = records.items.get(mutation.payload.itemId);
         if (!system || !item || item.systemId === system.id || checkNewComponent(system, item))
           return records;
-        const updated = leaveSystem(records, item, mutation, context);
+        const updated = leaveSystem(inheritSystemDefects(records, item), item, mutation, context);
         return patchRecords(updated, 'items', [item.id], {
           systemId: system.id,
           unitId: system.unitId,
@@ -127,7 +128,7 @@ export const fallSystemHandlers: MutationHandlers<`fallSystem.${'create' | 'upda
       apply(records, mutation, context) {
         const item = records.items.get(mutation.payload.itemId);
         return item?.systemId === mutation.recordId
-          ? leaveSystem(records, item, mutation, context)
+          ? leaveSystem(inheritSystemDefects(records, item), item, mutation, context)
           : records;
       },
     },

@@ -70,10 +70,7 @@ function getOpenDefectsAfter(
   ];
 }
 
-/**
- * The server orders inspections by the earlier of `doneOn` and arrival. A summary has only `doneOn`, which a wrong
- * clock can put in the future, so the stored date decides wherever it can.
- */
+/** The stored date decides wherever it can, since the due date counts from it. */
 function isLatestInspection(
   record: Target['record'],
   doneOn: string,
@@ -96,12 +93,13 @@ function applyPart(
   if (!record || record.lastInspection?.id === part.id) return records;
 
   const summary = summarizeInspectionPart(part, mutation, context);
-  const inspectedOn = getCompanyDate(records, summary.doneOn, context);
-  const isLatest = isLatestInspection(record, summary.doneOn, inspectedOn);
+  const doneOn = clampToNow(summary.doneOn, context);
+  const inspectedOn = getCompanyDate(records, doneOn, context);
+  const isLatest = isLatestInspection(record, doneOn, inspectedOn);
   const qualificationIssue = part.snapshot && findQualificationIssue(part.snapshot, summary.doneOn);
   const history = {
     inspectionCount: record.inspectionCount + 1,
-    lastInspection: isLatest ? { ...summary, qualificationIssue } : record.lastInspection,
+    lastInspection: isLatest ? { ...summary, doneOn, qualificationIssue } : record.lastInspection,
   };
   if (!('openDefects' in record)) return putRecords(records, 'kits', [{ ...record, ...history }]);
 

@@ -126,3 +126,22 @@ describe('recalls', () => {
     );
   });
 });
+
+describe('a component that leaves a system', () => {
+  const fallArrest = buildDefect({ kind: 'fallArrest' });
+  const system = buildFallSystem({
+    openDefects: [fallArrest, buildDefect({ kind: 'componentRemoved' })],
+  });
+  const otherSystem = buildFallSystem();
+  const item = buildItem({ systemId: system.id });
+
+  it.each([
+    buildMutation('fallSystem.removeComponent', system.id, { itemId: item.id }),
+    buildMutation('fallSystem.addComponent', otherSystem.id, { itemId: item.id }),
+    buildMutation('fallSystem.delete', system.id, {}),
+  ])("keeps the system's fall arrest after $type", (mutation) => {
+    const records = buildCompanyRecords({ fallSystems: [system, otherSystem], items: [item] });
+
+    expect(applyAccepted(records, mutation).items.get(item.id).openDefects).toEqual([fallArrest]);
+  });
+});

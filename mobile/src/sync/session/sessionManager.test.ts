@@ -127,6 +127,32 @@ describe('starting the app', () => {
     expect(restartedPhone.getEntries()).toHaveLength(1);
   });
 
+  it('keeps the intact entries when the user discards a damaged one', async () => {
+    const { phone, keyValueStore } = await setUp();
+    await phone.enqueue(buildInspectionCreate(item.id));
+    const [intact] = await phone.enqueue(buildInspectionCreate(item.id));
+    keyValueStore.entries.set(`user/${TEST_USER_ID}/outbox/1`, '{"version":1,"val');
+    await phone.restart();
+    expect(phone.getSession()).toEqual({ status: 'storageError', damagedEntryCount: 1 });
+
+    await phone.getActions().discardDamagedEntries();
+
+    expect(phone.getEntries().map(({ mutation }) => mutation.id)).toEqual([intact.id]);
+  });
+
+  it('uploads a file whose upload entry is damaged', async () => {
+    const { phone, server, keyValueStore } = await setUp();
+    const { fileRef } = await phone.getEngine().files.importFile({ base64: SAMPLE_PNG_BASE64 });
+    await phone.enqueue(buildInspectionCreate(item.id, { signatureRef: fileRef }));
+    keyValueStore.entries.set(`user/${TEST_USER_ID}/uploads/${fileRef}`, '{"version":1,"val');
+
+    await phone.restart();
+    await phone.getEngine().cleanUp();
+    await phone.sync();
+
+    expect(server.getFile(fileRef)).toBeDefined();
+  });
+
   it('leaves an outbox of a later release untouched', async () => {
     const { phone, keyValueStore } = await setUp();
     const key = `user/${TEST_USER_ID}/outbox/1`;
@@ -134,7 +160,7 @@ describe('starting the app', () => {
 
     await phone.restart();
 
-    expect(phone.getSession().status).toBe('storageError');
+    expect(phone.getSession()).toEqual({ status: 'storageError', damagedEntryCount: 0 });
     expect(keyValueStore.entries.has(key)).toBe(true);
   });
 });

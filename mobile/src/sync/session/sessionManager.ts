@@ -9,6 +9,8 @@ import type {
 import { createMutex } from '@/lib/mutex';
 import { createSessionStore, type SessionStore } from '@/store/session.store';
 
+import { countDamagedEntries, removeDamagedEntries } from '../outbox/outbox';
+import { createUserStorage } from '../storage/userStorage';
 import { createTokenStorage, type StoredToken } from './tokenStorage';
 import { openUserSession, type SessionDevices, type UserSession } from './userSession';
 
@@ -16,6 +18,8 @@ import { openUserSession, type SessionDevices, type UserSession } from './userSe
 export interface SessionActions {
   /** Reads the stored session; call it again to leave `storageError`. */
   restoreSession(): Promise<void>;
+  /** Leaves `storageError` by giving up the outbox entries that cannot be read. The others stay. */
+  discardDamagedEntries(): Promise<void>;
   requestCode(email: string, language?: Language): Promise<void>;
   verifyCode(email: string, code: string): Promise<void>;
   updateProfile(changes: UpdateProfileRequest): Promise<void>;
@@ -117,18 +121,37 @@ export function createSessionManager({
     });
   }
 
+  async function openStoredUserStorage() {
+    const storedToken = await tokenStorage.readToken();
+    return storedToken && createUserStorage(devices.keyValueStore, storedToken.userId);
+  }
+
+  /** Returns 0 if the storage cannot be read at all, which a retry may mend. */
+  function countStoredDamage(): Promise<number> {
+    return openStoredUserStorage()
+      .then((storage) => (storage ? countDamagedEntries(storage) : 0))
+      .catch(() => 0);
+  }
+
+  function restoreSession({ shouldDiscardDamage }: { shouldDiscardDamage: boolean }) {
+    return runExclusive(async () => {
+      if (userSession) return;
+      store.setState({ status: 'loading' }, true);
+      try {
+        const storage = shouldDiscardDamage && (await openStoredUserStorage());
+        if (storage) await removeDamagedEntries(storage);
+        await openSession(await tokenStorage.readToken());
+      } catch (error) {
+        crashReporter.recordError(error);
+        const damagedEntryCount = await countStoredDamage();
+        store.setState({ status: 'storageError', damagedEntryCount }, true);
+      }
+    });
+  }
+
   const actions: SessionActions = {
-    restoreSession: () =>
-      runExclusive(async () => {
-        if (userSession) return;
-        store.setState({ status: 'loading' }, true);
-        try {
-          await openSession(await tokenStorage.readToken());
-        } catch (error) {
-          crashReporter.recordError(error);
-          store.setState({ status: 'storageError' }, true);
-        }
-      }),
+    restoreSession: () => restoreSession({ shouldDiscardDamage: false }),
+    discardDamagedEntries: () => restoreSession({ shouldDiscardDamage: true }),
 
     requestCode: (email, language) => createApiWithToken(null).requestCode({ email, language }),
 
@@ -143,7 +166,12 @@ export function createSessionManager({
       const { token, user } = verification.session;
       const me = await createApiWithToken(token).getMe();
       await runExclusive(async () => {
-        if (!userSession) await openSession({ userId: user.id, token }, me);
+        if (userSession) return;
+        await openSession({ userId: user.id, token }, me).catch(async (error: unknown) => {
+          const damagedEntryCount = await countStoredDamage();
+          if (damagedEntryCount === 0) throw error;
+          store.setState({ status: 'storageError', damagedEntryCount }, true);
+        });
       });
       verification = undefined;
     },

@@ -23,6 +23,8 @@ export interface StorageNamespace<Value> {
   readAll(): Promise<Value[]>;
   /** Like `readAll`, but passes over a value that does not parse, which stays on disk. */
   readAllIntact(onDamaged: (error: StorageError) => void): Promise<Value[]>;
+  /** The keys whose value no release can read. A value of another format version is not among them. */
+  listDamagedKeys(): Promise<string[]>;
   write(key: string, value: Value): Promise<void>;
   /** Not atomic: after a rejection, any subset of `entries` may be stored. */
   writeMany(entries: readonly (readonly [string, Value])[]): Promise<void>;
@@ -41,6 +43,14 @@ export interface UserStorage {
 interface Envelope<Value> {
   version: number;
   value: Value;
+}
+
+function isEnvelope(text: string | null | undefined): boolean {
+  try {
+    return typeof JSON.parse(text ?? '').version === 'number';
+  } catch {
+    return false;
+  }
 }
 
 export function createUserStorage(keyValueStore: KeyValueStore, userId: string): UserStorage {
@@ -139,6 +149,11 @@ export function createUserStorage(keyValueStore: KeyValueStore, userId: string):
             return [];
           }
         });
+      },
+      async listDamagedKeys() {
+        const keys = await listKeys();
+        const texts = await readTexts(keys);
+        return keys.filter((_key, index) => !isEnvelope(texts[index]));
       },
       write: (key, value) => writeMany([[key, value]]),
       writeMany,

@@ -1,11 +1,12 @@
 import type { FallSystem, Item, Kit, Mutation } from '@/api/types';
-import type { CompanyRecords } from '@/lib/companyRecords';
+import { putRecords, type CompanyRecords } from '@/lib/companyRecords';
+import { findDuplicateItem } from '@/lib/lookups';
 import type { IdentifiedRecord, RecordTable } from '@/lib/records';
 
 import { applyMutation, type MutationContext } from '../reducers';
 
 /** Later pending work may refer to these records, so they stay visible until the user decides. */
-const VISIBLE_CREATE_PATTERN = /^(unit|worker|item|fallSystem|kit)\.create$/;
+const VISIBLE_CREATE_PATTERN = /^(unit|worker|fallSystem|kit)\.create$/;
 
 function mergeWorseFacts<Equipment extends Item | FallSystem>(
   current: Equipment,
@@ -54,6 +55,15 @@ function mergeChangedRecords<Value extends IdentifiedRecord>(
   return current.setMany(mergedRecords);
 }
 
+/** An item that was registered twice is one object, so the refused copy shows what is known of the other. */
+function mergeDuplicateFacts(records: CompanyRecords, itemId: string): CompanyRecords {
+  const item = records.items.get(itemId);
+  const duplicate = item && findDuplicateItem(records, item, itemId);
+  return duplicate
+    ? putRecords(records, 'items', [mergeWorseItem(item, { ...duplicate, systemId: null })])
+    : records;
+}
+
 /** Of a mutation that the server refused, applies only what makes a status worse. */
 export function applyFailedMutation(
   records: CompanyRecords,
@@ -61,6 +71,7 @@ export function applyFailedMutation(
   context: MutationContext,
 ): CompanyRecords {
   const attempted = applyMutation(records, mutation, context);
+  if (mutation.type === 'item.create') return mergeDuplicateFacts(attempted, mutation.recordId);
   if (VISIBLE_CREATE_PATTERN.test(mutation.type)) return attempted;
   return {
     ...records,

@@ -71,13 +71,16 @@ function listDefectEvents(
   { target, previous, current }: RecordChange<Item | FallSystem>,
 ): EventDraft[] {
   const previousIds = new Set(previous?.openDefects.map(({ id }) => id));
+  const isInspection = mutation.type === 'inspection.create';
   const isQuarantine =
     mutation.type === 'item.quarantine' ||
     mutation.type === 'kit.quarantine' ||
     mutation.type === 'fallSystem.quarantine';
   const photoRef = isQuarantine ? (mutation.payload.photoRef ?? null) : null;
   return (current?.openDefects ?? [])
-    .filter(({ id, kind }) => !previousIds.has(id) && kind !== 'failedInspection')
+    .filter(
+      ({ id, kind }) => !previousIds.has(id) && !(isInspection && kind === 'failedInspection'),
+    )
     .map(({ kind, note, at }) => ({
       ...target,
       kind: 'quarantined',
