@@ -96,7 +96,10 @@ function applyPart(
   const doneOn = clampToNow(summary.doneOn, context);
   const inspectedOn = getCompanyDate(records, doneOn, context);
   const isLatest = isLatestInspection(record, doneOn, inspectedOn);
-  const qualificationIssue = part.snapshot && findQualificationIssue(part.snapshot, summary.doneOn);
+  // The default snapshot of a pending inspection has no qualification.
+  const qualificationIssue = part.snapshot
+    ? findQualificationIssue(part.snapshot, summary.doneOn)
+    : 'missing';
   const history = {
     inspectionCount: record.inspectionCount + 1,
     lastInspection: isLatest ? { ...summary, doneOn, qualificationIssue } : record.lastInspection,
