@@ -4,6 +4,7 @@ package mutation
 
 import (
 	"encoding/json"
+	"slices"
 	"sync"
 	"time"
 
@@ -28,9 +29,10 @@ type envelope struct {
 type Mutation struct {
 	envelope
 	// permission is empty when the envelope is not valid.
-	permission policy.Permission
-	apply      applyFunc
-	decodeErr  error
+	permission     policy.Permission
+	apply          applyFunc
+	decodeErr      error
+	skipsSavepoint bool
 }
 
 // DecodeAll decodes and validates mutations in parallel. It reads no state, so call it before taking the write lock.
@@ -62,6 +64,16 @@ func (m *Mutation) decode(encoded json.RawMessage) error {
 	return operation.GetFirstError(operation.ValidateInstant("occurredAt", m.OccurredAt), err)
 }
 
+// WithoutSavepoints returns copies that Apply runs faster, but cannot undo: after a refusal the caller must roll back
+// the transaction.
+func WithoutSavepoints(mutations []Mutation) []Mutation {
+	copies := slices.Clone(mutations)
+	for index := range copies {
+		copies[index].skipsSavepoint = true
+	}
+	return copies
+}
+
 // Apply applies a mutation that was not applied before, whole or not at all. Its errors are those of RunAtomically.
 func Apply(op *operation.Operation, mutation Mutation) error {
 	if mutation.permission == "" && mutation.decodeErr != nil {
@@ -76,10 +88,14 @@ func Apply(op *operation.Operation, mutation Mutation) error {
 	}
 	op.MutationID, op.OccurredAt = mutation.ID, op.LimitToNow(mutation.OccurredAt)
 	op.BaseVersion, op.ResultVersion = baseVersion, 0
-	return op.RunAtomically(func() error {
+	applyAndRecord := func() error {
 		if err := mutation.apply(op, mutation.RecordID); err != nil {
 			return err
 		}
 		return insertApplied(op, mutation)
-	})
+	}
+	if mutation.skipsSavepoint {
+		return applyAndRecord()
+	}
+	return op.RunAtomically(applyAndRecord)
 }

@@ -2,6 +2,8 @@
 package syncapi
 
 import (
+	"cmp"
+	"context"
 	"errors"
 	"log/slog"
 
@@ -70,11 +72,7 @@ func (h handler) handlePush(c *fiber.Ctx) error {
 	if err := validation.DecodeJSON(body, &request); err != nil {
 		return err
 	}
-	mutations := mutation.DecodeAll(request.Mutations)
-	result := pushResult{appliedMutationIDs: []string{}}
-	err = h.db.Write(c.UserContext(), func(tx *gorm.DB) error {
-		return result.pushMutations(tx, auth.GetUserID(c), request.CompanyID, h.clock.Now(), mutations)
-	})
+	result, err := h.commitPush(c.UserContext(), auth.GetUserID(c), request.CompanyID, mutation.DecodeAll(request.Mutations))
 	switch {
 	case err != nil && (result.failedMutationID == "" || isStorageError(err)):
 		return err
@@ -87,6 +85,24 @@ func (h handler) handlePush(c *fiber.Ctx) error {
 	default:
 		return c.JSON(api.PushResponse{AppliedMutationIds: result.appliedMutationIDs})
 	}
+}
+
+// commitPush first tries without savepoints, because a refusal is rare. After one, it rolls back and starts again with
+// them, so that the mutations before the refused one commit.
+func (h handler) commitPush(ctx context.Context, userID, companyID string, mutations []mutation.Mutation) (pushResult, error) {
+	result := pushResult{appliedMutationIDs: []string{}}
+	err := h.db.Write(ctx, func(tx *gorm.DB) error {
+		err := result.pushMutations(tx, userID, companyID, h.clock.Now(), mutation.WithoutSavepoints(mutations))
+		return cmp.Or(err, result.refusal)
+	})
+	if result.refusal == nil {
+		return result, err
+	}
+	result = pushResult{appliedMutationIDs: []string{}}
+	err = h.db.Write(ctx, func(tx *gorm.DB) error {
+		return result.pushMutations(tx, userID, companyID, h.clock.Now(), mutations)
+	})
+	return result, err
 }
 
 // isStorageError reports a failure of the disk or the database, for which no mutation is to blame.

@@ -208,6 +208,15 @@ func TestPushOfMoreThan200MutationsIsRefused(t *testing.T) {
 	assert.Contains(t, org.Push(mutations...).RequireError(http.StatusUnprocessableEntity, api.ErrorCodeValidationFailed), "mutations")
 }
 
+func TestPushIsLimitedToEightMegabytes(t *testing.T) {
+	org := apitest.StartOrganization(t)
+	body := `{"companyId":"` + org.CompanyID + `","mutations":[]}`
+	body += strings.Repeat(" ", 8<<20-len(body))
+
+	org.Post("/sync/push", body).RequireStatus(http.StatusOK)
+	org.Post("/sync/push", body+" ").RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge)
+}
+
 func TestRecordIDCannotBeReusedInAnotherCollection(t *testing.T) {
 	t.Parallel()
 	org := apitest.StartOrganization(t)
