@@ -1,6 +1,7 @@
 import { expect, t, test } from '../harness';
 import { matchNameStart, openFromMore } from '../steps/account';
 import { matchPart, openItem } from '../steps/items';
+import { openDeadlines } from '../steps/kits';
 import {
   addToHandover,
   fillIssue,
@@ -97,6 +98,20 @@ test('tagged garment', async ({ demo, openDevice }) => {
   await openItem(device, demo.items.garment);
   await expect(device.getText(t('workwear:care.title'))).toBeVisible();
   await device.captureScreen('workwear/garment-care');
+});
+
+test('garment past its wash limit', async ({ demo, openDevice }) => {
+  const { id, version } = await demo.company.getRecord('items', demo.items.garment.id);
+  demo.company.enqueueMutation('item.update', id, { washLimit: 3 }, version);
+  await demo.company.flush();
+  const device = await openDevice(demo.company);
+  await openItem(device, demo.items.garment);
+  await expect(device.getText(t('items:warning.washLimitExceeded'))).toBeVisible();
+  await device.captureScreen('workwear/garment-past-wash-limit');
+
+  await device.press(t('common:actions.back'));
+  await openDeadlines(device);
+  await device.captureScreen('workwear/garment-past-wash-limit-deadlines');
 });
 
 test('handover', async ({ demo, openDevice }) => {
