@@ -4,7 +4,7 @@ import { findExecutable, runCommand, startProcess, type RunningProcess } from '.
 import { LOOPBACK_HOST } from './network';
 import { SERVER_DIRECTORY } from './paths';
 
-const SERVER_BINARY = path.join(SERVER_DIRECTORY, 'bin', 'holdfast');
+export const SERVER_BINARY = path.join(SERVER_DIRECTORY, 'bin', 'holdfast');
 
 export interface ApiServerOptions {
   host: string;

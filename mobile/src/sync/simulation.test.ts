@@ -10,7 +10,7 @@ beforeAll(async () => {
 
 afterAll(() => server?.stop());
 
-it.each([1, 2, 3])(
+it.each([1, 2, 3, 4])(
   'keeps saved work and shows every defect under the faults of seed %i',
   async (seed) => {
     const { appliedMutations } = await runSimulation(server, seed);

@@ -5,12 +5,11 @@ import path from 'node:path';
 
 import { createHttpApiFactory, type ApiFactory } from '@/api/holdfastApi';
 
-import { buildServer, startApiServer } from '../../../dev/services/apiServer';
+import { buildServer, SERVER_BINARY, startApiServer } from '../../../dev/services/apiServer';
 import { generateJwtSecret } from '../../../dev/services/backend';
 import { runCommand } from '../../../dev/services/childProcess';
 import { Inbox } from '../../../dev/services/inbox';
 import { findFreePort, LOOPBACK_HOST } from '../../../dev/services/network';
-import { SERVER_DIRECTORY } from '../../../dev/services/paths';
 import { startSmtpSink } from '../../../dev/services/smtpSink';
 import type { ContractServer } from '../contract/contractServers';
 
@@ -59,7 +58,7 @@ export async function startControlledServer(): Promise<ControlledServer> {
   let server = await startServer();
 
   const runServerCommand = (...args: string[]) =>
-    runCommand(path.join(SERVER_DIRECTORY, 'bin', 'holdfast'), args, {
+    runCommand(SERVER_BINARY, args, {
       cwd: rootDirectory,
       env: { HOLDFAST_DATA_DIR: dataDirectory },
       onOutput: () => undefined,

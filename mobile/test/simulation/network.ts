@@ -6,6 +6,7 @@ import type { ApiFactory, HoldfastApi } from '@/api/holdfastApi';
 export const NETWORK_FAULTS = [
   'lostRequest',
   'lateRequest',
+  'duplicateRequest',
   'lostResponse',
   'lateResponse',
   'unavailable',
@@ -15,6 +16,8 @@ export const NETWORK_FAULTS = [
 export type NetworkFault = (typeof NETWORK_FAULTS)[number];
 
 export interface PendingRequest {
+  /** Reaches the real server on every call. */
+  send(): Promise<unknown>;
   /** Reaches the real server on the first call only. */
   getResponse(): Promise<unknown>;
   resolve(body: unknown): void;
@@ -43,7 +46,7 @@ export function createNetwork(createHttpApi: ApiFactory) {
   function holdRequest(send: () => Promise<unknown>): Promise<unknown> {
     let response: Promise<unknown> | undefined;
     return new Promise((resolve, reject) => {
-      pendingRequests.push({ getResponse: () => (response ??= send()), resolve, reject });
+      pendingRequests.push({ send, getResponse: () => (response ??= send()), resolve, reject });
     });
   }
 
@@ -65,6 +68,10 @@ export function createNetwork(createHttpApi: ApiFactory) {
   }
 
   async function applyFault(request: PendingRequest, fault: NetworkFault): Promise<void> {
+    if (fault === 'duplicateRequest') {
+      await request.send().catch(() => undefined);
+      return request.getResponse().then(request.resolve, request.reject);
+    }
     const isServed = fault === 'lostResponse' || fault === 'lateResponse' || fault === 'badGateway';
     if (isServed) await request.getResponse().catch(() => undefined);
     if (fault === 'lateRequest' || fault === 'lateResponse') pendingRequests.push(request);
