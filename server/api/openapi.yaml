@@ -922,7 +922,7 @@ components:
         snapshot: { $ref: '#/components/schemas/HandoverSnapshot' }
     Recall:
       type: object
-      required: [id, companyId, createdAt, manufacturer, model, serialFrom, serialTo, manufacturedFrom, manufacturedTo, note]
+      required: [id, companyId, createdAt, manufacturer, model, serialFrom, serialTo, manufacturedFrom, manufacturedTo, note, excludedItemIds]
       properties:
         id: { type: string, format: uuid }
         companyId: { type: string, format: uuid }
@@ -934,6 +934,7 @@ components:
         manufacturedFrom: { type: string, format: date, nullable: true }
         manufacturedTo: { type: string, format: date, nullable: true }
         note: { type: string, maxLength: 2000, nullable: true }
+        excludedItemIds: { type: array, items: { type: string, format: uuid }, description: Items that a manual check found not affected. It closes no defect. }
     InspectionBatch:
       type: object
       required: [id, companyId, unitId, inspectorUserId, inspectorName, doneOn, signatureRef, certificateRef, fitCount, unfitCount]
@@ -1616,6 +1617,7 @@ components:
         - { $ref: '#/components/schemas/WorkwearIssueDismissMutation' }
         - { $ref: '#/components/schemas/HandoverCreateMutation' }
         - { $ref: '#/components/schemas/RecallCreateMutation' }
+        - { $ref: '#/components/schemas/RecallExcludeItemMutation' }
         - { $ref: '#/components/schemas/RecallDeleteMutation' }
       discriminator:
         propertyName: type
@@ -1668,6 +1670,7 @@ components:
           workwearIssue.dismiss: '#/components/schemas/WorkwearIssueDismissMutation'
           handover.create: '#/components/schemas/HandoverCreateMutation'
           recall.create: '#/components/schemas/RecallCreateMutation'
+          recall.excludeItem: '#/components/schemas/RecallExcludeItemMutation'
           recall.delete: '#/components/schemas/RecallDeleteMutation'
     CompanyUpdateMutation:
       x-go-type: json.RawMessage
@@ -1909,6 +1912,11 @@ components:
       allOf:
         - { $ref: '#/components/schemas/MutationEnvelope' }
         - { type: object, required: [type, payload], properties: { type: { type: string, enum: [recall.create] }, payload: { $ref: '#/components/schemas/RecallCreatePayload' } } }
+    RecallExcludeItemMutation:
+      x-go-type: json.RawMessage
+      allOf:
+        - { $ref: '#/components/schemas/MutationEnvelope' }
+        - { type: object, required: [type, payload], properties: { type: { type: string, enum: [recall.excludeItem] }, payload: { $ref: '#/components/schemas/MemberPayload' } } }
     RecallDeleteMutation:
       x-go-type: json.RawMessage
       allOf:

@@ -228,6 +228,7 @@ export function buildRecall(overrides: Partial<Recall> = {}): Recall {
     manufacturedFrom: null,
     manufacturedTo: null,
     note: null,
+    excludedItemIds: [],
     ...overrides,
   };
 }

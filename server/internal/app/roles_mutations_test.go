@@ -121,6 +121,9 @@ var mutationCasesByType = map[string]mutationCase{
 	}},
 
 	"recall.create": {adminsAndInspectors, func(*roleFixture) (string, object) { return uuid.NewString(), buildRecall() }},
+	"recall.excludeItem": {branchReaders, func(f *roleFixture) (string, object) {
+		return f.Create("recall.create", buildRecall()), object{"itemId": f.CreateItem(nil)}
+	}},
 	"recall.delete": {admins, func(f *roleFixture) (string, object) { return f.Create("recall.create", buildRecall()), emptyObject }},
 
 	"checklist.create": {admins, func(*roleFixture) (string, object) { return uuid.NewString(), buildChecklist() }},

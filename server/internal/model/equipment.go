@@ -129,8 +129,9 @@ func (k *Kit) GetIdentity() Identity {
 type Recall struct {
 	Record
 	api.RecallCreatePayload
-	ModelKey  string
-	CreatedAt string
+	ModelKey        string
+	CreatedAt       string
+	ExcludedItemIDs []string `gorm:"column:excluded_item_ids;serializer:json"`
 }
 
 // GetIdentity implements Entity.

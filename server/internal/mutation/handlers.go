@@ -74,8 +74,9 @@ var handlersByType = map[string]handler{
 	"inspection.void":        {policy.EditEquipment, withPayload(inspections.VoidInspection)},
 	"inspectionBatch.create": {policy.EditEquipment, withPayload(inspections.CreateBatch)},
 
-	"recall.create": {policy.CreateRecall, withPayload(recalls.CreateRecall)},
-	"recall.delete": {policy.DeleteRecall, withEmptyPayload(recalls.DeleteRecall)},
+	"recall.create":      {policy.CreateRecall, withPayload(recalls.CreateRecall)},
+	"recall.excludeItem": {policy.EditEquipment, withPayload(recalls.ExcludeItem)},
+	"recall.delete":      {policy.DeleteRecall, withEmptyPayload(recalls.DeleteRecall)},
 
 	"checklist.create": {policy.EditChecklists, withPayload(checklists.CreateChecklist)},
 	"checklist.update": {policy.EditChecklists, withPatch[api.ChecklistUpdatePayload](checklists.UpdateChecklist)},

@@ -3,6 +3,7 @@ package recalls
 
 import (
 	"cmp"
+	"slices"
 
 	"holdfast/server/api"
 	"holdfast/server/internal/equipment"
@@ -43,6 +44,24 @@ func CreateRecall(op *operation.Operation, id string, payload api.RecallCreatePa
 		}
 	}
 	return nil
+}
+
+// ExcludeItem records that a manual check found an item not affected. It closes no defect.
+func ExcludeItem(op *operation.Operation, id string, payload api.MemberPayload) error {
+	recall, err := operation.Load[model.Recall](op, id)
+	if err != nil {
+		return err
+	}
+	item, err := operation.Load[model.Item](op, payload.ItemID)
+	if err != nil || slices.Contains(recall.ExcludedItemIDs, item.ID) {
+		return err
+	}
+	recall.ExcludedItemIDs = append(recall.ExcludedItemIDs, item.ID)
+	if err := op.Save(recall); err != nil {
+		return err
+	}
+	label := recall.GetIdentity().Label
+	return op.SaveEdit(item, api.EventChange{Field: "excludedFromRecall", NewValue: &label})
 }
 
 // DeleteRecall stops a recall from flagging new items. The defects that it opened stay open.

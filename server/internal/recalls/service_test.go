@@ -113,3 +113,25 @@ func TestInvalidSerialRangeIsRefused(t *testing.T) {
 		org.RequireFieldError(org.NewCreation("recall.create", apitest.Merge(serialRecall, apitest.Object{"serialTo": serialTo})), "serialTo", expectedRule)
 	}
 }
+
+func TestExcludedItemIsListedOnce(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(apitest.Object{"serial": "100"})
+	recallID := org.Create("recall.create", serialRecall)
+
+	org.Apply("recall.excludeItem", recallID, apitest.Object{"itemId": itemID})
+	org.Apply("recall.excludeItem", recallID, apitest.Object{"itemId": itemID})
+
+	assert.Equal(t, []string{itemID}, org.PullPage().Records.Recalls[0].ExcludedItemIds)
+}
+
+func TestExcludingAnAffectedItemKeepsItsDefect(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(apitest.Object{"serial": "K-0100"})
+
+	org.Apply("recall.excludeItem", org.Create("recall.create", serialRecall), apitest.Object{"itemId": itemID})
+
+	assert.Len(t, org.GetItem(itemID).OpenDefects, 1)
+}

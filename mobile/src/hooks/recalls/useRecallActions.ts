@@ -23,6 +23,17 @@ export function useRecallActions(recall: Recall) {
     showToast(t('quarantine.saved'));
   }
 
+  async function excludeItem({ id, serial }: Item) {
+    const isConfirmed = await confirm({
+      title: t('recall.check.excludeTitle', { serial }),
+      message: t('recall.check.excludeMessage'),
+      confirmLabel: t('recall.check.exclude'),
+    });
+    if (!isConfirmed) return;
+    await enqueue({ type: 'recall.excludeItem', recordId: recall.id, payload: { itemId: id } });
+    showToast(t('recall.check.excluded'));
+  }
+
   function openManualCheck(item: Item) {
     showMenu({
       label: t('recall.sections.unchecked'),
@@ -33,6 +44,11 @@ export function useRecallActions(recall: Recall) {
           icon: 'ban-outline',
           isDestructive: true,
           onPress: () => runAction(() => quarantineItem(item)),
+        },
+        {
+          title: t('recall.check.exclude'),
+          icon: 'checkmark-circle-outline',
+          onPress: () => runAction(() => excludeItem(item)),
         },
         {
           title: t('recall.check.openItem'),

@@ -102,6 +102,9 @@ export function describeEvent(
   formats: Formats,
   event: HistoryEvent,
 ): EventText {
+  const [firstChange] = event.changes;
+  if (firstChange?.field === 'excludedFromRecall')
+    return { title: t('excludedFromRecall', { name: firstChange.newValue }), changeLines: [] };
   const linkTitle = getLinkTitle(t, event.changes);
   if (linkTitle) return { title: linkTitle, changeLines: [] };
   return {

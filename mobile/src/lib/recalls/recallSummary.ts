@@ -9,7 +9,7 @@ import { sortByText } from '@/lib/text';
 
 /** The items of a stored recall, as they are now. Retired items are left out. */
 export interface RecallItems {
-  /** Their serials cannot be compared with the range, and nobody has quarantined them for a recall. */
+  /** Their serials cannot be compared with the range, and nobody has quarantined or excluded them. */
   unchecked: Item[];
   quarantined: Item[];
   /** Inside the ranges, and returned to service by an inspection. */
@@ -29,10 +29,12 @@ export function sortRecalledItems(items: readonly Item[]): Item[] {
   ];
 }
 
-export function groupRecallItems(records: CompanyRecords, recall: RecallCriteria): RecallItems {
+export function groupRecallItems(records: CompanyRecords, recall: Recall): RecallItems {
   const { affected, incomparable } = findRecalledItems(records, recall);
   return {
-    unchecked: incomparable.filter((item) => !hasRecallDefect(item)),
+    unchecked: incomparable.filter(
+      (item) => !hasRecallDefect(item) && !recall.excludedItemIds.includes(item.id),
+    ),
     quarantined: [...affected, ...incomparable].filter(hasRecallDefect),
     cleared: affected.filter((item) => !hasRecallDefect(item)),
   };
@@ -45,7 +47,10 @@ export function countHolders(items: readonly Item[]): number {
 /** The recalls of the item's model whose serial range has to be compared with its label by hand. */
 export function listUncheckedRecalls(recalls: readonly Recall[], item: Item): Recall[] {
   if (item.retiredOn || hasRecallDefect(item)) return [];
-  return recalls.filter((recall) => matchRecall(recall, item) === 'incomparable');
+  return recalls.filter(
+    (recall) =>
+      matchRecall(recall, item) === 'incomparable' && !recall.excludedItemIds.includes(item.id),
+  );
 }
 
 export function describeRecallRanges(

@@ -129,6 +129,20 @@ test('the detail of an item with an incomparable serial warns of the recall', as
   expect(await screen.findByText('This item may be recalled')).toBeVisible();
 });
 
+test('a manual check that finds the item not affected ends its warning and enters its history', async () => {
+  await openRecall([incomparableItem]);
+
+  await pressButton(/23B0042/);
+  await pressButton('It is not affected');
+  await screen.findByText('Is 23B0042 outside the recall?');
+  await pressButton('It is not affected');
+  await screen.findByText('Check recorded');
+  await navigateTo('ItemDetail', { itemId: incomparableItem.id });
+
+  expect(await screen.findByText(/^Not affected by the recall of/)).toBeVisible();
+  expect(screen.queryByText('This item may be recalled')).toBeNull();
+});
+
 test('deleting a recall leaves its items in quarantine', async () => {
   const openDefects = [buildDefect({ id: recall.id, kind: 'recall' })];
   const { server } = await openRecall([buildItem({ serial: 'H-150', openDefects })]);

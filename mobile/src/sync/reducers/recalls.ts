@@ -1,14 +1,16 @@
 import type { Recall } from '@/api/types';
-import { removeRecords } from '@/lib/companyRecords';
+import { putRecords, removeRecords } from '@/lib/companyRecords';
 import { checkRecallFields, findRecalledItems } from '@/lib/recall';
 import { toFieldRefusal } from '@/lib/refusal';
 
 import { openDefect } from './defects';
-import { checkUnusedId, getIds, insertRecord } from './recordWrites';
+import { checkExists, checkUnusedId, getIds, insertRecord } from './recordWrites';
 import { clampToNow } from './time';
 import type { MutationHandlers } from './types';
 
-export const recallHandlers: MutationHandlers<'recall.create' | 'recall.delete'> = {
+export const recallHandlers: MutationHandlers<
+  'recall.create' | 'recall.excludeItem' | 'recall.delete'
+> = {
   'recall.create': {
     check: (records, { recordId, payload }) =>
       toFieldRefusal(checkRecallFields(payload)) ?? checkUnusedId(records, 'recalls', recordId),
@@ -24,6 +26,7 @@ export const recallHandlers: MutationHandlers<'recall.create' | 'recall.delete'>
         manufacturedFrom: payload.manufacturedFrom ?? null,
         manufacturedTo: payload.manufacturedTo ?? null,
         note: payload.note ?? null,
+        excludedItemIds: [],
       };
       const affectedIds = getIds(findRecalledItems(records, recall).affected);
       return openDefect(insertRecord(records, 'recalls', recall), 'items', affectedIds, {
@@ -32,6 +35,18 @@ export const recallHandlers: MutationHandlers<'recall.create' | 'recall.delete'>
         at: recall.createdAt,
         note: recall.note,
       });
+    },
+  },
+
+  'recall.excludeItem': {
+    check: (records, { recordId, payload }) =>
+      checkExists(records, 'recalls', recordId) ?? checkExists(records, 'items', payload.itemId),
+    apply(records, { recordId, payload: { itemId } }) {
+      const recall = records.recalls.get(recordId);
+      if (!recall || recall.excludedItemIds.includes(itemId)) return records;
+      return putRecords(records, 'recalls', [
+        { ...recall, excludedItemIds: [...recall.excludedItemIds, itemId] },
+      ]);
     },
   },
 

@@ -87,6 +87,7 @@ export function remapItemId(mutation: Mutation, fromId: string, toId: string): M
     case 'kit.removeMember':
     case 'fallSystem.addComponent':
     case 'fallSystem.removeComponent':
+    case 'recall.excludeItem':
       return { ...mutation, payload: { itemId: toId } };
     case 'kit.quarantine': {
       const memberIds = toUniqueIds(mutation.payload.memberIds?.map(remapId) ?? []);

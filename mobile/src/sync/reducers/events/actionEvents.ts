@@ -11,6 +11,7 @@ import type { MutationContext } from '../types';
 import {
   describeWorker,
   findEventTarget,
+  findLabel,
   listRecordChanges,
   type EventDraft,
   type EventTarget,
@@ -92,6 +93,14 @@ export function listActionEvents(
     case 'kit.quarantine': {
       const { reason, note = null, photoRef = null } = mutation.payload;
       return describeRecord('kits', { kind: 'quarantined', reason, detail: note, photoRef });
+    }
+    case 'recall.excludeItem': {
+      const item = findEventTarget(transition, 'items', mutation.payload.itemId);
+      const newValue = findLabel(transition, 'recalls', mutation.recordId);
+      const changes = [{ field: 'excludedFromRecall', oldValue: null, newValue }];
+      return item && transition.before !== transition.after
+        ? [{ ...item, kind: 'edited', changes }]
+        : [];
     }
     case 'workwearStock.create': {
       const { quantity } = mutation.payload;
