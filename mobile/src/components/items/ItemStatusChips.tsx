@@ -2,20 +2,22 @@ import { useTranslation } from 'react-i18next';
 
 import { useStatusChip } from '@/components/status/useStatusChip';
 import { FilterChips } from '@/components/ui';
-import { STATUS_ORDER, type ItemsByStatus } from '@/lib/items/itemList';
+import { listUnfilteredStatuses, STATUS_ORDER, type ItemsByStatus } from '@/lib/items/itemList';
 import type { Status } from '@/lib/status';
 
 interface ItemStatusChipsProps {
   /** Undefined while the counts are not known. */
   groups: ItemsByStatus | undefined;
+  query: string;
   value: Status | undefined;
   onChange: (status: Status | undefined) => void;
 }
 
-export function ItemStatusChips({ groups, value, onChange }: ItemStatusChipsProps) {
+export function ItemStatusChips({ groups, query, value, onChange }: ItemStatusChipsProps) {
   const { t } = useTranslation(['items', 'common']);
   const getStatusChip = useStatusChip();
-  const totalCount = groups && STATUS_ORDER.reduce((sum, status) => sum + groups[status].length, 0);
+  const totalCount =
+    groups && listUnfilteredStatuses(query).reduce((sum, status) => sum + groups[status].length, 0);
   return (
     <FilterChips<Status | null>
       accessibilityLabel={t('filters.status')}

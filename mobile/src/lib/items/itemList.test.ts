@@ -29,15 +29,12 @@ const items = [
   buildItem({ serial: 'damaged', openDefects: [buildDefect()] }),
 ];
 
-test('the list is ordered worst first, with retired items last', () => {
-  expect(listSerials({ items })).toEqual([
-    'damaged',
-    'overdue',
-    'due',
-    'due-in-60',
-    'in-service',
-    'retired',
-  ]);
+test('the list is ordered worst first, without retired items', () => {
+  expect(listSerials({ items })).toEqual(['damaged', 'overdue', 'due', 'due-in-60', 'in-service']);
+});
+
+test('a search finds a retired item', () => {
+  expect(listSerials({ items }, { query: 'retired' })).toEqual(['retired']);
 });
 
 test('the due window includes overdue items and its last day', () => {

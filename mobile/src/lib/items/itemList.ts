@@ -82,7 +82,12 @@ export function groupItemsByStatus(
   return groups;
 }
 
-/** The items with `status`, or all of them worst first. An item whose serial is exactly `query` leads. */
+/** The statuses under "All". Like Home's total it leaves out retired items, but a search finds them. */
+export function listUnfilteredStatuses(query: string): readonly Status[] {
+  return isBlank(query) ? STATUS_ORDER.filter((status) => status !== 'retired') : STATUS_ORDER;
+}
+
+/** The items with `status`, or those under "All" worst first. An item whose serial is exactly `query` leads. */
 export function listVisibleItems(
   records: CompanyRecords,
   groups: ItemsByStatus,
@@ -91,7 +96,7 @@ export function listVisibleItems(
 ): Item[] {
   const items = status
     ? groups[status]
-    : ([] as Item[]).concat(...STATUS_ORDER.map((key) => groups[key]));
+    : ([] as Item[]).concat(...listUnfilteredStatuses(query).map((key) => groups[key]));
   const exactMatches = isBlank(query) ? [] : findItemsBySerial(records, query);
   if (exactMatches.length === 0) return items;
   return [

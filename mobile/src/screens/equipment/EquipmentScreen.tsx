@@ -75,6 +75,7 @@ export function EquipmentScreen(screenProps: TabScreenProps<'Equipment'>) {
       {showsItems && (
         <ItemStatusChips
           groups={list.groups}
+          query={query}
           value={filters.status}
           onChange={(status) => setFilters({ ...filters, status })}
         />
