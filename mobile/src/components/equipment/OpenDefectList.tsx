@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Defect } from '@/api/types';
 import { Row, RowGroup } from '@/components/ui';
 import { useFormats } from '@/i18n/useFormats';
+import { groupDefects } from '@/lib/defectGroups';
 
 export function OpenDefectList({ defects }: { defects: readonly Defect[] }) {
   const { t } = useTranslation('catalog');
@@ -10,7 +11,7 @@ export function OpenDefectList({ defects }: { defects: readonly Defect[] }) {
   if (defects.length === 0) return null;
   return (
     <RowGroup>
-      {defects.map(({ id, kind, note, at }) => (
+      {groupDefects(defects).map(({ defect: { id, kind, note, at } }) => (
         <Row
           key={id}
           icon="ban"

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { UnsignedFaultNotice } from '@/components/inspection/UnsignedFaultNotice';
 import { Notice } from '@/components/ui';
 import { useCompanyRecords } from '@/hooks/data';
 import { useOpenTarget } from '@/hooks/equipment/useOpenTarget';
@@ -20,7 +21,7 @@ export function TargetWarnings({ target }: { target: Target }) {
   const openTarget = useOpenTarget();
   const summary = summarizeTargetStatus(records, target, statusWindow);
   const warning = getTargetWarning(t, formats, target, summary);
-  if (!warning) return null;
+  if (!warning) return <UnsignedFaultNotice recordId={target.record.id} />;
   const { title, message, cause } = warning;
   return (
     <>

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { Field, Input, Notice, RowGroup, SectionLabel, SwitchRow } from '@/components/ui';
+import { groupDefects } from '@/lib/defectGroups';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { Assessment } from '@/lib/inspection/assessment';
 import {
+  decideDefects,
+  getDefectDecision,
   MAX_NOTE_LENGTH,
   updatePoint,
   type Findings,
@@ -24,6 +27,7 @@ export function FindingsForm({ assessment, onChange }: FindingsFormProps) {
   const { t } = useTranslation('inspection');
   const navigation = useRootNavigation();
   const { target, findings, openDefects, serviceLifeEnd } = assessment;
+  const defectGroups = groupDefects(openDefects);
   const needsClearanceNote = openDefects.some(
     (defect) => requiresClearanceNote(defect) && findings.defectDecisions[defect.id] === 'resolved',
   );
@@ -59,19 +63,14 @@ export function FindingsForm({ assessment, onChange }: FindingsFormProps) {
         />
       )}
       {openDefects.length > 0 && (
-        <SectionLabel color="danger" label={t('defect.section', { count: openDefects.length })} />
+        <SectionLabel color="danger" label={t('defect.section', { count: defectGroups.length })} />
       )}
-      {openDefects.map((defect) => (
+      {defectGroups.map((group) => (
         <DefectCard
-          key={defect.id}
-          defect={defect}
-          decision={findings.defectDecisions[defect.id]}
-          onDecide={(decision) =>
-            onChange((current) => ({
-              ...current,
-              defectDecisions: { ...current.defectDecisions, [defect.id]: decision },
-            }))
-          }
+          key={group.defect.id}
+          defect={group.defect}
+          decision={getDefectDecision(findings, group)}
+          onDecide={(decision) => onChange((current) => decideDefects(current, group, decision))}
         />
       ))}
       {needsClearanceNote && noteField}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup } from '@/components/ui';
+import { groupDefects } from '@/lib/defectGroups';
 import { sortForReview, type Assessment } from '@/lib/inspection/assessment';
 import { listFailedPoints } from '@/lib/inspection/findings';
 import type { InspectionAssessment } from '@/lib/inspection/inspectionDraft';
@@ -68,7 +69,7 @@ function FindingRows({ assessment, onPress }: { assessment: Assessment; onPress:
       {unfitReason && unfitReason !== 'failedPoint' && (
         <Row {...failure} title={t(`reason.${unfitReason}`)} />
       )}
-      {openDefects.map(({ id, kind }) => {
+      {groupDefects(openDefects).map(({ defect: { id, kind } }) => {
         const isClosing = verdict === 'fit' && findings.defectDecisions[id] === 'resolved';
         return (
           <Row

@@ -26,7 +26,9 @@ export function useDiscardInspection(targetId: string) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    // Leaving with the draft still stored would quarantine what it failed.
+    const removal = removeDraft();
     navigation.goBack();
-    await removeDraft().catch((error) => showFailure(t('discard.action'), error));
+    await removal.catch((error) => showFailure(t('discard.action'), error));
   };
 }

@@ -61,8 +61,11 @@ function findSaveBlocker(
   if (findings.isAbsent || target.targetType === 'kit') return undefined;
   if (countUnansweredPoints(findings) > 0) return 'unansweredPoint';
   if (unfitReason === 'marked' && isBlank(findings.note)) return 'unfitNoteMissing';
+  const undecidedDefects = openDefects.filter(({ id }) => !findings.defectDecisions[id]);
+  // The checklist asks about unresolved falls, so an unfit report needs that decision too.
+  if (undecidedDefects.some(({ kind }) => kind === 'fallArrest')) return 'undecidedDefect';
   if (unfitReason) return undefined;
-  if (openDefects.some(({ id }) => !findings.defectDecisions[id])) return 'undecidedDefect';
+  if (undecidedDefects.length > 0) return 'undecidedDefect';
   if (openDefects.some(requiresClearanceNote) && isBlank(findings.note))
     return 'clearanceNoteMissing';
   const outcomes = findings.points.map(({ outcome }) => outcome ?? undefined);

@@ -3,12 +3,14 @@ import type { TFunction } from 'i18next';
 import type { Outcome } from '@/api/types';
 import { getChecklistPoints, getPointText } from '@/lib/checklists';
 import type { CompanyRecords } from '@/lib/companyRecords';
+import type { DefectGroup } from '@/lib/defectGroups';
 import { getTargetLabel, type Target } from '@/lib/targets';
 
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_POINT_PHOTO_COUNT = 10;
 
 const SERVICE_LIFE_POINT_KEY = 'withinServiceLife';
+const NO_FALL_POINT_KEY = 'historyClear';
 
 export interface PointFinding {
   key: string;
@@ -128,6 +130,28 @@ export function updatePoint(
     point.key === key ? { ...point, ...getChanges(point) } : point,
   );
   return { ...findings, points };
+}
+
+/** Undefined until every defect of the group has the same decision. */
+export function getDefectDecision(
+  { defectDecisions }: Findings,
+  { defect, defectIds }: DefectGroup,
+): DefectDecision | undefined {
+  const decision = defectDecisions[defect.id];
+  return defectIds.every((id) => defectDecisions[id] === decision) ? decision : undefined;
+}
+
+/** A fall that is not resolved also fails the point that says there is none. */
+export function decideDefects(
+  findings: Findings,
+  { defect, defectIds }: DefectGroup,
+  decision: DefectDecision,
+): Findings {
+  const decisions = Object.fromEntries(defectIds.map((id) => [id, decision]));
+  const decided = { ...findings, defectDecisions: { ...findings.defectDecisions, ...decisions } };
+  return defect.kind === 'fallArrest' && decision === 'present'
+    ? updatePoint(decided, NO_FALL_POINT_KEY, () => ({ outcome: 'fail' }))
+    : decided;
 }
 
 /** Decides no defect, and never states that an item past its service life is within it. */

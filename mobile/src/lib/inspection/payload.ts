@@ -95,12 +95,14 @@ export function buildInspectionPayload(
   };
 }
 
-/** Takes a failed item out of service before its inspection is signed. */
+/** Takes a failed item or system out of service before its inspection is signed. */
 export function buildQuarantineMutation(t: TFunction<'inspection'>, assessment: Assessment) {
   const payload: QuarantinePayload = {
     reason: 'damage',
     note: buildNote(t, assessment),
     photoRef: listFailedPoints(assessment.findings).flatMap(({ photos }) => photos)[0] ?? null,
   };
-  return { type: 'item.quarantine' as const, recordId: assessment.target.record.id, payload };
+  const { targetType, record } = assessment.target;
+  if (targetType === 'kit') throw new Error('targetType must be item or fallSystem, got kit');
+  return { type: `${targetType}.quarantine` as const, recordId: record.id, payload };
 }

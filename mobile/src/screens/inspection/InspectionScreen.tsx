@@ -10,6 +10,7 @@ import { TargetGate } from '@/components/inspection/TargetGate';
 import { Header, IconButton, Notice, RowGroup, Screen, SwitchRow } from '@/components/ui';
 import { useDiscardInspection } from '@/hooks/inspection/useDiscardInspection';
 import { useInspectionDraft } from '@/hooks/inspection/useInspectionDraft';
+import { useQuarantineOnLeave } from '@/hooks/inspection/useQuarantineOnLeave';
 import { useFormats } from '@/i18n/useFormats';
 import { getTargetTitle } from '@/lib/equipment/targetTitle';
 import type { Assessment } from '@/lib/inspection/assessment';
@@ -37,10 +38,11 @@ interface ChecklistsProps extends InspectionScreenProps {
 function Checklists({ route, navigation, target, onDiscard }: ChecklistsProps) {
   const { t } = useTranslation('inspection');
   const formats = useFormats();
-  const { draft, assessment, updateFindings, acceptChanges, writeErrorMessage } =
+  const { draft, address, assessment, updateFindings, acceptChanges, writeErrorMessage } =
     useInspectionDraft(target);
   const { runAction, isRunning, errorMessage } = useAction();
   const { own, members, steps, changes } = assessment;
+  useQuarantineOnLeave(address, steps);
 
   const [resumedStepId] = useState(() => steps.find(({ blocker }) => blocker)?.target.record.id);
   const stepId = route.params.stepId ?? resumedStepId;
