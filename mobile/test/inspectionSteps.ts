@@ -1,12 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { TestEnvironment } from './renderApp';
-
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  // A handler that waits for a dialog returns a pending promise, which `act` must not await.
-  await act(async () => void fireEvent.press(control));
-}
+import { pressControl } from './userActions';
 
 export function passRemaining(): Promise<void> {
   return pressControl(/^Pass the remaining/);
@@ -23,11 +18,6 @@ export async function signAndSave(): Promise<void> {
   fireEvent.press(await screen.findByTestId('signature-pad'));
   await pressControl(/^Save (\d+ )?inspections?$/);
   await screen.findByText(/^(Inspection|Batch) saved$/);
-}
-
-export async function tapTag({ devices }: TestEnvironment, tagUid: string): Promise<void> {
-  await waitFor(() => expect(devices.nfcReader.isScanning.get()).toBe(true));
-  await act(async () => devices.nfcReader.tapTag(tagUid));
 }
 
 /** Applies a colleague's changes on the server, and lets the phone pull them. */

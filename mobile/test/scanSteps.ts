@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { TestEnvironment } from './renderApp';
 
@@ -16,10 +16,4 @@ export async function tapTag(environment: TestEnvironment, tagUid: string): Prom
 export async function scanCode({ devices }: TestEnvironment, text: string): Promise<void> {
   await screen.findByTestId('barcode-preview');
   await act(async () => devices.camera.scanBarcode({ format: 'dataMatrix', text }));
-}
-
-/** Does not wait for the handler, which may be waiting for the answer to a dialog. */
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
 }

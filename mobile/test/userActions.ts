@@ -1,15 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-// `fireEventAsync` would wait for the handler, and so forever for one that asks for a confirmation.
-
-async function pressRole(role: 'button' | 'radio', name: string | RegExp): Promise<void> {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(element));
+/** Waits until the control is enabled, but not for its handler, which may be waiting for a dialog. */
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => void fireEvent.press(control));
 }
 
-export const pressButton = (name: string | RegExp) => pressRole('button', name);
+export const pressButton = (name: string | RegExp) => pressControl(name, 'button');
 
-export const selectOption = (name: string | RegExp) => pressRole('radio', name);
+export const selectOption = (name: string | RegExp) => pressControl(name, 'radio');
 
 export async function fillField(label: string, text: string): Promise<void> {
   const field = await screen.findByLabelText(label);

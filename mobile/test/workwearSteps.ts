@@ -1,7 +1,7 @@
 import type { WorkwearStock } from '@/api/types';
 
-import { pressControl } from './inspectionSteps';
 import type { TestEnvironment } from './renderApp';
+import { pressControl } from './userActions';
 
 export async function chooseGarment(garmentType: string): Promise<void> {
   await pressControl(/^Garment(,|$)/);

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildItem, buildKit } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
-import { pressControl, scanCode, tapTag } from '../../../test/scanSteps';
+import { scanCode, tapTag } from '../../../test/scanSteps';
+import { pressControl } from '../../../test/userActions';
 import { EquipmentPickerSheet } from './EquipmentPickerSheet';
 
 let mockProps;

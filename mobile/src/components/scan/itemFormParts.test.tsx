@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFallSystem, buildItem, buildItemCreatePayload } from '../../../test/builders';
 import { navigateTo, renderApp } from '../../../test/renderApp';
-import { pressControl, scanCode, tapTag } from '../../../test/scanSteps';
+import { scanCode, tapTag } from '../../../test/scanSteps';
+import { pressControl } from '../../../test/userActions';
 
 const TAG_UID = '043A98CABB2B80';
 

@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem } from '../../../test/builders';
-import { pressControl } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp } from '../../../test/renderApp';
-import { fillField } from '../../../test/userActions';
+import { fillField, pressControl } from '../../../test/userActions';
 
 async function openGarment(fields) {
   const item = buildItem({ type: 'workwear', washCount: 4, washLimit: 25, ...fields });

@@ -4,13 +4,13 @@ import { buildItem, TEST_UNIT_ID } from '../../../test/builders';
 import {
   failPoint,
   passRemaining,
-  pressControl,
   signAndSave,
   syncRemoteChanges,
-  tapTag,
   waitForInspections,
 } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, restartApp, type TestEnvironment } from '../../../test/renderApp';
+import { tapTag } from '../../../test/scanSteps';
+import { pressControl } from '../../../test/userActions';
 
 const STITCHING = 'Safety stitching is intact on both sides';
 const FIRST_TAG_UID = '04AA0001';

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem } from '../../../test/builders';
 import { navigateTo, renderApp } from '../../../test/renderApp';
-import { pressControl, tapTag } from '../../../test/scanSteps';
+import { tapTag } from '../../../test/scanSteps';
+import { pressControl } from '../../../test/userActions';
 
 const FIRST_UID = '04000000000001';
 const SECOND_UID = '04000000000002';

@@ -1,8 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { buildItem } from '../../../test/builders';
 import { navigateTo, renderApp } from '../../../test/renderApp';
-import { pressControl, scanCode } from '../../../test/scanSteps';
+import { scanCode } from '../../../test/scanSteps';
+import { pressControl } from '../../../test/userActions';
 
 const template = buildItem({ model: 'Oval', serial: 'K-0099', intervalMonths: 6 });
 
@@ -130,6 +132,17 @@ describe('BulkRegisterScreen', () => {
     await pressControl('Add 2 items');
 
     await expectNewItems(server, [{ serial: 'K-1' }, { serial: 'K-2' }]);
+  });
+
+  it("returns to the previous step on Android's back button", async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openSerialsStep();
+
+    await act(async () => addListener.mock.lastCall[1]());
+    platform.restore();
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
   });
 
   it('keeps the serials while the user changes the product', async () => {

@@ -7,9 +7,8 @@ import {
   buildWorkwearIssue,
   buildWorkwearStock,
 } from '../../../test/builders';
-import { pressControl } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp } from '../../../test/renderApp';
-import { fillField } from '../../../test/userActions';
+import { fillField, pressControl } from '../../../test/userActions';
 import { getServerQuantity, listServerIssues } from '../../../test/workwearSteps';
 
 const worker = buildWorker();

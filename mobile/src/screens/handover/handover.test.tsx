@@ -7,9 +7,10 @@ import {
   buildWorker,
   buildWorkwearStock,
 } from '../../../test/builders';
-import { pressControl, syncRemoteChanges, tapTag } from '../../../test/inspectionSteps';
+import { syncRemoteChanges } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, restartApp, setOnline } from '../../../test/renderApp';
-import { fillField } from '../../../test/userActions';
+import { tapTag } from '../../../test/scanSteps';
+import { fillField, pressControl } from '../../../test/userActions';
 import { chooseGarment, getServerQuantity } from '../../../test/workwearSteps';
 
 const worker = buildWorker();

@@ -2,13 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildInspectionMutation, buildItem, createTestId } from '../../../test/builders';
 import { SAMPLE_PNG_BASE64 } from '../../../test/fakeDevices/sampleFiles';
-import {
-  passRemaining,
-  pressControl,
-  signAndSave,
-  waitForInspections,
-} from '../../../test/inspectionSteps';
+import { passRemaining, signAndSave, waitForInspections } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, setOnline } from '../../../test/renderApp';
+import { pressControl } from '../../../test/userActions';
 
 /** Opens a colleague's inspection whose report was never uploaded. */
 async function openColleagueInspection({

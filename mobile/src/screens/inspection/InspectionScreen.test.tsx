@@ -4,12 +4,12 @@ import { buildDefect, buildItem } from '../../../test/builders';
 import {
   failPoint,
   passRemaining,
-  pressControl,
   signAndSave,
   syncRemoteChanges,
   waitForInspections,
 } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, restartApp, setOnline } from '../../../test/renderApp';
+import { pressControl } from '../../../test/userActions';
 
 const STITCHING = 'Safety stitching is intact on both sides';
 
@@ -87,6 +87,40 @@ describe('item inspection', () => {
     expect(environment.getServerItem()?.openDefects).toEqual([]);
   });
 
+  it('closes a failed inspection and its earlier quarantine with one answer', async () => {
+    const openDefects = ['damage', 'failedInspection'].map((kind) =>
+      buildDefect({ kind, note: 'Cut' }),
+    );
+    const environment = await openInspection({ openDefects });
+
+    await passRemaining();
+    await pressControl(/^Resolved:/, 'radio');
+    await signAndSave();
+
+    await waitForInspections(environment, 1);
+    expect(environment.getServerItem()?.openDefects).toEqual([]);
+  });
+
+  it('fails the point about unresolved falls when a fall is still open', async () => {
+    await openInspection({ openDefects: [buildDefect({ kind: 'fallArrest' })] });
+    await passRemaining();
+
+    await pressControl(/^Still there:/, 'radio');
+
+    expect(
+      screen.getByRole('radio', { name: 'Fail: No unresolved fall or incident' }),
+    ).toBeChecked();
+  });
+
+  it('needs a decision on an open fall for an unfit verdict too', async () => {
+    await openInspection({ openDefects: [buildDefect({ kind: 'fallArrest' })] });
+
+    await failPoint(STITCHING, 'Torn');
+    await passRemaining();
+
+    expect(screen.getByRole('button', { name: 'Review and sign' })).toBeDisabled();
+  });
+
   it('removes the signature pad when a defect arrives during the review', async () => {
     const environment = await openInspection();
     await passRemaining();
@@ -110,6 +144,37 @@ describe('item inspection', () => {
 
     expect(screen.getByRole('radio', { name: `Fail: ${STITCHING}` })).toBeChecked();
     expect(screen.getByDisplayValue('Cut at the dorsal ring')).toBeOnTheScreen();
+  });
+
+  it('quarantines the item when it is closed unsigned with a failed point', async () => {
+    const { getServerItem } = await openInspection();
+    await failPoint(STITCHING, 'Cut');
+
+    await pressControl('Close');
+
+    await waitFor(() => expect(getServerItem()?.openDefects).toMatchObject([{ note: 'Cut' }]));
+  });
+
+  it('quarantines nothing when a draft with a failed point is discarded', async () => {
+    const { item } = await openInspection();
+    await failPoint(STITCHING, 'Pressed by mistake');
+
+    await pressControl('Discard draft');
+    await pressControl('Discard');
+    await navigateTo('ItemDetail', { itemId: item.id });
+
+    expect(await screen.findByText(item.model)).toBeOnTheScreen();
+    expect(screen.queryByText('Pressed by mistake')).toBeNull();
+  });
+
+  it("warns on the item's detail of a failed point that a restart interrupted", async () => {
+    const environment = await openInspection();
+    await failPoint(STITCHING, 'Cut');
+
+    await restartApp(environment);
+    await navigateTo('ItemDetail', { itemId: environment.item.id });
+
+    expect(await screen.findByText(/^Do not use it\./)).toBeOnTheScreen();
   });
 
   it('starts empty after the draft is discarded', async () => {

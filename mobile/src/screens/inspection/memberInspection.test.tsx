@@ -6,13 +6,13 @@ import { buildFallSystem, buildItem, buildKit, TEST_TODAY } from '../../../test/
 import {
   failPoint,
   passRemaining,
-  pressControl,
   signAndSave,
   syncRemoteChanges,
-  tapTag,
   waitForInspections,
 } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
+import { tapTag } from '../../../test/scanSteps';
+import { pressControl } from '../../../test/userActions';
 
 const STITCHING = 'Safety stitching is intact on both sides';
 

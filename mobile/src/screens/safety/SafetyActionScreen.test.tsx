@@ -7,9 +7,8 @@ import {
   buildKit,
   buildWorker,
 } from '../../../test/builders';
-import { pressControl } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, setOnline } from '../../../test/renderApp';
-import { fillField, pressButton, selectOption } from '../../../test/userActions';
+import { fillField, pressButton, pressControl, selectOption } from '../../../test/userActions';
 
 async function openForm(route, target, records = { items: [target] }, targetType = 'item') {
   const environment = await renderApp({ records });

@@ -19,7 +19,8 @@ import {
   setOnline,
   startApp,
 } from '../../../test/renderApp';
-import { pressControl, scanCode, tapTag, waitForScan } from '../../../test/scanSteps';
+import { scanCode, tapTag, waitForScan } from '../../../test/scanSteps';
+import { pressControl } from '../../../test/userActions';
 
 const TAG_UID = '043A98CABB2B80';
 const SEARCH_LABEL = 'Serial, model or name';

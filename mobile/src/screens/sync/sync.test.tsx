@@ -7,8 +7,9 @@ import {
   TEST_USER_ID,
 } from '../../../test/builders';
 import { createApiError } from '../../../test/fakeApi';
-import { passRemaining, signAndSave, tapTag } from '../../../test/inspectionSteps';
+import { passRemaining, signAndSave } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, restartApp, setOnline } from '../../../test/renderApp';
+import { tapTag } from '../../../test/scanSteps';
 import { fillField, pressButton, selectOption } from '../../../test/userActions';
 
 const item = buildItem({ serial: 'H-1' });

@@ -7,9 +7,8 @@ import {
   createTestId,
   TEST_TODAY,
 } from '../../../test/builders';
-import { pressControl } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, setOnline } from '../../../test/renderApp';
-import { fillField } from '../../../test/userActions';
+import { fillField, pressControl } from '../../../test/userActions';
 import {
   chooseGarment,
   chooseSize,

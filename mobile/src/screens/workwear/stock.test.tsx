@@ -2,9 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildWorker, buildWorkwearStock, createTestId, TEST_TODAY } from '../../../test/builders';
 import { createApiError } from '../../../test/fakeApi';
-import { pressControl } from '../../../test/inspectionSteps';
 import { navigateTo, renderApp, setOnline } from '../../../test/renderApp';
-import { fillField } from '../../../test/userActions';
+import { fillField, pressControl } from '../../../test/userActions';
 import { getServerQuantity } from '../../../test/workwearSteps';
 
 const worker = buildWorker();
