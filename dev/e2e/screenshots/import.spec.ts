@@ -1,5 +1,5 @@
 import { expect, t, test } from '../harness';
-import { matchNameStart, openFromMore } from '../steps/account';
+import { openFromMore } from '../steps/account';
 import { answerQuestions, confirmImport, pickRegister, WINDOWS_REGISTER } from '../steps/import';
 
 test('import', async ({ backend, company, openDevice }) => {
@@ -26,7 +26,7 @@ test('import', async ({ backend, company, openDevice }) => {
 
   await device.press(t('transfer:import.columns.action'));
   await device.captureScreen('import/preview-errors', { fullHeight: true });
-  await device.press(matchNameStart(t('transfer:import.counts.newCount')));
+  await device.press(new RegExp(`^${t('transfer:import.counts.newCount')} \\d`));
   await device.captureScreen('import/preview-new', { fullHeight: true });
 
   let failCommit = () => {};
