@@ -155,6 +155,7 @@ func TestEveryFormOfARegisterGivesTheSameItem(t *testing.T) {
 		"header spelling":  " S/N ,BRAND,modèle,DOM (dd/mm/yyyy),Result*\n0071,Kestrel,Città,15/04/2021,Fail",
 		"quotes and space": "Serial,Make,Model,DOM,Result\n\"0071\" , \"Kestrel\",Città\u00a0, 15.04.2021,FAIL\n",
 		"text formula":     "Serial,Make,Model,DOM,Result\n=\"0071\",Kestrel,Città,15-Apr-21,Fail\n",
+		"final delimiter":  strings.Replace(plain, "Fail", "Fail,", 1),
 		"repeated header":  plain + "Serial,Make,Model,DOM,Result\n",
 		"typed workbook": string(buildWorkbook(t, [][]any{{"Register"}, {}, headers,
 			{71, "Kestrel", "Città", time.Date(2021, 4, 15, 0, 0, 0, 0, time.UTC), "Fail"}}, func(workbook *excelize.File) {
@@ -181,6 +182,14 @@ func TestBrokenRowFailsAloneAndKeepsLineNumbers(t *testing.T) {
 
 	assert.Equal(t, map[int]api.ImportErrorCode{2: "unclosedQuote", 4: "extraCells", 7: "required"}, getErrorCodesByLine(preview))
 	assert.Equal(t, `Kestrel 5" hook · 2`, preview.NewRows[0].Label)
+}
+
+func TestFailedResultThatAStrayCommaShiftedIsARowError(t *testing.T) {
+	f := startFixture(t)
+
+	preview := f.previewItems(joinLines(requiredHeaders+",Kit,Holder,Result,Notes", "1,K,Oval,2020,,,Pass,", "2,K,Oval,2020,Kit 1,5,,Fail,"), nil)
+
+	assert.Equal(t, map[int]api.ImportErrorCode{3: "extraCells"}, getErrorCodesByLine(preview))
 }
 
 func TestMergedResultAppliesToEveryRowOfItsRange(t *testing.T) {

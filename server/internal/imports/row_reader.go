@@ -45,8 +45,7 @@ func (s *source) newRowReader(rowIndex int) *rowReader {
 	reader := &rowReader{source: s, row: s.Rows[rowIndex], identity: s.identities[rowIndex]}
 	if reader.row.HasUnclosedQuote {
 		reader.fail(api.ImportErrorCodeUnclosedQuote, "")
-	} else if s.IsCSV() && len(reader.row.Cells) > s.Header.FieldCount {
-		// An unquoted delimiter in a value has shifted the cells after it.
+	} else if reader.row.HasExtraCells {
 		reader.fail(api.ImportErrorCodeExtraCells, "")
 	}
 	return reader

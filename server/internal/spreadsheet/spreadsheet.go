@@ -47,10 +47,12 @@ type Row struct {
 	Line int
 	// Cells are the values as a spreadsheet shows them, trimmed, without the empty ones at the end.
 	Cells []string
-	// FieldCount is the number of cells in the file, the empty ones at the end included.
-	FieldCount int
+	// HasExtraCells marks a CSV row in which an unquoted delimiter may have shifted the values.
+	HasExtraCells bool
 	// HasUnclosedQuote marks a CSV row whose cell boundaries are unknown.
 	HasUnclosedQuote bool
+	// fieldCount is the number of cells in the file, the empty ones at the end included.
+	fieldCount int
 	// rawCells are the stored values of an XLSX row, before number formats.
 	rawCells []string
 }
@@ -110,7 +112,19 @@ func Read(content []byte, options Options) (*Table, error) {
 	if len(table.Rows) > maxRowCount {
 		return nil, newTooManyRowsError()
 	}
+	if table.IsCSV() {
+		markExtraCells(table)
+	}
 	return table, nil
+}
+
+// markExtraCells allows empty cells past the header only if every row has them.
+func markExtraCells(table *Table) {
+	shortestRow := slices.MinFunc(table.Rows, func(first, second Row) int { return first.fieldCount - second.fieldCount })
+	for index, row := range table.Rows {
+		table.Rows[index].HasExtraCells = len(row.Cells) > table.Header.fieldCount ||
+			row.fieldCount > max(table.Header.fieldCount, shortestRow.fieldCount)
+	}
 }
 
 // findHeader returns the first of the leading rows with the highest score: the most known headers, then the most cells.
@@ -139,7 +153,7 @@ type rowCollector struct {
 }
 
 func (c *rowCollector) addRow(row Row) error {
-	row.FieldCount = len(row.Cells)
+	row.fieldCount = len(row.Cells)
 	row.Cells, row.rawCells = trimCells(row.Cells), trimCells(row.rawCells)
 	if len(row.Cells) == 0 {
 		return nil

@@ -23,7 +23,8 @@ export function ColumnList({ preview, options, disabled, onChange }: ImportOptio
     ...questions.missingFields,
     ...questions.ambiguousFields,
     null,
-    ...fields,
+    // Only an exported register has a record type, and its header always matches.
+    ...fields.filter((field) => field !== 'recordType'),
   ]);
 
   return (
@@ -39,10 +40,9 @@ export function ColumnList({ preview, options, disabled, onChange }: ImportOptio
           <Row
             key={index}
             title={getHeader(index)}
-            subtitle={sample}
+            subtitle={[getFieldName(field), sample].filter(Boolean).join(' · ')}
             icon={field ? 'checkmark-circle' : 'remove-circle-outline'}
             iconColor={field ? 'success' : 'secondary'}
-            value={getFieldName(field)}
             disabled={disabled}
             onPress={() => setOpenIndex(index)}
           />

@@ -69,6 +69,7 @@ export function PreviewStep({ upload, onConfirm, onBack }: PreviewStepProps) {
         header={
           <View className="gap-3">
             <PreviewSummary kind={kind} preview={preview} />
+            {counts.failedCount > 0 && <FailedRowsDownload importId={preview.id} />}
             <FilterChips
               accessibilityLabel={t('import.preview.filterLabel')}
               options={filters.map((value) => ({
@@ -81,12 +82,7 @@ export function PreviewStep({ upload, onConfirm, onBack }: PreviewStepProps) {
             />
           </View>
         }
-        footer={
-          <View className="gap-3 pt-2">
-            <OmittedCount count={counts[filter] - rows.length} />
-            {filter === 'failedCount' && <FailedRowsDownload importId={preview.id} />}
-          </View>
-        }
+        footer={<OmittedCount count={counts[filter] - rows.length} />}
         emptyState={null}
       />
     </Screen>
