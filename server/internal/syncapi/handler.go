@@ -25,9 +25,6 @@ import (
 
 const maxPushByteCount = 8 << 20
 
-// Fiber's compress middleware prefers Brotli, which is about three times slower on a full page.
-var compressResponse = fasthttp.CompressHandlerLevel(func(*fasthttp.RequestCtx) {}, fasthttp.CompressBestSpeed)
-
 type handler struct {
 	db     *database.DB
 	clock  clockwork.Clock
@@ -46,20 +43,29 @@ func (h handler) handlePull(c *fiber.Ctx) error {
 	if err := validation.ValidateValue("companyId", companyID, "uuid"); err != nil {
 		return err
 	}
-	var result *page
-	err := h.db.Read(c.UserContext(), func(tx *gorm.DB) (err error) {
-		result, err = pullChanges(tx, auth.GetUserID(c), companyID, c.Query("since"))
+	// Fiber's compress middleware prefers Brotli, which is about three times slower on a full page.
+	acceptsGzip := c.Request().Header.HasAcceptEncoding("gzip")
+	var body []byte
+	// Encoding inside the read lets the size of the connection pool limit how many uncompressed pages are in memory.
+	err := h.db.Read(c.UserContext(), func(tx *gorm.DB) error {
+		result, err := pullChanges(tx, auth.GetUserID(c), companyID, c.Query("since"))
+		if err != nil {
+			return err
+		}
+		if body, err = result.encodeJSON(); err == nil && acceptsGzip {
+			body = fasthttp.AppendGzipBytesLevel(nil, body, fasthttp.CompressBestSpeed)
+		}
 		return err
 	})
 	if err != nil {
 		return err
 	}
-	body, err := result.encodeJSON()
-	if err != nil {
-		return err
+	if acceptsGzip {
+		c.Set(fiber.HeaderContentEncoding, "gzip")
 	}
+	c.Vary(fiber.HeaderAcceptEncoding)
+	// A body that is not raw is copied to a buffer that the connection keeps for as long as it is open.
 	c.Type("json").Response().SetBodyRaw(body)
-	compressResponse(c.Context())
 	return nil
 }
 
