@@ -4,7 +4,7 @@ export const HELP_GROUPS = [
   { key: 'equipment', topics: ['items', 'bulk', 'kits', 'systems'] },
   { key: 'inspections', topics: ['inspection', 'batch', 'deadlines', 'safety', 'compliance'] },
   { key: 'people', topics: ['workers', 'workwear', 'handover'] },
-  { key: 'data', topics: ['sync', 'export'] },
+  { key: 'data', topics: ['sync', 'import', 'export'] },
 ] as const;
 
 export type HelpTopic = (typeof HELP_GROUPS)[number]['topics'][number];

@@ -1,4 +1,4 @@
-import { List, ListRow, NoMatchState, Text, Thumbnail } from '@/components/ui';
+import { joinLabelParts, List, ListRow, NoMatchState, Text, Thumbnail } from '@/components/ui';
 import { useManualPages } from '@/hooks/help/useManual';
 import { searchManual } from '@/lib/help/manual';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -15,10 +15,15 @@ export function ManualResults({ query, onReset }: { query: string; onReset: () =
         <ListRow
           leading={<Thumbnail size={44} {...TOPIC_SYMBOLS[page.topic]} />}
           title={heading}
-          subtitle={page.title}
+          accessibilityLabel={joinLabelParts(heading, page.title, excerpt)}
           onPress={() => navigation.navigate('ManualPage', { topic: page.topic, sectionIndex })}
         >
           <Text variant="secondary">{excerpt}</Text>
+          {heading !== page.title && (
+            <Text variant="label" className="mt-1">
+              {page.title}
+            </Text>
+          )}
         </ListRow>
       )}
       emptyState={<NoMatchState onReset={onReset} />}

@@ -34,6 +34,7 @@ const NAMESPACES = [
   'scan',
   'sync',
   'systems',
+  'transfer',
   'workers',
   'workwear',
 ] as const;
@@ -403,6 +404,23 @@ const ILLUSTRATIONS: Record<HelpTopic, (t: Translate) => ReactNode[]> = {
     <>
       <RecordSketch pictogram="fullBodyHarness" status="inService" />
       <ButtonSketch label={t('export:card.title')} icon="document-text-outline" />
+    </>,
+  ],
+  import: (t) => [
+    <>
+      <CodesSketch codes={['XLSX', 'CSV']} />
+      <ButtonSketch label={t('transfer:import.pick.action')} icon="document-outline" />
+    </>,
+    <>
+      <SymbolsSketch
+        symbols={[{ icon: 'grid-outline' }, { icon: 'list-outline' }]}
+        separator="arrow-forward"
+      />
+      <ButtonSketch label={t('transfer:import.columns.action')} icon="arrow-forward" />
+    </>,
+    <>
+      <RecordSketch pictogram="helmet" status="inService" />
+      <RecordSketch pictogram="sling" status="outOfService" />
     </>,
   ],
 };

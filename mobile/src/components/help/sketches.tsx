@@ -172,7 +172,7 @@ export function ChartSketch() {
   return (
     <LightCard className="flex-row items-end">
       {CHART_BARS.map((className) => (
-        <View key={className} className={joinClassNames('flex-1 rounded-control', className)} />
+        <View key={className} className={joinClassNames('flex-1 rounded-[6px]', className)} />
       ))}
     </LightCard>
   );

@@ -22,4 +22,5 @@ export const TOPIC_SYMBOLS: Record<HelpTopic, SymbolProps> = {
   sync: { icon: 'sync-outline' },
   compliance: { icon: 'shield-checkmark-outline' },
   export: { icon: 'share-outline' },
+  import: { icon: 'grid-outline' },
 };

@@ -43,7 +43,7 @@ export function PickFileStep({
   const { isOffline } = useSyncStatus();
   const canImportWorkers = canEditWorkers(useRole());
   const [kind, setKind] = useState(initialKind);
-  const header = <Header title={t('import.title')} />;
+  const header = <Header title={t('import.title')} helpTopic="import" />;
 
   if (kind === 'workers' && !canImportWorkers) {
     return (

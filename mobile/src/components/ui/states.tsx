@@ -29,7 +29,7 @@ export function EmptyState(props: EmptyStateProps) {
   const { title, message, tone, action, secondaryAction, helpTopic } = props;
   const isLight = useSurface() === 'light';
   return (
-    <View className="grow items-center justify-center gap-2 px-3 py-4">
+    <View className="grow items-center justify-center gap-2 px-3 pb-2 pt-6">
       <View
         className={joinClassNames(
           'mb-2 h-28 w-28 items-center justify-center rounded-full',

@@ -13,6 +13,7 @@ import {
   SegmentBar,
   SummaryCard,
   Text,
+  Touchable,
 } from '@/components/ui';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -23,6 +24,18 @@ export function TutorialScreen({ route, navigation }: RootScreenProps<'Tutorial'
   const illustrations = useIllustrations(topic);
   const steps = t(`topics.${topic}.steps`, { returnObjects: true });
   const progress = t('progress', { step: stepIndex + 1, stepCount: steps.length });
+  const forwardAction =
+    stepIndex < steps.length - 1
+      ? ({
+          label: t('next'),
+          icon: 'arrow-forward',
+          onPress: () => setStepIndex(stepIndex + 1),
+        } as const)
+      : ({
+          label: t('common:actions.done'),
+          icon: 'checkmark',
+          onPress: navigation.goBack,
+        } as const);
 
   const header = (
     <>
@@ -49,25 +62,20 @@ export function TutorialScreen({ route, navigation }: RootScreenProps<'Tutorial'
   );
   const footer = (
     <ActionBar secondary={previousButton}>
-      {stepIndex < steps.length - 1 ? (
-        <Button
-          label={t('next')}
-          icon="arrow-forward"
-          onPress={() => setStepIndex(stepIndex + 1)}
-        />
-      ) : (
-        <Button label={t('common:actions.done')} icon="checkmark" onPress={navigation.goBack} />
-      )}
+      <Button {...forwardAction} />
     </ActionBar>
   );
 
   return (
     <Screen header={header} footer={footer} scrollKey={progress}>
-      <SummaryCard>
-        <View aria-hidden className="min-h-60 justify-center gap-4">
-          {illustrations[stepIndex]}
-        </View>
-      </SummaryCard>
+      {/* An illustration shows buttons, so a press on it has to respond: it moves forward. */}
+      <View aria-hidden>
+        <Touchable accessibilityLabel={forwardAction.label} onPress={() => forwardAction.onPress()}>
+          <SummaryCard>
+            <View className="min-h-60 justify-center gap-4">{illustrations[stepIndex]}</View>
+          </SummaryCard>
+        </Touchable>
+      </View>
       <Card>
         <Text variant="title" role="heading">
           {steps[stepIndex]?.title}
