@@ -27,21 +27,19 @@ func (p *auditPack) prepare(s *selection, output io.Writer) (err error) {
 	if p.documents, err = listDocuments(s); err != nil {
 		return err
 	}
+	// The items are counted while the register is written, so it comes before the summary.
 	itemCountsByStatus := map[duedate.Status]int{}
-	err = visitEquipment(s, func(row equipmentRow) error {
+	countItem := func(row equipmentRow) bool {
 		if row.targetType == api.TargetTypeItem {
 			itemCountsByStatus[row.status]++
 		}
-		return nil
-	})
-	if err != nil {
-		return err
+		return true
 	}
 	archive := zip.NewWriter(output)
 	for _, tables := range [][]table{
-		{buildIndexTable(s, p.documents)},
+		{buildEquipmentTable(s, registerTerm, listRegisterFields(), countItem)},
 		{buildSummaryTable(s, itemCountsByStatus, p.documents), buildUnusableTable(s)},
-		{buildRegisterTable(s)},
+		{buildIndexTable(s, p.documents)},
 	} {
 		entry, err := p.createEntry(archive, tables[0].name.GetText(s.language)+".xlsx")
 		if err != nil {

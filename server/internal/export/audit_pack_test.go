@@ -89,6 +89,15 @@ func TestIndexCountsTheVoidInspectionsOfACertificate(t *testing.T) {
 	assert.Equal(t, "Void inspections: 1 of 2", exportIndex(t, org.Device, "")[2]["Notes"])
 }
 
+func TestIndexNamesTheCertificateThatCoversAReport(t *testing.T) {
+	org := apitest.StartOrganization(t)
+	signBatch(org, org.DepartmentAID)
+
+	index := exportIndex(t, org.Device, "")
+
+	assert.Equal(t, index[1]["Document number"], index[0]["Also on certificate"])
+}
+
 func TestKitReportIsListedOnceUnderTheKit(t *testing.T) {
 	org := apitest.StartOrganization(t)
 	itemID := org.CreateItem(nil)

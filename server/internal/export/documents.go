@@ -40,6 +40,8 @@ type document struct {
 	// VoidCount of the InspectionCount inspections that the document vouches for were voided after it was signed.
 	InspectionCount, VoidCount int
 	VoidReason                 *string
+	// BatchID is the number of the certificate that also covers a report's inspection.
+	BatchID *string
 	// ContentType and SHA256 are nil while the file is not uploaded.
 	ContentType *string
 	SHA256      *string `gorm:"column:sha256"`
@@ -94,7 +96,7 @@ func visitReports(s *selection, visit func(*document) error) error {
 		Select(`coalesce(parent_inspection_id, inspections.id) AS number, report_ref AS file_id, effective_at AS signed_at,
 			concat_ws(' · ', snapshot ->> '$.target.serial', snapshot ->> '$.target.name') AS subject,
 			snapshot ->> '$.inspector.name' AS signer_name, `+targetUnitSQL+` AS unit_id, verdict, 1 AS inspection_count,
-			void.reason IS NOT NULL AS void_count, void.reason AS void_reason, content_type, sha256`), visit)
+			void.reason IS NOT NULL AS void_count, void.reason AS void_reason, batch_id, content_type, sha256`), visit)
 }
 
 // visitCertificates includes a batch that reaches beyond the selected units, if the actor may read all of it.
@@ -146,7 +148,8 @@ var indexColumns = []column{
 	{newTerm("No.", "N."), narrow}, {newTerm("Document", "Documento"), medium}, dateTimeColumn, {newTerm("Subject", "Oggetto"), wide},
 	getRegisterColumn(api.ImportFieldUnit), {newTerm("Signed by", "Firmato da"), medium}, {newTerm("Verdict", "Esito"), narrow},
 	getRegisterColumn(api.ImportFieldNotes), {newTerm("File", "File"), wide},
-	{newTerm("Document number", "Numero del documento"), wide}, {newTerm("SHA-256", "SHA-256"), wide},
+	{newTerm("Document number", "Numero del documento"), wide}, {newTerm("Also on certificate", "Anche nel certificato"), wide},
+	{newTerm("SHA-256", "SHA-256"), wide},
 }
 
 var (
@@ -166,7 +169,7 @@ func buildIndexTable(s *selection, documents []*document) table {
 			}
 			err := writeRow(index+1, entry.kind.name.GetText(s.language), s.parseLocalTime(entry.SignedAt), entry.Subject,
 				s.unitPathsByID[model.GetText(entry.UnitID)], entry.SignerName, formatVerdict(entry.Verdict, entry.isVoid(), s.language),
-				note, file, entry.Number, toCell(entry.SHA256))
+				note, file, entry.Number, toCell(entry.BatchID), toCell(entry.SHA256))
 			if err != nil {
 				return err
 			}

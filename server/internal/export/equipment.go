@@ -23,7 +23,13 @@ type equipmentRow struct {
 	cells      map[api.ImportField]cell
 }
 
+var registerTerm = newTerm("Register", "Registro")
+
 func buildRegisterTable(s *selection) table {
+	return buildEquipmentTable(s, registerTerm, listRegisterFields(), func(equipmentRow) bool { return true })
+}
+
+func listRegisterFields() []api.ImportField {
 	var fields []api.ImportField
 	for _, column := range register.EquipmentColumns {
 		// The status says it all, and import would read a past failure as an open defect.
@@ -31,7 +37,7 @@ func buildRegisterTable(s *selection) table {
 			fields = append(fields, column.Field)
 		}
 	}
-	return buildEquipmentTable(s, newTerm("Register", "Registro"), fields, func(equipmentRow) bool { return true })
+	return fields
 }
 
 // buildEquipmentTable has the given columns of the register, and the rows that isListed accepts.

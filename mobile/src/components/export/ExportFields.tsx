@@ -30,6 +30,7 @@ const ICONS: Record<ExportContent, IconName> = {
 };
 
 const FORMATS = ['xlsx', 'csv'] as const;
+const DATE_FIELDS = ['fromOn', 'toOn'] as const;
 
 interface FieldsProps {
   control: Control<ExportForm>;
@@ -71,7 +72,7 @@ function PeriodFields({ control, hint }: FieldsProps & { hint?: string }) {
         />
       </Field>
       {field.value === 'custom' &&
-        (['fromOn', 'toOn'] as const).map((name) => (
+        DATE_FIELDS.map((name) => (
           <DateField
             key={name}
             control={control}

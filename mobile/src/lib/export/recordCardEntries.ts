@@ -1,7 +1,6 @@
 import type { HistoryEvent, Inspection, Item } from '@/api/types';
-import type { WithSyncState } from '@/sync/view/localHistory';
 
-type CardEvent = WithSyncState<HistoryEvent>;
+type CardEvent = HistoryEvent & { syncState: 'local' | 'synced' | 'conflict' | 'rejected' };
 
 /** A row of a record card. The last two fields are undefined for other events, and when out of reach. */
 export interface RecordCardEntry {

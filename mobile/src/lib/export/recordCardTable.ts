@@ -21,13 +21,17 @@ export function getCardLocale(language: Language, formats: Formats) {
 
 export type CardLocale = ReturnType<typeof getCardLocale>;
 
-function renderRemarks({ translateReport, formats }: CardLocale, inspection: Inspection): Html {
+function renderRemarks(locale: CardLocale, inspection: Inspection): Html {
+  const { translateReport, translateCatalog, formats } = locale;
+  // A point's text describes sound equipment, so it is never printed without its outcome.
   const points = inspection.results
     .filter(({ outcome, note }) => outcome === 'fail' || note)
     .map(
       ({ text, outcome, note }) =>
-        html`<p class="note ${outcome === 'fail' && 'danger'}">${text}${!!note && `: ${note}`}</p>`,
+        html`<p class="secondary"><b>${translateCatalog(`outcome.${outcome}`)}:</b> ${text}</p>
+          <p class="note">${note}</p>`,
     );
+  const isNoteRepeated = inspection.results.some(({ note }) => note === inspection.note);
   const voidText =
     inspection.void &&
     translateReport('voidedBy', {
@@ -36,7 +40,7 @@ function renderRemarks({ translateReport, formats }: CardLocale, inspection: Ins
       reason: inspection.void.reason,
     });
   return html`${points}
-    <p class="note">${inspection.note}</p>
+    <p class="note">${!isNoteRepeated && inspection.note}</p>
     <p class="note">${voidText}</p>`;
 }
 

@@ -39,6 +39,7 @@ test('the card has each inspection with its remarks and signature, from every pa
   const markup = await printCard(await startWithHistory());
 
   expect(markup).toContain('Inspected: unfit');
+  expect(markup).toContain('<b>Fail:</b>');
   expect(markup).toContain('Cut &lt;b&gt;webbing&lt;/b&gt;');
   expect(markup).toContain(SAMPLE_PNG_BASE64);
   expect(markup).not.toContain('Incomplete history');
