@@ -39,6 +39,11 @@ export function FileSettings({ preview, options, disabled, onChange }: ImportOpt
     );
   }
 
+  const unitRow = renderDefaultRow('unit', records.units.get(defaultUnitId ?? null)?.name);
+  const categoryRow =
+    preview.fields.includes('category') &&
+    renderDefaultRow('category', defaultCategory && getCategoryName(tCatalog, defaultCategory));
+
   return (
     <>
       <SectionLabel label={t('import.settings.label')} />
@@ -53,12 +58,8 @@ export function FileSettings({ preview, options, disabled, onChange }: ImportOpt
             onPress={() => setOpenPicker('sheet')}
           />
         )}
-        {renderDefaultRow('unit', records.units.get(defaultUnitId ?? null)?.name)}
-        {preview.fields.includes('category') &&
-          renderDefaultRow(
-            'category',
-            defaultCategory && getCategoryName(tCatalog, defaultCategory),
-          )}
+        {unitRow}
+        {categoryRow}
         {encoding && (
           <Row
             title={t('import.encoding.label')}
