@@ -8,7 +8,7 @@ import type { ErrorCode, PushErrorDetail, PushErrorResponse } from './types';
  * - `conflict`: 409
  * - `refused`: any other 4xx
  */
-export type ApiErrorKind =
+type ApiErrorKind =
   'network' | 'unavailable' | 'unauthorized' | 'tooLarge' | 'conflict' | 'refused';
 
 /** What the server said about a failure. */

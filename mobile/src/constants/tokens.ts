@@ -41,7 +41,7 @@ export const colors = {
 
 export type Tone = 'neutral' | 'success' | 'warning' | 'danger';
 
-export interface ToneColors {
+interface ToneColors {
   /** Text and icons, on the surface or on `tint`. */
   text: string;
   tint: string;

@@ -59,7 +59,7 @@ export interface PhotoPreviewHandle {
   takePhoto(): Promise<TemporaryFile>;
 }
 
-export interface CameraPreviewProps {
+interface CameraPreviewProps {
   isTorchOn?: boolean;
   /** The camera could not be started. */
   onError(error: Error): void;
@@ -108,7 +108,7 @@ export interface DocumentPicker {
   pickDocument(kind: DocumentKind): Promise<PickedDocument | null>;
 }
 
-export interface UploadPart {
+interface UploadPart {
   fieldName: string;
   path: string;
   mimeType: string;

@@ -4,9 +4,9 @@ import type { ItemType } from '@/api/types';
 import type catalog from '@/i18n/locales/en/catalog.json';
 
 export type BuiltInCategoryKey = keyof typeof catalog.category;
-export type CategoryGroup = keyof typeof catalog.categoryGroup;
+type CategoryGroup = keyof typeof catalog.categoryGroup;
 
-export interface BuiltInCategory {
+interface BuiltInCategory {
   key: BuiltInCategoryKey;
   itemType: ItemType;
   /** Selects the points that open the category's default checklist. */

@@ -1,5 +1,5 @@
 /** Runs tasks one at a time, in call order. Not reentrant: a task must not call the same mutex. */
-export type Mutex = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type Mutex = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 export function createMutex(): Mutex {
   let lastTask: Promise<unknown> = Promise.resolve();

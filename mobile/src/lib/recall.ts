@@ -8,7 +8,7 @@ import { getModelKey } from './serial';
 import { compareStrings } from './text';
 
 export type RecallCriteria = Omit<RecallCreatePayload, 'note'>;
-export type RecallMatch = 'affected' | 'unaffected' | 'incomparable';
+type RecallMatch = 'affected' | 'unaffected' | 'incomparable';
 
 type RecallSubject = Pick<Item, 'manufacturer' | 'model' | 'serial' | 'manufacturedOn'>;
 type Bound = string | null | undefined;

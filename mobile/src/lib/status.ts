@@ -148,7 +148,7 @@ export function summarizeItemStatus(
 }
 
 /** A kit shows its worst member, and counts as never inspected while any member does. */
-export function summarizeKitStatus(
+function summarizeKitStatus(
   records: CompanyRecords,
   kit: Kit,
   window: StatusWindow,

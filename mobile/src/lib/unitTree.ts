@@ -89,7 +89,7 @@ export function flattenUnitTree(
 }
 
 /** Counts what is directly in the unit. It can be deleted only when every count is zero. */
-export function getUnitContents(
+function getUnitContents(
   records: CompanyRecords,
   unitId: string,
   unitManagers: readonly UnitManager[],

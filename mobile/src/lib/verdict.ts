@@ -1,6 +1,6 @@
 import type { Defect, Outcome, Verdict } from '@/api/types';
 
-export type FitBlocker = 'failedPoint' | 'expired' | 'unansweredPoint' | 'noPassedPoint';
+type FitBlocker = 'failedPoint' | 'expired' | 'unansweredPoint' | 'noPassedPoint';
 
 /**
  * Returns why a checklist cannot end in a fit verdict; an unanswered point is undefined in `outcomes`.

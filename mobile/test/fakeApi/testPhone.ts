@@ -40,8 +40,6 @@ export function createSessionDevices(clock = createFakeClock(TEST_NOW)) {
   };
 }
 
-export type TestPhone = Awaited<ReturnType<typeof startTestPhone>>;
-
 /** The app's data layer without screens. Unless asked, it syncs only when the test calls `sync`. */
 export async function startTestPhone(
   createApi: ApiFactory,

@@ -7,7 +7,7 @@ import { downloadToFile } from './download';
 /** Enough for the largest file at about 300 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 600_000;
 
-export interface FileUpload {
+interface FileUpload {
   companyId: string;
   fileRef: string;
   /** In the `FileStore`. */

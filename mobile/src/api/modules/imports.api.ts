@@ -7,7 +7,7 @@ import { downloadToFile } from './download';
 /** Enough to upload the largest file at about 300 kbit/s, and to store its rows. */
 const IMPORT_TIMEOUT_MS = 600_000;
 
-export interface ImportUpload {
+interface ImportUpload {
   companyId: string;
   kind: ImportKind;
   /** In the `FileStore`. */

@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormSheet } from '@/components/feedback/FormSheet';
 import { useFormSubmit } from '@/components/feedback/useAction';
 import { Button, TextField } from '@/components/ui';
-import { FormSheet } from '@/components/workwear/FormSheet';
 import { PointForm } from '@/lib/checklistForm';
 import { createFormResolver } from '@/lib/forms/formRules';
 

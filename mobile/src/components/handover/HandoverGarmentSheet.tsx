@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Worker } from '@/api/types';
-import { FormSheet } from '@/components/workwear/FormSheet';
+import { FormSheet } from '@/components/feedback/FormSheet';
 import { GarmentFields } from '@/components/workwear/GarmentFields';
 import { useIssueForm } from '@/hooks/workwear/useIssueForm';
 import type { GarmentChoice } from '@/lib/handover/handoverDraft';

@@ -2,6 +2,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { WorkwearIssue } from '@/api/types';
+import { FormSheet } from '@/components/feedback/FormSheet';
 import { useFormSubmit } from '@/components/feedback/useAction';
 import { SegmentedControl, Text, TextField, useToast } from '@/components/ui';
 import { useCompanyView, useEnqueue } from '@/hooks/data';
@@ -9,7 +10,6 @@ import { createFormResolver, toOptionalText } from '@/lib/forms/formRules';
 import { getGarmentLabel, getOutstandingQuantity } from '@/lib/workwear';
 import { CloseIssueForm } from '@/lib/workwear/workwearForms';
 
-import { FormSheet } from './FormSheet';
 import { QuantityField } from './QuantityField';
 
 const ACTIONS = ['return', 'dismiss'] as const;

@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { WorkwearStock } from '@/api/types';
+import { FormSheet } from '@/components/feedback/FormSheet';
 import { useFormSubmit } from '@/components/feedback/useAction';
 import { TextField, useToast } from '@/components/ui';
 import { useEnqueue } from '@/hooks/data';
@@ -10,7 +11,6 @@ import { createFormResolver } from '@/lib/forms/formRules';
 import { getGarmentLabel } from '@/lib/workwear';
 import { CorrectionForm } from '@/lib/workwear/workwearForms';
 
-import { FormSheet } from './FormSheet';
 import { QuantityField } from './QuantityField';
 
 export function CorrectionSheet({ stock, onClose }: { stock: WorkwearStock; onClose: () => void }) {

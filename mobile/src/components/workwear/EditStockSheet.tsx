@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { WorkwearStock } from '@/api/types';
+import { FormSheet } from '@/components/feedback/FormSheet';
 import { useFormSubmit } from '@/components/feedback/useAction';
 import { NumberField, TextField, useToast } from '@/components/ui';
 import { useEnqueue } from '@/hooks/data';
@@ -10,8 +11,6 @@ import { createFormResolver } from '@/lib/forms/formRules';
 import { getGarmentLabel } from '@/lib/workwear';
 import { StockForm } from '@/lib/workwear/workwearForms';
 import { pickChangedFields } from '@/sync/reducers/recordWrites';
-
-import { FormSheet } from './FormSheet';
 
 export function EditStockSheet({ stock, onClose }: { stock: WorkwearStock; onClose: () => void }) {
   const { t } = useTranslation(['workwear', 'common']);

@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
+import { FormSheet } from '@/components/feedback/FormSheet';
 import { useFormSubmit } from '@/components/feedback/useAction';
 import { Notice, TextField, useToast } from '@/components/ui';
 import { useEnqueue } from '@/hooks/data';
@@ -9,8 +10,6 @@ import { joinDetails } from '@/lib/equipment/targetDisplay';
 import { createFormResolver, toOptionalText } from '@/lib/forms/formRules';
 import { getWashState } from '@/lib/workwear/washLimit';
 import { CareForm } from '@/lib/workwear/workwearForms';
-
-import { FormSheet } from './FormSheet';
 
 interface GarmentCareSheetProps {
   item: Item;

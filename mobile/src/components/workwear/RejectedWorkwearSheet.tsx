@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { MutationByType } from '@/api/types';
+import { FormSheet } from '@/components/feedback/FormSheet';
 import { useAction } from '@/components/feedback/useAction';
 import { ActionBar, Button, Notice, Sheet, Text, useConfirm, useToast } from '@/components/ui';
 import { useResolutions } from '@/hooks/data';
@@ -13,7 +14,6 @@ import type { EditableMutation } from '@/lib/workwear/rejectedWorkwear';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { OutboxEntry } from '@/sync/outbox/types';
 
-import { FormSheet } from './FormSheet';
 import { GarmentFields } from './GarmentFields';
 import { RecipientField } from './RecipientField';
 

@@ -16,7 +16,7 @@ import { findItemsByModel } from '@/lib/lookups';
 import type { MutationInput } from '@/sync/enqueue';
 
 export const BULK_STEPS = ['product', 'serials', 'review'] as const;
-export type BulkStep = (typeof BULK_STEPS)[number];
+type BulkStep = (typeof BULK_STEPS)[number];
 
 export type BulkRegistration = ReturnType<typeof useBulkRegistration>;
 

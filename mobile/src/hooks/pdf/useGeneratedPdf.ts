@@ -6,7 +6,7 @@ import { useFiles } from '@/hooks/data';
 import type { LocalFile } from '@/sync/files/localFiles';
 
 /** Returns a stored image as a `data:` URI. A photo is shrunk to `maxSidePixels` if that is given. */
-export type ImageLoader = (fileRef: string, maxSidePixels?: number) => Promise<string>;
+type ImageLoader = (fileRef: string, maxSidePixels?: number) => Promise<string>;
 
 export interface GeneratedPdf {
   /** Allocated when the signed record was saved. */

@@ -8,7 +8,7 @@ import { compactSerial, MAX_SERIAL_LENGTH } from '@/lib/serial';
 
 import type { SerialCode } from './serialInput';
 
-export type SerialClash = 'registered' | 'repeated' | 'tooLong' | 'rounded' | 'dateConflict';
+type SerialClash = 'registered' | 'repeated' | 'tooLong' | 'rounded' | 'dateConflict';
 
 export interface PreviewRow {
   /** The position of the row's code in the input. */

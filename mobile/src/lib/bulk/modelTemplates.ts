@@ -21,7 +21,7 @@ export type ModelTemplate = Pick<
   | 'documents'
 >;
 
-export interface ModelSuggestion {
+interface ModelSuggestion {
   template: ModelTemplate;
   itemCount: number;
 }

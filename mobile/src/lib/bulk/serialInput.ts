@@ -31,7 +31,7 @@ export const EMPTY_SERIAL_INPUT: SerialInput = {
   batchItemCount: 10,
 };
 
-export type SerialCodesResult = { codes: readonly SerialCode[] } | { error: SerialListError };
+type SerialCodesResult = { codes: readonly SerialCode[] } | { error: SerialListError };
 
 function listTypedSerials(input: SerialInput, modelItems: readonly Item[]): SerialListResult {
   if (input.method === 'range') return expandSerialRange(input.firstSerial, input.lastSerial);

@@ -21,7 +21,7 @@ export interface UnitShare extends InDateShare {
   depth: number;
 }
 
-export interface ComplianceOverview extends InDateShare {
+interface ComplianceOverview extends InDateShare {
   findingCounts: Record<FindingKind, number>;
   /** The units below the scope that have equipment, in tree order. Each includes its sub-units. */
   unitShares: UnitShare[];

@@ -7,13 +7,13 @@ import { findExceededRule, findIntervalRule, findProductStandard } from './ruleS
 import { getCategoryInterval, listFindingTargets, type EquipmentTarget } from './findings';
 
 /** Categories whose value changes in the same way. Undefined means that the set gives none. */
-export interface CategoryChange<Value> {
+interface CategoryChange<Value> {
   categories: string[];
   before: Value | undefined;
   after: Value | undefined;
 }
 
-export interface RuleSetChanges {
+interface RuleSetChanges {
   maxIntervals: CategoryChange<number>[];
   productStandards: CategoryChange<string>[];
   /** The rules of the new set that are new, or differ in any field. */

@@ -7,7 +7,7 @@ import { memoizeByIdentity } from '../records';
 /** The interval of a category for which no rule sets a figure. */
 export const FALLBACK_INTERVAL_MONTHS = 12;
 
-export type IntervalRule = InspectionRule & { maxIntervalMonths: number };
+type IntervalRule = InspectionRule & { maxIntervalMonths: number };
 
 export function getRuleSetKey({ id, version }: RuleSet): string {
   return `${id}@${version}`;

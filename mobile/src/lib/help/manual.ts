@@ -15,7 +15,7 @@ export interface ManualPage {
   sections: ManualSection[];
 }
 
-export interface ManualMatch {
+interface ManualMatch {
   page: ManualPage;
   sectionIndex: number;
   heading: string;

@@ -2,7 +2,7 @@ import { memoizeByIdentity } from './memoize';
 import type { IdentifiedRecord, RecordShard, RecordTable } from './recordTable';
 
 /** A secondary index. Results are in no meaningful order. */
-export interface RecordIndex<T extends IdentifiedRecord> {
+interface RecordIndex<T extends IdentifiedRecord> {
   /** Probes every shard. To look up hundreds of keys in one table, call `groupAll` instead. */
   findAll(table: RecordTable<T>, key: string): readonly T[];
   groupAll(table: RecordTable<T>): ReadonlyMap<string, readonly T[]>;

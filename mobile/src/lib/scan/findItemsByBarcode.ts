@@ -9,7 +9,7 @@ import { sortByText } from '@/lib/text';
 
 import { parseEquipmentCode, type EquipmentCode } from './equipmentCode';
 
-export interface BarcodeMatch {
+interface BarcodeMatch {
   /** Undefined when the text is not an equipment code. */
   code: EquipmentCode | undefined;
   /** Ordered by model and serial. */

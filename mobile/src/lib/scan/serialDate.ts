@@ -2,7 +2,7 @@ import { addCalendarDays, type CalendarDate } from '@/lib/calendarDate';
 import { compactSerial } from '@/lib/serial';
 import { foldText } from '@/lib/text';
 
-export interface SerialDate {
+interface SerialDate {
   /** The first of the month when `precision` is `month`. */
   date: CalendarDate;
   precision: 'day' | 'month';

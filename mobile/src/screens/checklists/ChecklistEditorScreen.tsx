@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChecklistEditor } from '@/components/checklists/ChecklistEditor';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
+import { RoleGate } from '@/components/feedback/RoleGate';
 import { getCategoryName } from '@/lib/categories';
 import { canEditChecklists } from '@/lib/permissions';
 import type { RootScreenProps } from '@/navigation/types';
@@ -12,8 +12,8 @@ export function ChecklistEditorScreen({ route }: RootScreenProps<'ChecklistEdito
   const category = route.params?.category ?? '';
   const title = category ? getCategoryName(tCatalog, category) : t('editor.newTitle');
   return (
-    <WorkwearGate title={title} isAllowed={canEditChecklists}>
+    <RoleGate title={title} isAllowed={canEditChecklists}>
       <ChecklistEditor title={title} category={category} />
-    </WorkwearGate>
+    </RoleGate>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RoleGate } from '@/components/feedback/RoleGate';
 import {
   ActionBar,
   Button,
@@ -13,7 +14,6 @@ import {
   SectionList,
   Thumbnail,
 } from '@/components/ui';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useCompanyRecords, useRefresh } from '@/hooks/data';
 import { findBuiltInCategory, getCategoryName } from '@/lib/categories';
 import { findCompanyChecklist, getChecklistPoints, listCategoryKeys } from '@/lib/checklists';
@@ -60,7 +60,7 @@ export function ChecklistsScreen({ navigation }: RootScreenProps<'Checklists'>) 
   }
 
   return (
-    <WorkwearGate title={t('checklists.title')} isAllowed={canEditChecklists}>
+    <RoleGate title={t('checklists.title')} isAllowed={canEditChecklists}>
       <Screen
         layout="list"
         header={
@@ -92,6 +92,6 @@ export function ChecklistsScreen({ navigation }: RootScreenProps<'Checklists'>) 
           scrollResetKey={query}
         />
       </Screen>
-    </WorkwearGate>
+    </RoleGate>
   );
 }

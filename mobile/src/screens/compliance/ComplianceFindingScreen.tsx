@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FINDING_APPEARANCE } from '@/components/compliance/findingAppearance';
 import { ShortenIntervalsBar } from '@/components/compliance/ShortenIntervalsBar';
 import { TargetRow } from '@/components/equipment/TargetRow';
+import { RoleGate } from '@/components/feedback/RoleGate';
 import {
   EmptyState,
   Header,
@@ -13,7 +14,6 @@ import {
   Screen,
   SearchField,
 } from '@/components/ui';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useComplianceScope } from '@/hooks/compliance/useRuleSet';
 import { useRefresh } from '@/hooks/data';
 import { listFindingTargets } from '@/lib/compliance/findings';
@@ -39,7 +39,7 @@ export function ComplianceFindingScreen({ route }: RootScreenProps<'ComplianceFi
   const isClear = targets.length === 0;
 
   return (
-    <WorkwearGate title={title} isAllowed={canReadCompliance}>
+    <RoleGate title={title} isAllowed={canReadCompliance}>
       <Screen
         layout="list"
         header={
@@ -84,6 +84,6 @@ export function ComplianceFindingScreen({ route }: RootScreenProps<'ComplianceFi
           scrollResetKey={deferredQuery}
         />
       </Screen>
-    </WorkwearGate>
+    </RoleGate>
   );
 }

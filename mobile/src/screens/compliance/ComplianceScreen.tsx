@@ -5,8 +5,8 @@ import { ComplianceSummaryCard } from '@/components/compliance/ComplianceSummary
 import { FindingRows } from '@/components/compliance/FindingRows';
 import { RuleSetUpdateNotice } from '@/components/compliance/RuleSetUpdateNotice';
 import { UnitShareRow } from '@/components/compliance/UnitShareRow';
+import { RoleGate } from '@/components/feedback/RoleGate';
 import { EmptyState, Header, List, Row, RowGroup, Screen, SectionLabel } from '@/components/ui';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useComplianceScope } from '@/hooks/compliance/useRuleSet';
 import { useCompany, useCompanyView, useRefresh } from '@/hooks/data';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -64,7 +64,7 @@ export function ComplianceScreen({ route, navigation }: RootScreenProps<'Complia
   );
 
   return (
-    <WorkwearGate title={t('title')} isAllowed={canReadCompliance}>
+    <RoleGate title={t('title')} isAllowed={canReadCompliance}>
       {!isUnitGone && (
         <Screen
           layout="list"
@@ -87,6 +87,6 @@ export function ComplianceScreen({ route, navigation }: RootScreenProps<'Complia
           />
         </Screen>
       )}
-    </WorkwearGate>
+    </RoleGate>
   );
 }

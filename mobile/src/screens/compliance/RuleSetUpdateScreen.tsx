@@ -5,8 +5,8 @@ import { ApplyRuleSetBar } from '@/components/compliance/ApplyRuleSetBar';
 import { RuleSetChangeList } from '@/components/compliance/RuleSetChangeList';
 import { RuleSetSummary } from '@/components/compliance/RuleSetSummary';
 import { TargetRow } from '@/components/equipment/TargetRow';
+import { RoleGate } from '@/components/feedback/RoleGate';
 import { EmptyState, Header, List, Notice, Screen, SectionLabel } from '@/components/ui';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useAffectedTargets } from '@/hooks/compliance/useAffectedTargets';
 import { usePendingRuleSet } from '@/hooks/compliance/useRuleSet';
 import { useRole } from '@/hooks/data';
@@ -72,7 +72,7 @@ export function RuleSetUpdateScreen({ navigation }: RootScreenProps<'RuleSetUpda
   }
 
   return (
-    <WorkwearGate title={t('update.title')} isAllowed={canReadCompliance}>
+    <RoleGate title={t('update.title')} isAllowed={canReadCompliance}>
       {pending ? (
         <UpdateReview pending={pending} onApplied={leaveReview} />
       ) : (
@@ -85,6 +85,6 @@ export function RuleSetUpdateScreen({ navigation }: RootScreenProps<'RuleSetUpda
           />
         </Screen>
       )}
-    </WorkwearGate>
+    </RoleGate>
   );
 }

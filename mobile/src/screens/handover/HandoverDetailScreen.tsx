@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Handover } from '@/api/types';
+import { RoleGate } from '@/components/feedback/RoleGate';
 import { ReceiptLines } from '@/components/handover/ReceiptLines';
 import { PdfActions } from '@/components/pdf/PdfActions';
 import {
@@ -14,7 +15,6 @@ import {
   Text,
 } from '@/components/ui';
 import { RejectedWorkwearNotices } from '@/components/workwear/RejectedWorkwearNotices';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useCompanyView, useWaitingEntries } from '@/hooks/data';
 import { getReceiptPdf } from '@/hooks/pdf/signedPdfs';
 import { useFormats } from '@/i18n/useFormats';
@@ -77,10 +77,10 @@ export function HandoverDetailScreen({ route }: RootScreenProps<'HandoverDetail'
     );
   }
   return (
-    <WorkwearGate title={t('receipt.title')} isAllowed={canReadWorkwear}>
+    <RoleGate title={t('receipt.title')} isAllowed={canReadWorkwear}>
       {handover && (
         <HandoverDetail handover={handover} isJustSigned={isJustSigned} isUnsent={!!entry} />
       )}
-    </WorkwearGate>
+    </RoleGate>
   );
 }

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RoleGate } from '@/components/feedback/RoleGate';
 import { HandoverDraftNotices } from '@/components/handover/HandoverDraftNotices';
 import { HandoverEditor } from '@/components/handover/HandoverEditor';
 import { EmptyState, Header, Screen } from '@/components/ui';
 import { WorkerSelectSheet } from '@/components/workers/WorkerSelectSheet';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useCompanyView } from '@/hooks/data';
 import { canAssignEquipment } from '@/lib/permissions';
 import type { RootScreenProps } from '@/navigation/types';
@@ -16,7 +16,7 @@ export function HandoverScreen({ route, navigation }: RootScreenProps<'Handover'
   const [isChoosingWorker, setIsChoosingWorker] = useState(!route.params?.workerId);
   const chooseWorker = () => setIsChoosingWorker(true);
   return (
-    <WorkwearGate title={t('title')} isAllowed={canAssignEquipment}>
+    <RoleGate title={t('title')} isAllowed={canAssignEquipment}>
       {worker ? (
         <HandoverEditor key={worker.id} worker={worker} onChangeWorker={chooseWorker} />
       ) : (
@@ -38,6 +38,6 @@ export function HandoverScreen({ route, navigation }: RootScreenProps<'Handover'
         onSelect={({ id }) => navigation.setParams({ workerId: id })}
         onClose={() => setIsChoosingWorker(false)}
       />
-    </WorkwearGate>
+    </RoleGate>
   );
 }

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import type { Worker } from '@/api/types';
+import { RoleGate } from '@/components/feedback/RoleGate';
 import { ReceiptLines } from '@/components/handover/ReceiptLines';
 import { SigningScreen } from '@/components/inspection/SigningScreen';
 import { Header, SectionLabel, Text } from '@/components/ui';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useCompanyView } from '@/hooks/data';
 import { useSignHandover } from '@/hooks/handover/useSignHandover';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
@@ -40,8 +40,8 @@ export function HandoverSignatureScreen({ route }: RootScreenProps<'HandoverSign
   const { t } = useTranslation('handover');
   const worker = useCompanyView((view) => view.records.workers.get(route.params.workerId));
   return (
-    <WorkwearGate title={t('title')} isAllowed={canAssignEquipment}>
+    <RoleGate title={t('title')} isAllowed={canAssignEquipment}>
       {worker && <HandoverSignature worker={worker} />}
-    </WorkwearGate>
+    </RoleGate>
   );
 }

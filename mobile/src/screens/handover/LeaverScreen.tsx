@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Worker } from '@/api/types';
 import { TargetRow } from '@/components/equipment/TargetRow';
+import { RoleGate } from '@/components/feedback/RoleGate';
 import { SubmitBar } from '@/components/feedback/SubmitBar';
 import { LeaverGarmentCard } from '@/components/handover/LeaverGarmentCard';
 import {
@@ -13,7 +14,6 @@ import {
   Text,
   TextField,
 } from '@/components/ui';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useCompanyView } from '@/hooks/data';
 import { useLeaverForm } from '@/hooks/handover/useLeaverForm';
 import { canAssignEquipment } from '@/lib/permissions';
@@ -90,8 +90,8 @@ export function LeaverScreen({ route }: RootScreenProps<'Leaver'>) {
   const { t } = useTranslation('handover');
   const worker = useCompanyView((view) => view.records.workers.get(route.params.workerId));
   return (
-    <WorkwearGate title={t('leaver.title')} isAllowed={canAssignEquipment}>
+    <RoleGate title={t('leaver.title')} isAllowed={canAssignEquipment}>
       {worker && <Leaver worker={worker} />}
-    </WorkwearGate>
+    </RoleGate>
   );
 }

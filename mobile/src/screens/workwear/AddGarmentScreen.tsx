@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RoleGate } from '@/components/feedback/RoleGate';
 import { SubmitBar } from '@/components/feedback/SubmitBar';
 import {
   Button,
@@ -12,7 +13,6 @@ import {
   SectionLabel,
   TextField,
 } from '@/components/ui';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useGarmentForm } from '@/hooks/workwear/useGarmentForm';
 import { canEditStock } from '@/lib/permissions';
 import { SizeLine } from '@/lib/workwear/workwearForms';
@@ -109,8 +109,8 @@ export function AddGarmentScreen({ route }: RootScreenProps<'AddGarment'>) {
   const garmentType = route.params?.garmentType;
   const title = t(garmentType ? 'garmentForm.addSizes' : 'garmentForm.title');
   return (
-    <WorkwearGate title={title} isAllowed={canEditStock}>
+    <RoleGate title={title} isAllowed={canEditStock}>
       <GarmentEditor title={title} garmentType={garmentType} />
-    </WorkwearGate>
+    </RoleGate>
   );
 }

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RoleGate } from '@/components/feedback/RoleGate';
 import { SubmitBar } from '@/components/feedback/SubmitBar';
 import { Header, Screen, useDiscardGuard, useToast } from '@/components/ui';
 import { GarmentFields } from '@/components/workwear/GarmentFields';
 import { NoStockState } from '@/components/workwear/NoStockState';
 import { RecipientField } from '@/components/workwear/RecipientField';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import { useCompanyRecords, useEnqueue, useToday } from '@/hooks/data';
 import { useIssueForm, type IssueChoice } from '@/hooks/workwear/useIssueForm';
@@ -56,8 +56,8 @@ function IssueEditor({ initialChoice }: { initialChoice: Partial<IssueChoice> })
 export function IssueWorkwearScreen({ route }: RootScreenProps<'IssueWorkwear'>) {
   const { t } = useTranslation('workwear');
   return (
-    <WorkwearGate title={t('issue.title')} isAllowed={canIssueWorkwear}>
+    <RoleGate title={t('issue.title')} isAllowed={canIssueWorkwear}>
       <IssueEditor initialChoice={route.params ?? {}} />
-    </WorkwearGate>
+    </RoleGate>
   );
 }

@@ -3,6 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { WorkwearStock } from '@/api/types';
+import { RoleGate } from '@/components/feedback/RoleGate';
 import { SubmitBar } from '@/components/feedback/SubmitBar';
 import {
   Button,
@@ -14,7 +15,6 @@ import {
   TextField,
 } from '@/components/ui';
 import { QuantityRow } from '@/components/workwear/QuantityRow';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useDeliveryForm } from '@/hooks/workwear/useDeliveryForm';
 import { useFormats } from '@/i18n/useFormats';
 import { canEditStock } from '@/lib/permissions';
@@ -104,8 +104,8 @@ function DeliveryEditor({ garmentType }: { garmentType?: string }) {
 export function ReceiveDeliveryScreen({ route }: RootScreenProps<'ReceiveDelivery'>) {
   const { t } = useTranslation('workwear');
   return (
-    <WorkwearGate title={t('delivery.title')} isAllowed={canEditStock}>
+    <RoleGate title={t('delivery.title')} isAllowed={canEditStock}>
       <DeliveryEditor garmentType={route.params?.garmentType} />
-    </WorkwearGate>
+    </RoleGate>
   );
 }

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WorkwearStock } from '@/api/types';
+import { RoleGate } from '@/components/feedback/RoleGate';
 import { ActionBar, Button, Header, IconButton, Screen, useActionMenu } from '@/components/ui';
 import { CorrectionSheet } from '@/components/workwear/CorrectionSheet';
 import { EditStockSheet } from '@/components/workwear/EditStockSheet';
 import { MovementList } from '@/components/workwear/MovementList';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useCompanyView, useRole } from '@/hooks/data';
 import { useDeleteStock } from '@/hooks/workwear/useDeleteStock';
 import { canEditStock, canReadWorkwear } from '@/lib/permissions';
@@ -101,8 +101,8 @@ export function StockDetailScreen({ route }: RootScreenProps<'StockDetail'>) {
   const { t } = useTranslation('workwear');
   const stock = useCompanyView((view) => view.records.workwearStocks.get(route.params.stockId));
   return (
-    <WorkwearGate title={t('title')} isAllowed={canReadWorkwear}>
+    <RoleGate title={t('title')} isAllowed={canReadWorkwear}>
       {stock && <StockDetail stock={stock} />}
-    </WorkwearGate>
+    </RoleGate>
   );
 }

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Worker, WorkwearIssue } from '@/api/types';
+import { RoleGate } from '@/components/feedback/RoleGate';
 import { EmptyState, FilterChips, Header, List, Screen } from '@/components/ui';
 import { CloseIssueSheet } from '@/components/workwear/CloseIssueSheet';
 import { IssueRow } from '@/components/workwear/IssueRow';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useCompanyView, useRefresh } from '@/hooks/data';
 import { useWorkerIssues } from '@/hooks/workwear/useWorkerIssues';
 import { canReadWorkwear } from '@/lib/permissions';
@@ -57,8 +57,8 @@ export function WorkwearHistoryScreen({ route }: RootScreenProps<'WorkwearHistor
   const { t } = useTranslation('workwear');
   const worker = useCompanyView((view) => view.records.workers.get(route.params.workerId));
   return (
-    <WorkwearGate title={t('history.title')} isAllowed={canReadWorkwear}>
+    <RoleGate title={t('history.title')} isAllowed={canReadWorkwear}>
       {worker && <WorkwearHistory worker={worker} />}
-    </WorkwearGate>
+    </RoleGate>
   );
 }

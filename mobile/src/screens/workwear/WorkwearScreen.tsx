@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RoleGate } from '@/components/feedback/RoleGate';
 import { HandoverDraftNotices } from '@/components/handover/HandoverDraftNotices';
 import {
   ActionBar,
@@ -18,7 +19,6 @@ import { NoStockState } from '@/components/workwear/NoStockState';
 import { RejectedWorkwearNotices } from '@/components/workwear/RejectedWorkwearNotices';
 import { STOCK_LEVEL_APPEARANCE } from '@/components/workwear/stockAppearance';
 import { StockRow } from '@/components/workwear/StockRow';
-import { WorkwearGate } from '@/components/workwear/WorkwearGate';
 import { useCompany, useRefresh, useRole } from '@/hooks/data';
 import { useGarments } from '@/hooks/workwear/useGarments';
 import { canEditStock, canReadWorkwear } from '@/lib/permissions';
@@ -153,8 +153,8 @@ function StockList() {
 export function WorkwearScreen() {
   const { t } = useTranslation('workwear');
   return (
-    <WorkwearGate title={t('title')} isAllowed={canReadWorkwear}>
+    <RoleGate title={t('title')} isAllowed={canReadWorkwear}>
       <StockList />
-    </WorkwearGate>
+    </RoleGate>
   );
 }

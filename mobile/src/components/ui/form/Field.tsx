@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
-export interface FieldLabelProps {
+interface FieldLabelProps {
   label: string;
   hint?: string;
   isOptional?: boolean;

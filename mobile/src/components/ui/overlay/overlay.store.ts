@@ -15,7 +15,7 @@ interface OverlayState {
   toast: ToastMessage | null;
 }
 
-export type OverlayStore = StoreApi<OverlayState>;
+type OverlayStore = StoreApi<OverlayState>;
 
 export function createOverlayStore(): OverlayStore {
   return createStore<OverlayState>(() => ({ hostIds: [], dialog: null, toast: null }));

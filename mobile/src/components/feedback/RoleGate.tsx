@@ -5,7 +5,7 @@ import { RecordsPendingState } from '@/components/equipment/RecordsPendingState'
 import { Header, ListSkeleton, NoPermissionState, NotFoundState, Screen } from '@/components/ui';
 import { useCompanyView, useRole } from '@/hooks/data';
 
-interface WorkwearGateProps {
+interface RoleGateProps {
   title: string;
   isAllowed: (role: Role) => boolean;
   /** The screen, or nothing when its record is gone. */
@@ -13,7 +13,7 @@ interface WorkwearGateProps {
 }
 
 /** Shows its screen once the records are complete, to a role that may use it. */
-export function WorkwearGate({ title, isAllowed, children }: WorkwearGateProps) {
+export function RoleGate({ title, isAllowed, children }: RoleGateProps) {
   const isPermitted = isAllowed(useRole());
   const isReady = useCompanyView((view) => view.status === 'ready');
   if (isPermitted && isReady && children) return children;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { SubmitBar, type Submission } from '@/components/feedback/SubmitBar';
 import { Sheet, useConfirmDiscard } from '@/components/ui';
+
+import { SubmitBar, type Submission } from './SubmitBar';
 
 interface FormSheetProps {
   title: string;
