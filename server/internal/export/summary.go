@@ -22,7 +22,7 @@ var summaryStatuses = []duedate.Status{duedate.OutOfService, duedate.Overdue, du
 
 // buildUnusableTable lists the equipment that is overdue or out of service.
 func buildUnusableTable(s *selection) table {
-	return buildEquipmentTable(s, newTerm("Overdue or out of service", "Scaduti o fuori servizio"), unusableFields,
+	return buildEquipmentTable(s, newTerm("Overdue or out of service", "Da non usare"), unusableFields,
 		func(row equipmentRow) bool {
 			return row.status == duedate.Overdue || row.status == duedate.OutOfService
 		})
