@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { TEST_USER_ID } from '../test/builders';
 import { navigateTo, renderApp, restartApp, setOnline } from '../test/renderApp';
 import { App } from './App';
 
@@ -42,6 +43,18 @@ describe('App', () => {
     await navigateTo('Tabs', { screen: 'More' });
 
     expect(await screen.findByText('Offline · synced today 10:00')).toBeOnTheScreen();
+  });
+
+  it('opens once the user discards a damaged change', async () => {
+    const environment = await renderApp();
+    await screen.unmountAsync();
+    environment.devices.keyValueStore.entries.set(`user/${TEST_USER_ID}/outbox/1`, '{"vers');
+    render(<App deviceAdapters={environment.devices} createApi={environment.server.createApi} />);
+    expect(await screen.findByText('1 change on this phone is damaged')).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Discard and continue' }));
+
+    expect(await findSelectedTab('Home')).toBeOnTheScreen();
   });
 
   it('opens on a retry after the storage could not be read', async () => {

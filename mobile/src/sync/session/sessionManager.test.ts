@@ -295,7 +295,8 @@ describe('deleting the account', () => {
   });
 
   it('changes nothing when the server refuses the last admin', async () => {
-    const { phone } = await setUp();
+    const { phone, server } = await setUp();
+    server.seedMember({ role: 'inspector' });
 
     await expect(phone.getActions().deleteAccount()).rejects.toMatchObject({ code: 'lastAdmin' });
 
