@@ -186,3 +186,12 @@ html:has(.system-bars) {
 body:has(> .system-bars) > [style*='safe-area-inset-top'] {
   padding: 47px 0 34px !important;
 }
+
+/*
+ * On a phone, a screen keeps its layout under the screens above it. The web stack navigator sets
+ * display: none instead, so a covered list would measure its rows as 0 high and stop drawing them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
