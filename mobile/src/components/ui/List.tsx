@@ -1,5 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useContext, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 
 import { sizes } from '@/constants/tokens';
@@ -9,10 +17,14 @@ import { BottomPaddingContext } from './screenContexts';
 import { SectionLabel } from './SectionLabel';
 import { ListSkeleton } from './Skeleton';
 import type { ForegroundColor } from './surface';
+import { TransitionBoundary } from './TransitionBoundary';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /** FlashList would otherwise hide rows that a filter or a save inserts above the first one. */
 const SCROLL_ANCHORING = { disabled: true };
+
+/** How far beyond the visible area rows are kept ready for scrolling, in points. */
+const DRAW_DISTANCE = 250;
 
 interface ListProps<Item> {
   /** Undefined while loading, which shows a skeleton. */
@@ -54,26 +66,33 @@ export function List<Item>({
   useEffect(() => {
     if (scrollResetKey !== undefined) listRef.current?.scrollToTop();
   }, [scrollResetKey]);
+  // When a list opens or stops being empty, its visible rows are painted before the others mount.
+  const drawDistance = useDeferredValue(items?.length ? DRAW_DISTANCE : 0, 0);
+  // FlashList updates its layout state while it renders. After a discarded render it would draw rows
+  // that `items` does not have.
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={getKey}
-      getItemType={getItemType}
-      CellRendererComponent={ListCell}
-      renderItem={({ item, index }) => (
-        <View className={isSpaced ? 'pb-2.5' : ''}>{renderItem(item, index)}</View>
-      )}
-      ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
-      ListFooterComponent={footer ? <View className="gap-3">{footer}</View> : null}
-      ListEmptyComponent={<View>{items ? emptyState : <ListSkeleton />}</View>}
-      contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom }}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      onEndReached={onEndReached}
-      {...refreshProps}
-    />
+    <TransitionBoundary>
+      <FlashList
+        ref={listRef}
+        data={items}
+        drawDistance={drawDistance}
+        keyExtractor={getKey}
+        getItemType={getItemType}
+        CellRendererComponent={ListCell}
+        renderItem={({ item, index }) => (
+          <View className={isSpaced ? 'pb-2.5' : ''}>{renderItem(item, index)}</View>
+        )}
+        ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
+        ListFooterComponent={footer ? <View className="gap-3">{footer}</View> : null}
+        ListEmptyComponent={<View>{items ? emptyState : <ListSkeleton />}</View>}
+        contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom }}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        onEndReached={onEndReached}
+        {...refreshProps}
+      />
+    </TransitionBoundary>
   );
 }
 
