@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TargetRow } from '@/components/equipment/TargetRow';
 import { useStatusChip } from '@/components/status/useStatusChip';
 import { DateTile, joinLabelParts, ListRow } from '@/components/ui';
-import { useCompanyRecords } from '@/hooks/data';
+import { useCompanyView } from '@/hooks/data';
 import { useOpenTarget } from '@/hooks/equipment/useOpenTarget';
 import { useStatusWindow } from '@/hooks/equipment/useStatusWindow';
 import { useFormats } from '@/i18n/useFormats';
@@ -12,6 +12,7 @@ import { isDatedDeadline, type Deadline } from '@/lib/deadlines/deadlines';
 import { getDeadlineSubtitle } from '@/lib/deadlines/deadlineText';
 import { getTargetName } from '@/lib/equipment/targetDisplay';
 import { summarizeTargetStatus } from '@/lib/status';
+import { findTargetById } from '@/lib/targets';
 
 /** A longer status label, at the right, would squeeze the name on a narrow phone. */
 const MAX_TRAILING_LABEL_LENGTH = 12;
@@ -19,14 +20,20 @@ const MAX_TRAILING_LABEL_LENGTH = 12;
 function DatedRow({ deadline }: { deadline: Deadline }) {
   const { t } = useTranslation('deadlines');
   const formats = useFormats();
-  const records = useCompanyRecords();
   const statusWindow = useStatusWindow();
   const getStatusChip = useStatusChip();
   const openTarget = useOpenTarget();
   const { target, dueOn } = deadline;
   const title = getTargetName(target);
-  const subtitle = getDeadlineSubtitle(t, formats, records, deadline);
-  const chip = getStatusChip(summarizeTargetStatus(records, target, statusWindow).label);
+  const subtitle = useCompanyView(({ records }) =>
+    getDeadlineSubtitle(t, formats, records, deadline),
+  );
+  const statusLabel = useCompanyView(({ records }) => {
+    // The calendar is deferred, so `target` can be the record as it was before a change.
+    const currentTarget = findTargetById(records, target.record.id) ?? target;
+    return summarizeTargetStatus(records, currentTarget, statusWindow).label;
+  });
+  const chip = getStatusChip(statusLabel);
   return (
     <ListRow
       title={title}

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -40,6 +41,8 @@ export function WorkloadChart({ bars, selectedPeriod, onSelect }: WorkloadChartP
   const columnWidth = (width - 2 * sizes.gutter - CHART_PADDING) / VISIBLE_BAR_COUNT;
   const maxCount = Math.max(...bars.map(({ count }) => count));
   const emphasizedPeriod = selectedPeriod ?? getMonthPeriod(formats.today);
+  // The bars beyond the screen's edge follow the first frame.
+  const barCount = useDeferredValue(bars.length, Math.ceil(VISIBLE_BAR_COUNT));
 
   function renderBar(bar: PeriodCount) {
     const { period, count } = bar;
@@ -75,7 +78,7 @@ export function WorkloadChart({ bars, selectedPeriod, onSelect }: WorkloadChartP
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ padding: CHART_PADDING }}
       >
-        {bars.map(renderBar)}
+        {bars.slice(0, barCount).map(renderBar)}
       </ScrollView>
     </View>
   );

@@ -10,7 +10,7 @@ import { useStatusWindow } from '@/hooks/equipment/useStatusWindow';
 import { useFormats } from '@/i18n/useFormats';
 import { getStatusDetail, getTargetName, getTargetSubtitle } from '@/lib/equipment/targetDisplay';
 import { summarizeTargetStatus, type StatusWindow } from '@/lib/status';
-import type { Target } from '@/lib/targets';
+import { findTargetById, type Target } from '@/lib/targets';
 import type { CompanyView } from '@/sync/view/companyView';
 
 import { TargetThumbnail } from './TargetThumbnail';
@@ -31,12 +31,14 @@ interface TargetRowProps {
 }
 
 /** Compared by value, so that a change to an unrelated record does not render every row again. */
-function useRowTexts(target: Target, statusWindow: StatusWindow | undefined) {
+function useRowTexts(listedTarget: Target, statusWindow: StatusWindow | undefined) {
   const { t } = useTranslation('items');
   const formats = useFormats();
   const userWindow = useStatusWindow();
   return useCompanyView(
     useShallow(({ records }: CompanyView) => {
+      // A deferred list can still hold the record as it was before a change.
+      const target = findTargetById(records, listedTarget.record.id) ?? listedTarget;
       const summary = summarizeTargetStatus(records, target, statusWindow ?? userWindow);
       return {
         subtitle: getTargetSubtitle(t, records, target),

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,7 +23,7 @@ interface UnitLinkProps {
 }
 
 /** Opens a unit. It shows who manages the unit, and its items that must not be used. */
-export function UnitLink({ unit, counts, hasChevron }: UnitLinkProps) {
+export const UnitLink = memo(function UnitLink({ unit, counts, hasChevron }: UnitLinkProps) {
   const { t } = useTranslation(['organization', 'catalog']);
   const { formatNumber } = useFormats();
   const navigation = useRootNavigation();
@@ -66,4 +67,4 @@ export function UnitLink({ unit, counts, hasChevron }: UnitLinkProps) {
       )}
     </Touchable>
   );
-}
+});

@@ -19,15 +19,13 @@ interface IconProps {
 /** Decorative: the enclosing control or an adjacent text carries the meaning. */
 export function Icon({ name, size = 22, color = 'primary' }: IconProps) {
   const foregroundColor = useForegroundColor(color);
+  if (name !== 'nfc')
+    return <Ionicons aria-hidden name={name} size={size} color={foregroundColor} />;
   return (
     <View aria-hidden>
-      {name === 'nfc' ? (
-        <Svg width={size} height={size} viewBox="0 0 24 24" fill="none">
-          <Path d={NFC_PATH} stroke={foregroundColor} strokeWidth={2} strokeLinecap="round" />
-        </Svg>
-      ) : (
-        <Ionicons name={name} size={size} color={foregroundColor} />
-      )}
+      <Svg width={size} height={size} viewBox="0 0 24 24" fill="none">
+        <Path d={NFC_PATH} stroke={foregroundColor} strokeWidth={2} strokeLinecap="round" />
+      </Svg>
     </View>
   );
 }

@@ -1,6 +1,7 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { useCompanyRecords, useCompanyView, useToday, useUser } from '@/hooks/data';
+import { useToday, useUser } from '@/hooks/data';
+import { useDeferredRecords } from '@/hooks/equipment/useDeferredRecords';
 import { groupItemsByStatus, listVisibleItems, type ItemFilters } from '@/lib/items/itemList';
 import { createItemSorter } from '@/lib/items/itemOrder';
 import { createStatusWindow } from '@/lib/status';
@@ -8,15 +9,10 @@ import { createStatusWindow } from '@/lib/status';
 export type ItemListModel = ReturnType<typeof useItemList>;
 
 /** `groups` and `items` are undefined until the company's records are on the phone. */
-export function useItemList(
-  { status, type, unitId, dueWithinDays }: ItemFilters,
-  typedQuery: string,
-) {
-  const records = useCompanyRecords();
-  const isReady = useCompanyView((view) => view.status === 'ready');
+export function useItemList({ status, type, unitId, dueWithinDays }: ItemFilters, query: string) {
+  const records = useDeferredRecords();
   const today = useToday();
   const { reminderDays } = useUser();
-  const query = useDeferredValue(typedQuery);
   const [sortItems] = useState(createItemSorter);
 
   const statusWindow = useMemo(
@@ -24,15 +20,15 @@ export function useItemList(
     [today, dueWithinDays, reminderDays],
   );
   const groups = useMemo(() => {
-    if (!isReady) return undefined;
+    if (!records) return undefined;
     const filters = { type, unitId, dueWithinDays, query };
     return groupItemsByStatus(records, sortItems(records.items), filters, statusWindow);
-  }, [isReady, records, sortItems, type, unitId, dueWithinDays, query, statusWindow]);
+  }, [records, sortItems, type, unitId, dueWithinDays, query, statusWindow]);
   const items = useMemo(
-    () => groups && listVisibleItems(records, groups, status, query),
+    () => records && groups && listVisibleItems(records, groups, status, query),
     [records, groups, status, query],
   );
 
   const filterKey = JSON.stringify([status, type, unitId, dueWithinDays, query]);
-  return { items, groups, filterKey, statusWindow, hasItems: records.items.size > 0 };
+  return { items, groups, filterKey, statusWindow, hasItems: !!records?.items.size };
 }

@@ -7,11 +7,11 @@ export type ItemSelection = ReturnType<typeof useItemSelection>;
 
 /** The list's multiple selection. It outlasts a change of search or filters, so items can be gathered from several. */
 export function useItemSelection() {
-  const itemTable = useCompanyView((view) => view.records.items);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
   const isSelecting = selectedIds !== undefined;
+  const itemTable = useCompanyView((view) => (isSelecting ? view.records.items : undefined));
   const selectedItems = useMemo(
-    () => [...(selectedIds ?? [])].flatMap((id) => itemTable.get(id) ?? []),
+    () => [...(selectedIds ?? [])].flatMap((id) => itemTable?.get(id) ?? []),
     [selectedIds, itemTable],
   );
 
