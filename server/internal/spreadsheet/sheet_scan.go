@@ -51,9 +51,10 @@ func scanSheet(archive *zip.Reader, sheetName string) (sheetScan, error) {
 		}
 		switch token := token.(type) {
 		case xml.StartElement:
-			if token.Name.Local == "c" {
+			switch token.Name.Local {
+			case "c":
 				numberCellName = getNumberCellName(token)
-			} else if token.Name.Local == "mergeCell" {
+			case "mergeCell":
 				err = scan.addMergedRange(getAttribute(token, "ref"))
 			}
 		case xml.CharData:
