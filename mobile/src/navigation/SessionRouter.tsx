@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import { MissingPdfPrinter } from '@/components/pdf/MissingPdfPrinter';
 import { OverlayProvider } from '@/components/ui';
 import { colors } from '@/constants/tokens';
 import { useSession } from '@/hooks/data';
@@ -40,6 +41,7 @@ export function SessionRouter() {
 
   return (
     <ReminderProvider language={language}>
+      {status === 'ready' && <MissingPdfPrinter />}
       {/* The key closes every screen and sheet, so that none outlives the session or company it shows. */}
       <FormatsProvider key={`${status}/${companyId}`} language={language}>
         <PendingNavigationContext value={pendingNavigationRef}>

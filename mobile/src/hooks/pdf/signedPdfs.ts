@@ -1,8 +1,14 @@
-import type { Handover, InspectionBatchDetail, InspectionDetail } from '@/api/types';
+import type { Handover, InspectionBatchDetail, InspectionDetail, User } from '@/api/types';
 import { renderReceipt } from '@/lib/handover/receipt';
 import { renderBatchCertificate } from '@/lib/report/batchCertificate';
 import { listPhotoRefs, renderInspectionReport } from '@/lib/report/inspectionReport';
 import { getInspectedLabel, getSnapshotLocale } from '@/lib/report/reportFacts';
+import {
+  buildUnsentBatch,
+  buildUnsentHandover,
+  buildUnsentInspection,
+} from '@/sync/changes/unsentRecords';
+import type { OutboxEntry } from '@/sync/outbox/types';
 
 import type { GeneratedPdf } from './useGeneratedPdf';
 
@@ -45,4 +51,28 @@ export function getReceiptPdf(handover: Handover): GeneratedPdf {
     renderHtml: async (loadImage) =>
       renderReceipt(handover, await loadImage(handover.signatureRef)),
   };
+}
+
+export interface EntryPdf {
+  kind: 'report' | 'receipt' | 'certificate';
+  pdf: GeneratedPdf;
+  /** The file name, if the record has one of its own. */
+  name?: string;
+}
+
+/** The PDF of the record that `entry` creates, if it has one. A certificate takes its inspections from `entries`. */
+export function findEntryPdf(
+  user: User,
+  entry: OutboxEntry,
+  entries: readonly OutboxEntry[],
+): EntryPdf | undefined {
+  const inspection = buildUnsentInspection(user, entry);
+  if (inspection)
+    return { kind: 'report', pdf: getReportPdf(inspection), name: getReportName(inspection) };
+
+  const handover = buildUnsentHandover(user, entry);
+  if (handover) return { kind: 'receipt', pdf: getReceiptPdf(handover) };
+
+  const batch = buildUnsentBatch(user, entry, entries);
+  return batch && { kind: 'certificate', pdf: getCertificatePdf(batch) };
 }

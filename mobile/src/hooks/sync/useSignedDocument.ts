@@ -4,22 +4,12 @@ import { useStore } from 'zustand';
 import { useSyncEngine, useUser } from '@/hooks/data';
 import { useFailureDialog } from '@/hooks/equipment/useFailureDialog';
 import { useOpenPdf } from '@/hooks/equipment/useOpenPdf';
-import {
-  getCertificatePdf,
-  getReceiptPdf,
-  getReportName,
-  getReportPdf,
-} from '@/hooks/pdf/signedPdfs';
-import { useGeneratedPdf, type GeneratedPdf } from '@/hooks/pdf/useGeneratedPdf';
-import {
-  buildUnsentBatch,
-  buildUnsentHandover,
-  buildUnsentInspection,
-} from '@/sync/changes/unsentRecords';
+import { findEntryPdf, type EntryPdf } from '@/hooks/pdf/signedPdfs';
+import { useGeneratedPdf } from '@/hooks/pdf/useGeneratedPdf';
 import type { OutboxEntry } from '@/sync/outbox/types';
 
 interface SignedDocument {
-  kind: 'report' | 'receipt' | 'certificate';
+  kind: EntryPdf['kind'];
   /** Explains a failure to the user and never rejects. */
   open: () => Promise<void>;
 }
@@ -37,22 +27,14 @@ export function useSignedDocument(entry: OutboxEntry): SignedDocument | undefine
   const { mutation } = entry;
   const defaultName = `${t(`mutation.${mutation.type}`)} ${entry.recordLabel ?? entry.companyName}`;
 
-  function createDocument(kind: SignedDocument['kind'], pdf: GeneratedPdf, name = defaultName) {
-    const open = () =>
-      providePdf(pdf).then(
-        ({ fileRef }) => openPdf({ fileRef, name }),
-        (error: unknown) => showFailure(t('document.failed'), error),
-      );
-    return { kind, open };
-  }
+  const entryPdf = findEntryPdf(user, entry, [...retainedEntries, ...outboxEntries]);
+  if (!entryPdf) return undefined;
 
-  const inspection = buildUnsentInspection(user, entry);
-  if (inspection)
-    return createDocument('report', getReportPdf(inspection), getReportName(inspection));
-
-  const handover = buildUnsentHandover(user, entry);
-  if (handover) return createDocument('receipt', getReceiptPdf(handover));
-
-  const batch = buildUnsentBatch(user, entry, [...retainedEntries, ...outboxEntries]);
-  return batch && createDocument('certificate', getCertificatePdf(batch));
+  const { kind, pdf, name = defaultName } = entryPdf;
+  const open = () =>
+    providePdf(pdf).then(
+      ({ fileRef }) => openPdf({ fileRef, name }),
+      (error: unknown) => showFailure(t('document.failed'), error),
+    );
+  return { kind, open };
 }

@@ -50,6 +50,24 @@ describe('batch inspection', () => {
     expect(new Set(inspections.map(({ reportRef }) => reportRef)).size).toBe(2);
   });
 
+  it("uploads each item's report unopened, after a restart that follows the signature", async () => {
+    const environment = await startBatch();
+    await passItem(environment, FIRST_TAG_UID);
+    await passItem(environment, SECOND_TAG_UID);
+    await signAndSave();
+    const inspections = await waitForInspections(environment, 2);
+
+    await restartApp(environment);
+
+    await waitFor(
+      () => {
+        for (const { reportRef } of inspections)
+          expect(environment.server.getFile(reportRef)).toBeDefined();
+      },
+      { timeout: 30_000 },
+    );
+  });
+
   it('lists the items that are not found yet', async () => {
     const environment = await startBatch();
 
