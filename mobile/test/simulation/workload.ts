@@ -57,6 +57,7 @@ export function createWorkload(seed: number, random: Random) {
       buildMutation('company.update', pickRecordId(records.companies), { name }),
       buildMutation('checklist.delete', pickRecordId(records.checklists), {}),
       buildMutation('recall.delete', pickRecordId(records.recalls), {}),
+      buildMutation('recall.excludeItem', pickRecordId(records.recalls), { itemId }),
       buildMutation('item.quarantine', itemId, { reason: 'fallArrest' }),
       buildMutation('kit.quarantine', kitId, {
         reason: 'damage',
