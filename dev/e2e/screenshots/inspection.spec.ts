@@ -82,7 +82,7 @@ test('open defect, expiry and a changed record', async ({ demo, openDevice }) =>
   await device.restart();
   await scanTag(device, demo.items.expired.tagUid);
   await chooseItemAction(device, t('items:actions.inspect'));
-  await expect(device.getText(t('inspection:expired.title'))).toBeVisible();
+  await expect(device.getText(t('inspection:serviceLifeEnd.message'))).toBeVisible();
   await device.captureScreen('inspection/checklist-expired');
 
   const { id, version } = await demo.company.getRecord('items', demo.items.fallArrest.id);

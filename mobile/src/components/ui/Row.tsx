@@ -49,7 +49,10 @@ export function Row({ value, trailing, onPress, disabled, ...contentProps }: Row
     <>
       <RowContent {...contentProps} />
       {!!value && (
-        <Text variant="secondary" className="max-w-[55%] text-right">
+        <Text
+          variant="secondary"
+          className={joinClassNames('text-right', onPress ? 'max-w-[42%]' : 'max-w-[55%]')}
+        >
           {value}
         </Text>
       )}
