@@ -23,17 +23,24 @@ import (
 	"holdfast/server/internal/validation"
 )
 
-const maxPushByteCount = 8 << 20
+const (
+	maxPushByteCount = 8 << 20
+	// The limit bounds the uncompressed pages in memory. It is below the size of the read pool, so that many full
+	// pulls at once cannot delay the session check of a push.
+	maxConcurrentPullCount = 3
+)
 
 type handler struct {
 	db     *database.DB
 	clock  clockwork.Clock
 	logger *slog.Logger
+	// pullSlots is a semaphore.
+	pullSlots chan struct{}
 }
 
 // RegisterRoutes adds the routes to a router that requires a session.
 func RegisterRoutes(router fiber.Router, db *database.DB, clock clockwork.Clock, logger *slog.Logger) {
-	h := handler{db, clock, logger}
+	h := handler{db, clock, logger, make(chan struct{}, maxConcurrentPullCount)}
 	router.Get("/sync", h.handlePull)
 	router.Post("/sync/push", h.handlePush)
 }
@@ -43,24 +50,23 @@ func (h handler) handlePull(c *fiber.Ctx) error {
 	if err := validation.ValidateValue("companyId", companyID, "uuid"); err != nil {
 		return err
 	}
-	// Fiber's compress middleware prefers Brotli, which is about three times slower on a full page.
-	acceptsGzip := c.Request().Header.HasAcceptEncoding("gzip")
-	var body []byte
-	// Encoding inside the read lets the size of the connection pool limit how many uncompressed pages are in memory.
-	err := h.db.Read(c.UserContext(), func(tx *gorm.DB) error {
-		result, err := pullChanges(tx, auth.GetUserID(c), companyID, c.Query("since"))
-		if err != nil {
-			return err
-		}
-		if body, err = result.encodeJSON(); err == nil && acceptsGzip {
-			body = fasthttp.AppendGzipBytesLevel(nil, body, fasthttp.CompressBestSpeed)
-		}
+	h.pullSlots <- struct{}{}
+	defer func() { <-h.pullSlots }()
+	var result *page
+	err := h.db.Read(c.UserContext(), func(tx *gorm.DB) (err error) {
+		result, err = pullChanges(tx, auth.GetUserID(c), companyID, c.Query("since"))
 		return err
 	})
 	if err != nil {
 		return err
 	}
-	if acceptsGzip {
+	body, err := result.encodeJSON()
+	if err != nil {
+		return err
+	}
+	// Fiber's compress middleware prefers Brotli, which is about three times slower on a full page.
+	if c.Request().Header.HasAcceptEncoding("gzip") {
+		body = fasthttp.AppendGzipBytesLevel(nil, body, fasthttp.CompressBestSpeed)
 		c.Set(fiber.HeaderContentEncoding, "gzip")
 	}
 	c.Vary(fiber.HeaderAcceptEncoding)
