@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import { InterruptedFaultHandler } from '@/components/inspection/InterruptedFaultHandler';
 import { MissingPdfPrinter } from '@/components/pdf/MissingPdfPrinter';
 import { OverlayProvider } from '@/components/ui';
 import { colors } from '@/constants/tokens';
@@ -49,6 +50,7 @@ export function SessionRouter() {
             <OverlayProvider>
               <RootNavigator stage={status} />
               {status === 'ready' && <ReminderTapHandler />}
+              {status === 'ready' && <InterruptedFaultHandler />}
             </OverlayProvider>
           </NavigationContainer>
         </PendingNavigationContext>

@@ -7,7 +7,7 @@ import { INSPECTION_DRAFT } from '@/hooks/inspection/useInspectionDraft';
 import { hasFailure } from '@/lib/inspection/findings';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
-/** Warns of a fault that only a draft holds, because the app was killed during the inspection. */
+/** Warns of a fault that only a draft holds, because its quarantine was not saved or has been closed. */
 export function UnsignedFaultNotice({ recordId }: { recordId: string }) {
   const { t } = useTranslation('inspection');
   const navigation = useRootNavigation();

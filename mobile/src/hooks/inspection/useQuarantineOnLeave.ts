@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
 import { useEnqueue, useSyncEngine } from '@/hooks/data';
 import { useFailureDialog } from '@/hooks/equipment/useFailureDialog';
-import type { Assessment } from '@/lib/inspection/assessment';
-import { hasFailure } from '@/lib/inspection/findings';
+import { needsQuarantine, type Assessment } from '@/lib/inspection/assessment';
 import { buildQuarantineMutation } from '@/lib/inspection/payload';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { DraftAddress } from '@/sync/drafts';
@@ -23,7 +22,7 @@ export function useQuarantineOnLeave(draftAddress: DraftAddress, steps: readonly
     // The store is read because signing and discarding leave before the next render.
     if (!drafts.get(draftAddress)) return;
     const quarantines = steps
-      .filter(({ findings, openDefects }) => hasFailure(findings) && openDefects.length === 0)
+      .filter(needsQuarantine)
       .map((step) => buildQuarantineMutation(t, step));
     if (quarantines.length === 0) return;
     enqueue(quarantines).then(

@@ -8,6 +8,7 @@ import { findFitBlocker, requiresClearanceNote } from '@/lib/verdict';
 
 import {
   countUnansweredPoints,
+  hasFailure,
   listFailedPoints,
   listRecordChanges,
   type Findings,
@@ -93,6 +94,11 @@ export function assessFindings(
     verdict: unfitReason ? 'unfit' : 'fit',
     blocker: findSaveBlocker(facts, unfitReason),
   };
+}
+
+/** Whether the findings hold a fault while nothing keeps the record out of service. */
+export function needsQuarantine({ findings, openDefects }: Assessment): boolean {
+  return hasFailure(findings) && openDefects.length === 0;
 }
 
 /** Why the record is unfit, in the inspector's words where there are any. Empty for a fit one. */

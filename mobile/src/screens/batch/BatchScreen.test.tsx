@@ -101,6 +101,16 @@ describe('batch inspection', () => {
     await waitFor(() => expect(environment.getServerDefects()).toHaveLength(1));
   });
 
+  it('quarantines a failed item at the next start when a kill interrupts its checklist', async () => {
+    const environment = await startBatch();
+    await tapTag(environment, FIRST_TAG_UID);
+    await failPoint(STITCHING, 'Cut stitching');
+
+    await restartApp(environment);
+
+    await waitFor(() => expect(environment.getServerDefects()).toHaveLength(1));
+  });
+
   it('notices a second scan of an item', async () => {
     const environment = await startBatch();
     await passItem(environment, FIRST_TAG_UID);

@@ -167,9 +167,21 @@ describe('item inspection', () => {
     expect(screen.queryByText('Pressed by mistake')).toBeNull();
   });
 
-  it("warns on the item's detail of a failed point that a restart interrupted", async () => {
+  it('quarantines the item at the next start when a kill interrupts a failed point', async () => {
     const environment = await openInspection();
     await failPoint(STITCHING, 'Cut');
+
+    await restartApp(environment);
+
+    await waitFor(() =>
+      expect(environment.getServerItem()?.openDefects).toMatchObject([{ note: 'Cut' }]),
+    );
+  });
+
+  it("warns on the item's detail of a failed point whose quarantine cannot be saved", async () => {
+    const environment = await openInspection();
+    await failPoint(STITCHING, 'Cut');
+    environment.devices.keyValueStore.failWrites((key) => key.includes('outbox'));
 
     await restartApp(environment);
     await navigateTo('ItemDetail', { itemId: environment.item.id });
