@@ -50,7 +50,7 @@ func QuarantineKit(op *operation.Operation, id string, payload api.KitQuarantine
 	return recordQuarantine(op, kit, defect, photoRef)
 }
 
-// QuarantineItems opens one defect on each listed item that has not been deleted. photoRef may be empty.
+// QuarantineItems opens one defect on each listed item. photoRef may be empty.
 func QuarantineItems(op *operation.Operation, itemIDs []string, defect api.Defect, photoRef string) error {
 	for _, itemID := range itemIDs {
 		item, err := operation.LoadIncludingDeleted[model.Item](op, itemID)
@@ -58,13 +58,23 @@ func QuarantineItems(op *operation.Operation, itemIDs []string, defect api.Defec
 			return err
 		}
 		if operation.IsDeleted(item) {
-			continue
+			err = quarantineDeletedItem(op, item, defect)
+		} else {
+			err = quarantineEquipment(op, item, defect, photoRef)
 		}
-		if err := quarantineEquipment(op, item, defect, photoRef); err != nil {
+		if err != nil {
 			return err
 		}
 	}
 	return nil
+}
+
+// quarantineDeletedItem stores the defect without an event, because a late inspection may restore the item.
+func quarantineDeletedItem(op *operation.Operation, item *model.Item, defect api.Defect) error {
+	if isNew, err := OpenDefect(op, item, defect); err != nil || !isNew {
+		return err
+	}
+	return op.Save(item)
 }
 
 // quarantineEquipment opens a defect with a `quarantined` event, unless the equipment is retired or had this defect

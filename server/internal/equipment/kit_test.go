@@ -177,6 +177,19 @@ func TestLateKitQuarantineReachesMemberOfKitDeletedSince(t *testing.T) {
 	assert.Len(t, org.GetItem(itemID).OpenDefects, 1)
 }
 
+func TestMemberQuarantinedWhileDeletedIsRestoredWithItsDefect(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(nil)
+	kitID := org.CreateKit(itemID)
+	org.Edit("item.delete", itemID, nil)
+	org.Apply("kit.quarantine", kitID, apitest.Object{"reason": "fallArrest", "memberIds": []string{itemID}})
+
+	org.InspectItem(itemID, api.VerdictFit, nil)
+
+	assert.Len(t, org.GetItem(itemID).OpenDefects, 1)
+}
+
 func TestKitQuarantineOpensOneDefectOnListedCurrentMember(t *testing.T) {
 	t.Parallel()
 	org := apitest.StartOrganization(t)
