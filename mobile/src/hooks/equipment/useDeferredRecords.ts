@@ -4,7 +4,7 @@ import { useCompanyId, useSyncEngine } from '@/hooks/data';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import type { CompanyView } from '@/sync/view/companyView';
 
-function getReadyRecords(view: CompanyView | undefined): CompanyRecords | undefined {
+export function getReadyRecords(view: CompanyView | undefined): CompanyRecords | undefined {
   return view?.status === 'ready' ? view.records : undefined;
 }
 

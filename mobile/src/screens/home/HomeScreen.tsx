@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { CompanySwitcher } from '@/components/company/CompanySwitcher';
 import { HandoverDraftNotices } from '@/components/handover/HandoverDraftNotices';
 import { FirstPullSection } from '@/components/home/FirstPullSection';
@@ -11,7 +13,11 @@ import { useDashboard } from '@/hooks/home/useDashboard';
 import type { Dashboard } from '@/lib/home/dashboard';
 
 export function HomeScreen() {
-  const dashboard = useDashboard();
+  return <Home dashboard={useDashboard()} />;
+}
+
+/** Memoized, because `useDashboard` also renders on each change of focus. */
+const Home = memo(function Home({ dashboard }: { dashboard: Dashboard | undefined }) {
   const { refresh } = useRefresh();
   return (
     <Screen header={<HomeHeader isFirstRun={!!dashboard?.setupStep} />} onRefresh={refresh}>
@@ -21,7 +27,7 @@ export function HomeScreen() {
       <HomeContent dashboard={dashboard} />
     </Screen>
   );
-}
+});
 
 function HomeContent({ dashboard }: { dashboard: Dashboard | undefined }) {
   if (!dashboard) return <FirstPullSection />;
