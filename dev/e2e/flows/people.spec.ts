@@ -67,7 +67,7 @@ test('acceptance check 10: a manager of Dept A sees no Dept B item', async ({
 
   await openEquipment(device);
 
-  await expect(device.getText(/IN-A/)).toBeVisible();
+  await expect(device.getButton(/IN-A/)).toBeVisible();
   await expect(device.getText(/IN-B/)).toBeHidden();
 });
 
