@@ -3,10 +3,23 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { it } from 'date-fns/locale/it';
 
 import { countDaysBetween, getCalendarDateInZone, parseCalendarDate } from '@/lib/calendarDate';
+import { memoizeByKey } from '@/lib/memoizeByKey';
 
 import { i18n, type Language } from '.';
 
 const DATE_LOCALES = { en: enGB, it };
+
+// Constructing an Intl formatter is slow, and each reminder needs formats for its own day.
+const getNumberFormat = memoizeByKey((language) => new Intl.NumberFormat(language));
+const getTimeFormat = memoizeByKey(
+  (timeZone) =>
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    }),
+);
 
 /** Months are always named, so that no date can be read with its day and month swapped. */
 const DATE_PATTERNS = {
@@ -33,13 +46,8 @@ export type Formats = ReturnType<typeof createFormats>;
 /** A `date` is `YYYY-MM-DD`; an `instant` is RFC 3339. */
 export function createFormats({ language, timeZone, today }: FormatOptions) {
   const t = i18n.getFixedT(language);
-  const numberFormat = new Intl.NumberFormat(language);
-  const timeFormat = new Intl.DateTimeFormat('en-GB', {
-    timeZone,
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  });
+  const numberFormat = getNumberFormat(language);
+  const timeFormat = getTimeFormat(timeZone);
 
   function formatDate(date: string, pattern: keyof typeof DATE_PATTERNS = 'medium'): string {
     return format(parseCalendarDate(date), DATE_PATTERNS[pattern], {

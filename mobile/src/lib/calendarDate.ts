@@ -7,6 +7,8 @@ import {
   parseISO,
 } from 'date-fns';
 
+import { memoizeByKey } from './memoizeByKey';
+
 /** A date without a time or a zone, as `YYYY-MM-DD`. Two of them compare correctly as strings. */
 export type CalendarDate = string;
 
@@ -40,21 +42,15 @@ export function countDaysBetween(start: CalendarDate, end: CalendarDate): number
   return differenceInCalendarDays(parseCalendarDate(end), parseCalendarDate(start));
 }
 
-const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
-
-function getDateFormatter(timeZone: string): Intl.DateTimeFormat {
-  let formatter = formattersByTimeZone.get(timeZone);
-  if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', {
+const getDateFormatter = memoizeByKey(
+  (timeZone) =>
+    new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
-    });
-    formattersByTimeZone.set(timeZone, formatter);
-  }
-  return formatter;
-}
+    }),
+);
 
 /**
  * Returns the date on which `instant` (a Date or RFC 3339 text) falls in the IANA zone `timeZone`. It reads date parts

@@ -1,6 +1,5 @@
 import type { Unit } from '@/api/types';
 
-import { memoizeByIdentity } from '../records';
 import { flattenUnitTree, getBranchUnitIds, getUnitPath } from '../unitTree';
 import {
   assessEquipment,
@@ -56,24 +55,22 @@ function addCounts(total: Counts, counts: Counts): void {
   for (const name of COUNT_NAMES) total[name] += counts[name];
 }
 
-const countGroupByUnit = memoizeByIdentity((group: Assessment[]) => {
+function countByUnit(groups: readonly Assessment[][]): Map<string, Counts> {
   const countsByUnit = new Map<string, Counts>();
-  for (const { target, isInDate, findings } of group) {
-    const counts = getOrCreateCounts(countsByUnit, target.record.unitId);
-    counts.totalCount += 1;
-    counts.inDateCount += Number(isInDate);
-    for (const kind of FINDING_KINDS) counts[kind] += Number(findings[kind]);
+  for (const group of groups) {
+    for (const { target, isInDate, findings } of group) {
+      const counts = getOrCreateCounts(countsByUnit, target.record.unitId);
+      counts.totalCount += 1;
+      counts.inDateCount += Number(isInDate);
+      for (const kind of FINDING_KINDS) if (findings[kind]) counts[kind] += 1;
+    }
   }
   return countsByUnit;
-});
+}
 
 export function buildComplianceOverview(scope: ComplianceScope): ComplianceOverview {
   const { records, unitId: scopeUnitId } = scope;
-  const directCounts = new Map<string, Counts>();
-  for (const group of assessEquipment(scope)) {
-    for (const [unitId, counts] of countGroupByUnit(group))
-      addCounts(getOrCreateCounts(directCounts, unitId), counts);
-  }
+  const directCounts = countByUnit(assessEquipment(scope));
 
   const unitIds = scopeUnitId ? getBranchUnitIds(records, scopeUnitId) : undefined;
   const total = createCounts();
