@@ -26,8 +26,9 @@ func TestLoadAppliesSafeDefaults(t *testing.T) {
 	assert.Equal(t, config.Config{
 		Storage: config.Storage{DataDir: "data"}, Addr: ":8080", JWTSecret: "0123456789abcdef0123456789abcdef",
 		CompanyFileQuotaMB: 51200, AuthRequestsPerMinute: 60,
-		SMTP:   config.SMTP{Host: "smtp.example.com", Port: 587, From: "holdfast@example.com", TLS: config.TLSMandatory},
-		Backup: config.Backup{Interval: 24 * time.Hour, RetentionCount: 14},
+		SMTP:     config.SMTP{Host: "smtp.example.com", Port: 587, From: "holdfast@example.com", TLS: config.TLSMandatory},
+		Backup:   config.Backup{Interval: 24 * time.Hour, RetentionCount: 14},
+		RuleSets: config.RuleSets{PollInterval: 10 * time.Minute},
 	}, settings)
 }
 
