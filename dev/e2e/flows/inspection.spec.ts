@@ -73,7 +73,7 @@ test('acceptance check 11: the timeline shows the inspector and time, and opens 
 
   await expect(device.getText(t('history:inspected.unfit'))).toBeVisible();
   await expect(
-    device.getText(new RegExp(`^${ACCOUNTS.admin.name} · today \\d\\d:\\d\\d$`)).first(),
+    device.getText(new RegExp(`^${ACCOUNTS.admin.name} · today\\s\\d\\d:\\d\\d$`)).first(),
   ).toBeVisible();
   await device.press(new RegExp(`^${t('history:report')}`));
 
