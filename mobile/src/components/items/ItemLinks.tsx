@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
 import { DocumentRows } from '@/components/equipment/DocumentRows';
+import { HolderRow } from '@/components/equipment/HolderRow';
 import { Row } from '@/components/ui';
 import { useCompanyRecords } from '@/hooks/data';
 import { useOpenTarget } from '@/hooks/equipment/useOpenTarget';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 /** The item's documents, and who or what it belongs to. */
 export function ItemLinks({ item }: { item: Item }) {
   const { t } = useTranslation(['items', 'catalog']);
-  const navigation = useRootNavigation();
   const records = useCompanyRecords();
   const openTarget = useOpenTarget();
   const holder = records.workers.get(item.holderWorkerId);
@@ -18,14 +17,7 @@ export function ItemLinks({ item }: { item: Item }) {
   const system = records.fallSystems.get(item.systemId);
   return (
     <DocumentRows documents={item.documents}>
-      {holder && (
-        <Row
-          icon="person-outline"
-          title={holder.fullName}
-          value={t('detail.holder')}
-          onPress={() => navigation.navigate('WorkerDetail', { workerId: holder.id })}
-        />
-      )}
+      {holder && <HolderRow holder={holder} />}
       {kit && (
         <Row
           icon="briefcase-outline"

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Kit } from '@/api/types';
+import { HolderRow } from '@/components/equipment/HolderRow';
 import { Row, RowGroup } from '@/components/ui';
 import { useCompanyView } from '@/hooks/data';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -13,14 +14,7 @@ export function KitLinks({ kit }: { kit: Kit }) {
   const unit = useCompanyView((view) => view.records.units.get(kit.unitId));
   return (
     <RowGroup>
-      {holder && (
-        <Row
-          icon="person-outline"
-          title={holder.fullName}
-          value={t('detail.holder')}
-          onPress={() => navigation.navigate('WorkerDetail', { workerId: holder.id })}
-        />
-      )}
+      {holder && <HolderRow holder={holder} />}
       {unit && (
         <Row
           icon="business-outline"

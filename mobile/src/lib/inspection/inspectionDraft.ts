@@ -85,9 +85,9 @@ export function assessInspection(
   for (const [id, findings] of Object.entries(findingsById)) {
     if (parts.some((part) => part.target.record.id === id)) continue;
     const item = context.records.items.get(id);
-    const needsQuarantine = item !== undefined && !item.retiredOn && hasFailure(findings);
-    if (needsQuarantine) failedFormerMembers.push(assessPart({ targetType: 'item', record: item }));
-    const kind = needsQuarantine ? 'failedMemberRemoved' : 'memberRemoved';
+    const isFailedMember = item !== undefined && !item.retiredOn && hasFailure(findings);
+    if (isFailedMember) failedFormerMembers.push(assessPart({ targetType: 'item', record: item }));
+    const kind = isFailedMember ? 'failedMemberRemoved' : 'memberRemoved';
     changes.push({ kind, label: findings.basis.label });
   }
 
