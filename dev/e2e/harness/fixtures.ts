@@ -12,11 +12,15 @@ import { startDevService } from '../../services/devService';
 import { printPdf } from '../../services/printPdf';
 import { Device } from './device';
 import { createSignedInStorage, EMPTY_STORAGE, installStorage } from './deviceStorage';
+import { TEXT_SCALE } from './display';
 import { PREVIEW_DIRECTORY } from './exportPreview';
+import { installTextScale } from './textScale';
 
 interface DeviceOptions extends Partial<PreviewSettings> {
   /** False starts a signed-in app before its first pull. */
   isSynced?: boolean;
+  /** The phone's text size setting, such as 1.3. Defaults to SCREEN_TEXT_SCALE. */
+  textScale?: number;
 }
 
 interface Fixtures {
@@ -85,7 +89,7 @@ export const test = baseTest.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
 
-    await provide(async (user, { isSynced = true, ...settings } = {}) => {
+    await provide(async (user, { isSynced = true, textScale = TEXT_SCALE, ...settings } = {}) => {
       const storage = user
         ? await createSignedInStorage(backend, { ...(await resolveLogin(user)), isSynced })
         : EMPTY_STORAGE;
@@ -93,6 +97,7 @@ export const test = baseTest.extend<Fixtures>({
       contexts.push(context);
       const page = await context.newPage();
       await installStorage(page, backend.previewUrl, storage, settings);
+      await installTextScale(page, textScale);
       collectPageErrors(page, pageErrors);
       // Screenshots show a phone's status bar and safe area insets.
       const query = testInfo.project.name === 'screenshots' ? '?systemBars=on' : '';

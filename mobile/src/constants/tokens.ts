@@ -94,6 +94,14 @@ export const typeScale = {
 /** The system text size scales text up to this multiplier. */
 export const MAX_FONT_SCALE = 1.6;
 
+/** Four tab labels share one bar, and the largest sizes would break a word at 360 points. */
+export const MAX_FONT_SCALE_OVERRIDES: Record<string, number> = {
+  tab: 1.1,
+  display: 1.1,
+  verdict: 1.1,
+  figure: 1.1,
+};
+
 export const sizes = { gutter: 20, target: 48, action: 56, answer: 60, tabBar: 64 } as const;
 
 export const radii = { control: 14, card: 22, sheet: 28 } as const;

@@ -16,9 +16,6 @@ const TABS = [
 
 const MIN_BOTTOM_MARGIN = 12;
 
-/** Four labels share the bar's width, so they scale less than other text. */
-const MAX_LABEL_FONT_SCALE = 1.1;
-
 /** The distance from the bottom of the window to the top of the bar. */
 export function useTabBarHeight(): number {
   return sizes.tabBar + Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_MARGIN);
@@ -88,12 +85,7 @@ function TabButton({ tab: { labelKey, icon }, isFocused, onPress }: TabButtonPro
     >
       <SurfaceContext value={isFocused ? 'light' : 'inverse'}>
         <Icon name={isFocused ? icon : `${icon}-outline`} size={21} color={color} />
-        <Text
-          variant="tab"
-          color={color}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-        >
+        <Text variant="tab" color={color} numberOfLines={1}>
           {t(labelKey)}
         </Text>
       </SurfaceContext>

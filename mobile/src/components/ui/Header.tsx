@@ -3,15 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/constants/tokens';
 import type { HelpTopic } from '@/help/topics';
 
 import { HelpIconButton } from './helpLinks';
 import { IconButton } from './IconButton';
 import { Text, type TextVariant } from './Text';
-
-/** Above this, a one-word title such as "Equipment" would break beside its buttons at 360 points. */
-const MAX_DISPLAY_FONT_SCALE = 1.1;
 
 interface TitleProps {
   /** The small upper-case line above the title. */
@@ -44,12 +40,7 @@ export function Title({ label, title, serial, variant }: TitleProps & { variant:
           </Text>
         </View>
       ) : (
-        <Text
-          variant={variant}
-          role="heading"
-          numberOfLines={3}
-          maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
-        >
+        <Text variant={variant} role="heading" numberOfLines={3}>
           {title}
         </Text>
       )}

@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/constants/tokens';
+import { MAX_FONT_SCALE, MAX_FONT_SCALE_OVERRIDES } from '@/constants/tokens';
 
 import { joinClassNames } from './joinClassNames';
 import { useForegroundColor, type ForegroundColor } from './surface';
@@ -36,7 +36,7 @@ export function Text({ variant = 'body', color, className, ...textProps }: TextP
   const foregroundColor = useForegroundColor(color ?? defaultColor);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_OVERRIDES[variant] ?? MAX_FONT_SCALE}
       className={joinClassNames(VARIANT_CLASS_NAMES[variant], className)}
       style={{ color: foregroundColor }}
       {...textProps}
