@@ -4,17 +4,24 @@ export interface IdentifiedRecord {
 
 export type RecordShard<T> = ReadonlyMap<string, T>;
 
-/** Part of the stored replica format, as is `getShardIndex`. 50,000 records give about 200 per shard. */
-export const SHARD_COUNT = 256;
+/** A record to insert or replace, or the id of one to delete. */
+export type RecordChange<T> = T | string;
+
+/** 50,000 records give about 200 per shard. */
+const SHARD_COUNT = 256;
 
 const EMPTY_SHARD: RecordShard<never> = new Map<string, never>();
-const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
+const HASHED_SUFFIX_LENGTH = 4;
+const TIMESTAMP_DIGIT_INDEX = 7;
 
-/** Hashes `id` with 32-bit FNV-1a and folds the result into the range 0 to SHARD_COUNT - 1. */
+/**
+ * Returns 0 to SHARD_COUNT - 1. Every lookup calls this, so it hashes only the characters that vary most: the last
+ * ones, and for a time-based UUID, whose end is constant, the lowest digit of the timestamp.
+ */
 export function getShardIndex(id: string): number {
-  let hash = FNV_OFFSET_BASIS;
-  for (let index = 0; index < id.length; index += 1) {
+  let hash = Math.imul(id.charCodeAt(TIMESTAMP_DIGIT_INDEX), FNV_PRIME);
+  for (let index = Math.max(0, id.length - HASHED_SUFFIX_LENGTH); index < id.length; index += 1) {
     hash = Math.imul(hash ^ id.charCodeAt(index), FNV_PRIME);
   }
   return ((hash >>> 16) ^ (hash & 0xffff)) % SHARD_COUNT;
@@ -22,22 +29,21 @@ export function getShardIndex(id: string): number {
 
 /**
  * An immutable collection of records, keyed by id. A write copies only the shards that it touches, so an unchanged
- * shard keeps its identity, and whatever was derived from it or stored for it stays valid.
+ * shard keeps its identity, and whatever was derived from it stays valid.
  */
 export class RecordTable<T extends IdentifiedRecord> {
   readonly shards: readonly RecordShard<T>[];
   readonly size: number;
   private cachedRecords: readonly T[] | undefined;
 
-  private constructor(shards: readonly RecordShard<T>[]) {
+  private constructor(shards: readonly RecordShard<T>[], size: number) {
     this.shards = shards;
-    this.size = shards.reduce((count, shard) => count + shard.size, 0);
+    this.size = size;
   }
 
   static from<T extends IdentifiedRecord>(records: Iterable<T> = []): RecordTable<T> {
-    return new RecordTable<T>(new Array<RecordShard<T>>(SHARD_COUNT).fill(EMPTY_SHARD)).setMany(
-      records,
-    );
+    const shards = new Array<RecordShard<T>>(SHARD_COUNT).fill(EMPTY_SHARD);
+    return new RecordTable(shards, 0).setMany(records);
   }
 
   /** Accepts an absent id, so that an optional reference such as `item.kitId` needs no guard. */
@@ -64,9 +70,7 @@ export class RecordTable<T extends IdentifiedRecord> {
   }
 
   setMany(records: Iterable<T>): RecordTable<T> {
-    const copies = new Map<number, Map<string, T>>();
-    for (const record of records) this.getShardCopy(copies, record.id).set(record.id, record);
-    return this.replaceShards(copies);
+    return this.applyChanges(records);
   }
 
   delete(id: string): RecordTable<T> {
@@ -74,9 +78,15 @@ export class RecordTable<T extends IdentifiedRecord> {
   }
 
   deleteMany(ids: Iterable<string>): RecordTable<T> {
+    return this.applyChanges([...ids].filter((id) => this.has(id)));
+  }
+
+  /** Applies `changes` in their order. */
+  applyChanges(changes: Iterable<RecordChange<T>>): RecordTable<T> {
     const copies = new Map<number, Map<string, T>>();
-    for (const id of ids) {
-      if (this.has(id)) this.getShardCopy(copies, id).delete(id);
+    for (const change of changes) {
+      if (typeof change === 'string') this.getShardCopy(copies, change).delete(change);
+      else this.getShardCopy(copies, change.id).set(change.id, change);
     }
     return this.replaceShards(copies);
   }
@@ -84,12 +94,18 @@ export class RecordTable<T extends IdentifiedRecord> {
   /** Returns the ids that were added, replaced or deleted since `previous`, reading only the shards that differ. */
   getChangedIds(previous: RecordTable<T>): string[] {
     if (previous === this) return [];
-    return this.shards.flatMap((shard, shardIndex) => {
+    const ids: string[] = [];
+    this.shards.forEach((shard, shardIndex) => {
       const previousShard = previous.shards[shardIndex] ?? EMPTY_SHARD;
-      if (shard === previousShard) return [];
-      const ids = new Set([...shard.keys(), ...previousShard.keys()]);
-      return [...ids].filter((id) => shard.get(id) !== previousShard.get(id));
+      if (shard === previousShard) return;
+      shard.forEach((record, id) => {
+        if (record !== previousShard.get(id)) ids.push(id);
+      });
+      previousShard.forEach((_record, id) => {
+        if (!shard.has(id)) ids.push(id);
+      });
     });
+    return ids;
   }
 
   private getShardCopy(copies: Map<number, Map<string, T>>, id: string): Map<string, T> {
@@ -104,6 +120,12 @@ export class RecordTable<T extends IdentifiedRecord> {
 
   private replaceShards(copies: ReadonlyMap<number, RecordShard<T>>): RecordTable<T> {
     if (copies.size === 0) return this;
-    return new RecordTable(this.shards.map((shard, shardIndex) => copies.get(shardIndex) ?? shard));
+    const shards = this.shards.slice();
+    let { size } = this;
+    copies.forEach((copy, shardIndex) => {
+      size += copy.size - (shards[shardIndex]?.size ?? 0);
+      shards[shardIndex] = copy;
+    });
+    return new RecordTable(shards, size);
   }
 }

@@ -1,20 +1,31 @@
-import { COLLECTION_NAMES, createCompanyRecords, type CompanyRecords } from '@/lib/companyRecords';
-import type { IdentifiedRecord } from '@/lib/records';
+import { COLLECTION_NAMES, type CompanyRecords } from '@/lib/companyRecords';
 
-import { isWithinValueLimit, type UserStorage } from '../storage/userStorage';
+import { StorageError } from '../storage/StorageError';
+import type { UserStorage } from '../storage/userStorage';
+import {
+  concatChangeLogs,
+  countChanges,
+  diffRecords,
+  listAllRecords,
+  replayChangeLog,
+  type Change,
+  type ChangeLog,
+} from './changeLog';
+import { openManifestStorage, type Manifest, type ReplicaLayout } from './manifest';
 import type { Replica } from './types';
 
-const FORMAT_VERSION = 1;
+const CHUNK_FORMAT_VERSION = 1;
 
-/** Room for the envelope around a chunk. */
-const ENVELOPE_PADDING = ' '.repeat(100);
+/** 250 items are about half of the limit on a stored value. */
+const MAX_CHUNK_CHANGE_COUNT = 250;
 
-/** Names the chunks that make up the replica. Writing it is what commits a change. */
-interface Manifest extends Omit<Replica, 'records'> {
-  revision: number;
-  /** By `<collection>/<shardIndex>`: the revision that wrote the shard, and its number of chunks. */
-  shards: Record<string, [revision: number, chunkCount: number]>;
-}
+/** In characters of JSON, about 20 items. Every write of the manifest repeats the journal. */
+const MAX_JOURNAL_LENGTH = 20_000;
+
+/** Bounds what a start reads in excess of the records, and makes compaction cost 4 record writes per change. */
+const MAX_APPENDED_FRACTION = 1 / 4;
+
+const EMPTY_LAYOUT: ReplicaLayout = { revision: 0, chunkNames: [], journal: {}, appendedCount: 0 };
 
 export interface StoredReplica {
   replica: Replica;
@@ -22,13 +33,13 @@ export interface StoredReplica {
 }
 
 /**
- * A changed shard is written under a new key and the manifest last, so the stored replica is always
- * exactly one server state, wherever the app is killed.
+ * Stores a replica as a log of changes. New chunks are written under new keys and the manifest last, so the stored
+ * replica is always exactly one server state, wherever the app is killed.
  */
 export interface ReplicaStorage {
   /** Rejects if the replica is damaged. */
   read(companyId: string): Promise<StoredReplica | undefined>;
-  /** Writes only the shards that differ from `previous`; without one, replaces whatever is stored. */
+  /** Appends the differences from `previous`; without one, replaces whatever is stored. */
   write(
     companyId: string,
     replica: Replica,
@@ -40,62 +51,113 @@ export interface ReplicaStorage {
   listCompanyIds(): Promise<string[]>;
 }
 
-function toChunkKey(
-  companyId: string,
-  shardName: string,
-  revision: number,
-  chunkIndex: number,
-): string {
-  return `${companyId}/${shardName}/${revision}.${chunkIndex}`;
+function toChunkKey(companyId: string, chunkName: string): string {
+  return `${companyId}/${chunkName}`;
 }
 
-function listShardKeys(
-  companyId: string,
-  shardName: string,
-  [revision, chunkCount]: [number, number],
-): string[] {
-  return Array.from({ length: chunkCount }, (_, index) =>
-    toChunkKey(companyId, shardName, revision, index),
+function getMaxAppendedCount(records: CompanyRecords): number {
+  const recordCount = COLLECTION_NAMES.reduce((count, name) => count + records[name].size, 0);
+  return recordCount * MAX_APPENDED_FRACTION;
+}
+
+function isWithinJournalLimit(log: ChangeLog): boolean {
+  return (
+    countChanges(log) <= MAX_CHUNK_CHANGE_COUNT && JSON.stringify(log).length <= MAX_JOURNAL_LENGTH
   );
-}
-
-function listChunkKeys(companyId: string, shards: Manifest['shards']): string[] {
-  return Object.entries(shards).flatMap(([shardName, location]) =>
-    listShardKeys(companyId, shardName, location),
-  );
-}
-
-function splitIntoChunks(records: IdentifiedRecord[]): IdentifiedRecord[][] {
-  if (records.length === 0) return [];
-  if (records.length === 1 || isWithinValueLimit(JSON.stringify(records) + ENVELOPE_PADDING))
-    return [records];
-  const middle = Math.ceil(records.length / 2);
-  return [...splitIntoChunks(records.slice(0, middle)), ...splitIntoChunks(records.slice(middle))];
-}
-
-function listChangedShards(records: CompanyRecords, previousRecords: CompanyRecords | undefined) {
-  const changedShards: { shardName: string; chunks: IdentifiedRecord[][] }[] = [];
-  for (const collection of COLLECTION_NAMES) {
-    records[collection].shards.forEach((shard, shardIndex) => {
-      if (shard === previousRecords?.[collection].shards[shardIndex]) return;
-      changedShards.push({
-        shardName: `${collection}/${shardIndex}`,
-        chunks: splitIntoChunks([...shard.values()]),
-      });
-    });
-  }
-  return changedShards;
 }
 
 export function createReplicaStorage(storage: UserStorage): ReplicaStorage {
-  const manifestStorage = storage.openNamespace<Manifest>('replica', FORMAT_VERSION);
-  const chunkStorage = storage.openNamespace<IdentifiedRecord[]>('replicaChunk', FORMAT_VERSION);
+  const manifestStorage = openManifestStorage(storage);
+  const chunkStorage = storage.openNamespace<readonly Change[]>(
+    'replicaChunk',
+    CHUNK_FORMAT_VERSION,
+  );
+
+  async function readChunk(companyId: string, chunkName: string): Promise<ChangeLog> {
+    const changes = await chunkStorage.read(toChunkKey(companyId, chunkName));
+    if (!changes) throw new StorageError('storageRead', `Chunk ${chunkName} is missing`);
+    return { [chunkName.slice(0, chunkName.indexOf('/'))]: changes };
+  }
+
+  /** Never rejects: chunks that stay are removed as orphans at the next start. */
+  function discardChunks(companyId: string, chunkNames: readonly string[]): Promise<void> {
+    const keys = chunkNames.map((name) => toChunkKey(companyId, name));
+    return chunkStorage.removeMany(keys).catch(() => undefined);
+  }
+
+  /** Writes `log` as chunks that follow those of `base`, then the manifest. */
+  async function commit(
+    companyId: string,
+    replica: Replica,
+    base: ReplicaLayout,
+    log: ChangeLog,
+  ): Promise<StoredReplica> {
+    const revision = base.revision + 1;
+    const newChunkNames: string[] = [];
+
+    // One write at a time, so that a large replica does not block the screen while it is serialized.
+    async function writeChunks(collection: string, changes: readonly Change[], maxCount: number) {
+      for (let start = 0; start < changes.length; start += maxCount) {
+        const chunk = changes.slice(start, start + maxCount);
+        const chunkName = `${collection}/${revision}.${newChunkNames.length}`;
+        newChunkNames.push(chunkName);
+        try {
+          await chunkStorage.write(toChunkKey(companyId, chunkName), chunk);
+        } catch (error) {
+          const isTooLarge = error instanceof StorageError && error.code === 'storageValueTooLarge';
+          if (!isTooLarge || chunk.length === 1) throw error;
+          newChunkNames.pop();
+          await writeChunks(collection, chunk, Math.ceil(chunk.length / 2));
+        }
+      }
+    }
+
+    try {
+      for (const [collection, changes] of Object.entries(log))
+        await writeChunks(collection, changes, MAX_CHUNK_CHANGE_COUNT);
+      const { records, ...position } = replica;
+      const { journal, appendedCount } = base;
+      const chunkNames = base.chunkNames.concat(newChunkNames);
+      const manifest = { ...position, revision, chunkNames, journal, appendedCount };
+      await manifestStorage.write(companyId, manifest);
+      return { replica, manifest };
+    } catch (error) {
+      // On a full disk these chunks would take the space that the outbox needs.
+      await discardChunks(companyId, newChunkNames);
+      throw error;
+    }
+  }
+
+  function appendChanges(companyId: string, replica: Replica, base: ReplicaLayout, log: ChangeLog) {
+    const journal = concatChangeLogs([base.journal, log]);
+    const appendedCount = base.appendedCount + countChanges(log);
+    return isWithinJournalLimit(journal)
+      ? commit(companyId, replica, { ...base, journal, appendedCount }, {})
+      : commit(companyId, replica, { ...base, journal: {}, appendedCount }, journal);
+  }
+
+  async function writeAllRecords(companyId: string, replica: Replica, previous: ReplicaLayout) {
+    const base = { ...EMPTY_LAYOUT, revision: previous.revision };
+    const stored = await commit(companyId, replica, base, listAllRecords(replica.records));
+    await discardChunks(companyId, previous.chunkNames);
+    return stored;
+  }
+
+  /** Never rejects. It needs room for a second copy, so after a failure it waits for as many changes again. */
+  function compact(companyId: string, { replica, manifest }: StoredReplica) {
+    return writeAllRecords(companyId, replica, manifest).catch(() => ({
+      replica,
+      manifest: { ...manifest, appendedCount: 0 },
+    }));
+  }
 
   async function removeOrphanChunks(
     companyId: string,
     stored: StoredReplica | undefined,
   ): Promise<void> {
-    const liveKeys = new Set(listChunkKeys(companyId, stored?.manifest.shards ?? {}));
+    const liveKeys = new Set(
+      stored?.manifest.chunkNames.map((name) => toChunkKey(companyId, name)),
+    );
     const keys = await chunkStorage.listKeys();
     await chunkStorage.removeMany(
       keys.filter((key) => key.startsWith(companyId) && !liveKeys.has(key)),
@@ -111,48 +173,26 @@ export function createReplicaStorage(storage: UserStorage): ReplicaStorage {
     async read(companyId) {
       const manifest = await manifestStorage.read(companyId);
       if (!manifest) return undefined;
-      const chunkKeys = listChunkKeys(companyId, manifest.shards);
-      const collections = await Promise.all(
-        COLLECTION_NAMES.map(async (collection) => {
-          const keys = chunkKeys.filter((key) => key.startsWith(`${companyId}/${collection}/`));
-          return [collection, (await chunkStorage.readMany(keys)).flat()];
-        }),
-      );
-      const { scope, cursor, epoch, appliedMutationIds } = manifest;
-      const records = createCompanyRecords(Object.fromEntries(collections));
+      const { scope, cursor, epoch, appliedMutationIds, chunkNames, journal } = manifest;
+      // Separate reads, so that one chunk is parsed while the platform reads the next.
+      const chunks = await Promise.all(chunkNames.map((name) => readChunk(companyId, name)));
+      const records = replayChangeLog(concatChangeLogs([...chunks, journal]));
       return { manifest, replica: { records, scope, cursor, epoch, appliedMutationIds } };
     },
 
     async write(companyId, replica, previous) {
-      if (!previous) await remove(companyId);
-      const { records, ...position } = replica;
-      const revision = (previous?.manifest.revision ?? 0) + 1;
-      const shards = { ...previous?.manifest.shards };
-      const newChunks: [string, IdentifiedRecord[]][] = [];
-      const supersededKeys: string[] = [];
-      for (const { shardName, chunks } of listChangedShards(records, previous?.replica.records)) {
-        const previousLocation = shards[shardName];
-        if (previousLocation)
-          supersededKeys.push(...listShardKeys(companyId, shardName, previousLocation));
-        if (chunks.length === 0) delete shards[shardName];
-        else shards[shardName] = [revision, chunks.length];
-        chunks.forEach((chunk, index) =>
-          newChunks.push([toChunkKey(companyId, shardName, revision, index), chunk]),
-        );
+      if (!previous) {
+        await remove(companyId);
+        return writeAllRecords(companyId, replica, EMPTY_LAYOUT);
       }
+      const log = diffRecords(replica.records, previous.replica.records);
+      const maxAppendedCount = getMaxAppendedCount(replica.records);
+      // A full resync always takes this path, so no record of a former role or branch stays on disk.
+      if (countChanges(log) > maxAppendedCount)
+        return writeAllRecords(companyId, replica, previous.manifest);
 
-      const manifest = { ...position, revision, shards };
-      try {
-        await chunkStorage.writeMany(newChunks);
-        await manifestStorage.write(companyId, manifest);
-      } catch (error) {
-        // On a full disk these chunks would take the space that the outbox needs.
-        await chunkStorage.removeMany(newChunks.map(([key]) => key)).catch(() => undefined);
-        throw error;
-      }
-      // The write has committed; chunks that stay are removed as orphans at the next start.
-      await chunkStorage.removeMany(supersededKeys).catch(() => undefined);
-      return { replica, manifest };
+      const stored = await appendChanges(companyId, replica, previous.manifest, log);
+      return stored.manifest.appendedCount > maxAppendedCount ? compact(companyId, stored) : stored;
     },
 
     removeOrphanChunks,

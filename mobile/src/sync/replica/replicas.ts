@@ -8,7 +8,7 @@ import type { Replica } from './types';
 
 const REPLICA_KEY_ROOT = 'replica';
 
-/** The replica of each company: one query cache entry in memory, and shards on disk. */
+/** The replica of each company: one query cache entry in memory, and chunks on disk. */
 export interface Replicas {
   get(companyId: string): Replica | undefined;
   isLoaded(companyId: string): boolean;

@@ -7,7 +7,7 @@ export const MAX_VALUE_BYTES = 500_000;
 
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
-export function isWithinValueLimit(text: string): boolean {
+function isWithinValueLimit(text: string): boolean {
   return (
     text.length * MAX_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES ||
     new TextEncoder().encode(text).length <= MAX_VALUE_BYTES
