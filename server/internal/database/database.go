@@ -30,6 +30,10 @@ const (
 	readerOptions    = sharedOptions + "&mode=ro"
 )
 
+// minReaderCount exceeds the long reads that can run at once (three pulls, two exports, two import previews and the
+// digest), so that the session check of a push never waits for one.
+const minReaderCount = 12
+
 const driverName = "sqlite3_holdfast"
 
 // The connection string has no option for temp_store. By default each large savepoint journal goes to a temporary file.
@@ -59,7 +63,7 @@ func Open(ctx context.Context, dataDir string) (*DB, error) {
 	if err != nil {
 		return nil, err
 	}
-	reader, readerPool, err := openPool(path, readerOptions, max(4, runtime.GOMAXPROCS(0)))
+	reader, readerPool, err := openPool(path, readerOptions, max(minReaderCount, runtime.GOMAXPROCS(0)))
 	if err != nil {
 		return nil, errors.Join(err, writerPool.Close())
 	}

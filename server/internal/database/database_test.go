@@ -1,6 +1,7 @@
 package database_test
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"io/fs"
@@ -8,6 +9,7 @@ import (
 	"sync"
 	"syscall"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -88,6 +90,21 @@ func TestReadSeesOneSnapshotWhileAWriteCommits(t *testing.T) {
 		assert.Equal(t, epochBefore, epochAfter)
 		return errors.Join(errBefore, errAfter)
 	}))
+}
+
+func TestReadProceedsBesideEightLongReads(t *testing.T) {
+	db := openDatabase(t, t.TempDir())
+	ctx, cancel := context.WithTimeout(t.Context(), 10*time.Second)
+	defer cancel()
+	var openReads func(readCount int) error
+	openReads = func(readCount int) error {
+		if readCount == 0 {
+			return nil
+		}
+		return db.Read(ctx, func(*gorm.DB) error { return openReads(readCount - 1) })
+	}
+
+	assert.NoError(t, openReads(9))
 }
 
 func TestOpenKeepsTheEpochOfAnExistingDatabase(t *testing.T) {
