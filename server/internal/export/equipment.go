@@ -8,7 +8,6 @@ import (
 	"holdfast/server/internal/duedate"
 	"holdfast/server/internal/model"
 	"holdfast/server/internal/register"
-	"holdfast/server/internal/serials"
 	"holdfast/server/internal/status"
 	"holdfast/server/internal/users"
 )
@@ -195,7 +194,7 @@ func (r *equipmentReader) addHolder(row equipmentRow, workerID *string) {
 func (r *equipmentReader) allocateName(group model.Target) string {
 	identity := group.GetIdentity()
 	buildKey := func(name string) string {
-		return serials.BuildKey(string(identity.Type), r.unitPathsByID[identity.UnitID], name)
+		return string(identity.Type) + register.BuildPathKey(append(register.ParseUnitPath(r.unitPathsByID[identity.UnitID]), name)...)
 	}
 	name := identity.Label
 	for number := 2; r.usedNameKeys[buildKey(name)]; number++ {

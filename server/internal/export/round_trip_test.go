@@ -40,6 +40,9 @@ func createVariedRegister(org *apitest.Organization) {
 	org.CreateFallSystem(org.CreateItem(object{"serial": "ON-SOUND-LINE"}))
 	org.Apply("fallSystem.quarantine", org.CreateFallSystem(org.CreateItem(object{"serial": "ON-FAILED-LINE"})), damage)
 	org.Apply("fallSystem.retire", org.CreateFallSystem(org.CreateItem(object{"serial": "ON-RETIRED-LINE"})), damage)
+	for _, name := range []string{"Stair rail", "Stair  rail."} {
+		org.Edit("fallSystem.update", org.CreateFallSystem(org.CreateItem(object{"serial": name})), object{"name": name})
+	}
 	failedAnchorID := org.CreateItem(object{"serial": "FAILED-ANCHOR"})
 	org.CreateFallSystem(failedAnchorID, org.CreateItem(object{"serial": "BESIDE-FAILED-ANCHOR"}))
 	org.Apply("item.quarantine", failedAnchorID, damage)

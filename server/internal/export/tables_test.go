@@ -173,6 +173,14 @@ func TestEventsShowWhatChanged(t *testing.T) {
 	assert.Subset(t, rows[0], row{"Event": "Edited", "Name": "Petzl Avao · S1", "Changes": "Category: Full-body harness → Helmet"})
 }
 
+func TestEventsNameTheRecallThatAnItemWasExcludedFrom(t *testing.T) {
+	org := apitest.StartOrganization(t)
+	recallID := org.Create("recall.create", object{"manufacturer": "Kask", "model": "Plasma"})
+	org.Apply("recall.excludeItem", recallID, object{"itemId": org.CreateItem(nil)})
+
+	assert.Contains(t, listColumn(exportRows(t, org.Device, "events", ""), "Changes"), "Not affected by recall: – → Kask Plasma")
+}
+
 func TestEventsOfAnInspectorOmitWorkwearAndMembers(t *testing.T) {
 	org := apitest.StartOrganization(t)
 	org.CreateStock(1)

@@ -88,21 +88,6 @@ func editDownload(f *fixture, path string, valuesByCell map[string]string) ([][]
 	return rows, buffer.Bytes()
 }
 
-func TestFailedRowsCanBeDownloadedFixedAndImported(t *testing.T) {
-	f := startFixture(t)
-	content := joinLines(requiredHeaders+",Result", "001,K,Oval,25/04/2020,Pass", "002,K,=1+1,03/04/2020,Boh")
-	id := f.Import(api.ImportKindItems, content, f.buildOptions(object{"language": "it"})).ID
-
-	rows, fixedContent := editDownload(f, "/imports/"+id+"/failed-rows", map[string]string{"G2": "Idoneo"})
-	counts := f.importItems(fixedContent, nil)
-
-	assert.Equal(t, [][]string{
-		{"Riga originale", "Problema", "Serial", "Make", "Model", "DOM", "Result"},
-		{"3", "Result: Non è chiaro se si può usare. Scrivi Idoneo, Non idoneo o Dismesso.", "002", "K", "=1+1", "2020-04-03", "Boh"},
-	}, rows)
-	assert.Equal(t, api.ImportCounts{NewCount: 1}, counts)
-}
-
 func TestEveryTemplateColumnIsMatched(t *testing.T) {
 	f := startFixture(t)
 

@@ -4,10 +4,9 @@ import (
 	"slices"
 	"strings"
 
-	"golang.org/x/text/unicode/norm"
-
 	"holdfast/server/internal/model"
 	"holdfast/server/internal/operation"
+	"holdfast/server/internal/register"
 	"holdfast/server/internal/serials"
 )
 
@@ -53,25 +52,25 @@ func (d *directory) addEntity(entity model.Entity) {
 	switch entity := entity.(type) {
 	case *model.Unit:
 		d.unitsByID[entity.ID] = entity
-		appendByKey(d.unitsByName, buildNameKey(entity.Name), entity)
+		appendByKey(d.unitsByName, register.BuildNameKey(entity.Name), entity)
 	case *model.Worker:
 		d.workersByID[entity.ID] = entity
 		appendByKey(d.workersByName, buildPersonKey(entity.FullName), entity)
 		if entity.EmployeeCode != nil {
-			appendByKey(d.workersByCode, buildNameKey(*entity.EmployeeCode), entity)
+			appendByKey(d.workersByCode, register.BuildNameKey(*entity.EmployeeCode), entity)
 		}
 	case *model.Kit:
-		appendByKey(d.kitsByName, entity.UnitID+buildNameKey(entity.Name), entity)
+		appendByKey(d.kitsByName, entity.UnitID+register.BuildNameKey(entity.Name), entity)
 	case *model.FallSystem:
-		appendByKey(d.systemsByName, entity.UnitID+buildNameKey(entity.Name), entity)
+		appendByKey(d.systemsByName, entity.UnitID+register.BuildNameKey(entity.Name), entity)
 	}
 }
 
 // listUnitsEndingIn returns the units whose path ends in names, and those of them whose whole path it is.
 func (d *directory) listUnitsEndingIn(names []string) (units, wholePathUnits []*model.Unit) {
-	for _, candidate := range d.unitsByName[buildNameKey(names[len(names)-1])] {
+	for _, candidate := range d.unitsByName[register.BuildNameKey(names[len(names)-1])] {
 		ancestor, remainingNames := d.getParent(candidate), names[:len(names)-1]
-		for ancestor != nil && len(remainingNames) > 0 && buildNameKey(ancestor.Name) == buildNameKey(remainingNames[len(remainingNames)-1]) {
+		for ancestor != nil && len(remainingNames) > 0 && register.BuildNameKey(ancestor.Name) == register.BuildNameKey(remainingNames[len(remainingNames)-1]) {
 			ancestor, remainingNames = d.getParent(ancestor), remainingNames[:len(remainingNames)-1]
 		}
 		if len(remainingNames) > 0 {
@@ -98,21 +97,16 @@ func (d *directory) listPathNames(unit *model.Unit) []string {
 
 // listKits takes an empty code to match any.
 func (d *directory) listKits(unitID, name, code string) []*model.Kit {
-	return filter(d.kitsByName[unitID+buildNameKey(name)], func(kit *model.Kit) bool {
-		return code == "" || buildNameKey(model.GetText(kit.Code)) == buildNameKey(code)
+	return filter(d.kitsByName[unitID+register.BuildNameKey(name)], func(kit *model.Kit) bool {
+		return code == "" || register.BuildNameKey(model.GetText(kit.Code)) == register.BuildNameKey(code)
 	})
 }
 
 func (d *directory) listSystems(unitID, name string) []*model.FallSystem {
-	return d.systemsByName[unitID+buildNameKey(name)]
+	return d.systemsByName[unitID+register.BuildNameKey(name)]
 }
 
-// buildNameKey ignores letter case and width, repeated spaces and a final period.
-func buildNameKey(name string) string {
-	return serials.BuildKey(strings.Fields(strings.TrimSuffix(norm.NFKC.String(name), "."))...)
-}
-
-// buildPersonKey also ignores the order of the names: "Rossi, Ada" is "Ada Rossi".
+// buildPersonKey ignores letter case and the order of the names: "Rossi, Ada" is "Ada Rossi".
 func buildPersonKey(fullName string) string {
 	names := strings.Fields(strings.ToLower(strings.ReplaceAll(fullName, ",", " ")))
 	slices.Sort(names)

@@ -5,6 +5,7 @@ import (
 	"bytes"
 	"io/fs"
 	"net/http"
+	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -268,6 +269,7 @@ func rewriteSheet(t *testing.T, edit func(sheetXML []byte) []byte) []byte {
 
 func TestUnusableFileIsRefusedWithItsCause(t *testing.T) {
 	f := startFixture(t)
+	longText := strings.Repeat("a", 30_000)
 
 	for name, testCase := range map[string]struct {
 		content      []byte
@@ -283,6 +285,18 @@ func TestUnusableFileIsRefusedWithItsCause(t *testing.T) {
 		"malformed sheet": {rewriteSheet(t, func(sheetXML []byte) []byte {
 			return sheetXML[:bytes.Index(sheetXML, []byte(`<row r="3"`))]
 		}), api.ErrorCodeUnreadableSpreadsheet},
+		"blank cell in column XFD": {buildWorkbook(t, [][]any{{"Serial"}, {"1"}}, func(workbook *excelize.File) {
+			require.NoError(t, workbook.SetCellStr("Sheet1", "XFD2", " "))
+		}), api.ErrorCodeSpreadsheetTooLarge},
+		"120 MB of shared text": {
+			buildWorkbook(t, slices.Concat([][]any{{"Serial", "Notes"}}, slices.Repeat([][]any{{"1", longText}}, 4000)), nil),
+			api.ErrorCodeSpreadsheetTooLarge,
+		},
+		"120 MB of merged text": {
+			buildWorkbook(t, slices.Concat([][]any{{"Serial", "Notes"}, {"1", longText}}, slices.Repeat([][]any{{"1"}}, 4000)),
+				func(workbook *excelize.File) { require.NoError(t, workbook.MergeCell("Sheet1", "B2", "B4002")) }),
+			api.ErrorCodeSpreadsheetTooLarge,
+		},
 		"101 MB unzipped": {rewriteSheet(t, func([]byte) []byte { return make([]byte, 101<<20) }), api.ErrorCodeSpreadsheetTooLarge},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -17,10 +17,7 @@ import (
 	"holdfast/server/internal/validation"
 )
 
-const (
-	monthsPerYear       = 12
-	maxDefectNoteLength = 2000
-)
+const maxDefectNoteLength = 2000
 
 func (r *rowPlanner) planWorker() (entity model.Entity, isExisting bool) {
 	fullName, code := r.readFullName(), r.readCode(api.ImportFieldEmployeeCode)
@@ -126,7 +123,7 @@ func (r *rowPlanner) readItem() *model.Item {
 			PriorInspectedOn: r.readDate(api.ImportFieldPriorInspectedOn),
 			ExpiresOn:        r.readDate(api.ImportFieldExpiresOn),
 			IntervalMonths:   r.readIntervalMonths(category),
-			ServiceLifeYears: r.readInteger(api.ImportFieldServiceLifeYears, yearUnits...),
+			ServiceLifeYears: r.readServiceLifeYears(),
 			WashLimit:        r.readInteger(api.ImportFieldWashLimit),
 			Notes:            r.readOptionalText(api.ImportFieldNotes),
 		},
@@ -140,7 +137,7 @@ func (r *rowPlanner) readItem() *model.Item {
 }
 
 func (r *rowPlanner) readIntervalMonths(category string) int {
-	return *cmp.Or(r.readInteger(api.ImportFieldIntervalMonths, monthUnits...), new(rulesets.GetDefaultInterval(r.ruleSet, category)))
+	return *cmp.Or(r.readMonthCount(api.ImportFieldIntervalMonths), new(rulesets.GetDefaultInterval(r.ruleSet, category)))
 }
 
 // readCondition puts equipment out of service if any row about it says so.
@@ -160,13 +157,13 @@ func (r *rowPlanner) readCondition() model.Condition {
 }
 
 // checkStoredCondition keeps a failed result from being skipped in silence. An import never changes a stored record,
-// so the user has to act, unless the record was inspected in the app after the row's inspection.
+// so the user has to act, unless the record was inspected in the app after the date that the row gives.
 func (r *rowPlanner) checkStoredCondition(stored, imported model.Equipment) {
 	isUsable := func(condition *model.Condition) bool {
 		return !condition.IsRetired() && len(condition.OpenDefects) == 0
 	}
-	lastInspectedOn := stored.GetCondition().LastInspectedOn
-	isSuperseded := lastInspectedOn != nil && *lastInspectedOn > model.GetText(imported.GetSchedule().PriorInspectedOn)
+	failedOn := max(model.GetText(imported.GetSchedule().PriorInspectedOn), model.GetText(imported.GetCondition().RetiredOn))
+	isSuperseded := failedOn != "" && model.GetText(stored.GetCondition().LastInspectedOn) > failedOn
 	if isUsable(stored.GetCondition()) && !isUsable(imported.GetCondition()) && !isSuperseded {
 		r.fail(api.ImportErrorCodeExistsInService, api.ImportFieldSerial)
 	}
@@ -204,8 +201,8 @@ func (r *rowPlanner) completeSchedule(item *model.Item) {
 	if r.isExport {
 		return
 	}
-	if item.ExpiresOn == nil && item.ServiceLifeYears != nil {
-		item.ExpiresOn = new(calendar.AddMonths(item.ManufacturedOn, *item.ServiceLifeYears*monthsPerYear))
+	if lifeMonthCount := r.readMonthCount(api.ImportFieldServiceLifeYears); item.ExpiresOn == nil && lifeMonthCount != nil {
+		item.ExpiresOn = new(calendar.AddMonths(item.ManufacturedOn, *lifeMonthCount))
 	}
 	statedDueOn := r.readDate(api.ImportFieldNextDueOn)
 	if statedDueOn == nil {

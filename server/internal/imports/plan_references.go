@@ -7,6 +7,7 @@ import (
 	"holdfast/server/internal/model"
 	"holdfast/server/internal/operation"
 	"holdfast/server/internal/policy"
+	"holdfast/server/internal/register"
 	"holdfast/server/internal/validation"
 )
 
@@ -121,7 +122,7 @@ func (r *rowPlanner) resolveUnitID() string {
 // findWorker looks in the actor's branch: by code, then by name in the row's unit and, unless isUnitExact, in any unit.
 func (r *rowPlanner) findWorker(fullName, code string, isUnitExact bool, nameField api.ImportField) *model.Worker {
 	isInBranch := func(worker *model.Worker) bool { return r.op.Branch.ContainsUnit(worker.UnitID) }
-	if codeOwners := r.directory.workersByCode[buildNameKey(code)]; code != "" && len(codeOwners) > 0 {
+	if codeOwners := r.directory.workersByCode[register.BuildNameKey(code)]; code != "" && len(codeOwners) > 0 {
 		if !slices.ContainsFunc(codeOwners, isInBranch) {
 			r.fail(api.ImportErrorCodeExistsOutsideBranch, api.ImportFieldEmployeeCode)
 		}
@@ -167,7 +168,7 @@ func (r *rowPlanner) resolveHolder() *model.Worker {
 	if fullName == "" && code == "" {
 		return nil
 	}
-	if code == "" && len(r.directory.workersByCode[buildNameKey(fullName)]) > 0 {
+	if code == "" && len(r.directory.workersByCode[register.BuildNameKey(fullName)]) > 0 {
 		fullName, code = "", fullName
 	}
 	if holder := r.findWorker(fullName, code, r.isExport, api.ImportFieldHolder); holder != nil {

@@ -32,8 +32,8 @@ var messagesByCode = map[api.ImportErrorCode][2]string{
 	api.ImportErrorCodeInvalidDate: {
 		"This is not a valid date. Write it like 2024-04-15.", "Questa non è una data valida. Scrivila come 2024-04-15."},
 	api.ImportErrorCodeInvalidNumber: {
-		"Write a whole number: months for an interval, years for a service life.",
-		"Scrivi un numero intero: mesi per l'intervallo, anni per la vita utile."},
+		"Write a whole number. Give a period with its unit, such as 6 months or 10 years.",
+		"Scrivi un numero intero. Indica un periodo con la sua unità, ad esempio 6 mesi o 10 anni."},
 	api.ImportErrorCodeUnknownResult: {
 		"It is not clear whether this can be used. Write Pass, Fail or Retired.",
 		"Non è chiaro se si può usare. Scrivi Idoneo, Non idoneo o Dismesso."},

@@ -27,8 +27,8 @@ var (
 	// A spreadsheet turns a typed "04/21" into 21 April of the current year, and shows it without the year.
 	yearlessDatePattern = regexp.MustCompile(`^\d{1,2}-\pL{3}$`)
 	integerPattern      = regexp.MustCompile(`^(\d{1,9})(?:[.,]0{1,2})?\s*(\pL*)$`)
-	monthUnits          = []string{"m", "month", "months", "mese", "mesi", "mois", "monate"}
-	yearUnits           = []string{"y", "year", "years", "anno", "anni", "ans", "jahre"}
+	// passPattern allows no mark that could deny or doubt a pass, as in "OK?" or "✗ OK".
+	passPattern = regexp.MustCompile(`^[\pL\pM\s._/()✓✔✅☑-]*$`)
 	// statusesBySeverity is ordered from the best to the worst.
 	statusesBySeverity = []duedate.Status{duedate.InService, duedate.Due, duedate.Overdue, duedate.OutOfService, duedate.Retired}
 )
@@ -141,21 +141,29 @@ func (r *rowReader) readRequiredDate(field api.ImportField) string {
 	return *date
 }
 
-// readInteger accepts one of units after the number.
-func (r *rowReader) readInteger(field api.ImportField, units ...string) *int {
+func (r *rowReader) readInteger(field api.ImportField) *int {
+	count, unitText := r.readQuantity(field)
+	if unitText != "" {
+		r.fail(api.ImportErrorCodeInvalidNumber, field)
+	}
+	return count
+}
+
+// readQuantity returns a whole number and the word after it, which may be empty.
+func (r *rowReader) readQuantity(field api.ImportField) (count *int, unitText string) {
 	text := r.readText(field)
 	if text == "" {
-		return nil
+		return nil, ""
 	}
 	if number, err := strconv.ParseFloat(text, 64); err == nil && scientificPattern.MatchString(text) {
 		text = strconv.FormatFloat(number, 'f', -1, 64)
 	}
 	match := integerPattern.FindStringSubmatch(norm.NFKC.String(text))
-	if match == nil || (match[2] != "" && !slices.Contains(units, strings.ToLower(match[2]))) {
+	if match == nil {
 		r.fail(api.ImportErrorCodeInvalidNumber, field)
-		return nil
+		return nil, ""
 	}
-	return new(parseDigits(match[1]))
+	return new(parseDigits(match[1])), match[2]
 }
 
 // readTerm returns "" for an empty cell, and fails with code for text that is not in the vocabulary.
@@ -177,8 +185,7 @@ func (r *rowReader) readStatus() duedate.Status {
 	severity := 0
 	for _, field := range []api.ImportField{api.ImportFieldResult, api.ImportFieldStatus} {
 		status := readTerm(r, field, register.Statuses, api.ImportErrorCodeUnknownResult)
-		// "OK?" and "!OK" normalize to "ok", but are no pass.
-		if status == duedate.InService && strings.ContainsAny(r.readText(field), "?!*") {
+		if status == duedate.InService && !passPattern.MatchString(r.readText(field)) {
 			r.fail(api.ImportErrorCodeUnknownResult, field)
 		}
 		if field == api.ImportFieldStatus && r.isExport && r.hasOwnCauseBySystemKey[r.readSystemKey()] {
@@ -187,6 +194,17 @@ func (r *rowReader) readStatus() duedate.Status {
 		severity = max(severity, slices.Index(statusesBySeverity, status))
 	}
 	return statusesBySeverity[severity]
+}
+
+// hasOwnCause reports whether the row states a defect or a retirement.
+func (r *rowReader) hasOwnCause() bool {
+	return r.readText(api.ImportFieldDefects) != "" || r.readText(api.ImportFieldRetiredOn) != ""
+}
+
+// isPass reports whether nothing in the row speaks against the use of its equipment.
+func (r *rowReader) isPass() bool {
+	status := r.readStatus()
+	return r.err == nil && (status == duedate.InService || status == duedate.Due) && !r.hasOwnCause()
 }
 
 func isUnusable(status duedate.Status) bool {
@@ -204,7 +222,7 @@ func (r *rowReader) readUnitPath() []string {
 // readSystemKey returns "" for a row that is neither a fall system nor a component.
 func (r *rowReader) readSystemKey() string {
 	if name := r.readText(api.ImportFieldFallSystem); name != "" {
-		return serials.BuildKey(append(r.readUnitPath(), name)...)
+		return register.BuildPathKey(append(r.readUnitPath(), name)...)
 	}
 	return ""
 }

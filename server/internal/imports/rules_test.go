@@ -27,12 +27,33 @@ func TestTheWorseOfResultAndStatusDecides(t *testing.T) {
 	assert.Equal(t, new(apitest.Today), f.findItem("2").RetiredOn)
 }
 
-func TestFailedDuplicatePutsTheFirstRowOutOfService(t *testing.T) {
+func TestPassWithAMarkOtherThanATickIsARowError(t *testing.T) {
 	f := startFixture(t)
 
-	f.importItems(joinLines(requiredHeaders+",Result", "1,K,Oval,2020,Pass", "1,K,Oval,2020,Fail"), nil)
+	preview := f.previewItems(joinLines(requiredHeaders+",Result", "1,K,Oval,2020,✗ OK", "2,K,Oval,2020,☐ Pass", "3,K,Oval,2020,✓ OK", "4,K,Oval,2020,i.O."), nil)
 
-	assert.Len(t, f.findItem("1").OpenDefects, 1)
+	assert.Equal(t, map[int]api.ImportErrorCode{2: "unknownResult", 3: "unknownResult"}, getErrorCodesByLine(preview))
+}
+
+func TestDuplicateThatIsNotAPassPutsTheFirstRowOutOfService(t *testing.T) {
+	f := startFixture(t)
+
+	for _, duplicateCells := range []string{"Fail,,", "Expired,,", ",2026-05-01,", ",,Cut strap"} {
+		content := joinLines(requiredHeaders+",Result,Retired on,Open defects", "1,K,Oval,2020,Pass,,", "1,K,Oval,2020,"+duplicateCells)
+
+		assert.Equal(t, 1, f.previewItems(content, nil).Counts.OutOfServiceCount, duplicateCells)
+	}
+}
+
+func TestFailureThatIsNotOlderThanTheStoredInspectionIsARowError(t *testing.T) {
+	f := startFixture(t)
+	f.InspectItem(f.CreateItem(object{"serial": "1"}), api.VerdictFit, object{"doneOn": "2027-02-01T09:00:00Z"})
+
+	for _, cells := range []string{",Fail,", "2027-01-15,Pass,2027-03-01", "2027-01-15,Scrapped,"} {
+		preview := f.previewItems(joinLines(requiredHeaders+",Last inspection,Result,Retired on", "1,Petzl,Avao,2020,"+cells), nil)
+
+		assert.Equal(t, map[int]api.ImportErrorCode{2: "existsInService"}, getErrorCodesByLine(preview), cells)
+	}
 }
 
 func TestFailedResultOfAUsableStoredItemIsARowErrorUntilALaterInspection(t *testing.T) {

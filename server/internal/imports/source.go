@@ -13,12 +13,13 @@ import (
 // source is an uploaded file with everything that can be known about it without the database.
 type source struct {
 	*spreadsheet.Table
-	kind              api.ImportKind
-	options           api.ImportOptions
-	columns           []register.Column
-	indexesByField    map[api.ImportField]int
-	dateOrdersByField map[api.ImportField]api.ImportDateOrder
-	questions         api.ImportQuestions
+	kind               api.ImportKind
+	options            api.ImportOptions
+	columns            []register.Column
+	indexesByField     map[api.ImportField]int
+	dateOrdersByField  map[api.ImportField]api.ImportDateOrder
+	periodUnitsByField map[api.ImportField]register.PeriodUnit
+	questions          api.ImportQuestions
 	// isExport marks a register that this server wrote. Its names are exact, so none is matched loosely.
 	isExport bool
 	// hasOwnCauseBySystemKey marks the systems with a row, their own or a component's, that states a defect or retirement.
@@ -50,7 +51,8 @@ func parseSource(content []byte, kind api.ImportKind, options api.ImportOptions)
 	}
 	s.isExport = s.hasColumn(api.ImportFieldRecordType)
 	s.questions.MissingFields = s.listMissingFields()
-	s.settleDateOrders()
+	s.resolveDateOrders()
+	s.resolvePeriodUnits()
 	if table.IsCSV() && options.Encoding == "" && !utf8.Valid(content) {
 		s.questions.Encoding = buildEncodingQuestion(table, content, readOptions)
 	}
@@ -91,9 +93,9 @@ func (s *source) listMissingFields() []api.ImportField {
 	return missingFields
 }
 
-// settleDateOrders gives each date column the order that its own values prove. A column that proves none, or both,
+// resolveDateOrders gives each date column the order that its own values prove. A column that proves none, or both,
 // takes the user's answer if one of its values needs it.
-func (s *source) settleDateOrders() {
+func (s *source) resolveDateOrders() {
 	s.dateOrdersByField = map[api.ImportField]api.ImportDateOrder{}
 	for _, column := range s.columns {
 		index, isMatched := s.indexesByField[column.Field]
@@ -184,14 +186,14 @@ func (s *source) identifyRows() {
 	firstIndexesByKey := make(map[string]int, len(s.Rows))
 	for index := range s.Rows {
 		reader := s.newRowReader(index)
-		if systemKey := reader.readSystemKey(); systemKey != "" && reader.readText(api.ImportFieldDefects)+reader.readText(api.ImportFieldRetiredOn) != "" {
+		if systemKey := reader.readSystemKey(); systemKey != "" && reader.hasOwnCause() {
 			s.hasOwnCauseBySystemKey[systemKey] = true
 		}
 		key := reader.readIdentityKey()
 		s.identities[index].key = key
 		if firstIndex, isDuplicate := firstIndexesByKey[key]; isDuplicate {
 			s.identities[index].firstLine = s.Rows[firstIndex].Line
-			if status := reader.readStatus(); reader.err != nil || isUnusable(status) {
+			if !reader.isPass() {
 				s.identities[firstIndex].hasUnfitDuplicate = true
 			}
 		} else if key != "" {

@@ -1,11 +1,14 @@
 package imports
 
 import (
+	"cmp"
+	"fmt"
 	"slices"
 	"strconv"
 	"strings"
 
 	"holdfast/server/api"
+	"holdfast/server/internal/model"
 	"holdfast/server/internal/operation"
 	"holdfast/server/internal/register"
 	"holdfast/server/internal/spreadsheet"
@@ -14,6 +17,10 @@ import (
 var (
 	lineHeader    = register.Term{English: "Original line", Italian: "Riga originale"}
 	problemHeader = register.Term{English: "Problem", Italian: "Problema"}
+
+	codeFields = []api.ImportField{
+		api.ImportFieldSerial, api.ImportFieldBatchNumber, api.ImportFieldEmployeeCode, api.ImportFieldKitCode, api.ImportFieldTagUID,
+	}
 
 	templateFieldsByKind = map[api.ImportKind][]api.ImportField{
 		api.ImportKindItems: {
@@ -56,19 +63,12 @@ func listFailedRows(op *operation.Operation, s *source, isCommitted bool) ([][]s
 	return rows, err
 }
 
-// buildFailedRow writes dates as YYYY-MM-DD, because the rows that settled a column's order may not be in the result.
 func (s *source) buildFailedRow(rowIndex int, err rowError) []string {
 	cells := slices.Clone(s.Rows[rowIndex].Cells)
 	reader := s.newRowReader(rowIndex)
 	for _, column := range s.columns {
-		index, isMatched := s.indexesByField[column.Field]
-		if !isMatched || index >= len(cells) {
-			continue
-		}
-		if column.Type != register.Date {
-			cells[index] = reader.readOriginalText(column.Field)
-		} else if date := reader.readDate(column.Field); date != nil {
-			cells[index] = *date
+		if index, isMatched := s.indexesByField[column.Field]; isMatched && index < len(cells) {
+			cells[index] = cmp.Or(reader.formatPortableCell(column), reader.readOriginalText(column.Field))
 		}
 	}
 	description := s.describeError(rowIndex, err)
@@ -76,7 +76,32 @@ func (s *source) buildFailedRow(rowIndex int, err rowError) []string {
 	return append([]string{strconv.Itoa(description.Line), problem}, cells...)
 }
 
-// listFailedRowHeaders keeps the file's headers, so that the corrected workbook is matched in the same way.
+// formatPortableCell returns a value in a form that depends on neither the other rows, the header nor a number format.
+// It returns "" when the original text serves, or cannot be read.
+func (r *rowReader) formatPortableCell(column register.Column) string {
+	switch {
+	case column.Type == register.Date:
+		return model.GetText(r.readDate(column.Field))
+	case slices.Contains(codeFields, column.Field):
+		return r.readCode(column.Field)
+	case defaultUnitsByField[column.Field] != "":
+		if monthCount := r.readMonthCount(column.Field); monthCount != nil {
+			return fmt.Sprintf("%d %s", *monthCount, register.PeriodUnits.Format(register.Months, r.options.Language))
+		}
+	}
+	return ""
+}
+
+// listFailedRowHeaders keeps the file's headers. Where the user mapped a column by hand, the field's name precedes the
+// header, so that the corrected workbook is matched in the same way.
 func (s *source) listFailedRowHeaders() []string {
-	return append([]string{lineHeader.GetText(s.options.Language), problemHeader.GetText(s.options.Language)}, s.Header.Cells...)
+	headers, matcher := slices.Clone(s.Header.Cells), newHeaderMatcher(s.kind)
+	for _, column := range s.columns {
+		index, isMatched := s.indexesByField[column.Field]
+		if isMatched && !slices.Contains(matcher.keysByField[column.Field], matcher.getKey(headers[index])) {
+			fieldName := headerHintPattern.ReplaceAllString(column.Header.GetText(s.options.Language), "")
+			headers[index] = fmt.Sprintf("%s (%s)", fieldName, headers[index])
+		}
+	}
+	return append([]string{lineHeader.GetText(s.options.Language), problemHeader.GetText(s.options.Language)}, headers...)
 }

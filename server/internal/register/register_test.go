@@ -18,9 +18,13 @@ func TestUnitPathSurvivesARoundTrip(t *testing.T) {
 }
 
 func TestCSVTextSurvivesARoundTrip(t *testing.T) {
-	for _, text := range []string{"=1+1", "+39", "-", "@home", "'=1", "'quoted'", "plain", ""} {
+	for _, text := range []string{"=1+1", "+39", "-", "@home", "'=1", "'quoted'", "plain", "", "a;=1", "a;'=1", `a;"=1"`, "a\n- b", "a;'b"} {
 		assert.Equal(t, text, UnescapeCSVText(EscapeCSVText(text)))
 	}
+}
+
+func TestEscapeCSVTextCoversTheCellsThatAnotherSeparatorWouldStart(t *testing.T) {
+	assert.Equal(t, "a;'=1,'@b\n'+2;'\"=3 - 4", EscapeCSVText("a;=1,@b\n+2;\"=3 - 4"))
 }
 
 func TestNoStatusSpellingHasTwoMeanings(t *testing.T) {

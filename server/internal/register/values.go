@@ -53,6 +53,25 @@ var WorkerStates = newVocabulary(map[WorkerState]Term{
 	WorkerInactive: {"No", "No", "n|false|0|left|falso|inattivo|non attivo|cessato|non|nein"},
 })
 
+// PeriodUnit is the unit of an interval or a service life.
+type PeriodUnit string
+
+// The period units.
+const (
+	Days   PeriodUnit = "days"
+	Weeks  PeriodUnit = "weeks"
+	Months PeriodUnit = "months"
+	Years  PeriodUnit = "years"
+)
+
+// PeriodUnits are the words after the number of a period, or in its header.
+var PeriodUnits = newVocabulary(map[PeriodUnit]Term{
+	Days:   {"days", "giorni", "day|giorno|gg|jours|tage|tagen"},
+	Weeks:  {"weeks", "settimane", "week|wk|wks|settimana|semaines|wochen"},
+	Months: {"months", "mesi", "m|mo|mth|mths|month|mese|mois|monat|monate|monaten"},
+	Years:  {"years", "anni", "y|yr|yrs|year|anno|an|ans|années|jahr|jahre|jahren"},
+})
+
 // Categories are the app's built-in categories. They include the kinds of fall system.
 var Categories = newVocabulary(map[string]Term{
 	"fullBodyHarness":         {"Full-body harness", "Imbracatura completa", "harness|imbracatura|imbrago|harnais|auffanggurt"},

@@ -136,7 +136,7 @@ func decodePart(archive *zip.Reader, name string, target any) error {
 
 // fillMergedCells copies the value of each range, which is stored in its first row, to its other rows.
 func fillMergedCells(rows []Row, ranges []mergedRange) error {
-	filledCount := 0
+	var filled cellBudget
 	for _, merged := range ranges {
 		firstIndex, isFound := findRowIndex(rows, merged.firstLine)
 		if !isFound || rows[firstIndex].GetCell(merged.columnIndex) == "" {
@@ -145,8 +145,8 @@ func fillMergedCells(rows []Row, ranges []mergedRange) error {
 		source := rows[firstIndex]
 		for index := firstIndex + 1; index < len(rows) && rows[index].Line <= merged.lastLine; index++ {
 			rows[index].setCell(merged.columnIndex, source.GetCell(merged.columnIndex), source.GetRawCell(merged.columnIndex))
-			if filledCount++; filledCount > maxCellCount {
-				return newTooLargeError("merged ranges must cover at most %d cells", maxCellCount)
+			if err := filled.addCells(source.GetCell(merged.columnIndex)); err != nil {
+				return err
 			}
 		}
 	}

@@ -21,6 +21,8 @@ const (
 	maxRowCount    = 50_000
 	maxColumnCount = 256
 	maxCellCount   = 2_500_000
+	// A workbook stores a shared or merged text once, so its size does not bound the text of its cells.
+	maxTextByteCount = 100 << 20
 	// The header is among this many first rows that are not empty.
 	headerSearchRowCount = 30
 )
@@ -148,8 +150,8 @@ func findHeader(rows []Row, options Options) (headerIndex, bestScore int) {
 
 // rowCollector drops empty rows and enforces the limits while a file is read.
 type rowCollector struct {
-	rows      []Row
-	cellCount int
+	rows   []Row
+	budget cellBudget
 }
 
 func (c *rowCollector) addRow(row Row) error {
@@ -159,12 +161,27 @@ func (c *rowCollector) addRow(row Row) error {
 		return nil
 	}
 	c.rows = append(c.rows, row)
-	c.cellCount += len(row.Cells)
 	if len(c.rows) > maxRowCount+headerSearchRowCount {
 		return newTooManyRowsError()
 	}
-	if len(row.Cells) > maxColumnCount || c.cellCount > maxCellCount {
-		return newTooLargeError("file must have at most %d columns and %d cells", maxColumnCount, maxCellCount)
+	if len(row.Cells) > maxColumnCount {
+		return newTooManyColumnsError()
+	}
+	return c.budget.addCells(row.Cells...)
+}
+
+// cellBudget counts cells and their text against the limits.
+type cellBudget struct {
+	cellCount, textByteCount int
+}
+
+func (b *cellBudget) addCells(cells ...string) error {
+	b.cellCount += len(cells)
+	for _, cell := range cells {
+		b.textByteCount += len(cell)
+	}
+	if b.cellCount > maxCellCount || b.textByteCount > maxTextByteCount {
+		return newTooLargeError("file must have at most %d cells and %d bytes of text", maxCellCount, maxTextByteCount)
 	}
 	return nil
 }
@@ -187,6 +204,10 @@ func isInvisible(character rune) bool {
 
 func newTooManyRowsError() error {
 	return apperror.New(apperror.Invalid, api.ErrorCodeTooManyRows, "file must have at most %d rows", maxRowCount)
+}
+
+func newTooManyColumnsError() error {
+	return newTooLargeError("file must have at most %d columns", maxColumnCount)
 }
 
 func newTooLargeError(format string, args ...any) error {

@@ -108,6 +108,10 @@ func readSheetRows(workbook *excelize.File, sheetName string, rowLimit int) ([]R
 		if row.Cells, err = formattedRows.Columns(); err != nil {
 			return nil, newUnreadableError(err)
 		}
+		// Blank cells count here: the reader allocates every column before the last one, for each of a million rows.
+		if len(row.Cells) > maxColumnCount {
+			return nil, newTooManyColumnsError()
+		}
 		if row.rawCells, err = rawRows.Columns(excelize.Options{RawCellValue: true}); err != nil {
 			return nil, newUnreadableError(err)
 		}
