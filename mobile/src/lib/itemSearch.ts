@@ -8,47 +8,44 @@ import { compareStrings, foldText } from './text';
 interface SearchEntry {
   item: Item;
   serial: string;
-  text: string;
-}
-
-interface SearchMatch {
-  entry: SearchEntry;
-  rank: number;
+  description: string;
 }
 
 const getSearchEntries = memoizeByIdentity((shard: RecordShard<Item>): SearchEntry[] =>
-  Array.from(shard.values(), (item) => {
-    const serial = compactSerial(item.serial);
-    const description = foldText(`${item.manufacturer} ${item.model} ${item.batchNumber ?? ''}`);
-    return { item, serial, text: `${serial} ${description}` };
-  }),
+  [...shard.values()].map((item) => ({
+    item,
+    serial: compactSerial(item.serial),
+    description: foldText(`${item.manufacturer} ${item.model} ${item.batchNumber ?? ''}`),
+  })),
 );
 
-/** Lower is better; undefined is no match. */
-function rankEntry(
-  { serial, text }: SearchEntry,
-  serialQuery: string,
-  words: readonly string[],
-): number | undefined {
-  if (serial === serialQuery) return 0;
-  if (serial.startsWith(serialQuery)) return 1;
-  if (serial.includes(serialQuery)) return 2;
-  return words.every((word) => text.includes(word)) ? 3 : undefined;
+function containsEveryWord({ serial, description }: SearchEntry, words: readonly string[]) {
+  for (const word of words) {
+    if (!description.includes(word) && !serial.includes(word)) return false;
+  }
+  return true;
 }
 
-function listMatches(records: CompanyRecords, query: string): SearchMatch[] {
+function listMatches(records: CompanyRecords, query: string): SearchEntry[] {
   const serialQuery = compactSerial(query);
   if (!serialQuery) return [];
   const words = foldText(query).split(/\s+/);
 
-  const matches: SearchMatch[] = [];
+  const matches: SearchEntry[] = [];
   for (const shard of records.items.shards) {
     for (const entry of getSearchEntries(shard)) {
-      const rank = rankEntry(entry, serialQuery, words);
-      if (rank !== undefined) matches.push({ entry, rank });
+      if (containsEveryWord(entry, words) || entry.serial.includes(serialQuery))
+        matches.push(entry);
     }
   }
   return matches;
+}
+
+/** Lower is better. */
+function rankSerial(serial: string, serialQuery: string): number {
+  if (serial === serialQuery) return 0;
+  if (serial.startsWith(serialQuery)) return 1;
+  return serial.includes(serialQuery) ? 2 : 3;
 }
 
 /**
@@ -56,15 +53,16 @@ function listMatches(records: CompanyRecords, query: string): SearchMatch[] {
  * in their serial, manufacturer, model or batch number. An exact serial comes first. A blank query matches nothing.
  */
 export function searchItems(records: CompanyRecords, query: string): Item[] {
+  const serialQuery = compactSerial(query);
   return listMatches(records, query)
+    .map(({ item, serial }) => ({ item, serial, rank: rankSerial(serial, serialQuery) }))
     .sort(
-      (first, second) =>
-        first.rank - second.rank || compareStrings(first.entry.serial, second.entry.serial),
+      (first, second) => first.rank - second.rank || compareStrings(first.serial, second.serial),
     )
-    .map(({ entry }) => entry.item);
+    .map(({ item }) => item);
 }
 
 /** The matches of `searchItems` without the cost of sorting them, for a list that has its own order. */
 export function findMatchingItems(records: CompanyRecords, query: string): ReadonlySet<Item> {
-  return new Set(listMatches(records, query).map(({ entry }) => entry.item));
+  return new Set(listMatches(records, query).map(({ item }) => item));
 }

@@ -9,6 +9,7 @@ export type SerialIdentity = Pick<Item, 'manufacturer' | 'model' | 'serial'>;
 export const MAX_SERIAL_LENGTH = 100;
 
 const KEY_SEPARATOR = '\u0000';
+const COMPACT_ASCII_PATTERN = /^[!-~]*$/;
 
 export function getModelKey({ manufacturer, model }: ModelIdentity): string {
   return foldText(manufacturer) + KEY_SEPARATOR + foldText(model);
@@ -21,5 +22,7 @@ export function getSerialKey(identity: SerialIdentity): string {
 
 /** The form in which serials are searched: labels print spaces that their codes omit. */
 export function compactSerial(serial: string): string {
+  // Indexing calls this for every item, and most serials need only the first test.
+  if (COMPACT_ASCII_PATTERN.test(serial)) return serial.toLowerCase();
   return foldText(serial.replace(/\s/g, ''));
 }

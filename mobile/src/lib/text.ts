@@ -22,7 +22,7 @@ export function compareStrings(first: string, second: string): number {
 const NUMBER_SORT_WIDTH = 12;
 
 /** A key under which `compareStrings` ignores case and puts "Bay 2" before "Bay 10". */
-function getSortKey(text: string): string {
+export function getSortKey(text: string): string {
   return foldText(text).replace(/\d+/g, (digits) => digits.padStart(NUMBER_SORT_WIDTH, '0'));
 }
 

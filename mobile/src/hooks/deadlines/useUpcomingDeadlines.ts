@@ -1,15 +1,16 @@
 import { useMemo } from 'react';
 
-import { takeDeadlines } from '@/lib/deadlines/calendar';
-import { isMonthPeriod, type Deadline } from '@/lib/deadlines/deadlines';
-
-import { useCalendar } from './useCalendar';
+import { useToday } from '@/hooks/data';
+import { useDeferredRecords } from '@/hooks/equipment/useDeferredRecords';
+import { listUpcomingDeadlines } from '@/lib/deadlines/calendar';
+import type { Deadline } from '@/lib/deadlines/deadlines';
 
 /** The next `limit` deadlines from today on. */
 export function useUpcomingDeadlines(limit: number): Deadline[] {
-  const calendar = useCalendar();
-  return useMemo(() => {
-    const months = calendar?.filter(({ period }) => isMonthPeriod(period)) ?? [];
-    return takeDeadlines(months, limit).flatMap(({ deadlines }) => deadlines);
-  }, [calendar, limit]);
+  const today = useToday();
+  const records = useDeferredRecords();
+  return useMemo(
+    () => (records ? listUpcomingDeadlines(records, today, limit) : []),
+    [records, today, limit],
+  );
 }

@@ -1,9 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { useToday, useUser } from '@/hooks/data';
 import { useDeferredRecords } from '@/hooks/equipment/useDeferredRecords';
 import { groupItemsByStatus, listVisibleItems, type ItemFilters } from '@/lib/items/itemList';
-import { createItemSorter } from '@/lib/items/itemOrder';
 import { createStatusWindow } from '@/lib/status';
 
 export type ItemListModel = ReturnType<typeof useItemList>;
@@ -13,7 +12,6 @@ export function useItemList({ status, type, unitId, dueWithinDays }: ItemFilters
   const records = useDeferredRecords();
   const today = useToday();
   const { reminderDays } = useUser();
-  const [sortItems] = useState(createItemSorter);
 
   const statusWindow = useMemo(
     () => createStatusWindow(today, dueWithinDays ?? reminderDays),
@@ -22,8 +20,8 @@ export function useItemList({ status, type, unitId, dueWithinDays }: ItemFilters
   const groups = useMemo(() => {
     if (!records) return undefined;
     const filters = { type, unitId, dueWithinDays, query };
-    return groupItemsByStatus(records, sortItems(records.items), filters, statusWindow);
-  }, [records, sortItems, type, unitId, dueWithinDays, query, statusWindow]);
+    return groupItemsByStatus(records, filters, statusWindow);
+  }, [records, type, unitId, dueWithinDays, query, statusWindow]);
   const items = useMemo(
     () => records && groups && listVisibleItems(records, groups, status, query),
     [records, groups, status, query],

@@ -2,14 +2,15 @@ import type { Item, RuleSet } from '@/api/types';
 
 import type { CompanyRecords } from '../companyRecords';
 import { getLatestInspectedOn } from '../dueDate';
-import { groupComponentsBySystem } from '../lookups';
-import { createShardSelector, memoizeByIdentity } from '../records';
+import { createItemSelector, type ItemSet } from '../itemSelector';
+import { memoizeByIdentity } from '../records';
 import {
   createStatusWindow,
-  getOwnStatus,
   findServiceLifeEnd,
-  summarizeTargetStatus,
+  getItemStatus,
+  summarizeFallSystemStatus,
   type Status,
+  type StatusWindow,
 } from '../status';
 import type { Target } from '../targets';
 import { compareStrings } from '../text';
@@ -53,7 +54,7 @@ export function getCategoryInterval({ targetType, record }: EquipmentTarget): Ca
 
 function assessTarget(
   target: EquipmentTarget,
-  status: Status | undefined,
+  status: Status,
   ruleSet: RuleSet,
   today: string,
 ): Assessment {
@@ -76,48 +77,53 @@ function assessTarget(
   };
 }
 
-const getStandaloneItemSelector = memoizeByIdentity((ruleSet: RuleSet) =>
-  createShardSelector((items: Item[], today: string) => {
-    const window = { today, dueThroughOn: today };
-    return items
-      .filter(({ systemId, retiredOn }) => !systemId && !retiredOn)
-      .map((record) =>
-        assessTarget({ targetType: 'item', record }, getOwnStatus(record, window), ruleSet, today),
-      );
+export function assessItem(
+  records: CompanyRecords,
+  record: Item,
+  ruleSet: RuleSet,
+  window: StatusWindow,
+): Assessment {
+  const status = getItemStatus(records, record, window);
+  return assessTarget({ targetType: 'item', record }, status, ruleSet, window.today);
+}
+
+function assessItems({ records, items }: ItemSet, ruleSet: RuleSet, window: StatusWindow) {
+  return items
+    .filter((item) => !item.retiredOn)
+    .map((item) => assessItem(records, item, ruleSet, window));
+}
+
+/** Leaves out retired systems, and ignores `unitId`. */
+export function assessSystems({ records, ruleSet, today }: ComplianceScope): Assessment[] {
+  const window = createStatusWindow(today, 0);
+  return records.fallSystems
+    .toArray()
+    .filter((record) => !record.retiredOn)
+    .map((record) => {
+      const { status } = summarizeFallSystemStatus(records, record, window);
+      return assessTarget({ targetType: 'fallSystem', record }, status, ruleSet, today);
+    });
+}
+
+const getItemAssessmentSelector = memoizeByIdentity((ruleSet: RuleSet) =>
+  createItemSelector<readonly Assessment[]>({
+    build: (all, window) => assessItems(all, ruleSet, window),
+    update(previous, { removed, added }, window) {
+      const removedRecords = new Set<EquipmentTarget['record']>(removed.items);
+      return previous
+        .filter(({ target }) => !removedRecords.has(target.record))
+        .concat(assessItems(added, ruleSet, window));
+    },
   }),
 );
 
-/** The status of a system or a component depends on records outside its shard, so it is not memoized. */
-function assessSystems({ records, ruleSet, today }: ComplianceScope): Assessment[] {
-  const window = createStatusWindow(today, 0);
-  const components = [...groupComponentsBySystem(records).values()].flat();
-  const targets: EquipmentTarget[] = [
-    ...records.fallSystems
-      .toArray()
-      .map((record) => ({ targetType: 'fallSystem', record }) as const),
-    ...components.map((record) => ({ targetType: 'item', record }) as const),
-  ];
-  return targets
-    .filter(({ record }) => !record.retiredOn)
-    .map((target) =>
-      assessTarget(target, summarizeTargetStatus(records, target, window).status, ruleSet, today),
-    );
-}
-
-/**
- * Assesses every item and fall system that is not retired, in groups. A group keeps its identity until one of its
- * records changes, so that callers can memoize by it. It ignores `unitId`.
- */
-export function assessEquipment(scope: ComplianceScope): Assessment[][] {
-  const { records, ruleSet, today } = scope;
-  return [...getStandaloneItemSelector(ruleSet)(records.items, today), assessSystems(scope)];
-}
-
 /** Earliest due date first. */
 export function listFindingTargets(scope: ComplianceScope, kind: FindingKind): EquipmentTarget[] {
-  const unitIds = scope.unitId ? getBranchUnitIds(scope.records, scope.unitId) : undefined;
-  return assessEquipment(scope)
-    .flatMap((group) => group.filter(({ findings }) => findings[kind]))
+  const { records, ruleSet, today, unitId } = scope;
+  const unitIds = unitId ? getBranchUnitIds(records, unitId) : undefined;
+  return getItemAssessmentSelector(ruleSet)(records, createStatusWindow(today, 0))
+    .concat(assessSystems(scope))
+    .filter(({ findings }) => findings[kind])
     .map(({ target }) => target)
     .filter(({ record }) => unitIds?.has(record.unitId) ?? true)
     .sort(

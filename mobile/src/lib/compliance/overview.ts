@@ -1,9 +1,12 @@
-import type { Unit } from '@/api/types';
+import type { RuleSet, Unit } from '@/api/types';
 
+import { memoizeByIdentity } from '../records';
+import { createStatusWindow } from '../status';
+import { addCounts, createUnitCountSelector, sumBranchCounts } from '../unitCounts';
 import { flattenUnitTree, getBranchUnitIds, getUnitPath } from '../unitTree';
 import {
-  assessEquipment,
-  FINDING_KINDS,
+  assessItem,
+  assessSystems,
   type Assessment,
   type ComplianceScope,
   type FindingKind,
@@ -28,7 +31,6 @@ interface ComplianceOverview extends InDateShare {
 
 type Counts = InDateShare & Record<FindingKind, number>;
 
-const COUNT_NAMES = ['totalCount', 'inDateCount', ...FINDING_KINDS] as const;
 const WARNING_PERCENT = 90;
 
 function createCounts(): Counts {
@@ -45,42 +47,38 @@ function createCounts(): Counts {
   };
 }
 
-function getOrCreateCounts(countsByUnit: Map<string, Counts>, unitId: string): Counts {
-  const counts = countsByUnit.get(unitId) ?? createCounts();
-  countsByUnit.set(unitId, counts);
+/** Adds to `counts` and returns it. A loop over `FINDING_KINDS` would take several times as long. */
+function countAssessment(counts: Counts, { isInDate, findings }: Assessment): Counts {
+  counts.totalCount += 1;
+  if (isInDate) counts.inDateCount += 1;
+  if (findings.unsafeHeld) counts.unsafeHeld += 1;
+  if (findings.expired) counts.expired += 1;
+  if (findings.neverInspected) counts.neverInspected += 1;
+  if (findings.longInterval) counts.longInterval += 1;
+  if (findings.qualification) counts.qualification += 1;
+  if (findings.noManual) counts.noManual += 1;
+  if (findings.noTag) counts.noTag += 1;
   return counts;
 }
 
-function addCounts(total: Counts, counts: Counts): void {
-  for (const name of COUNT_NAMES) total[name] += counts[name];
-}
-
-function countByUnit(groups: readonly Assessment[][]): Map<string, Counts> {
-  const countsByUnit = new Map<string, Counts>();
-  for (const group of groups) {
-    for (const { target, isInDate, findings } of group) {
-      const counts = getOrCreateCounts(countsByUnit, target.record.unitId);
-      counts.totalCount += 1;
-      counts.inDateCount += Number(isInDate);
-      for (const kind of FINDING_KINDS) if (findings[kind]) counts[kind] += 1;
-    }
-  }
-  return countsByUnit;
-}
+const getItemCountSelector = memoizeByIdentity((ruleSet: RuleSet) =>
+  createUnitCountSelector(createCounts, (counts, records, item, window) => {
+    if (!item.retiredOn) countAssessment(counts, assessItem(records, item, ruleSet, window));
+  }),
+);
 
 export function buildComplianceOverview(scope: ComplianceScope): ComplianceOverview {
-  const { records, unitId: scopeUnitId } = scope;
-  const directCounts = countByUnit(assessEquipment(scope));
-
+  const { records, ruleSet, today, unitId: scopeUnitId } = scope;
   const unitIds = scopeUnitId ? getBranchUnitIds(records, scopeUnitId) : undefined;
-  const total = createCounts();
-  const branchCounts = new Map<string, Counts>();
-  for (const [unitId, counts] of directCounts) {
-    if (unitIds && !unitIds.has(unitId)) continue;
-    addCounts(total, counts);
-    for (const { id } of getUnitPath(records, unitId))
-      addCounts(getOrCreateCounts(branchCounts, id), counts);
-  }
+  const directCounts = [
+    ...getItemCountSelector(ruleSet)(records, createStatusWindow(today, 0)),
+    ...assessSystems(scope).map(
+      (assessment) =>
+        [assessment.target.record.unitId, countAssessment(createCounts(), assessment)] as const,
+    ),
+  ].filter(([unitId]) => unitIds?.has(unitId) ?? true);
+  const total = directCounts.reduce((sum, [, counts]) => addCounts(sum, counts), createCounts());
+  const branchCounts = sumBranchCounts(records, directCounts);
 
   const scopeDepth = scopeUnitId ? getUnitPath(records, scopeUnitId).length : 0;
   const unitShares = flattenUnitTree(records).flatMap(({ unit, depth }) => {

@@ -7,7 +7,7 @@ import {
   TEST_TODAY,
 } from '../../../test/builders';
 
-import { buildCalendar, countWorkload, takeDeadlines } from './calendar';
+import { buildCalendar, countWorkload, listUpcomingDeadlines, takeDeadlines } from './calendar';
 
 function listEntries(seed, unitId) {
   const calendar = buildCalendar(buildCompanyRecords(seed), TEST_TODAY, unitId);
@@ -107,6 +107,22 @@ test('taking a page keeps the earliest deadlines and the whole count of their mo
   expect(takeDeadlines(calendar, 1)).toMatchObject([
     { count: 2, deadlines: [{ dueOn: '2027-02-01' }] },
   ]);
+});
+
+test.each([
+  [2, ['2027-01-10', '2027-01-11']],
+  [4, ['2027-01-10', '2027-01-11', '2027-01-12', '2027-01-20']],
+])('the %i upcoming deadlines leave out what is overdue or out of service', (limit, expected) => {
+  const items = [
+    ...['2027-01-09', '2027-01-10', '2027-01-20'].map((nextDueOn) => buildItem({ nextDueOn })),
+    buildItem({ nextDueOn: '2027-01-10', openDefects: [buildDefect()] }),
+    buildItem({ nextDueOn: '2027-01-01', expiresOn: '2027-01-11' }),
+    buildItem({ nextDueOn: '2027-01-12', expiresOn: '2030-01-01' }),
+  ];
+
+  const deadlines = listUpcomingDeadlines(buildCompanyRecords({ items }), TEST_TODAY, limit);
+
+  expect(deadlines.map(({ dueOn }) => dueOn)).toEqual(expected);
 });
 
 test('the workload counts what is overdue and twelve months, empty ones included', () => {

@@ -1,19 +1,8 @@
-import type { Item } from '@/api/types';
-
 import type { CalendarDate } from '../calendarDate';
 import type { CompanyRecords } from '../companyRecords';
-import { getTargetShortLabel } from '../equipment/targetDisplay';
-import { groupComponentsBySystem } from '../lookups';
-import { createShardSelector } from '../records';
-import {
-  getItemStatus,
-  getOwnStatus,
-  isExpired,
-  summarizeFallSystemStatus,
-  type Status,
-} from '../status';
+import type { ItemSet } from '../itemSelector';
+import { getItemStatus, isExpired, summarizeFallSystemStatus, type Status } from '../status';
 import type { Target } from '../targets';
-import { compareStrings } from '../text';
 import { isPastWashLimit } from '../workwear/washLimit';
 
 type DatedTarget = Exclude<Target, { targetType: 'kit' }>;
@@ -52,60 +41,57 @@ export function getDeadlineKey({ target, kind }: Deadline): string {
   return `${target.record.id}/${kind}`;
 }
 
-export function compareDeadlines(first: Deadline, second: Deadline): number {
-  return (
-    compareStrings(first.dueOn, second.dueOn) ||
-    compareStrings(getTargetShortLabel(first.target), getTargetShortLabel(second.target))
-  );
+function createDatedDeadline(
+  target: DatedTarget,
+  kind: Deadline['kind'],
+  dueOn: CalendarDate,
+  today: CalendarDate,
+): Deadline {
+  return { target, kind, dueOn, period: dueOn < today ? OVERDUE_PERIOD : getMonthPeriod(dueOn) };
 }
 
-function listTargetDeadlines(target: DatedTarget, status: Status, today: CalendarDate): Deadline[] {
+/** Appends the next inspection and the expiry of `target`, unless it is retired. */
+function appendDeadlines(
+  deadlines: Deadline[],
+  target: DatedTarget,
+  status: Status,
+  today: CalendarDate,
+): void {
+  if (status === 'retired') return;
   const { nextDueOn } = target.record;
-  if (status === 'retired') return [];
-  // Its date is not when it needs attention: it must not be used from now until it passes.
-  if (status === 'outOfService')
-    return [{ target, kind: 'inspection', dueOn: nextDueOn, period: OUT_OF_SERVICE_PERIOD }];
-  if (isGarmentPastWashLimit(target))
-    return [{ target, kind: 'expiry', dueOn: today, period: OVERDUE_PERIOD }];
-
-  function createDeadline(kind: Deadline['kind'], dueOn: CalendarDate): Deadline {
-    return { target, kind, dueOn, period: dueOn < today ? OVERDUE_PERIOD : getMonthPeriod(dueOn) };
+  const item = target.targetType === 'item' ? target.record : undefined;
+  if (status === 'outOfService') {
+    // Its date is not when it needs attention: it must not be used from now until it passes.
+    deadlines.push({ target, kind: 'inspection', dueOn: nextDueOn, period: OUT_OF_SERVICE_PERIOD });
+  } else if (isGarmentPastWashLimit(target)) {
+    deadlines.push({ target, kind: 'expiry', dueOn: today, period: OVERDUE_PERIOD });
+  } else if (item?.expiresOn) {
+    if (nextDueOn < item.expiresOn && !isExpired(item, today))
+      deadlines.push(createDatedDeadline(target, 'inspection', nextDueOn, today));
+    deadlines.push(createDatedDeadline(target, 'expiry', item.expiresOn, today));
+  } else {
+    deadlines.push(createDatedDeadline(target, 'inspection', nextDueOn, today));
   }
-
-  const expiresOn = target.targetType === 'item' ? target.record.expiresOn : null;
-  if (!expiresOn) return [createDeadline('inspection', nextDueOn)];
-  const expiry = createDeadline('expiry', expiresOn);
-  const needsInspection = nextDueOn < expiresOn && !isExpired({ expiresOn }, today);
-  return needsInspection ? [createDeadline('inspection', nextDueOn), expiry] : [expiry];
 }
 
-// A component's status depends on records outside its shard, so components are listed apart.
-const listStandaloneDeadlines = createShardSelector((items: Item[], today: CalendarDate) => {
+/** The result is unordered. */
+export function listItemDeadlines({ records, items }: ItemSet, today: CalendarDate): Deadline[] {
   const window = { today, dueThroughOn: today };
   const deadlines: Deadline[] = [];
   for (const record of items) {
-    if (record.systemId) continue;
-    const status = getOwnStatus(record, window);
-    deadlines.push(...listTargetDeadlines({ targetType: 'item', record }, status, today));
+    const status = getItemStatus(records, record, window);
+    appendDeadlines(deadlines, { targetType: 'item', record }, status, today);
   }
   return deadlines;
-});
+}
 
-/** The next inspection and the expiry of each item and fall system that is not retired, unordered. */
-export function listDeadlines(records: CompanyRecords, today: CalendarDate): Deadline[] {
+/** The result is unordered. */
+export function listSystemDeadlines(records: CompanyRecords, today: CalendarDate): Deadline[] {
   const window = { today, dueThroughOn: today };
-  const systemDeadlines = records.fallSystems.toArray().flatMap((record) => {
+  const deadlines: Deadline[] = [];
+  for (const record of records.fallSystems.toArray()) {
     const { status } = summarizeFallSystemStatus(records, record, window);
-    return listTargetDeadlines({ targetType: 'fallSystem', record }, status, today);
-  });
-  const componentDeadlines = [...groupComponentsBySystem(records).values()]
-    .flat()
-    .flatMap((record) => {
-      const status = getItemStatus(records, record, window);
-      return listTargetDeadlines({ targetType: 'item', record }, status, today);
-    });
-  return systemDeadlines.concat(
-    componentDeadlines,
-    ...listStandaloneDeadlines(records.items, today),
-  );
+    appendDeadlines(deadlines, { targetType: 'fallSystem', record }, status, today);
+  }
+  return deadlines;
 }

@@ -10,13 +10,11 @@ import {
   TEST_TODAY,
 } from '../../../test/builders';
 import { groupItemsByStatus, listVisibleItems } from './itemList';
-import { createItemSorter } from './itemOrder';
 
 function listSerials(seed, { status, query = '', ...filters } = {}) {
   const records = buildCompanyRecords(seed);
   const window = createStatusWindow(TEST_TODAY, filters.dueWithinDays ?? 30);
-  const sortedItems = createItemSorter()(records.items);
-  const groups = groupItemsByStatus(records, sortedItems, { ...filters, query }, window);
+  const groups = groupItemsByStatus(records, { ...filters, query }, window);
   return listVisibleItems(records, groups, status, query).map(({ serial }) => serial);
 }
 

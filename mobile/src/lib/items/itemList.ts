@@ -3,9 +3,13 @@ import type { CompanyRecords } from '@/lib/companyRecords';
 import { findMatchingItems } from '@/lib/itemSearch';
 import { findItemsBySerial } from '@/lib/lookups';
 import { memoizeByIdentity, type RecordTable } from '@/lib/records';
-import { getItemStatus, isItemDue, type Status, type StatusWindow } from '@/lib/status';
+import { isItemDue, type Status, type StatusWindow } from '@/lib/status';
 import { foldText, isBlank } from '@/lib/text';
 import { getBranchUnitIds } from '@/lib/unitTree';
+
+import { mapStatuses, sortItemsByStatus, type ItemsByStatus } from './itemOrder';
+
+export type { ItemsByStatus };
 
 export interface ItemFilters {
   status?: Status;
@@ -15,8 +19,6 @@ export interface ItemFilters {
   /** Keeps what needs an inspection within this many days, overdue items included. */
   dueWithinDays?: number;
 }
-
-export type ItemsByStatus = Record<Status, Item[]>;
 
 /** Worst first. A retired item needs no action, so it comes last. */
 export const STATUS_ORDER: readonly Status[] = [
@@ -53,33 +55,27 @@ function isDueInWindow(item: Item, status: Status, window: StatusWindow): boolea
 }
 
 /**
- * Applies the search and every filter but `status`, and keeps the order of `sortedItems` in each group.
+ * Applies the search and every filter but `status`, and orders each group by due date, then serial.
  * With `dueWithinDays`, `window` must span that many days.
  */
 export function groupItemsByStatus(
   records: CompanyRecords,
-  sortedItems: readonly Item[],
   { type, unitId, dueWithinDays, query }: Omit<ItemFilters, 'status'> & { query: string },
   window: StatusWindow,
 ): ItemsByStatus {
-  const groups: ItemsByStatus = {
-    outOfService: [],
-    overdue: [],
-    due: [],
-    inService: [],
-    retired: [],
-  };
+  const groups = sortItemsByStatus(records, window);
+  if (isBlank(query) && countSheetFilters({ type, unitId, dueWithinDays }) === 0) return groups;
   const unitIds = unitId === undefined ? undefined : getBranchUnitIds(records, unitId);
   const matchesQuery = createQueryMatcher(records, query);
-  for (const item of sortedItems) {
-    if (type && item.type !== type) continue;
-    if (unitIds && !unitIds.has(item.unitId)) continue;
-    if (!matchesQuery(item)) continue;
-    const status = getItemStatus(records, item, window);
-    if (dueWithinDays === undefined || isDueInWindow(item, status, window))
-      groups[status].push(item);
-  }
-  return groups;
+  return mapStatuses((status) =>
+    groups[status].filter(
+      (item) =>
+        (!type || item.type === type) &&
+        (!unitIds || unitIds.has(item.unitId)) &&
+        (dueWithinDays === undefined || isDueInWindow(item, status, window)) &&
+        matchesQuery(item),
+    ),
+  );
 }
 
 /** The statuses under "All". Like Home's total it leaves out retired items, but a search finds them. */
@@ -93,7 +89,7 @@ export function listVisibleItems(
   groups: ItemsByStatus,
   status: Status | undefined,
   query: string,
-): Item[] {
+): readonly Item[] {
   const items = status
     ? groups[status]
     : ([] as Item[]).concat(...listUnfilteredStatuses(query).map((key) => groups[key]));

@@ -1,49 +1,47 @@
 import type { Item } from '@/api/types';
-import type { RecordTable } from '@/lib/records';
-import { compareStrings } from '@/lib/text';
+import { createItemSelector, type ItemSet } from '@/lib/itemSelector';
+import { createSortedSelector, updateSortedRecords, type RecordOrder } from '@/lib/records';
+import { getItemStatus, type Status, type StatusWindow } from '@/lib/status';
 
-function compareItems(first: Item, second: Item): number {
-  return (
-    compareStrings(first.nextDueOn, second.nextDueOn) ||
-    compareStrings(first.serial, second.serial) ||
-    compareStrings(first.id, second.id)
-  );
-}
+export type ItemsByStatus = Record<Status, readonly Item[]>;
 
-function mergeSortedItems(first: readonly Item[], second: readonly Item[]): Item[] {
-  const merged: Item[] = [];
-  let secondIndex = 0;
-  for (const item of first) {
-    let next = second[secondIndex];
-    while (next && compareItems(next, item) < 0) {
-      merged.push(next);
-      secondIndex += 1;
-      next = second[secondIndex];
-    }
-    merged.push(item);
-  }
-  return merged.concat(second.slice(secondIndex));
-}
+const ITEM_ORDER: RecordOrder<Item> = {
+  getGroupKey: (item) => item.nextDueOn,
+  getSortKey: (item) => item.serial,
+};
 
-/**
- * Returns a function that orders a table by due date, then serial. After its first call it sorts
- * only the items that changed, since an open list is ordered again on every save.
- */
-export function createItemSorter(): (table: RecordTable<Item>) => readonly Item[] {
-  let previousTable: RecordTable<Item> | undefined;
-  let sortedItems: readonly Item[] = [];
-
-  return function sortItems(table) {
-    if (!previousTable) {
-      sortedItems = [...table.toArray()].sort(compareItems);
-    } else if (table !== previousTable) {
-      const changedIds = new Set(table.getChangedIds(previousTable));
-      sortedItems = mergeSortedItems(
-        sortedItems.filter(({ id }) => !changedIds.has(id)),
-        [...changedIds].flatMap((id) => table.get(id) ?? []).sort(compareItems),
-      );
-    }
-    previousTable = table;
-    return sortedItems;
+export function mapStatuses<Value>(getValue: (status: Status) => Value): Record<Status, Value> {
+  return {
+    outOfService: getValue('outOfService'),
+    overdue: getValue('overdue'),
+    due: getValue('due'),
+    inService: getValue('inService'),
+    retired: getValue('retired'),
   };
 }
+
+function groupByStatus({ records, items }: ItemSet, window: StatusWindow): ItemsByStatus {
+  const groups = mapStatuses((): Item[] => []);
+  for (const item of items) groups[getItemStatus(records, item, window)].push(item);
+  return groups;
+}
+
+/** Orders by due date, then serial. */
+export const sortItems = createSortedSelector(ITEM_ORDER);
+
+/** Returns every item under its status, in the order of `sortItems`. */
+export const sortItemsByStatus = createItemSelector<ItemsByStatus>({
+  build: ({ records }, window) =>
+    groupByStatus({ records, items: sortItems(records.items) }, window),
+  update(previous, change, window) {
+    const removed = groupByStatus(change.removed, window);
+    const added = groupByStatus(change.added, window);
+    return mapStatuses((status) =>
+      updateSortedRecords(
+        previous[status],
+        { removed: removed[status], added: added[status] },
+        ITEM_ORDER,
+      ),
+    );
+  },
+});

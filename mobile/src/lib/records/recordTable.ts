@@ -34,21 +34,29 @@ export function getShardIndex(id: string): number {
 export class RecordTable<T extends IdentifiedRecord> {
   readonly shards: readonly RecordShard<T>[];
   readonly size: number;
+  /** Shared by a table and all that derive from it: the key for a cache that follows one table's changes. */
+  readonly lineage: object;
   private cachedRecords: readonly T[] | undefined;
 
-  private constructor(shards: readonly RecordShard<T>[], size: number) {
+  private constructor(shards: readonly RecordShard<T>[], size: number, lineage: object) {
     this.shards = shards;
     this.size = size;
+    this.lineage = lineage;
   }
 
   static from<T extends IdentifiedRecord>(records: Iterable<T> = []): RecordTable<T> {
     const shards = new Array<RecordShard<T>>(SHARD_COUNT).fill(EMPTY_SHARD);
-    return new RecordTable(shards, 0).setMany(records);
+    return new RecordTable(shards, 0, {}).setMany(records);
   }
 
   /** Accepts an absent id, so that an optional reference such as `item.kitId` needs no guard. */
   get(id: string | null | undefined): T | undefined {
     return id ? this.shards[getShardIndex(id)]?.get(id) : undefined;
+  }
+
+  /** Leaves out the ids that the table lacks. */
+  getMany(ids: readonly string[]): T[] {
+    return ids.flatMap((id) => this.get(id) ?? []);
   }
 
   has(id: string): boolean {
@@ -126,6 +134,6 @@ export class RecordTable<T extends IdentifiedRecord> {
       size += copy.size - (shards[shardIndex]?.size ?? 0);
       shards[shardIndex] = copy;
     });
-    return new RecordTable(shards, size);
+    return new RecordTable(shards, size, this.lineage);
   }
 }

@@ -11,7 +11,8 @@ import {
   type CalendarDate,
 } from '../calendarDate';
 import type { CompanyRecords } from '../companyRecords';
-import { isDatedDeadline, listDeadlines, type Deadline } from '../deadlines/deadlines';
+import { buildCalendar, groupByDueDate } from '../deadlines/calendar';
+import { isDatedDeadline, type Deadline } from '../deadlines/deadlines';
 import { groupBy } from '../groupBy';
 import { compareStrings } from '../text';
 
@@ -65,19 +66,21 @@ function getNextRemindOn(now: Date): CalendarDate {
 }
 
 /** In date order, without the dates that are too late to get one of the pending notifications. */
-function groupByDueDate(
+function listDueDates(
   { company, records }: ReminderCompany,
   now: Date,
   windowEndsOn: CalendarDate,
 ): [CalendarDate, Deadline[]][] {
-  const deadlines = listDeadlines(records, getCalendarDateInZone(now, company.timeZone)).filter(
-    isDatedDeadline,
-  );
-  const groups = [...groupBy(deadlines, ({ dueOn }) => dueOn)].sort(([first], [second]) =>
-    compareStrings(first, second),
-  );
-  const insideWindowCount = groups.filter(([dueOn]) => dueOn <= windowEndsOn).length;
-  return groups.slice(0, insideWindowCount + MAX_PENDING_REMINDER_COUNT);
+  const groups: [CalendarDate, Deadline[]][] = [];
+  let laterDateCount = 0;
+  for (const section of buildCalendar(records, getCalendarDateInZone(now, company.timeZone))) {
+    for (const [dueOn, deadlines] of groupByDueDate(section.deadlines.filter(isDatedDeadline))) {
+      if (dueOn > windowEndsOn) laterDateCount += 1;
+      if (laterDateCount > MAX_PENDING_REMINDER_COUNT) return groups;
+      groups.push([dueOn, deadlines]);
+    }
+  }
+  return groups;
 }
 
 function planCompanyReminders(
@@ -97,7 +100,7 @@ function planCompanyReminders(
     return isDelivered ? previous.remindOn : nextRemindOn;
   }
 
-  for (const [dueOn, deadlines] of groupByDueDate(source, now, windowEndsOn)) {
+  for (const [dueOn, deadlines] of listDueDates(source, now, windowEndsOn)) {
     const key = `${company.id}/${dueOn}`;
     const advanceDay = getAdvanceDay(dueOn, deadlines.length, log[key]);
     notices.push([key, { remindOn: advanceDay, deadlineCount: deadlines.length }]);

@@ -1,11 +1,9 @@
 import type { Item, TargetType } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import { searchItems } from '@/lib/itemSearch';
-import { createItemSorter } from '@/lib/items/itemOrder';
+import { sortItems } from '@/lib/items/itemOrder';
 import type { Target } from '@/lib/targets';
 import { foldText, isBlank, sortByText } from '@/lib/text';
-
-const sortItems = createItemSorter();
 
 export function toItemTarget(record: Item): Target {
   return { targetType: 'item', record };

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/lib/calendarDate';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
+import { createItemSelector, type ItemSet } from '@/lib/itemSelector';
 import { findItemsByHolder, findKitsByHolder } from '@/lib/lookups';
 import {
   compareSeverity,
@@ -58,13 +59,12 @@ export function listHeldEquipment(
   return sortWorstFirst(records, [...kits, ...items], window);
 }
 
-/** Returns a summary by worker id. A worker who holds nothing is absent. */
-export function summarizeHoldings(
-  records: CompanyRecords,
+function summarizeItemsByHolder(
+  { records, items }: ItemSet,
   window: StatusWindow,
-): ReadonlyMap<string, HoldingSummary> {
+): Map<string, HoldingSummary> {
   const summaries = new Map<string, HoldingSummary>();
-  for (const item of records.items.toArray()) {
+  for (const item of items) {
     const { holderWorkerId, nextDueOn } = item;
     if (!holderWorkerId) continue;
     const status = getItemStatus(records, item, window);
@@ -87,3 +87,23 @@ export function summarizeHoldings(
   }
   return summaries;
 }
+
+/** Returns a summary by worker id. A worker who holds nothing is absent. */
+export const summarizeHoldings = createItemSelector<ReadonlyMap<string, HoldingSummary>>({
+  build: summarizeItemsByHolder,
+  update(previous, { removed, added }, window) {
+    const { records } = added;
+    const workerIds = new Set(
+      removed.items.concat(added.items).flatMap(({ holderWorkerId }) => holderWorkerId ?? []),
+    );
+    if (workerIds.size === 0) return previous;
+    const summaries = new Map(previous);
+    for (const workerId of workerIds) {
+      const items = findItemsByHolder(records, workerId);
+      const summary = summarizeItemsByHolder({ records, items }, window).get(workerId);
+      if (summary) summaries.set(workerId, summary);
+      else summaries.delete(workerId);
+    }
+    return summaries;
+  },
+});

@@ -1,16 +1,16 @@
 import type { Unit, Worker } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
-import { memoizeByIdentity, type RecordTable } from '@/lib/records';
-import { isBlank, sortByText } from '@/lib/text';
+import { createSortedSelector, memoizeByIdentity, type RecordTable } from '@/lib/records';
+import { getSortKey, isBlank } from '@/lib/text';
 import { createQueryMatcher, toSearchText } from '@/lib/textSearch';
 
 import type { HoldingSummary } from './heldEquipment';
 
 export type WorkerFilter = 'all' | 'needsAttention' | 'inactive';
 
-const sortWorkers = memoizeByIdentity((workers: RecordTable<Worker>) => {
-  const sorted = sortByText(workers.toArray(), ({ fullName }) => fullName);
-  return [...sorted.filter(({ active }) => active), ...sorted.filter(({ active }) => !active)];
+const sortWorkers = createSortedSelector<Worker>({
+  getGroupKey: ({ active }) => (active ? 'active' : 'inactive'),
+  getSortKey: ({ fullName }) => getSortKey(fullName),
 });
 
 const indexWorkers = memoizeByIdentity((workers: RecordTable<Worker>) =>

@@ -1,6 +1,8 @@
 import { ApiError } from '@/api/ApiError';
+import type { FallSystem, Item, Kit } from '@/api/types';
 import type { Clock } from '@/device/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
+import { createShardSelector } from '@/lib/records';
 
 import type { Outbox } from '../outbox/outbox';
 import type { Retention } from '../outbox/retention';
@@ -10,31 +12,34 @@ import type { CompanyView } from '../view/companyView';
 import type { LocalFiles } from './localFiles';
 import { isWaitingUpload, type UploadQueue } from './uploadQueue';
 
-function listDocumentRefs({ items, fallSystems }: CompanyRecords): Set<string> {
+// These run after every pull and on every foreground, so they read only the shards that changed.
+const selectDocumentRefs = createShardSelector((records: (Item | FallSystem)[]) => {
   const fileRefs = new Set<string>();
-  for (const table of [items, fallSystems]) {
-    for (const { documents } of table.toArray()) {
-      for (const { fileRef } of documents) fileRefs.add(fileRef);
-    }
+  for (const { documents } of records) {
+    for (const { fileRef } of documents) fileRefs.add(fileRef);
+  }
+  return [...fileRefs];
+});
+
+const selectPhotoAndReportRefs = createShardSelector((records: (Item | FallSystem | Kit)[]) => {
+  const fileRefs: string[] = [];
+  for (const { photoRef, lastInspection } of records) {
+    if (photoRef) fileRefs.push(photoRef);
+    if (lastInspection?.reportRef) fileRefs.push(lastInspection.reportRef);
   }
   return fileRefs;
+});
+
+function listDocumentRefs({ items, fallSystems }: CompanyRecords): Set<string> {
+  return new Set([items, fallSystems].flatMap((table) => selectDocumentRefs(table).flat()));
 }
 
 /** The files that a scan leads to, which are worth keeping for offline use. */
 function listRecordFileRefs(records: CompanyRecords): string[] {
-  const equipment = [
-    ...records.items.toArray(),
-    ...records.fallSystems.toArray(),
-    ...records.kits.toArray(),
-  ];
-  const otherRefs = equipment.flatMap(({ photoRef, lastInspection }) => [
-    photoRef,
-    lastInspection?.reportRef,
-  ]);
-  return [
-    ...listDocumentRefs(records),
-    ...otherRefs.filter((fileRef) => typeof fileRef === 'string'),
-  ];
+  const { items, fallSystems, kits } = records;
+  return [items, fallSystems, kits]
+    .flatMap((table) => selectPhotoAndReportRefs(table).flat())
+    .concat([...listDocumentRefs(records)]);
 }
 
 /** Returns a function that downloads the attached PDFs which the phone lacks, each distinct file once. */

@@ -83,12 +83,19 @@ export const itemHandlers: MutationHandlers<`item.${'create' | 'update' | 'delet
       const { recordId, payload } = mutation;
       if (records.items.has(recordId)) return records;
       const createdOn = getMutationDate(records, mutation, context);
+      // Spreading the payload here would make registering a range of serials several times slower.
       const item: Item = {
-        ...payload,
-        ...UNINSPECTED,
         id: recordId,
         companyId: context.companyId,
         version: 1,
+        unitId: payload.unitId,
+        type: payload.type,
+        category: payload.category,
+        manufacturer: payload.manufacturer,
+        model: payload.model,
+        serial: payload.serial,
+        manufacturedOn: payload.manufacturedOn,
+        intervalMonths: payload.intervalMonths,
         batchNumber: payload.batchNumber ?? null,
         purchasedOn: payload.purchasedOn ?? null,
         firstUseOn: payload.firstUseOn ?? null,
@@ -105,9 +112,10 @@ export const itemHandlers: MutationHandlers<`item.${'create' | 'update' | 'delet
         kitId: null,
         systemId: null,
         lastInspectedOn: null,
-        nextDueOn: computeNextDueOn({ ...payload, createdOn }),
+        nextDueOn: computeNextDueOn({ createdOn, ...payload }),
         retiredOn: null,
         openDefects: [],
+        ...UNINSPECTED,
       };
       return openRecallDefects(
         insertRecord(records, 'items', item),
