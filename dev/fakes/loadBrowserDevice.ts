@@ -90,6 +90,7 @@ export async function loadBrowserDevice() {
     connectivity,
     appLifecycle,
     haptics: { play() {} },
+    screenReader: { announce() {} },
     crashReporter: noOpCrashReporter,
     clock,
     uuidGenerator: { createUuid: () => crypto.randomUUID() },

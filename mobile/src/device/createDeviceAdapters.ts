@@ -21,6 +21,7 @@ import { deleteScratchDirectories } from './scratchFiles';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { SignaturePad } from './SignaturePad';
+import { screenReader } from './screenReader';
 import type { DeviceAdapters } from './types';
 
 /** Builds the phone's adapters. Call it once, at start: they register process-wide listeners. */
@@ -53,6 +54,7 @@ export function createDeviceAdapters(apiBaseUrl: string): DeviceAdapters {
     appLifecycle,
     appSettings: { open: () => Linking.openSettings() },
     haptics,
+    screenReader,
     crashReporter,
     clock: { now: () => new Date() },
     uuidGenerator: { createUuid: () => randomUUID() },

@@ -263,6 +263,11 @@ export interface Haptics {
   play(feedback: HapticFeedback): void;
 }
 
+export interface ScreenReader {
+  /** Speaks `text` after any earlier announcement. Does nothing while no screen reader is on. */
+  announce(text: string): void;
+}
+
 /** Error messages leave the phone unchanged, so they must hold no record contents. */
 export interface CrashReporter {
   recordError(error: unknown): void;
@@ -306,6 +311,7 @@ export interface DeviceAdapters {
   appLifecycle: AppLifecycle;
   appSettings: AppSettings;
   haptics: Haptics;
+  screenReader: ScreenReader;
   crashReporter: CrashReporter;
   clock: Clock;
   uuidGenerator: UuidGenerator;

@@ -7,6 +7,7 @@ import type {
   ImagePicker,
   PdfPrinter,
   PhotoResizer,
+  ScreenReader,
   SharedFile,
   Sharing,
 } from '@/device/types';
@@ -44,6 +45,7 @@ export function createFakeDeviceAdapters() {
   };
   const appSettings: AppSettings = { open: jest.fn(async () => {}) };
   const haptics: Haptics = { play: jest.fn() };
+  const screenReader: ScreenReader = { announce: jest.fn() };
 
   return {
     nfcReader: createFakeNfcReader(),
@@ -67,6 +69,7 @@ export function createFakeDeviceAdapters() {
     appLifecycle: createFakeAppLifecycle(),
     appSettings: jest.mocked(appSettings),
     haptics: jest.mocked(haptics),
+    screenReader: jest.mocked(screenReader),
     crashReporter: createFakeCrashReporter(),
     clock,
     uuidGenerator: createFakeUuidGenerator(),

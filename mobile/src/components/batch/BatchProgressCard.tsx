@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Divider, SegmentBar, SummaryCard, Text } from '@/components/ui';
+import { Divider, SegmentBar, SummaryCard, Text, useAnnouncement } from '@/components/ui';
 import type { Batch } from '@/hooks/batch/useBatch';
 import { getTargetShortLabel, joinDetails } from '@/lib/equipment/targetDisplay';
 
@@ -19,6 +19,10 @@ export function BatchProgressCard({ batch, children }: { batch: Batch; children?
       : t('progress.ofTotal', { total }),
     unfitCount > 0 && t('progress.unfit', { count: unfitCount }),
   );
+  const lastEntryText =
+    lastEntry &&
+    t(`progress.last.${lastEntry.verdict}`, { label: getTargetShortLabel(lastEntry.target) });
+  useAnnouncement(lastEntryText);
   return (
     <SummaryCard>
       <View accessible className="flex-row items-baseline gap-2.5">
@@ -38,14 +42,8 @@ export function BatchProgressCard({ batch, children }: { batch: Batch; children?
         />
       )}
       {lastEntry && (
-        <Text
-          variant="secondary"
-          color={lastEntry.verdict === 'fit' ? 'success' : 'danger'}
-          aria-live="polite"
-        >
-          {t(`progress.last.${lastEntry.verdict}`, {
-            label: getTargetShortLabel(lastEntry.target),
-          })}
+        <Text variant="secondary" color={lastEntry.verdict === 'fit' ? 'success' : 'danger'}>
+          {lastEntryText}
         </Text>
       )}
       {!!children && <Divider />}

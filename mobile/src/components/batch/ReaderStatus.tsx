@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Icon, Text } from '@/components/ui';
+import { Button, Icon, Text, useAnnouncement } from '@/components/ui';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import type { TagScanner } from '@/hooks/scan/useTagScanner';
 
@@ -23,10 +23,12 @@ export function ReaderStatus({
   const { nfcReader } = useDeviceAdapters();
   const state = getReaderState(scanner);
   const color = state === 'readFailed' || state === 'disabled' ? 'warning' : 'primary';
+  // The reader also stops and starts around each checklist, which needs no announcement.
+  useAnnouncement(color === 'warning' && t(`reader.${state}`));
   return (
     <View className="flex-row items-center gap-2.5">
       <Icon name={state === 'unsupported' ? 'search-outline' : 'nfc'} color={color} />
-      <Text variant="secondaryStrong" color={color} aria-live="polite" className="flex-1">
+      <Text variant="secondaryStrong" color={color} className="flex-1">
         {t(`reader.${state}`)}
       </Text>
       {state === 'idle' && <Button size="small" label={t('reader.start')} onPress={onRestart} />}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Item } from '@/api/types';
-import { Button, Card, Notice, Text } from '@/components/ui';
+import { Button, Card, Notice, Text, useAnnouncement } from '@/components/ui';
 import type { ScanProblem } from '@/hooks/batch/useBatchScanning';
 import { useFormats } from '@/i18n/useFormats';
 import { MAX_BATCH_ITEM_COUNT } from '@/lib/batch/batchScope';
@@ -23,6 +23,8 @@ export function ScanProblemNotice({
 }: ScanProblemNoticeProps) {
   const { t } = useTranslation(['batch', 'catalog']);
   const { formatRecentInstant } = useFormats();
+  const isUnknown = problem.kind === 'unknownTag' || problem.kind === 'unknownCode';
+  useAnnouncement(isUnknown && t(`problem.${problem.kind}`));
   switch (problem.kind) {
     case 'unknownTag':
     case 'unknownCode':
@@ -48,6 +50,7 @@ export function ScanProblemNotice({
       return (
         <Notice
           tone="warning"
+          isAnnounced
           icon="repeat"
           title={t('problem.repeat')}
           message={joinDetails(
@@ -60,20 +63,33 @@ export function ScanProblemNotice({
       );
     }
     case 'unreadableCode':
-      return <Notice tone="warning" message={t('problem.unreadableCode')} />;
+      return <Notice tone="warning" isAnnounced message={t('problem.unreadableCode')} />;
     case 'ambiguousCode':
       return (
         <Notice
           tone="warning"
+          isAnnounced
           message={t('problem.ambiguousCode')}
           action={{ label: t('problem.skip'), onPress: onDismiss }}
         />
       );
     case 'full':
-      return <Notice tone="warning" message={t('problem.full', { limit: MAX_BATCH_ITEM_COUNT })} />;
+      return (
+        <Notice
+          tone="warning"
+          isAnnounced
+          message={t('problem.full', { limit: MAX_BATCH_ITEM_COUNT })}
+        />
+      );
     case 'retired':
       return <Notice tone="danger" title={t('problem.retired')} message={problem.label} />;
     case 'notAnItem':
-      return <Notice tone="warning" message={t('problem.notAnItem', { label: problem.label })} />;
+      return (
+        <Notice
+          tone="warning"
+          isAnnounced
+          message={t('problem.notAnItem', { label: problem.label })}
+        />
+      );
   }
 }

@@ -2,7 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useStatusChip } from '@/components/status/useStatusChip';
-import { Pictogram, StatusChip, SummaryCard, SummaryFacts, Text } from '@/components/ui';
+import {
+  Pictogram,
+  StatusChip,
+  SummaryCard,
+  SummaryFacts,
+  Text,
+  useAnnouncement,
+} from '@/components/ui';
 import { useRuleSet } from '@/hooks/compliance/useRuleSet';
 import { useCompanyRecords } from '@/hooks/data';
 import { useStatusWindow } from '@/hooks/equipment/useStatusWindow';
@@ -30,6 +37,8 @@ export function TargetSummaryCard({ target }: { target: Target }) {
   const chip = getStatusChip(summary.label);
   const pictogram = getTargetPictogram(target);
   const { photoRef } = target.record;
+  // After a scan, the status must be heard without searching the screen for it.
+  useAnnouncement(`${chip.label}, ${getTargetName(target)}`);
   return (
     <SummaryCard tone={chip.tone}>
       <View className="flex-row gap-3">

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui';
+import { joinLabelParts, Row } from '@/components/ui';
 import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
 import { describeUnfitReason, type Assessment } from '@/lib/inspection/assessment';
 
@@ -16,13 +16,17 @@ export function AssessmentRow({
 }) {
   const { t } = useTranslation('inspection');
   const { blocker, verdict, target } = assessment;
-  const { icon, tone } = VERDICT_APPEARANCES[blocker && verdict === 'fit' ? 'unfinished' : verdict];
+  const state = blocker && verdict === 'fit' ? 'unfinished' : verdict;
+  const { icon, tone } = VERDICT_APPEARANCES[state];
+  const title = getTargetShortLabel(target);
+  const subtitle = blocker ? t(`blocker.${blocker}`) : describeUnfitReason(t, assessment);
   return (
     <Row
       icon={icon}
       iconColor={tone}
-      title={getTargetShortLabel(target)}
-      subtitle={blocker ? t(`blocker.${blocker}`) : describeUnfitReason(t, assessment)}
+      title={title}
+      subtitle={subtitle}
+      accessibilityLabel={joinLabelParts(title, subtitle, t(`state.${state}`))}
       onPress={onPress}
     />
   );

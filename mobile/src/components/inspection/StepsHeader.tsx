@@ -2,10 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Header, IconButton, Notice, SegmentBar } from '@/components/ui';
+import {
+  Header,
+  IconButton,
+  joinLabelParts,
+  Notice,
+  SegmentBar,
+  useAnnouncement,
+} from '@/components/ui';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import { useTagScanner } from '@/hooks/scan/useTagScanner';
-import { getTargetName, joinDetails } from '@/lib/equipment/targetDisplay';
+import { getTargetName, getTargetShortLabel, joinDetails } from '@/lib/equipment/targetDisplay';
 import { getTargetTitle } from '@/lib/equipment/targetTitle';
 import type { Assessment } from '@/lib/inspection/assessment';
 import type { Target } from '@/lib/targets';
@@ -38,6 +45,7 @@ export function StepsHeader({ target, steps, step, onSelect, onDiscard }: StepsH
     number: steps.indexOf(step) + 1,
     total: steps.length,
   });
+  useAnnouncement(joinLabelParts(position, getTargetShortLabel(step.target)));
 
   // The system's scan sheet would cover the checklist, so it opens only on request, for one tag.
   const scanner = useTagScanner({
@@ -94,7 +102,7 @@ export function StepsHeader({ target, steps, step, onSelect, onDiscard }: StepsH
         }))}
       />
       {foreignTagStepId === step.target.record.id && (
-        <Notice tone="warning" message={t('steps.foreignTag', { name })} />
+        <Notice tone="warning" isAnnounced message={t('steps.foreignTag', { name })} />
       )}
       <StepsSheet
         isOpen={isListOpen}

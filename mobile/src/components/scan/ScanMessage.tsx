@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ScanPulse, Text } from '@/components/ui';
+import { joinLabelParts, ScanPulse, Text, useAnnouncement } from '@/components/ui';
 
 /** Leaves room for the buttons of a result on a small phone. */
 export const RESULT_PULSE_SIZE = 180;
@@ -15,10 +15,11 @@ interface ScanMessageProps extends ComponentProps<typeof ScanPulse> {
 
 /** The rings of the reader above what it found, or what it needs. */
 export function ScanMessage({ title, message, children, ...pulseProps }: ScanMessageProps) {
+  useAnnouncement(joinLabelParts(title, message));
   return (
     <View className="grow justify-center gap-3 py-2">
       <ScanPulse {...pulseProps} />
-      <View aria-live="polite" className="gap-2 px-3 py-2">
+      <View className="gap-2 px-3 py-2">
         <Text variant="title" role="heading" className="text-center">
           {title}
         </Text>

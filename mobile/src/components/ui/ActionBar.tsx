@@ -23,7 +23,7 @@ export function ActionBar({ caption, errorMessage, secondary, children }: Action
       <View className="gap-2 px-gutter py-3">
         {!!errorMessage && <Notice tone="danger" message={errorMessage} />}
         {!!caption && (
-          <Text variant="caption" aria-live="polite" className="text-center">
+          <Text variant="caption" className="text-center">
             {caption}
           </Text>
         )}

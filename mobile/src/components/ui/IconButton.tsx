@@ -27,6 +27,7 @@ export function IconButton({
   const appearance = useButtonAppearance(variant);
   return (
     <Touchable
+      accessibilityValue={badgeCount > 0 ? { text: String(badgeCount) } : undefined}
       onPress={() => onPress()}
       className={joinClassNames(
         'items-center justify-center rounded-control',

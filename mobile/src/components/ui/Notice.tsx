@@ -8,6 +8,7 @@ import type { Action } from './SectionLabel';
 import { useSurface } from './surface';
 import { Text } from './Text';
 import { joinLabelParts, Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
@@ -25,14 +26,25 @@ interface NoticeProps {
   action?: Action;
   /** Makes the whole notice a link. */
   onPress?: () => void;
+  /** Whether a screen reader speaks the notice when it appears. True by default for `danger`. */
+  isAnnounced?: boolean;
 }
 
-export function Notice({ tone = 'neutral', icon, title, message, action, onPress }: NoticeProps) {
+export function Notice({
+  tone = 'neutral',
+  icon,
+  title,
+  message,
+  action,
+  onPress,
+  isAnnounced = tone === 'danger',
+}: NoticeProps) {
+  const label = joinLabelParts(title, message);
+  useAnnouncement(isAnnounced && label);
   const backgroundColor = toneColors[useSurface()][tone].tint;
   const notice = (
     <View
       role={tone === 'danger' && !onPress ? 'alert' : undefined}
-      aria-live="polite"
       className="flex-row gap-2.5 rounded-control p-3.5"
       style={{ backgroundColor }}
     >
@@ -68,7 +80,7 @@ export function Notice({ tone = 'neutral', icon, title, message, action, onPress
 
   if (!onPress) return notice;
   return (
-    <Touchable accessibilityLabel={joinLabelParts(title, message)} onPress={() => onPress()}>
+    <Touchable accessibilityLabel={label} onPress={() => onPress()}>
       {notice}
     </Touchable>
   );

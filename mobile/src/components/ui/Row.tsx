@@ -41,10 +41,19 @@ interface RowProps extends RowContentProps {
   trailing?: ReactNode;
   onPress?: () => void;
   disabled?: boolean;
+  /** Replaces the label that is built from the row's texts. */
+  accessibilityLabel?: string;
 }
 
 /** A row of a `RowGroup`: a link when it has `onPress`, otherwise a labelled value. */
-export function Row({ value, trailing, onPress, disabled, ...contentProps }: RowProps) {
+export function Row({
+  value,
+  trailing,
+  onPress,
+  disabled,
+  accessibilityLabel,
+  ...contentProps
+}: RowProps) {
   const content = (
     <>
       <RowContent {...contentProps} />
@@ -63,7 +72,9 @@ export function Row({ value, trailing, onPress, disabled, ...contentProps }: Row
   if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
   return (
     <Touchable
-      accessibilityLabel={joinLabelParts(contentProps.title, contentProps.subtitle, value)}
+      accessibilityLabel={
+        accessibilityLabel ?? joinLabelParts(contentProps.title, contentProps.subtitle, value)
+      }
       onPress={() => onPress()}
       disabled={disabled}
       className={ROW_CLASS_NAME}

@@ -46,3 +46,4 @@ export { Text } from './Text';
 export { DateTile, Thumbnail } from './Thumbnail';
 export { TimelineEntry } from './Timeline';
 export { joinLabelParts, Touchable } from './Touchable';
+export { useAnnouncement } from './useAnnouncement';

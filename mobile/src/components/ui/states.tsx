@@ -13,6 +13,7 @@ import { Pictogram } from './Pictogram';
 import type { Action } from './SectionLabel';
 import { useSurface } from './surface';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type EmptyStateProps = ({ icon: IconName } | { pictogram: string }) & {
   title: string;
@@ -83,11 +84,13 @@ interface ErrorStateProps {
 export function ErrorState({ onRetry, isOffline = false, message }: ErrorStateProps) {
   const { t } = useTranslation();
   const kind = isOffline ? 'offline' : 'error';
+  const title = t(`${kind}.title`);
+  useAnnouncement(title);
   return (
     <EmptyState
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone={isOffline ? 'warning' : 'danger'}
-      title={t(`${kind}.title`)}
+      title={title}
       message={message ?? t(`${kind}.message`)}
       action={{ label: t('actions.retry'), icon: 'refresh', onPress: onRetry }}
     />

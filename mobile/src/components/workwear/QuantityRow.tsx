@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
-import { QuantityStepper, Text } from '@/components/ui';
+import { joinLabelParts, QuantityStepper, Text, useAnnouncement } from '@/components/ui';
 
 interface QuantityRowProps extends ComponentProps<typeof QuantityStepper> {
   title: string;
@@ -11,6 +11,7 @@ interface QuantityRowProps extends ComponentProps<typeof QuantityStepper> {
 
 /** A stepper beside its label, for a card that lists several quantities. */
 export function QuantityRow({ title, subtitle, errorMessage, ...stepperProps }: QuantityRowProps) {
+  useAnnouncement(errorMessage && joinLabelParts(title, errorMessage));
   return (
     <View className="gap-1.5 py-3">
       <View className="flex-row flex-wrap items-center gap-2">

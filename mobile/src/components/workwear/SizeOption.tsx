@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { WorkwearStock } from '@/api/types';
-import { joinClassNames, joinLabelParts, SurfaceContext, Text, Touchable } from '@/components/ui';
+import {
+  Icon,
+  joinClassNames,
+  joinLabelParts,
+  SurfaceContext,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { useFormats } from '@/i18n/useFormats';
 import { getStockLevel } from '@/lib/workwear/stockList';
 
@@ -18,11 +26,14 @@ export function SizeOption({ stock, isSelected, onSelect }: SizeOptionProps) {
   const { formatNumber } = useFormats();
   const level = getStockLevel(stock);
   const quantityText = t('inStock', { quantity: formatNumber(stock.quantity) });
+  const { icon, tone } = STOCK_LEVEL_APPEARANCE[level];
+  const isShort = level !== 'sufficient';
+  const levelText = isShort ? t(`level.${level}`) : undefined;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      accessibilityLabel={joinLabelParts(stock.size, quantityText)}
+      accessibilityLabel={joinLabelParts(stock.size, quantityText, levelText)}
       onPress={onSelect}
       className={joinClassNames(
         'basis-[31%] items-center justify-center rounded-control border px-2 py-2.5',
@@ -30,11 +41,13 @@ export function SizeOption({ stock, isSelected, onSelect }: SizeOptionProps) {
       )}
     >
       <SurfaceContext value={isSelected ? 'inverse' : 'light'}>
-        <Text variant="heading">{stock.size}</Text>
-        <Text
-          variant="caption"
-          color={level === 'sufficient' ? 'secondary' : STOCK_LEVEL_APPEARANCE[level].tone}
-        >
+        <View className="max-w-full flex-row items-center gap-1">
+          {isShort && <Icon name={icon} size={17} color={tone} />}
+          <Text variant="heading" className="shrink">
+            {stock.size}
+          </Text>
+        </View>
+        <Text variant="caption" color={isShort ? tone : 'secondary'} className="text-center">
           {quantityText}
         </Text>
       </SurfaceContext>

@@ -14,6 +14,7 @@ import {
   SummaryCard,
   Text,
   Touchable,
+  useAnnouncement,
 } from '@/components/ui';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -24,6 +25,7 @@ export function TutorialScreen({ route, navigation }: RootScreenProps<'Tutorial'
   const illustrations = useIllustrations(topic);
   const steps = t(`topics.${topic}.steps`, { returnObjects: true });
   const progress = t('progress', { step: stepIndex + 1, stepCount: steps.length });
+  useAnnouncement(steps[stepIndex]?.title);
   const forwardAction =
     stepIndex < steps.length - 1
       ? ({

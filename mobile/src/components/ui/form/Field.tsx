@@ -5,6 +5,8 @@ import { View } from 'react-native';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { joinLabelParts } from '../Touchable';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface FieldLabelProps {
   label: string;
@@ -27,6 +29,8 @@ interface FieldProps extends FieldLabelProps {
 /** A label above a control, with its error or hint below. */
 export function Field({ label, hint, isOptional, error, children }: FieldProps) {
   const { t, i18n } = useTranslation();
+  const errorText = error && i18n.exists(error) ? t(error, { defaultValue: error }) : error;
+  useAnnouncement(errorText && joinLabelParts(label, errorText));
   return (
     <View className="gap-1.5 pb-1">
       <View className="flex-row items-baseline justify-between gap-3">
@@ -36,13 +40,13 @@ export function Field({ label, hint, isOptional, error, children }: FieldProps) 
         {isOptional && <Text variant="caption">{t('field.optional')}</Text>}
       </View>
       {children}
-      {error ? (
-        <View role="alert" aria-live="polite" className="flex-row gap-1.5">
+      {errorText ? (
+        <View role="alert" className="flex-row gap-1.5">
           <View className="pt-0.5">
             <Icon name="alert-circle" size={17} color="danger" />
           </View>
           <Text variant="secondary" color="danger" className="flex-1">
-            {i18n.exists(error) ? t(error, { defaultValue: error }) : error}
+            {errorText}
           </Text>
         </View>
       ) : (

@@ -9,6 +9,7 @@ import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../overlay/Sheet';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 const MONTH_NUMBERS = ['01', '02', '03', '04', '05', '06', '07', '08', '09', '10', '11', '12'];
 
@@ -24,6 +25,7 @@ export function MonthSheet({
   const { t } = useTranslation();
   const { formatDate } = useFormats();
   const [year, setYear] = useState(Number(initialDate.slice(0, 4)));
+  useAnnouncement(String(year));
   return (
     <Sheet isOpen title={title} label={t('field.chooseMonth')} onClose={onCancel}>
       <View className="flex-row items-center justify-between">
@@ -33,9 +35,7 @@ export function MonthSheet({
           disabled={`${year}-01-01` <= minimumDate}
           onPress={() => setYear(year - 1)}
         />
-        <Text variant="display" aria-live="polite">
-          {year}
-        </Text>
+        <Text variant="display">{year}</Text>
         <IconButton
           icon="chevron-forward"
           accessibilityLabel={t('field.nextYear')}

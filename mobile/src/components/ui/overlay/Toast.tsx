@@ -1,8 +1,9 @@
 import { useCallback, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs, FLOATING_SHADOW, type Tone } from '@/constants/tokens';
+import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 
 import { Icon } from '../Icon';
 import { SlideIn } from '../motion';
@@ -17,12 +18,13 @@ const BOTTOM_OFFSET = 96;
 /** Returns a function that briefly confirms an action. A failure needs a `Notice`, which stays. */
 export function useToast() {
   const store = useOverlayStore();
+  const { screenReader } = useDeviceAdapters();
   return useCallback(
     (text: string, tone: Tone = 'success') => {
       store.setState({ toast: { text, tone } });
-      AccessibilityInfo.announceForAccessibility(text);
+      screenReader.announce(text);
     },
-    [store],
+    [store, screenReader],
   );
 }
 
