@@ -60,6 +60,12 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     googleServicesFile: firebaseFiles.android,
+    // The template and the libraries declare these. The system pickers need no storage permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,

@@ -81,3 +81,17 @@ test("BarcodePreview prefers Android's raw value to its display value", () => {
 
   expect(onBarcode).toHaveBeenCalledWith({ format: 'other', text: '10L7\x1d21' });
 });
+
+test('BarcodePreview restores the leading zero that iOS drops from an EAN-13', () => {
+  const onBarcode = renderBarcodePreview();
+
+  getCameraProps().onBarcodeScanned({ type: 'ean13', data: '036000291452' });
+
+  expect(onBarcode).toHaveBeenCalledWith({ format: 'other', text: '0036000291452' });
+});
+
+test('PhotoPreview follows the way the phone is held, although the app is locked to portrait', () => {
+  render(<camera.PhotoPreview ref={null} onReady={jest.fn()} onError={jest.fn()} />);
+
+  expect(getCameraProps().responsiveOrientationWhenOrientationLocked).toBe(true);
+});

@@ -17,6 +17,7 @@ const BARCODE_SETTINGS: BarcodeSettings = {
   barcodeTypes: ['datamatrix', 'qr', 'code128', 'code39', 'code93', 'ean13', 'itf14', 'pdf417'],
 };
 const BARCODE_FORMATS: Record<string, Barcode['format']> = { datamatrix: 'dataMatrix', qr: 'qr' };
+const EAN_13_LENGTH = 13;
 
 /** The camera reports a code on every frame. After this gap it counts as a new scan. */
 const OUT_OF_VIEW_MS = 2000;
@@ -37,6 +38,8 @@ function PhotoPreview({ ref, isTorchOn, onReady, onError }: PhotoPreviewProps) {
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
       pictureSize={PICTURE_SIZE}
+      // The app is locked to portrait, so iOS would store a photo taken in landscape on its side.
+      responsiveOrientationWhenOrientationLocked
       enableTorch={isTorchOn}
       onCameraReady={onReady}
       onMountError={({ message }) => onError(new Error(message))}
@@ -44,16 +47,22 @@ function PhotoPreview({ ref, isTorchOn, onReady, onError }: PhotoPreviewProps) {
   );
 }
 
+function getBarcodeText({ type, data, raw }: BarcodeScanningResult): string {
+  // On Android `data` is a display value, which may omit part of the code. iOS has none for binary content.
+  const text = raw || data || '';
+  // iOS drops the leading zero of an EAN-13, and the other 12 digits would pass for a serial.
+  return type === 'ean13' ? text.padStart(EAN_13_LENGTH, '0') : text;
+}
+
 function BarcodePreview({ isTorchOn, onBarcode, onError }: BarcodePreviewProps) {
   const lastSeenMsByText = useRef(new Map<string, number>());
 
-  function handleBarcode({ type, data, raw }: BarcodeScanningResult): void {
-    // On Android `data` is a display value, which may omit part of the code.
-    const text = raw || data;
+  function handleBarcode(result: BarcodeScanningResult): void {
+    const text = getBarcodeText(result);
     const lastSeenMs = lastSeenMsByText.current.get(text) ?? -Infinity;
     lastSeenMsByText.current.set(text, Date.now());
     if (text && Date.now() - lastSeenMs >= OUT_OF_VIEW_MS) {
-      onBarcode({ format: BARCODE_FORMATS[type] ?? 'other', text });
+      onBarcode({ format: BARCODE_FORMATS[result.type] ?? 'other', text });
     }
   }
 

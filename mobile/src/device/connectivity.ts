@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 
 import { createObservableValue } from './observableValue';
 import type { AppLifecycle, Connectivity } from './types';
@@ -11,7 +12,12 @@ export function createConnectivity(apiBaseUrl: string, appLifecycle: AppLifecycl
   NetInfo.configure({
     reachabilityUrl: `${apiBaseUrl}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
+    async reachabilityTest(response) {
+      // Android's events carry the system's verdict on the internet despite the option below, and
+      // the library corrects it only when a probe's result differs from the previous one.
+      isOnline.set(response.ok);
+      return response.ok;
+    },
     useNativeReachability: false,
   });
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
@@ -19,7 +25,8 @@ export function createConnectivity(apiBaseUrl: string, appLifecycle: AppLifecycl
     isOnline.set(isConnected !== false && isInternetReachable !== false);
   });
   appLifecycle.subscribe((isForeground) => {
-    if (isForeground) void NetInfo.refresh();
+    // iOS sends no events in the background. On Android a refresh would report the system's verdict.
+    if (isForeground && Platform.OS === 'ios') void NetInfo.refresh();
   });
 
   return { isOnline: isOnline.get, subscribe: isOnline.subscribe };

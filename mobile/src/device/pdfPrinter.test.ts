@@ -27,7 +27,7 @@ test('printToPdf sets A4 margins by option on iOS', async () => {
   });
 });
 
-test('printToPdf sets A4 margins by CSS on Android', async () => {
+test('printToPdf sets A4 margins by CSS, and a fixed text size, on Android', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
 
   await createPdfPrinter().printToPdf('<p>Report</p>');
@@ -36,6 +36,7 @@ test('printToPdf sets A4 margins by CSS on Android', async () => {
     html: expect.stringContaining('@page { size: A4; margin: 14mm; }'),
     width: 595,
     height: 842,
+    textZoom: 100,
   });
 });
 

@@ -10,10 +10,14 @@ import type { PdfPrinter } from './types';
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 const POINTS_PER_MILLIMETER = 72 / 25.4;
 const PRINT_TIMEOUT_MS = 60_000;
+/** Android would otherwise apply the phone's font size setting to the document. */
+const TEXT_ZOOM_PERCENT = 100;
 
 /** iOS takes margins only as an option, and Android only from CSS. */
 function getPrintOptions(html: string): FilePrintOptions {
-  if (Platform.OS !== 'ios') return { ...A4_SIZE_POINTS, html: appendPageRule(html) };
+  if (Platform.OS !== 'ios') {
+    return { ...A4_SIZE_POINTS, html: appendPageRule(html), textZoom: TEXT_ZOOM_PERCENT };
+  }
   const margin = Math.round(PAGE_MARGIN_MILLIMETERS * POINTS_PER_MILLIMETER);
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
   return { ...A4_SIZE_POINTS, html, margins };

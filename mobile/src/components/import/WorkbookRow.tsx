@@ -32,7 +32,7 @@ export function WorkbookRow({ title, subtitle, fileName, download }: WorkbookRow
           }
         />
       </RowGroup>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      {!!errorMessage && <Notice tone="danger" message={errorMessage} />}
     </>
   );
 }
