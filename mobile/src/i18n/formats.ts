@@ -3,6 +3,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { it } from 'date-fns/locale/it';
 
 import { countDaysBetween, getCalendarDateInZone, parseCalendarDate } from '@/lib/calendarDate';
+import { createDateTimeFormat } from '@/lib/dateTimeFormat';
 import { memoizeByKey } from '@/lib/memoizeByKey';
 
 import { i18n, type Language } from '.';
@@ -11,14 +12,13 @@ const DATE_LOCALES = { en: enGB, it };
 
 // Constructing an Intl formatter is slow, and each reminder needs formats for its own day.
 const getNumberFormat = memoizeByKey((language) => new Intl.NumberFormat(language));
-const getTimeFormat = memoizeByKey(
-  (timeZone) =>
-    new Intl.DateTimeFormat('en-GB', {
-      timeZone,
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    }),
+const getTimeFormat = memoizeByKey((timeZone) =>
+  createDateTimeFormat('en-GB', {
+    timeZone,
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  }),
 );
 
 /** Months are always named, so that no date can be read with its day and month swapped. */

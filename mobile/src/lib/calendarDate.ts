@@ -7,6 +7,7 @@ import {
   parseISO,
 } from 'date-fns';
 
+import { createDateTimeFormat } from './dateTimeFormat';
 import { memoizeByKey } from './memoizeByKey';
 
 /** A date without a time or a zone, as `YYYY-MM-DD`. Two of them compare correctly as strings. */
@@ -42,14 +43,13 @@ export function countDaysBetween(start: CalendarDate, end: CalendarDate): number
   return differenceInCalendarDays(parseCalendarDate(end), parseCalendarDate(start));
 }
 
-const getDateFormatter = memoizeByKey(
-  (timeZone) =>
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    }),
+const getDateFormatter = memoizeByKey((timeZone) =>
+  createDateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  }),
 );
 
 /**
