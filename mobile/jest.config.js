@@ -11,7 +11,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@expo',
   'expo',
-  '@shopify/flash-list',
   'nativewind',
   'standard-navigation',
 ];

@@ -12,13 +12,13 @@ jest.mock(
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
-// Jest has no layout engine. This viewport holds 40 rows of a FlashList.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const createLayout = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+// Jest has no layout engine, so a list would never grow. This one mounts 40 rows and no later batch.
+jest.mock('react-native/Libraries/Lists/FlatList', () => {
+  const { jsx } = jest.requireActual('react/jsx-runtime');
+  const { default: FlatList } = jest.requireActual('react-native/Libraries/Lists/FlatList');
+  const overrides = { initialNumToRender: 40, updateCellsBatchingPeriod: 2 ** 31 - 1 };
   return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: createLayout(4000),
-    measureFirstChildLayout: createLayout(4000),
-    measureItemLayout: createLayout(100),
+    __esModule: true,
+    default: (props: object) => jsx(FlatList, { ...props, ...overrides }),
   };
 });

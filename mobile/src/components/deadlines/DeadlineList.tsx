@@ -29,6 +29,7 @@ export function DeadlineList({ calendar, period, onPeriodChange }: DeadlineListP
     <SectionList
       sections={sections}
       getKey={getDeadlineKey}
+      visibleRowCount={7}
       renderItem={(deadline) => <DeadlineRow deadline={deadline} />}
       onRefresh={refresh}
       onEndReached={showNextPage}

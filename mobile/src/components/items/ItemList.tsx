@@ -49,6 +49,7 @@ export function ItemList({ list, selection, header, onResetFilters }: ItemListPr
       items={list.items}
       getKey={(item) => item.id}
       header={header}
+      visibleRowCount={5}
       scrollResetKey={list.filterKey}
       onRefresh={refresh}
       renderItem={(item) => (

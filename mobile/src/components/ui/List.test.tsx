@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { startTransition, Suspense, use, useState } from 'react';
 
 import { renderUi } from '../../../test/renderUi';
@@ -38,5 +38,27 @@ describe('List', () => {
     await act(async () => setSuffix('!'));
 
     expect(screen.getAllByText(/!$/)).toHaveLength(1);
+  });
+
+  it('shows the rows beyond the visible ones after its scrollResetKey changes', async () => {
+    function Numbers() {
+      const [first, setFirst] = useState(0);
+      return (
+        <List
+          items={Array.from({ length: 30 }, (_, index) => first + index)}
+          getKey={String}
+          renderItem={(item) => <Text>Row {item}</Text>}
+          header={<Text onPress={() => setFirst(100)}>Filter</Text>}
+          emptyState={null}
+          visibleRowCount={2}
+          scrollResetKey={String(first)}
+        />
+      );
+    }
+    renderUi(<Numbers />);
+
+    fireEvent.press(await screen.findByText('Filter'));
+
+    expect(await screen.findByText('Row 129')).toBeOnTheScreen();
   });
 });

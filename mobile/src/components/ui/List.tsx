@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useContext,
   useDeferredValue,
@@ -8,38 +7,40 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { sizes } from '@/constants/tokens';
 
-import { ListCell } from './ListCell';
 import { BottomPaddingContext } from './screenContexts';
 import { SectionLabel } from './SectionLabel';
 import { ListSkeleton } from './Skeleton';
 import type { ForegroundColor } from './surface';
-import { TransitionBoundary } from './TransitionBoundary';
 import { usePullToRefresh } from './usePullToRefresh';
 
-/** FlashList would otherwise hide rows that a filter or a save inserts above the first one. */
-const SCROLL_ANCHORING = { disabled: true };
+/** The window height, in points, that `visibleRowCount` refers to. */
+const REFERENCE_HEIGHT = 844;
+const DEFAULT_VISIBLE_ROW_COUNT = 9;
 
-/** How far beyond the visible area rows are kept ready for scrolling, in points. */
-const DRAW_DISTANCE = 250;
+/** How many list heights of rows stay mounted: the visible one, and three on each side. */
+const WINDOW_SIZE = 7;
+
+/** Few enough that a batch does not delay the next press or keystroke. */
+const ROWS_PER_BATCH = 5;
 
 interface ListProps<Item> {
   /** Undefined while loading, which shows a skeleton. */
   items: readonly Item[] | undefined;
   getKey: (item: Item) => string;
-  /** Rows are recycled, so they must not keep state of their own. */
+  /** A row that scrolls far away is unmounted, so it must not keep state of its own. */
   renderItem: (item: Item, index: number) => ReactElement;
-  /** Groups rows of one layout for recycling, in a list that mixes layouts. */
-  getItemType?: (item: Item) => string;
   emptyState: ReactNode;
   /** Scrolls with the rows. */
   header?: ReactNode;
   footer?: ReactNode;
   /** Whether rows are separate cards. False stacks them without a gap. */
   isSpaced?: boolean;
+  /** How many rows fill a window of 844 points, when taller rows or a header leave room for few. */
+  visibleRowCount?: number;
   onRefresh?: () => Promise<unknown>;
   onEndReached?: () => void;
   /** A change scrolls to the top, such as after a new search or filter. */
@@ -51,49 +52,57 @@ export function List<Item>({
   items,
   getKey,
   renderItem,
-  getItemType,
   emptyState,
   header,
   footer,
   isSpaced = true,
+  visibleRowCount = DEFAULT_VISIBLE_ROW_COUNT,
   onRefresh,
   onEndReached,
   scrollResetKey,
 }: ListProps<Item>) {
   const paddingBottom = useContext(BottomPaddingContext);
   const refreshProps = usePullToRefresh(onRefresh);
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const { height } = useWindowDimensions();
+  const initialRowCount = Math.round(visibleRowCount * Math.max(height / REFERENCE_HEIGHT, 1));
+  const listRef = useRef<FlatList<Item>>(null);
   useEffect(() => {
-    if (scrollResetKey !== undefined) listRef.current?.scrollToTop();
+    if (scrollResetKey !== undefined)
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
-  // When a list opens or stops being empty, its visible rows are painted before the others mount.
-  const drawDistance = useDeferredValue(items?.length ? DRAW_DISTANCE : 0, 0);
-  // FlashList updates its layout state while it renders. After a discarded render it would draw rows
-  // that `items` does not have.
+  // After a reset, the visible rows are painted before the rows below them are replaced.
+  const isResetting = useDeferredValue(scrollResetKey) !== scrollResetKey;
   return (
-    <TransitionBoundary>
-      <FlashList
-        ref={listRef}
-        data={items}
-        drawDistance={drawDistance}
-        keyExtractor={getKey}
-        getItemType={getItemType}
-        CellRendererComponent={ListCell}
-        renderItem={({ item, index }) => (
-          <View className={isSpaced ? 'pb-2.5' : ''}>{renderItem(item, index)}</View>
-        )}
-        ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
-        ListFooterComponent={footer ? <View className="gap-3">{footer}</View> : null}
-        ListEmptyComponent={<View>{items ? emptyState : <ListSkeleton />}</View>}
-        contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom }}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        onEndReached={onEndReached}
-        {...refreshProps}
-      />
-    </TransitionBoundary>
+    <FlatList
+      ref={listRef}
+      data={isResetting ? items?.slice(0, initialRowCount) : items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => (
+        <ListItem item={item} index={index} renderItem={renderItem} isSpaced={isSpaced} />
+      )}
+      ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
+      ListFooterComponent={footer ? <View className="gap-3">{footer}</View> : null}
+      ListEmptyComponent={<View>{items ? emptyState : <ListSkeleton />}</View>}
+      contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom }}
+      initialNumToRender={initialRowCount}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      windowSize={WINDOW_SIZE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onEndReached={isResetting ? undefined : onEndReached}
+      {...refreshProps}
+    />
   );
+}
+
+interface ListItemProps<Item> extends Pick<ListProps<Item>, 'renderItem' | 'isSpaced'> {
+  item: Item;
+  index: number;
+}
+
+function ListItem<Item>({ item, index, renderItem, isSpaced }: ListItemProps<Item>) {
+  const row = useMemo(() => renderItem(item, index), [renderItem, item, index]);
+  return isSpaced ? <View className="pb-2.5">{row}</View> : row;
 }
 
 export interface ListSection<Item> {
@@ -116,7 +125,7 @@ function flattenSections<Item>(sections: readonly ListSection<Item>[]): SectionR
   return rows;
 }
 
-interface SectionListProps<Item> extends Omit<ListProps<Item>, 'items' | 'getItemType'> {
+interface SectionListProps<Item> extends Omit<ListProps<Item>, 'items'> {
   /** Undefined while loading. Sections without items are not shown. */
   sections: readonly ListSection<Item>[] | undefined;
 }
@@ -134,7 +143,6 @@ export function SectionList<Item>({
       getKey={(row) =>
         row.type === 'item' ? `${row.section.key}/${getKey(row.item)}` : row.section.key
       }
-      getItemType={(row) => row.type}
       renderItem={(row) =>
         row.type === 'item' ? (
           renderItem(row.item, row.index)

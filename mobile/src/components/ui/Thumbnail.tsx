@@ -42,9 +42,7 @@ export function Thumbnail(props: ThumbnailProps) {
       ) : (
         <Pictogram name={props.pictogram} size={size * 0.64} />
       )}
-      {!!photoUri && (
-        <Image source={{ uri: photoUri }} recyclingKey={photoUri} style={StyleSheet.absoluteFill} />
-      )}
+      {!!photoUri && <Image source={{ uri: photoUri }} style={StyleSheet.absoluteFill} />}
     </Tile>
   );
 }

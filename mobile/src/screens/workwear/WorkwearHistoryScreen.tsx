@@ -38,6 +38,7 @@ function WorkwearHistory({ worker }: { worker: Worker }) {
       <List
         items={filter === 'all' ? allIssues : currentIssues}
         getKey={(issue) => issue.id}
+        visibleRowCount={7}
         renderItem={(issue) => <IssueRow issue={issue} onPress={() => setOpenIssue(issue)} />}
         emptyState={
           <EmptyState
