@@ -935,6 +935,7 @@ components:
         manufacturedTo: { type: string, format: date, nullable: true }
         note: { type: string, maxLength: 2000, nullable: true }
         excludedItemIds: { type: array, items: { type: string, format: uuid }, description: Items that a manual check found not affected. It closes no defect. }
+        confirmedItemIds: { type: array, items: { type: string, format: uuid }, description: Items that a manual check found affected. Absent from a record that an earlier server sent., x-go-type-skip-optional-pointer: true }
     InspectionBatch:
       type: object
       required: [id, companyId, unitId, inspectorUserId, inspectorName, doneOn, signatureRef, certificateRef, fitCount, unfitCount]
@@ -1430,6 +1431,14 @@ components:
       properties:
         reason: { allOf: [{ $ref: '#/components/schemas/RetireReason' }], x-oapi-codegen-extra-tags: { validate: 'oneof=endOfLife damage fallArrest recall missing other' } }
         note: { type: string, maxLength: 2000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=2000' } }
+    FallSystemRetirePayload:
+      type: object
+      additionalProperties: false
+      required: [reason]
+      properties:
+        reason: { allOf: [{ $ref: '#/components/schemas/RetireReason' }], x-oapi-codegen-extra-tags: { validate: 'oneof=endOfLife damage fallArrest recall missing other' } }
+        note: { type: string, maxLength: 2000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=2000' } }
+        componentIds: { type: array, items: { type: string, format: uuid }, maxItems: 5000, description: The components that the user saw. Those that have left the system since are quarantined. An unknown id is ignored, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=5000,unique,dive,uuid' } }
     QuarantinePayload:
       type: object
       additionalProperties: false
@@ -1438,6 +1447,16 @@ components:
         reason: { allOf: [{ $ref: '#/components/schemas/QuarantineReason' }], x-oapi-codegen-extra-tags: { validate: 'oneof=fallArrest damage recall missing' } }
         note: { type: string, maxLength: 2000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=2000' } }
         photoRef: { type: string, format: uuid, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,uuid' } }
+        recallId: { type: string, format: uuid, description: The recall whose manual check found the item affected. An unknown id is ignored, x-oapi-codegen-extra-tags: { validate: 'omitnil,uuid' } }
+    FallSystemQuarantinePayload:
+      type: object
+      additionalProperties: false
+      required: [reason]
+      properties:
+        reason: { allOf: [{ $ref: '#/components/schemas/QuarantineReason' }], x-oapi-codegen-extra-tags: { validate: 'oneof=fallArrest damage recall missing' } }
+        note: { type: string, maxLength: 2000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=2000' } }
+        photoRef: { type: string, format: uuid, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,uuid' } }
+        componentIds: { type: array, items: { type: string, format: uuid }, maxItems: 5000, description: The components that the user saw. Those that have left the system since are quarantined. An unknown id is ignored, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=5000,unique,dive,uuid' } }
     KitQuarantinePayload:
       type: object
       additionalProperties: false
@@ -1821,7 +1840,7 @@ components:
       x-go-type: json.RawMessage
       allOf:
         - { $ref: '#/components/schemas/MutationEnvelope' }
-        - { type: object, required: [type, payload], properties: { type: { type: string, enum: [fallSystem.retire] }, payload: { $ref: '#/components/schemas/RetirePayload' } } }
+        - { type: object, required: [type, payload], properties: { type: { type: string, enum: [fallSystem.retire] }, payload: { $ref: '#/components/schemas/FallSystemRetirePayload' } } }
     ItemQuarantineMutation:
       x-go-type: json.RawMessage
       allOf:
@@ -1831,7 +1850,7 @@ components:
       x-go-type: json.RawMessage
       allOf:
         - { $ref: '#/components/schemas/MutationEnvelope' }
-        - { type: object, required: [type, payload], properties: { type: { type: string, enum: [fallSystem.quarantine] }, payload: { $ref: '#/components/schemas/QuarantinePayload' } } }
+        - { type: object, required: [type, payload], properties: { type: { type: string, enum: [fallSystem.quarantine] }, payload: { $ref: '#/components/schemas/FallSystemQuarantinePayload' } } }
     KitQuarantineMutation:
       x-go-type: json.RawMessage
       allOf:

@@ -123,6 +123,9 @@ func saveMembership(tx *gorm.DB, userID string, now time.Time, kind api.EventKin
 			return err
 		}
 	}
+	if err := recordFormerScope(tx, before, now); err != nil {
+		return err
+	}
 	err := updateMembershipColumns(tx, after.ID, map[string]any{
 		"role": after.Role, "unit_id": after.UnitID, "status": after.Status, "scope_counter": gorm.Expr("scope_counter + 1"),
 	})
@@ -130,6 +133,17 @@ func saveMembership(tx *gorm.DB, userID string, now time.Time, kind api.EventKin
 		return err
 	}
 	return recordMembershipEvent(tx, userID, now, kind, before, after)
+}
+
+func recordFormerScope(tx *gorm.DB, membership membershipRow, now time.Time) error {
+	if membership.Status != api.MembershipStatusActive {
+		return nil
+	}
+	member, err := policy.LoadActor(tx, *membership.UserID, membership.CompanyID)
+	if err != nil {
+		return err
+	}
+	return member.RecordFormerScope(tx, now)
 }
 
 func (r membershipRow) isActiveAdmin() bool {

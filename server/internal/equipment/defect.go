@@ -1,6 +1,8 @@
 package equipment
 
 import (
+	"slices"
+
 	"holdfast/server/api"
 	"holdfast/server/internal/changeset"
 	"holdfast/server/internal/instant"
@@ -11,20 +13,49 @@ import (
 
 // QuarantineItem puts an item out of service. Its holder stays, so that it can be collected.
 func QuarantineItem(op *operation.Operation, id string, payload api.QuarantinePayload) error {
-	item, err := operation.Load[model.Item](op, id)
+	item, err := LoadItemOrSuccessor(op, id)
 	if err != nil {
 		return err
 	}
-	return quarantineForReason(op, item, payload)
+	err = quarantineEquipment(op, item, newReportedDefect(op, payload.Reason, payload.Note), model.GetText(payload.PhotoRef))
+	if err != nil || payload.RecallID == nil {
+		return err
+	}
+	return confirmRecalledItem(op, *payload.RecallID, item.ID)
 }
 
-// QuarantineFallSystem puts a system out of service.
-func QuarantineFallSystem(op *operation.Operation, id string, payload api.QuarantinePayload) error {
-	system, err := operation.Load[model.FallSystem](op, id)
+// confirmRecalledItem records that a manual check found an item affected. An unknown recall must not refuse the quarantine.
+func confirmRecalledItem(op *operation.Operation, recallID, itemID string) error {
+	recall, err := operation.FindOne[model.Recall](op, "id = ?", recallID)
+	if err != nil || recall == nil || slices.Contains(recall.ConfirmedItemIDs, itemID) {
+		return err
+	}
+	recall.ConfirmedItemIDs = append(recall.ConfirmedItemIDs, itemID)
+	return op.Save(recall)
+}
+
+// QuarantineFallSystem puts out of service a system, and every item that was a component when the user saw it.
+func QuarantineFallSystem(op *operation.Operation, id string, payload api.FallSystemQuarantinePayload) error {
+	system, err := operation.LoadIncludingDeleted[model.FallSystem](op, id)
 	if err != nil {
 		return err
 	}
-	return quarantineForReason(op, system, payload)
+	defect, photoRef := newReportedDefect(op, payload.Reason, payload.Note), model.GetText(payload.PhotoRef)
+	if err := quarantineEquipment(op, system, defect, photoRef); err != nil {
+		return err
+	}
+	return QuarantineFormerComponents(op, id, payload.ComponentIds, defect, photoRef)
+}
+
+// QuarantineFormerComponents opens a system's defect on those of itemIDs that have left it, which is what they would
+// have inherited had the defect arrived first. It ignores an unknown id. photoRef may be empty.
+func QuarantineFormerComponents(op *operation.Operation, systemID string, itemIDs []string, defect api.Defect, photoRef string) error {
+	var formerIDs []string
+	err := op.Tx.Raw("SELECT id FROM items WHERE id IN ? AND system_id IS NOT ?", itemIDs, systemID).Scan(&formerIDs).Error
+	if err != nil {
+		return err
+	}
+	return QuarantineItems(op, formerIDs, defect, photoRef)
 }
 
 // QuarantineKit puts out of service every member of a kit, and every item that was a member when the user saw it.
@@ -53,32 +84,20 @@ func QuarantineKit(op *operation.Operation, id string, payload api.KitQuarantine
 // QuarantineItems opens one defect on each listed item. photoRef may be empty.
 func QuarantineItems(op *operation.Operation, itemIDs []string, defect api.Defect, photoRef string) error {
 	for _, itemID := range itemIDs {
-		item, err := operation.LoadIncludingDeleted[model.Item](op, itemID)
+		item, err := LoadItemOrSuccessor(op, itemID)
 		if err != nil {
 			return err
 		}
-		if operation.IsDeleted(item) {
-			err = quarantineDeletedItem(op, item, defect)
-		} else {
-			err = quarantineEquipment(op, item, defect, photoRef)
-		}
-		if err != nil {
+		if err := quarantineEquipment(op, item, defect, photoRef); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-// quarantineDeletedItem stores the defect without an event, because a late inspection may restore the item.
-func quarantineDeletedItem(op *operation.Operation, item *model.Item, defect api.Defect) error {
-	if isNew, err := OpenDefect(op, item, defect); err != nil || !isNew {
-		return err
-	}
-	return op.Save(item)
-}
-
 // quarantineEquipment opens a defect with a `quarantined` event, unless the equipment is retired or had this defect
-// before. photoRef may be empty.
+// before. Deleted equipment gets the defect without an event, because it may be restored or registered again.
+// photoRef may be empty.
 func quarantineEquipment(op *operation.Operation, equipment model.Equipment, defect api.Defect, photoRef string) error {
 	if equipment.GetCondition().IsRetired() {
 		return nil
@@ -86,7 +105,7 @@ func quarantineEquipment(op *operation.Operation, equipment model.Equipment, def
 	if isNew, err := OpenDefect(op, equipment, defect); err != nil || !isNew {
 		return err
 	}
-	if err := op.Save(equipment); err != nil {
+	if err := op.Save(equipment); err != nil || operation.IsDeleted(equipment) {
 		return err
 	}
 	return recordQuarantine(op, equipment, defect, photoRef)
@@ -132,10 +151,6 @@ func ApplyRecalls(op *operation.Operation, item *model.Item, oldFields *api.Item
 		}
 	}
 	return nil
-}
-
-func quarantineForReason(op *operation.Operation, equipment model.Equipment, payload api.QuarantinePayload) error {
-	return quarantineEquipment(op, equipment, newReportedDefect(op, payload.Reason, payload.Note), model.GetText(payload.PhotoRef))
 }
 
 func newReportedDefect(op *operation.Operation, reason api.QuarantineReason, note *string) api.Defect {

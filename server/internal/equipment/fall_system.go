@@ -104,7 +104,7 @@ func leaveSystem(op *operation.Operation, item *model.Item) error {
 	if item.SystemID == nil {
 		return nil
 	}
-	system, err := operation.Load[model.FallSystem](op, *item.SystemID)
+	system, err := operation.LoadReferenced[model.FallSystem](op, *item.SystemID)
 	if err != nil {
 		return err
 	}
@@ -133,7 +133,7 @@ func inheritSystemDefects(op *operation.Operation, item *model.Item) error {
 	if item.SystemID == nil {
 		return nil
 	}
-	system, err := operation.LoadIncludingDeleted[model.FallSystem](op, *item.SystemID)
+	system, err := operation.LoadReferenced[model.FallSystem](op, *item.SystemID)
 	if err != nil {
 		return err
 	}
@@ -145,7 +145,15 @@ func inheritSystemDefects(op *operation.Operation, item *model.Item) error {
 			return err
 		}
 	}
-	return nil
+	if !system.IsRetired() {
+		return nil
+	}
+	return quarantineEquipment(op, item, newRetiredSystemDefect(op, system), "")
+}
+
+// newRetiredSystemDefect keeps a former component of a retired system out of service until it is inspected.
+func newRetiredSystemDefect(op *operation.Operation, system *model.FallSystem) api.Defect {
+	return api.Defect{ID: op.MutationID, Kind: api.DefectKindComponentRemoved, At: op.OccurredAt, Note: &system.Name}
 }
 
 func requireNoSystem(item *model.Item) error {

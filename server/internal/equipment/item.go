@@ -7,7 +7,7 @@ import (
 	"holdfast/server/internal/serials"
 )
 
-// CreateItem registers an item, and quarantines it if a stored recall matches.
+// CreateItem registers an item, and quarantines it if a stored recall matches or a deleted item with its serial has defects.
 func CreateItem(op *operation.Operation, id string, payload api.ItemCreatePayload) error {
 	if err := op.RequireUnit(payload.UnitID); err != nil {
 		return err
@@ -20,6 +20,9 @@ func CreateItem(op *operation.Operation, id string, payload api.ItemCreatePayloa
 		return err
 	}
 	if err := linkAttachments(op, item, item.PhotoRef, item.Documents); err != nil {
+		return err
+	}
+	if err := inheritPredecessorDefects(op, item); err != nil {
 		return err
 	}
 	return ApplyRecalls(op, item, nil)

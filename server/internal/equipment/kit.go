@@ -134,7 +134,7 @@ func setKit(op *operation.Operation, item *model.Item, newKit *model.Kit) error 
 	if oldKitID == nil {
 		return op.Save(item, newMovedKitEvent(nil, newKitName))
 	}
-	oldKit, err := operation.Load[model.Kit](op, *oldKitID)
+	oldKit, err := operation.LoadReferenced[model.Kit](op, *oldKitID)
 	if err != nil {
 		return err
 	}

@@ -19,13 +19,18 @@ func RetireItem(op *operation.Operation, id string, payload api.RetirePayload) e
 	return retireEquipment(op, item, payload)
 }
 
-// RetireFallSystem takes a system out of use for good. It keeps its components.
-func RetireFallSystem(op *operation.Operation, id string, payload api.RetirePayload) error {
-	system, err := operation.Load[model.FallSystem](op, id)
+// RetireFallSystem takes a system out of use for good. It keeps its components. Those that have left since the user
+// saw it are quarantined.
+func RetireFallSystem(op *operation.Operation, id string, payload api.FallSystemRetirePayload) error {
+	system, err := operation.LoadIncludingDeleted[model.FallSystem](op, id)
+	if err != nil {
+		return err
+	}
+	err = QuarantineFormerComponents(op, id, payload.ComponentIds, newRetiredSystemDefect(op, system), "")
 	if err != nil || system.IsRetired() {
 		return err
 	}
-	return retireEquipment(op, system, payload)
+	return retireEquipment(op, system, api.RetirePayload{Reason: payload.Reason, Note: payload.Note})
 }
 
 // ServiceItem records a wash, repair or manufacturer's service. Only an inspection closes a defect.

@@ -19,11 +19,17 @@ type Registrar struct {
 	op                *operation.Operation
 	recallsByModelKey map[string][]*model.Recall
 	isBoundByTagUID   map[string]bool
+	// defectsBySerialKey holds the open defects of deleted items.
+	defectsBySerialKey map[string][]api.Defect
 }
 
-// LoadRegistrar reads the company's recalls and tags. The registrar is valid until another writer changes a record.
+// LoadRegistrar reads the company's recalls, tags and deleted items. The registrar is valid until another writer changes a record.
 func LoadRegistrar(op *operation.Operation) (*Registrar, error) {
 	recalls, err := operation.FindAll[model.Recall](op, "TRUE")
+	if err != nil {
+		return nil, err
+	}
+	defectsBySerialKey, err := loadDeletedItemDefects(op, "TRUE")
 	if err != nil {
 		return nil, err
 	}
@@ -32,7 +38,9 @@ func LoadRegistrar(op *operation.Operation) (*Registrar, error) {
 		UNION ALL SELECT tag_uid FROM kits WHERE company_id = @company AND tag_uid IS NOT NULL
 		UNION ALL SELECT tag_uid FROM fall_systems WHERE company_id = @company AND tag_uid IS NOT NULL`,
 		sql.Named("company", op.CompanyID)).Scan(&tagUIDs).Error
-	registrar := &Registrar{op: op, recallsByModelKey: map[string][]*model.Recall{}, isBoundByTagUID: map[string]bool{}}
+	registrar := &Registrar{
+		op: op, recallsByModelKey: map[string][]*model.Recall{}, isBoundByTagUID: map[string]bool{}, defectsBySerialKey: defectsBySerialKey,
+	}
 	for _, recall := range recalls {
 		registrar.recallsByModelKey[recall.ModelKey] = append(registrar.recallsByModelKey[recall.ModelKey], recall)
 	}
@@ -44,19 +52,27 @@ func LoadRegistrar(op *operation.Operation) (*Registrar, error) {
 
 // WithOperation returns the registrar for a later transaction.
 func (r *Registrar) WithOperation(op *operation.Operation) *Registrar {
-	return &Registrar{op: op, recallsByModelKey: r.recallsByModelKey, isBoundByTagUID: r.isBoundByTagUID}
+	registrar := *r
+	registrar.op = op
+	return &registrar
 }
 
-// PrepareItem checks an item, sets its derived columns, and opens the defect of each stored recall that matches.
+// PrepareItem checks an item, sets its derived columns, and opens the defects that CreateItem would.
 func (r *Registrar) PrepareItem(item *model.Item) error {
 	err := operation.GetFirstError(r.op.RequireNotFuture("createdOn", &item.CreatedOn),
 		r.op.RequireNotFuture("retiredOn", item.RetiredOn), deriveItemColumns(r.op, item), r.checkTag(item))
-	if err != nil || item.IsRetired() || len(r.recallsByModelKey) == 0 {
+	if err != nil || item.IsRetired() {
 		return err
+	}
+	for _, defect := range r.defectsBySerialKey[item.SerialKey] {
+		addOpenDefect(item, defect)
+	}
+	if len(r.recallsByModelKey) == 0 {
+		return nil
 	}
 	for _, recall := range r.recallsByModelKey[serials.BuildKey(item.Manufacturer, item.Model)] {
 		if recall.MatchesItem(item.ItemCreatePayload) {
-			item.OpenDefects = append(item.OpenDefects, newRecallDefect(r.op, recall))
+			addOpenDefect(item, newRecallDefect(r.op, recall))
 		}
 	}
 	return nil

@@ -33,6 +33,7 @@ func CreateInspection(op *operation.Operation, id string, payload api.Inspection
 	if err := saveInspection(op, parent, target, isOwnFailure); err != nil {
 		return err
 	}
+	var memberIDs []string
 	for _, member := range payload.Members {
 		item, err := loadInspectedTarget(op, api.TargetTypeItem, member.TargetID)
 		if err != nil {
@@ -40,11 +41,17 @@ func CreateInspection(op *operation.Operation, id string, payload api.Inspection
 		}
 		child := newInspection(op, payload, member)
 		child.ParentInspectionID = &id
+		memberIDs = append(memberIDs, item.GetRecord().ID)
 		if err := saveInspection(op, child, item, true); err != nil {
 			return err
 		}
 		// The parent's report prints the child's photos, and the member may later move to another branch.
 		if err := op.LinkFiles(target, child.listPhotoRefs()...); err != nil {
+			return err
+		}
+	}
+	if payload.TargetType == api.TargetTypeFallSystem && payload.Verdict == api.VerdictUnfit && isOwnFailure {
+		if err := equipment.QuarantineFormerComponents(op, parent.TargetID, memberIDs, newFailureDefect(parent), ""); err != nil {
 			return err
 		}
 	}
@@ -63,24 +70,19 @@ func newInspection(op *operation.Operation, payload api.InspectionCreatePayload,
 }
 
 // loadInspectedTarget restores a deleted target, unless a live item has taken its serial: then it returns that item.
-func loadInspectedTarget(op *operation.Operation, targetType api.TargetType, id string) (model.Target, error) {
-	target, err := equipment.LoadTargetIncludingDeleted(op, targetType, id)
+func loadInspectedTarget(op *operation.Operation, targetType api.TargetType, id string) (target model.Target, err error) {
+	if targetType == api.TargetTypeItem {
+		target, err = equipment.LoadItemOrSuccessor(op, id)
+	} else {
+		target, err = equipment.LoadTargetIncludingDeleted(op, targetType, id)
+	}
 	if err != nil || !operation.IsDeleted(target) {
 		return target, err
-	}
-	item, isItem := target.(*model.Item)
-	if isItem {
-		successor, err := equipment.FindItemBySerialKey(op, item.SerialKey)
-		if err != nil {
-			return nil, err
-		}
-		if successor != nil {
-			return successor, op.RequireInScope(successor)
-		}
 	}
 	if err := units.RestoreUnit(op, target.GetIdentity().UnitID); err != nil {
 		return nil, err
 	}
+	item, isItem := target.(*model.Item)
 	if err := op.Restore(target); err != nil || !isItem {
 		return target, err
 	}
@@ -103,8 +105,7 @@ func saveInspection(op *operation.Operation, record *inspection, target model.Ta
 		return err
 	}
 	if failed, ok := target.(model.Equipment); ok && record.Verdict == api.VerdictUnfit && isOwnFailure {
-		defect := api.Defect{ID: record.ID, Kind: api.DefectKindFailedInspection, At: record.EffectiveAt, Note: record.Note}
-		if _, err := equipment.OpenDefect(op, failed, defect); err != nil {
+		if _, err := equipment.OpenDefect(op, failed, newFailureDefect(record)); err != nil {
 			return err
 		}
 	}
@@ -126,13 +127,17 @@ func saveInspection(op *operation.Operation, record *inspection, target model.Ta
 	})
 }
 
+func newFailureDefect(record *inspection) api.Defect {
+	return api.Defect{ID: record.ID, Kind: api.DefectKindFailedInspection, At: record.EffectiveAt, Note: record.Note}
+}
+
 // clearDefects closes the defects that a fit inspection lists. It reduces the list to the defects that the target has
-// had, so that an id that is unknown now can never close a later defect.
+// had, so that an id that is unknown now can never close a later defect. Outside the actor's branch it closes none.
 func clearDefects(op *operation.Operation, record *inspection, target model.Target) ([]api.Defect, error) {
 	listedIDs := record.ClearedDefectIDs
 	record.ClearedDefectIDs = nil
 	cleared, isEquipment := target.(model.Equipment)
-	if !isEquipment || record.Verdict != api.VerdictFit || len(listedIDs) == 0 {
+	if !isEquipment || record.Verdict != api.VerdictFit || len(listedIDs) == 0 || !op.Branch.ContainsUnit(target.GetIdentity().UnitID) {
 		return []api.Defect{}, nil
 	}
 	defects, err := listDefects(op.Tx, record.TargetID, "id IN ?", listedIDs)

@@ -38,6 +38,30 @@ func VoidInspection(op *operation.Operation, id string, payload api.InspectionVo
 			return err
 		}
 	}
+	if parent.TargetType != api.TargetTypeFallSystem {
+		return nil
+	}
+	return shareReopenedDefects(op, parent, children)
+}
+
+// shareReopenedDefects opens the defects that a void inspection had closed on its system on the inspected components
+// that have left since. A componentRemoved defect says nothing of the other components.
+func shareReopenedDefects(op *operation.Operation, parent header, children []header) error {
+	defects, err := listDefects(op.Tx, parent.TargetID, `kind <> 'componentRemoved'
+		AND id IN (SELECT value FROM inspections, json_each(cleared_defect_ids) WHERE inspections.id = ?)
+		AND id IN (SELECT value ->> 'id' FROM fall_systems, json_each(open_defects) WHERE fall_systems.id = ?)`, parent.ID, parent.TargetID)
+	if err != nil {
+		return err
+	}
+	var itemIDs []string
+	for _, child := range children {
+		itemIDs = append(itemIDs, child.TargetID)
+	}
+	for _, defect := range defects {
+		if err := equipment.QuarantineFormerComponents(op, parent.TargetID, itemIDs, defect, ""); err != nil {
+			return err
+		}
+	}
 	return nil
 }
 
@@ -51,7 +75,7 @@ func loadHeaders(op *operation.Operation, ids []string) ([]header, error) {
 		if found.CompanyID != op.CompanyID {
 			return nil, apperror.New(apperror.Forbidden, api.ErrorCodeForbidden, "inspection %s belongs to another company", found.ID)
 		}
-		if err := op.Branch.RequireUnit(found.UnitID); err != nil {
+		if err := op.RequireInBranch(found.TargetID, found.UnitID); err != nil {
 			return nil, err
 		}
 	}

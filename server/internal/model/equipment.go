@@ -129,9 +129,10 @@ func (k *Kit) GetIdentity() Identity {
 type Recall struct {
 	Record
 	api.RecallCreatePayload
-	ModelKey        string
-	CreatedAt       string
-	ExcludedItemIDs []string `gorm:"column:excluded_item_ids;serializer:json"`
+	ModelKey         string
+	CreatedAt        string
+	ExcludedItemIDs  []string `gorm:"column:excluded_item_ids;serializer:json"`
+	ConfirmedItemIDs []string `gorm:"column:confirmed_item_ids;serializer:json"`
 }
 
 // GetIdentity implements Entity.

@@ -94,6 +94,14 @@ var handlersByType = map[string]handler{
 	"handover.create": {policy.AssignEquipment, withPayload(handovers.CreateHandover)},
 }
 
+// safetyReportTypes are accepted for equipment that has recently left the actor's scope, because a refusal would lose
+// a signed inspection or leave unsafe equipment in service.
+var safetyReportTypes = []string{
+	"inspection.create", "inspectionBatch.create",
+	"item.quarantine", "kit.quarantine", "fallSystem.quarantine",
+	"item.retire", "fallSystem.retire",
+}
+
 func withPayload[Payload any](service func(*operation.Operation, string, Payload) error) decodeFunc {
 	return func(encoded json.RawMessage) (applyFunc, error) {
 		var payload Payload

@@ -88,6 +88,7 @@ func Apply(op *operation.Operation, mutation Mutation) error {
 	}
 	op.MutationID, op.OccurredAt = mutation.ID, op.LimitToNow(mutation.OccurredAt)
 	op.BaseVersion, op.ResultVersion = baseVersion, 0
+	op.IsSafetyReport = slices.Contains(safetyReportTypes, mutation.Type)
 	applyAndRecord := func() error {
 		if err := mutation.apply(op, mutation.RecordID); err != nil {
 			return err

@@ -28,6 +28,8 @@ type Operation struct {
 	MutationID string
 	// OccurredAt is when the user made the current mutation, and is never after Now.
 	OccurredAt time.Time
+	// IsSafetyReport is true while the current mutation may name equipment that has recently left the actor's scope.
+	IsSafetyReport bool
 	// BaseVersion is the version that the current update or delete was made on.
 	BaseVersion *int
 	// ResultVersion is the version that the current create or update produced, or 0.
@@ -90,9 +92,21 @@ func (op *Operation) RequireInScope(entity model.Entity) error {
 		return apperror.New(apperror.Forbidden, api.ErrorCodeForbidden, "record %s belongs to another company", entity.GetRecord().ID)
 	}
 	if unitID := entity.GetIdentity().UnitID; unitID != "" {
-		return op.Branch.RequireUnit(unitID)
+		return op.RequireInBranch(entity.GetRecord().ID, unitID)
 	}
 	return nil
+}
+
+// RequireInBranch is RequireInScope for a record of the actor's company that is in unitID.
+func (op *Operation) RequireInBranch(recordID, unitID string) error {
+	refusal := op.Branch.RequireUnit(unitID)
+	if refusal == nil || !op.IsSafetyReport {
+		return refusal
+	}
+	if wasInScope, err := op.Actor.HadRecordInScope(op.Tx, recordID, op.Now); err != nil || wasInScope {
+		return err
+	}
+	return refusal
 }
 
 // RecordEventOn appends event to the history of entity. A zero event.At means OccurredAt.

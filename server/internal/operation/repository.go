@@ -16,6 +16,16 @@ type EntityPointer[T any] interface {
 // LoadIncludingDeleted returns the record with this id. It refuses an unknown id and a record outside the actor's
 // company or branch.
 func LoadIncludingDeleted[T any, P EntityPointer[T]](op *Operation, id string) (P, error) {
+	entity, err := LoadReferenced[T, P](op, id)
+	if err != nil {
+		return nil, err
+	}
+	return entity, op.RequireInScope(entity)
+}
+
+// LoadReferenced returns a record, deleted or not, that a loaded record refers to, such as its kit. It checks no
+// scope, so id must never come from a request.
+func LoadReferenced[T any, P EntityPointer[T]](op *Operation, id string) (P, error) {
 	entity := P(new(T))
 	result := op.Tx.Where("id = ?", id).Find(entity)
 	if result.Error != nil {
@@ -24,7 +34,7 @@ func LoadIncludingDeleted[T any, P EntityPointer[T]](op *Operation, id string) (
 	if result.RowsAffected == 0 {
 		return nil, RefuseUnknownRecord(id)
 	}
-	return entity, op.RequireInScope(entity)
+	return entity, nil
 }
 
 // Load is LoadIncludingDeleted that also refuses a deleted record.

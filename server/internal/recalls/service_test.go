@@ -135,3 +135,27 @@ func TestExcludingAnAffectedItemKeepsItsDefect(t *testing.T) {
 
 	assert.Len(t, org.GetItem(itemID).OpenDefects, 1)
 }
+
+func TestQuarantineForARecallListsTheItemOnceAsConfirmed(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(apitest.Object{"serial": "100"})
+	payload := apitest.Object{"reason": "recall", "recallId": org.Create("recall.create", serialRecall)}
+
+	org.Apply("item.quarantine", itemID, payload)
+	org.Apply("item.quarantine", itemID, payload)
+
+	assert.Equal(t, []string{itemID}, org.PullPage().Records.Recalls[0].ConfirmedItemIds)
+}
+
+func TestQuarantineForADeletedRecallIsAccepted(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(apitest.Object{"serial": "100"})
+	recallID := org.Create("recall.create", serialRecall)
+	org.Apply("recall.delete", recallID, nil)
+
+	org.Apply("item.quarantine", itemID, apitest.Object{"reason": "recall", "recallId": recallID})
+
+	assert.Len(t, org.GetItem(itemID).OpenDefects, 1)
+}

@@ -93,7 +93,8 @@ var collections = []collection{
 		name: api.CollectionRecalls, targetType: api.EventTargetTypeRecall, source: "recalls",
 		fields: recordFields + `'manufacturer', manufacturer, 'model', model, 'serialFrom', serial_from, 'serialTo', serial_to,
 			'manufacturedFrom', manufactured_from, 'manufacturedTo', manufactured_to, 'note', note, 'createdAt', created_at,
-			'excludedItemIds', json(coalesce(excluded_item_ids, '[]'))`,
+			'excludedItemIds', json(coalesce(excluded_item_ids, '[]')),
+			'confirmedItemIds', json(coalesce(confirmed_item_ids, '[]'))`,
 	},
 	{
 		name: api.CollectionInspectionBatches, targetType: api.EventTargetTypeInspectionBatch, source: "inspection_batches",

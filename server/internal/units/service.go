@@ -39,6 +39,9 @@ func UpdateUnit(op *operation.Operation, id string, patch operation.Patch) error
 		if slices.ContainsFunc(path, func(ancestor api.AncestorUnit) bool { return ancestor.ID == id }) {
 			return operation.Refuse(api.ErrorCodeUnitCycle, "parentId %s is inside unit %s", parentID, id)
 		}
+		if err := policy.RecordFormerManagers(op.Tx, id, op.Now); err != nil {
+			return err
+		}
 		if err := policy.RaiseManagerScopeCounters(op.Tx, op.CompanyID); err != nil {
 			return err
 		}
@@ -61,7 +64,7 @@ func DeleteUnit(op *operation.Operation, id string) error {
 
 // RestoreUnit restores a unit and its ancestors, where deleted, so that a restored record has a unit to be in.
 func RestoreUnit(op *operation.Operation, id string) error {
-	unit, err := operation.LoadIncludingDeleted[model.Unit](op, id)
+	unit, err := operation.LoadReferenced[model.Unit](op, id)
 	if err != nil || !operation.IsDeleted(unit) {
 		return err
 	}
