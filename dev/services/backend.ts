@@ -4,6 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 
 import { startApiServer } from './apiServer';
+import type { RunningProcess } from './childProcess';
 import { Inbox } from './inbox';
 import { findFreePort, LOOPBACK_HOST } from './network';
 import { startSmtpSink } from './smtpSink';
@@ -16,6 +17,9 @@ export interface Backend {
   dataDirectory: string;
   /** The lines that the server has logged so far. */
   serverLog: readonly string[];
+  jwtSecret: string;
+  /** Ends the server's process through `endProcess`, and starts it again on the same port and data directory. */
+  restartServer(endProcess: (server: RunningProcess) => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -33,33 +37,42 @@ export async function startBackend(
 ): Promise<Backend> {
   const inbox = new Inbox();
   const serverLog: string[] = [];
-  const dataDirectory = await mkdtemp(path.join(os.tmpdir(), 'holdfast-'));
-  const ruleSetDirectory = await mkdtemp(path.join(dataDirectory, 'rule-sets-'));
+  const jwtSecret = generateJwtSecret();
+  const rootDirectory = await mkdtemp(path.join(os.tmpdir(), 'holdfast-'));
+  const dataDirectory = await mkdtemp(path.join(rootDirectory, 'data-'));
+  const ruleSetDirectory = await mkdtemp(path.join(rootDirectory, 'rule-sets-'));
   const sink = await startSmtpSink((message) => inbox.addMessage(message));
   const releaseResources = async () => {
     await sink.stop();
-    await rm(dataDirectory, { recursive: true });
+    await rm(rootDirectory, { recursive: true });
   };
 
   try {
     if (templateDirectory) await cp(templateDirectory, dataDirectory, { recursive: true });
     const port = await findFreePort();
-    const server = await startApiServer({
-      host: LOOPBACK_HOST,
-      port,
-      dataDirectory,
-      jwtSecret: generateJwtSecret(),
-      smtpPort: sink.port,
-      corsOrigins,
-      ruleSetDirectory,
-      onOutput: (line) => serverLog.push(line),
-    });
+    const startServer = () =>
+      startApiServer({
+        host: LOOPBACK_HOST,
+        port,
+        dataDirectory,
+        jwtSecret,
+        smtpPort: sink.port,
+        corsOrigins,
+        ruleSetDirectory,
+        onOutput: (line) => serverLog.push(line),
+      });
+    let server = await startServer();
     return {
       apiUrl: `http://${LOOPBACK_HOST}:${port}`,
       inbox,
       ruleSetDirectory,
       dataDirectory,
       serverLog,
+      jwtSecret,
+      async restartServer(endProcess) {
+        await endProcess(server);
+        server = await startServer();
+      },
       stop: () => server.stop().then(releaseResources),
     };
   } catch (cause) {

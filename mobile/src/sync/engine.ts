@@ -204,7 +204,7 @@ export async function openSyncEngine({
     views,
     drafts,
     writer: createMutationWriter({ ...services, uuidGenerator, reportError, onSaved: requestSend }),
-    resolutions: createResolutions({ ...services, onResolved: requestSend }),
+    resolutions: createResolutions({ ...services, uuidGenerator, onResolved: requestSend }),
     files: {
       findFile: localFiles.findFile,
       importFile: localFiles.importFile,

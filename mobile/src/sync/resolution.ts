@@ -1,17 +1,23 @@
 import type { Mutation } from '@/api/types';
+import type { UuidGenerator } from '@/device/types';
+import { getItemLabel } from '@/lib/targets';
 
 import type { DraftStore } from './drafts';
 import type { UploadQueue } from './files/uploadQueue';
+import { isReportOnParent, omitListedRecord, splitByMember } from './outbox/discardedCreate';
 import type { Outbox } from './outbox/outbox';
 import { isFailedEntry, type OutboxEntry } from './outbox/types';
-import { remapItemId } from './reducers';
+import { getFileRefs, remapItemId } from './reducers';
 import type { CompanyViews } from './view/companyViews';
 
 /** The user's decisions on failed work. Each `mutationId` must name an entry in conflict or rejected. */
 export interface Resolutions {
   /** "Keep mine": sends the change again on top of the server's copy. */
   keepMine(mutationId: string): Promise<void>;
-  /** "Keep theirs" and "Discard". Entries that waited for this one are sent. */
+  /**
+   * "Keep theirs" and "Discard". Entries that waited for this one are sent. For a create, what they say of
+   * other records is sent without the discarded one.
+   */
   discardMutation(mutationId: string): Promise<void>;
   retryMutation(mutationId: string): Promise<void>;
   /** "Use the existing item": drops a refused `item.create` and moves all work on it to `existingItemId`. */
@@ -25,6 +31,7 @@ interface ResolutionsOptions {
   uploadQueue: UploadQueue;
   drafts: DraftStore;
   views: CompanyViews;
+  uuidGenerator: UuidGenerator;
   onResolved(): void;
 }
 
@@ -43,6 +50,7 @@ export function createResolutions({
   uploadQueue,
   drafts,
   views,
+  uuidGenerator,
   onResolved,
 }: ResolutionsOptions): Resolutions {
   async function resendMutation(mutation: Mutation): Promise<void> {
@@ -52,6 +60,38 @@ export function createResolutions({
         : entry,
     );
     onResolved();
+  }
+
+  async function omitFromEntries(recordId: string): Promise<void> {
+    await outbox.update((entry) => {
+      if (entry.state === 'acknowledged') return entry;
+      const mutation = omitListedRecord(entry.mutation, recordId);
+      return mutation === entry.mutation ? entry : { ...entry, mutation };
+    });
+  }
+
+  /** Replaces a report on a kit or system with one for each of its items. */
+  async function splitEntry({ companyId, companyName, mutation: report }: OutboxEntry) {
+    const mutations = splitByMember(report, () => uuidGenerator.createUuid());
+    const { items } = (await views.loadView(companyId)).records;
+    const entries = mutations.map((mutation) => {
+      const item = items.get(
+        mutation.type === 'inspection.create' ? mutation.payload.targetId : mutation.recordId,
+      );
+      const recordLabel = item ? getItemLabel(item) : null;
+      return { companyId, companyName, recordLabel, mutation, state: 'pending' as const };
+    });
+    await uploadQueue.add(companyId, mutations.flatMap(getFileRefs));
+    await outbox.append(entries);
+    await outbox.remove([report.id]);
+  }
+
+  async function releaseDependentWork(recordId: string): Promise<void> {
+    const reports = outbox
+      .getEntries()
+      .filter(({ state, mutation }) => state === 'pending' && isReportOnParent(mutation, recordId));
+    for (const report of reports) await splitEntry(report);
+    await omitFromEntries(recordId);
   }
 
   return {
@@ -67,8 +107,10 @@ export function createResolutions({
 
     async discardMutation(mutationId) {
       const { mutation: discarded } = outbox.getFailedEntry(mutationId);
+      const isCreate = discarded.type.endsWith('.create');
+      if (isCreate) await releaseDependentWork(discarded.recordId);
       // An edit made on top of the discarded one takes over its base, so it meets the same conflict check.
-      const base = discarded.type.endsWith('.create') ? { baseVersion: 1 } : discarded;
+      const base = isCreate ? { baseVersion: 1 } : discarded;
       await outbox.update((entry) =>
         entry.mutation.baseMutationId === mutationId
           ? { ...entry, mutation: replaceBase(entry.mutation, base) }

@@ -24,7 +24,7 @@ export interface Scenario {
   mutationArbitrary: Arbitrary<Mutation>;
 }
 
-const SNAPSHOT: HandoverSnapshot = {
+export const HANDOVER_SNAPSHOT: HandoverSnapshot = {
   language: 'en',
   company: { name: 'Test Co', address: null, timeZone: 'Europe/Rome' },
   workerName: 'Worker',
@@ -129,7 +129,9 @@ export function createScenario(occurredAt = '2024-06-10T09:00:00.000Z'): Scenari
   const tagUid = pickFrom(['04000001', '04000002']);
   const verdict = pickFrom<Verdict>(['fit', 'fit', 'unfit']);
   const doneOn = pickFrom(['2023-01-31T23:30:00.000Z', '2024-06-01T09:00:00.000Z', occurredAt]);
-  const quarantine = fc.record({ reason: pickFrom(['damage', 'fallArrest']) });
+  const quarantineReason = pickFrom(['damage', 'fallArrest']);
+  const quarantine = fc.record({ reason: quarantineReason });
+  const componentIds = fc.subarray(itemIds, { maxLength: 1 });
   const retirement = fc.record({ reason: pickFrom(['endOfLife']) });
   const service = fc.record({ reason: pickFrom(['wash', 'repair']) });
   const points = pickFrom(['buckles', 'stitching']).map((key) => [{ key, text: null }]);
@@ -188,10 +190,19 @@ export function createScenario(occurredAt = '2024-06-10T09:00:00.000Z'): Scenari
     mutate('item.delete', itemId, EMPTY),
     mutate('item.retire', itemId, retirement),
     mutate('item.quarantine', itemId, quarantine),
+    mutate(
+      'item.quarantine',
+      itemId,
+      fc.record({ reason: pickFrom(['recall']), recallId: pickFrom(recallIds) }),
+    ),
     mutate('kit.delete', kitId, EMPTY),
     mutate('kit.quarantine', kitId, quarantine),
     mutate('fallSystem.delete', systemId, EMPTY),
-    mutate('fallSystem.retire', systemId, retirement),
+    mutate(
+      'fallSystem.retire',
+      systemId,
+      fc.record({ reason: pickFrom(['endOfLife']), componentIds }),
+    ),
     mutate('workwearStock.delete', stockId, EMPTY),
   );
 
@@ -228,7 +239,11 @@ export function createScenario(occurredAt = '2024-06-10T09:00:00.000Z'): Scenari
     mutate('kit.removeMember', kitId, fc.record({ itemId })),
     mutate('fallSystem.update', systemId, fc.record({ unitId, intervalMonths: pickFrom([1, 12]) })),
     mutate('fallSystem.removeComponent', systemId, fc.record({ itemId })),
-    mutate('fallSystem.quarantine', systemId, quarantine),
+    mutate(
+      'fallSystem.quarantine',
+      systemId,
+      fc.record({ reason: quarantineReason, componentIds }, { requiredKeys: ['reason'] }),
+    ),
     mutate('fallSystem.service', systemId, service),
     mutate(
       'tag.bind',
@@ -279,7 +294,7 @@ export function createScenario(occurredAt = '2024-06-10T09:00:00.000Z'): Scenari
         workwear: fc.array(fc.record({ issueId: NEW_ID, stockId, quantity }), { maxLength: 2 }),
         signatureRef: NEW_ID,
         receiptRef: NEW_ID,
-        snapshot: fc.constant(SNAPSHOT),
+        snapshot: fc.constant(HANDOVER_SNAPSHOT),
       }),
     ),
   );

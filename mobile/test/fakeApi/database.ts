@@ -25,6 +25,8 @@ export interface FakeDatabase {
   userIdsByToken: Map<string, string>;
   signInCodes: Map<string, string>;
   memberships: Map<string, Membership>;
+  /** Each membership as it was before a change. */
+  formerMemberships: Membership[];
   inviteIdsByCode: Map<string, string>;
   revisionsByCompanyId: Map<string, readonly Revision[]>;
   /** Oldest first, as are `stockMovements`. */
@@ -41,6 +43,7 @@ export function createDatabase(): FakeDatabase {
     userIdsByToken: new Map(),
     signInCodes: new Map(),
     memberships: new Map(),
+    formerMemberships: [],
     inviteIdsByCode: new Map(),
     revisionsByCompanyId: new Map(),
     events: [],
@@ -58,6 +61,7 @@ export function copyDatabase(database: FakeDatabase): FakeDatabase {
     userIdsByToken: new Map(database.userIdsByToken),
     signInCodes: new Map(database.signInCodes),
     memberships: new Map(database.memberships),
+    formerMemberships: [...database.formerMemberships],
     inviteIdsByCode: new Map(database.inviteIdsByCode),
     revisionsByCompanyId: new Map(database.revisionsByCompanyId),
     events: [...database.events],
@@ -134,6 +138,8 @@ export function putMembership(
     inviteExpiresAt: null,
     ...fields,
   };
+  const previous = database.memberships.get(membership.id);
+  if (previous) database.formerMemberships.push(previous);
   database.memberships.set(membership.id, membership);
   return addUserFields(database, membership);
 }

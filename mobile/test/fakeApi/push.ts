@@ -1,22 +1,19 @@
 import type { ServerFailure } from '@/api/ApiError';
 import type {
   HistoryEvent,
-  Item,
   Mutation,
   PushErrorDetail,
   PushRequest,
   PushResponse,
   StockMovement,
 } from '@/api/types';
-import { putRecords, type CompanyRecords } from '@/lib/companyRecords';
-import { findDuplicateItem } from '@/lib/lookups';
+import type { CompanyRecords } from '@/lib/companyRecords';
 import {
   applyMutation,
   checkMutation,
   findVersionedRecord,
   getPendingEvents,
   getPendingInspections,
-  remapItemId,
   type MutationContext,
 } from '@/sync/reducers';
 
@@ -30,10 +27,12 @@ import {
   type FakeRequest,
 } from './database';
 import { createApiError } from './errors';
+import { findReportFromFormerScope, hasEverStored, recoverTarget } from './lateReports';
 import { containsRecord, listUnitManagers } from './scope';
 import { applyVoid, checkVoid } from './voidInspection';
 
 const MAX_MUTATION_COUNT = 200;
+const COMPANY_WIDE_SCOPE = { role: 'inspector', branchUnitId: null } as const;
 const STATUS_BY_CODE: Partial<Record<PushErrorDetail['code'], number>> = {
   versionConflict: 409,
   forbidden: 403,
@@ -49,29 +48,12 @@ function findAppliedMutation(
   )?.mutation;
 }
 
-/** Returns the item as it was last stored, if it is the deleted target of an inspection. */
-function findDeletedTarget(
-  database: FakeDatabase,
-  companyId: string,
-  mutation: Mutation,
-): Item | undefined {
-  if (mutation.type !== 'inspection.create') return undefined;
-  const versions = getRevisions(database, companyId).map(({ records }) =>
-    records.items.get(mutation.payload.targetId),
-  );
-  return versions.at(-1) ? undefined : versions.reverse().find(Boolean);
-}
-
-/** An inspection restores its deleted item, or moves to the live item that has its serial now. */
-function recoverTarget(database: FakeDatabase, companyId: string, mutation: Mutation): Mutation {
-  const deletedItem = findDeletedTarget(database, companyId, mutation);
-  if (!deletedItem) return mutation;
-  const records = getRecords(database, companyId);
-  const liveItem = findDuplicateItem(records, deletedItem);
-  if (liveItem) return remapItemId(mutation, deletedItem.id, liveItem.id);
-  const item = { ...deletedItem, tagUid: null, holderWorkerId: null, kitId: null, systemId: null };
-  addRevision(database, companyId, { records: putRecords(records, 'items', [item]) });
-  return mutation;
+/** The items besides its target that the server must know to apply `mutation`. */
+function listMemberIds(mutation: Mutation): string[] {
+  if (mutation.type === 'kit.quarantine') return mutation.payload.memberIds ?? [];
+  if (mutation.type !== 'inspection.create') return [];
+  const { members = [], absentMemberIds = [] } = mutation.payload;
+  return [...members.map(({ targetId }) => targetId), ...absentMemberIds];
 }
 
 function findFailure(
@@ -85,6 +67,12 @@ function findFailure(
   const refusal = checkMutation(records, mutation, context);
   if (refusal?.code === 'forbidden') return refusal;
 
+  const isKnown = (id: string) => hasEverStored(database, context.companyId, id);
+  if (!listMemberIds(mutation).every(isKnown)) return { code: 'recordNotFound' };
+  if (/\.quarantine$|^fallSystem\.retire$/.test(mutation.type)) {
+    if (!isKnown(mutation.recordId)) return { code: 'recordNotFound' };
+    if (refusal?.code === 'recordNotFound') return undefined;
+  }
   if (mutation.type === 'inspection.create') {
     if (database.inspections.has(mutation.recordId)) return { code: 'duplicateId' };
     if (!containsRecord(records, mutation.payload.targetId)) return { code: 'recordNotFound' };
@@ -155,7 +143,8 @@ export function pushMutations(
   isConflictForced: boolean,
 ): PushResponse {
   const user = getUser(database, getUserId());
-  const { role, unitId } = requireMembership(database, user.id, companyId);
+  const membership = requireMembership(database, user.id, companyId);
+  const { role, unitId } = membership;
   if (mutations.length > MAX_MUTATION_COUNT) throw createApiError(422, 'validationFailed');
   const context: MutationContext = {
     companyId,
@@ -170,8 +159,11 @@ export function pushMutations(
   const appliedMutationIds: string[] = [];
   for (const sentMutation of mutations) {
     if (!findAppliedMutation(database, context, sentMutation.id)) {
-      const mutation = recoverTarget(database, companyId, sentMutation);
-      const failure = findFailure(database, mutation, context, isConflictForced);
+      const recoveredMutation = recoverTarget(database, companyId, sentMutation);
+      const lateReport = findReportFromFormerScope(database, membership, recoveredMutation);
+      const mutation = lateReport ?? recoveredMutation;
+      const checkContext = lateReport ? { ...context, ...COMPANY_WIDE_SCOPE } : context;
+      const failure = findFailure(database, mutation, checkContext, isConflictForced);
       if (failure) {
         const status = STATUS_BY_CODE[failure.code] ?? 422;
         throw createApiError(

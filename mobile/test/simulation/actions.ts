@@ -66,11 +66,6 @@ const deliverRequest: Action = async ({ network, random }) => {
   await network.deliverRequest(random.pickValue(network.listRequests()), fault);
 };
 
-export async function discardEntry(phone: SimulatedPhone, { id }: Mutation): Promise<void> {
-  phone.discardedMutationIds.add(id);
-  await phone.app.getEngine().resolutions.discardMutation(id);
-}
-
 async function adoptExistingItem(phone: SimulatedPhone, create: Mutation, itemId: string) {
   phone.discardedMutationIds.add(create.id);
   for (const { id, type, recordId } of phone.savedMutations.values()) {
@@ -83,9 +78,9 @@ function resolveEntry({ random }: World, phone: SimulatedPhone, entry: FailedEnt
   const { mutation, failure } = entry;
   const { resolutions } = phone.app.getEngine();
   const existingItem = phone.findView()?.records.items.get(failure?.relatedRecord?.id);
-  if (mutation.type === 'item.create' && existingItem)
+  if (mutation.type === 'item.create' && existingItem && random.rollPercent(70))
     return adoptExistingItem(phone, mutation, existingItem.id);
-  if (random.rollPercent(50)) return discardEntry(phone, mutation);
+  if (random.rollPercent(50)) return phone.discardMutation(mutation);
   return failure?.serverRecord
     ? resolutions.keepMine(mutation.id)
     : resolutions.retryMutation(mutation.id);

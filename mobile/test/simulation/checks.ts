@@ -11,6 +11,7 @@ import { isFailedEntry } from '@/sync/outbox/types';
 import { listInspectionParts } from '@/sync/reducers/inspectionParts';
 import type { CompanyView } from '@/sync/view/companyView';
 
+import { SAFETY_REPORT_PATTERN } from '../fakeApi/lateReports';
 import { selectVisibleRecords } from '../fakeApi/scope';
 import type { SimulatedPhone } from './simulatedPhone';
 import type { Member, World } from './world';
@@ -43,8 +44,9 @@ function listReportedDefects(mutation: Mutation): DefectReference[] {
     targetIds.map((targetId) => ({ targetId, defectId }));
   switch (mutation.type) {
     case 'item.quarantine':
-    case 'fallSystem.quarantine':
       return toReferences([mutation.recordId]);
+    case 'fallSystem.quarantine':
+      return toReferences([mutation.recordId, ...(mutation.payload.componentIds ?? [])]);
     case 'kit.quarantine':
       return toReferences(mutation.payload.memberIds);
     case 'inspection.create':
@@ -121,6 +123,16 @@ export function checkOutboxDrained({ app }: SimulatedPhone): void {
   assert.ok(!entry || isFailedEntry(entry), `Mutation ${entry?.mutation.id} is still pending`);
 }
 
+/** A record that has left a manager's branch refuses no safety report, since a run is shorter than the grace period. */
+export function checkSafetyReportsAccepted({ app }: SimulatedPhone): void {
+  for (const { mutation, failure } of app.getEntries()) {
+    assert.ok(
+      failure?.code !== 'forbidden' || !SAFETY_REPORT_PATTERN.test(mutation.type),
+      `${mutation.type} ${mutation.id} is refused as forbidden`,
+    );
+  }
+}
+
 /** Every saved mutation is applied, visible on the phone or discarded by its user; nothing else is applied. */
 export async function checkSavedWork({ companyId }: World, { phone, api }: Member) {
   const appliedIds = new Set((await api.pullChanges(companyId)).appliedMutationIds);
@@ -131,7 +143,8 @@ export async function checkSavedWork({ companyId }: World, { phone, api }: Membe
     assert.ok(isAccounted, `Saved ${type} ${id} is lost`);
   }
   for (const id of appliedIds) {
-    assert.ok(phone.savedMutations.has(id), `Mutation ${id} is applied, but its save failed`);
+    const isSaved = phone.savedMutations.has(id) || phone.idsFromDiscards.has(id);
+    assert.ok(isSaved, `Mutation ${id} is applied, but its save failed`);
     assert.ok(!visibleIds.has(id), `Mutation ${id} is applied, but is still in the outbox`);
   }
   return [...phone.savedMutations.values()].filter(({ id }) => appliedIds.has(id));

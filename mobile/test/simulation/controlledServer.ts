@@ -5,12 +5,9 @@ import path from 'node:path';
 
 import { createHttpApiFactory, type ApiFactory } from '@/api/holdfastApi';
 
-import { buildServer, SERVER_BINARY, startApiServer } from '../../../dev/services/apiServer';
-import { generateJwtSecret } from '../../../dev/services/backend';
+import { buildServer, SERVER_BINARY } from '../../../dev/services/apiServer';
+import { startBackend } from '../../../dev/services/backend';
 import { runCommand } from '../../../dev/services/childProcess';
-import { Inbox } from '../../../dev/services/inbox';
-import { findFreePort, LOOPBACK_HOST } from '../../../dev/services/network';
-import { startSmtpSink } from '../../../dev/services/smtpSink';
 import type { ContractServer } from '../contract/contractServers';
 
 /** A real server, and what an operator or an accident can do to it. */
@@ -35,36 +32,19 @@ export async function startControlledServer(): Promise<ControlledServer> {
   await buildServer();
   // The server inherits it. All sign-ins come from one address.
   process.env.HOLDFAST_AUTH_REQUESTS_PER_MINUTE = '100000';
-  const inbox = new Inbox();
-  const sink = await startSmtpSink((message) => inbox.addMessage(message));
-  const rootDirectory = await mkdtemp(path.join(os.tmpdir(), 'holdfast-'));
-  const dataDirectory = path.join(rootDirectory, 'data');
-  const port = await findFreePort();
-  const jwtSecret = generateJwtSecret();
+  const backend = await startBackend();
+  const { apiUrl, dataDirectory, inbox, jwtSecret } = backend;
+  const backupsDirectory = await mkdtemp(path.join(os.tmpdir(), 'holdfast-backups-'));
   const expiredTokens = new Set<string>();
-
-  const startServer = () =>
-    startApiServer({
-      host: LOOPBACK_HOST,
-      port,
-      dataDirectory,
-      jwtSecret,
-      smtpPort: sink.port,
-      corsOrigins: [],
-      onOutput(line) {
-        if (line.includes('level=ERROR')) console.error(line);
-      },
-    });
-  let server = await startServer();
 
   const runServerCommand = (...args: string[]) =>
     runCommand(SERVER_BINARY, args, {
-      cwd: rootDirectory,
+      cwd: backupsDirectory,
       env: { HOLDFAST_DATA_DIR: dataDirectory },
       onOutput: () => undefined,
     });
 
-  const createHttpApi = createHttpApiFactory(`http://${LOOPBACK_HOST}:${port}`);
+  const createHttpApi = createHttpApiFactory(apiUrl);
   const createApi: ApiFactory = (credentials, fileStore) => {
     const originalTokens = new Map<string, string>();
     function getToken(): string | null {
@@ -83,25 +63,22 @@ export async function startControlledServer(): Promise<ControlledServer> {
     createApi,
     takeSignInCode: (email) => inbox.takeSignInCode(email),
     expireToken: (token) => void expiredTokens.add(token),
-    async killAndRestart() {
-      await server.kill();
-      server = await startServer();
-    },
+    killAndRestart: () => backend.restartServer((server) => server.kill()),
     async createBackup() {
-      const parentDirectory = await mkdtemp(path.join(rootDirectory, 'backups-'));
+      const parentDirectory = await mkdtemp(path.join(backupsDirectory, 'backup-'));
       await runServerCommand('backup', parentDirectory);
       return path.join(parentDirectory, ...(await readdir(parentDirectory)));
     },
-    async restoreBackup(backupDirectory) {
-      await server.stop();
-      await rm(dataDirectory, { recursive: true });
-      await runServerCommand('restore', backupDirectory);
-      server = await startServer();
-    },
+    restoreBackup: (backupDirectory) =>
+      backend.restartServer(async (server) => {
+        await server.stop();
+        await rm(dataDirectory, { recursive: true });
+        await runServerCommand('restore', backupDirectory);
+      }),
     async stop() {
-      await server.stop();
-      await sink.stop();
-      await rm(rootDirectory, { recursive: true });
+      await backend.stop();
+      await rm(backupsDirectory, { recursive: true });
+      for (const line of backend.serverLog) if (line.includes('level=ERROR')) console.error(line);
     },
   };
 }

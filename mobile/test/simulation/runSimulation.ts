@@ -4,12 +4,13 @@ import type { Mutation } from '@/api/types';
 import { isFailedEntry } from '@/sync/outbox/types';
 import type { CompanyView } from '@/sync/view/companyView';
 
-import { discardEntry, ignoreVisibleError, rejoinCompany, WEIGHTED_ACTIONS } from './actions';
+import { ignoreVisibleError, rejoinCompany, WEIGHTED_ACTIONS } from './actions';
 import {
   checkAppliedOnce,
   checkConvergence,
   checkOutboxDrained,
   checkReplicaPurged,
+  checkSafetyReportsAccepted,
   checkSavedWork,
   checkServerRecords,
   checkSignatures,
@@ -84,7 +85,7 @@ async function rejoinFormerMembers(world: World): Promise<void> {
 async function discardFailures(world: World, phone: SimulatedPhone): Promise<void> {
   const listFailures = () => phone.app.getEntries().filter(isFailedEntry);
   while (listFailures().length > 0) {
-    for (const { mutation } of listFailures()) await discardEntry(phone, mutation);
+    for (const { mutation } of listFailures()) await phone.discardMutation(mutation);
     await syncPhones(world, [phone]);
   }
 }
@@ -92,6 +93,7 @@ async function discardFailures(world: World, phone: SimulatedPhone): Promise<voi
 async function checkOutcome(world: World): Promise<Mutation[]> {
   const { members, phones } = world;
   await syncPhones(world, phones);
+  phones.forEach(checkSafetyReportsAccepted);
   for (const member of members) await checkSavedWork(world, member);
   for (const phone of phones) await discardFailures(world, phone);
   await syncPhones(world, phones);

@@ -1,5 +1,6 @@
 import type { Membership, Mutation } from '@/api/types';
 import { isSignedIn } from '@/store/session.store';
+import { isReportOnParent } from '@/sync/outbox/discardedCreate';
 
 import type { ContractServer } from '../contract/contractServers';
 import { createSessionDevices, startTestPhone } from '../fakeApi/testPhone';
@@ -20,9 +21,15 @@ export type SimulatedPhone = Awaited<ReturnType<typeof startSimulatedPhone>>;
 /** A member's phone, with a record of what its user was told and chose. */
 export async function startSimulatedPhone(options: SimulatedPhoneOptions) {
   const { server, network, random, email, membership } = options;
+  let isDiscarding = false;
+  function createUuid(): string {
+    const uuid = random.createUuid();
+    if (isDiscarding) phone.idsFromDiscards.add(uuid);
+    return uuid;
+  }
   const devices = {
     ...createSessionDevices(createFakeClock(new Date().toISOString())),
-    uuidGenerator: { createUuid: random.createUuid },
+    uuidGenerator: { createUuid },
   };
   const { keyValueStore } = devices;
   let isSigningIn = false;
@@ -42,6 +49,8 @@ export async function startSimulatedPhone(options: SimulatedPhoneOptions) {
     /** By id, each mutation for which the app said "Saved", as last edited. */
     savedMutations: new Map<string, Mutation>(),
     discardedMutationIds: new Set<string>(),
+    /** Every id that a discard generated. A kill can store its mutations without the app learning of it. */
+    idsFromDiscards: new Set<string>(),
     isKilled,
     isSignedIn: () => isSignedIn(app.getSession()),
     /** Undefined while the phone is signed out or has no copy of the company. */
@@ -57,6 +66,22 @@ export async function startSimulatedPhone(options: SimulatedPhoneOptions) {
       isSigningIn = true;
       await app.getActions().verifyCode(email, code);
       isSigningIn = false;
+    },
+    /** Discarding a kit or system replaces each report on it with new mutations, which count as saved. */
+    async discardMutation({ id, type, recordId }: Mutation): Promise<void> {
+      phone.discardedMutationIds.add(id);
+      for (const { mutation } of type.endsWith('.create') ? app.getEntries() : []) {
+        if (isReportOnParent(mutation, recordId)) phone.discardedMutationIds.add(mutation.id);
+      }
+      isDiscarding = true;
+      try {
+        await app.getEngine().resolutions.discardMutation(id);
+      } finally {
+        isDiscarding = false;
+      }
+      for (const { mutation } of app.getEntries()) {
+        if (phone.idsFromDiscards.has(mutation.id)) phone.savedMutations.set(mutation.id, mutation);
+      }
     },
     /** The app dies after `writeCount` more storage writes, and then neither writes nor sends. */
     killAfterWrites(writeCount: number): void {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import type { Mutation, MutationByType } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
+import { listComponentIds } from '@/lib/safety/quarantine';
 import { findTargetById } from '@/lib/targets';
 import type { MutationInput } from '@/sync/enqueue';
 import { findVersionedRecord, remapItemId } from '@/sync/reducers';
@@ -52,6 +53,7 @@ export function createWorkload(seed: number, random: Random) {
     const name = `Name ${random.getInteger(1000)}`;
     const itemId = pickRecordId(records.items);
     const kitId = pickRecordId(records.kits);
+    const systemId = pickRecordId(records.fallSystems);
     const mutations: Mutation[] = [
       { ...random.pickValue(setupMutations), recordId: createUuid() },
       buildMutation('company.update', pickRecordId(records.companies), { name }),
@@ -63,6 +65,7 @@ export function createWorkload(seed: number, random: Random) {
         reason: 'damage',
         memberIds: records.kits.get(kitId)?.memberIds,
       }),
+      buildMutation('fallSystem.quarantine', systemId, { reason: 'fallArrest' }),
     ];
     const inspectionId = records.items.get(itemId)?.lastInspection?.id;
     if (inspectionId) {
@@ -110,11 +113,20 @@ export function createWorkload(seed: number, random: Random) {
       : mutation;
   }
 
+  /** Like the safety screens, names the components that the phone shows. */
+  function getPayload({ type, recordId, payload }: Mutation, records: CompanyRecords) {
+    return type === 'fallSystem.quarantine' || type === 'fallSystem.retire'
+      ? { ...payload, componentIds: listComponentIds(records, recordId) }
+      : payload;
+  }
+
   return {
     setupMutations,
     /** The next input for a phone that shows `records` and whose clock reads `now`. Rules may refuse it. */
     takeInput(records: CompanyRecords, now: string): MutationInput {
-      const { type, recordId, payload } = takeMutation(records, now);
+      const mutation = takeMutation(records, now);
+      const { type, recordId } = mutation;
+      const payload = getPayload(mutation, records);
       const baseVersion = findVersionedRecord(records, { type, recordId })?.version;
       // Destructuring separates `type` from `payload`; both come from one mutation.
       return { type, recordId, payload, baseVersion } as MutationInput;

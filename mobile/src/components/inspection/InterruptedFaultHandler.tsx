@@ -28,7 +28,7 @@ export function InterruptedFaultHandler() {
     const assessment = assessFindings(context, target, findings);
     // A later inspection may have closed the quarantine of this same fault.
     if (!needsQuarantine(assessment) || assessment.changes.includes('inspected')) return false;
-    await enqueue(buildQuarantineMutation(t, assessment));
+    await enqueue(buildQuarantineMutation(t, context.records, assessment));
     return true;
   }
 

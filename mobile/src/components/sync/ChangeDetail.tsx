@@ -5,7 +5,7 @@ import { useCompanyViews } from '@/hooks/data';
 import { useChangeActions } from '@/hooks/sync/useChangeActions';
 import { useChangeTextContext } from '@/hooks/sync/useChangeTextContext';
 import { listChangeFields } from '@/sync/changes/changeFields';
-import type { WaitingChange } from '@/sync/changes/waitingChanges';
+import { isSafetyRestriction, type WaitingChange } from '@/sync/changes/waitingChanges';
 import { isFailedEntry } from '@/sync/outbox/types';
 
 import { ChangeActionBar } from './ChangeActionBar';
@@ -40,6 +40,13 @@ export function ChangeDetail({ change }: { change: WaitingChange }) {
             <RejectionNotice companyId={companyId} failure={failure} />
           ) : (
             <Notice message={t(state === 'blocked' ? 'blockedMessage' : 'pendingMessage')} />
+          )}
+          {state !== 'pending' && isSafetyRestriction(mutation) && (
+            <Notice
+              tone="warning"
+              title={t('unsentRestriction.title')}
+              message={t('unsentRestriction.message')}
+            />
           )}
           {failure && isMember && <RejectionRemedies entry={entry} actions={actions} />}
           <SignedDocumentRow entry={entry} />

@@ -59,7 +59,7 @@ export function useBatchEntry(item: Item) {
   }
 
   async function quarantineItem(): Promise<void> {
-    await enqueue(buildQuarantineMutation(t, assessment));
+    await enqueue(buildQuarantineMutation(t, context.records, assessment));
     await updateEntry(() => ({ isQuarantined: true }));
   }
 

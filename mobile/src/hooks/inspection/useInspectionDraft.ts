@@ -57,7 +57,7 @@ export function useInspectionDraft(target: Target) {
   /** A fault found in a member that has left would be lost, so that member is quarantined first. */
   async function acceptChanges(): Promise<void> {
     const quarantines = assessment.failedFormerMembers.map((member) =>
-      buildQuarantineMutation(t, member),
+      buildQuarantineMutation(t, context.records, member),
     );
     if (quarantines.length > 0) await enqueue(quarantines);
     await updateDraft(buildDraft);

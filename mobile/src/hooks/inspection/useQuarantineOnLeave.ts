@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui';
-import { useEnqueue, useSyncEngine } from '@/hooks/data';
+import { useCompanyRecords, useEnqueue, useSyncEngine } from '@/hooks/data';
 import { useFailureDialog } from '@/hooks/equipment/useFailureDialog';
 import { needsQuarantine, type Assessment } from '@/lib/inspection/assessment';
 import { buildQuarantineMutation } from '@/lib/inspection/payload';
@@ -14,6 +14,7 @@ export function useQuarantineOnLeave(draftAddress: DraftAddress, steps: readonly
   const { t } = useTranslation('inspection');
   const navigation = useRootNavigation();
   const { drafts } = useSyncEngine();
+  const records = useCompanyRecords();
   const enqueue = useEnqueue();
   const showToast = useToast();
   const showFailure = useFailureDialog();
@@ -23,7 +24,7 @@ export function useQuarantineOnLeave(draftAddress: DraftAddress, steps: readonly
     if (!drafts.get(draftAddress)) return;
     const quarantines = steps
       .filter(needsQuarantine)
-      .map((step) => buildQuarantineMutation(t, step));
+      .map((step) => buildQuarantineMutation(t, records, step));
     if (quarantines.length === 0) return;
     enqueue(quarantines).then(
       () => showToast(t('leave.quarantined'), 'warning'),

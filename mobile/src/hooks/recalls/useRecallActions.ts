@@ -18,7 +18,7 @@ export function useRecallActions(recall: Recall) {
   const { runAction, errorMessage } = useAction();
 
   async function quarantineItem({ id }: Item) {
-    const payload = { reason: 'recall', note: recall.note } as const;
+    const payload = { reason: 'recall', note: recall.note, recallId: recall.id } as const;
     await enqueue({ type: 'item.quarantine', recordId: id, payload });
     showToast(t('quarantine.saved'));
   }

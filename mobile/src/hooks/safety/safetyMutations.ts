@@ -1,5 +1,6 @@
 import type { CompanyRecords } from '@/lib/companyRecords';
 import { toOptionalText } from '@/lib/forms/formRules';
+import { buildTargetQuarantine, listComponentIds } from '@/lib/safety/quarantine';
 import {
   listInvolvedTargets,
   QUARANTINE_REASONS,
@@ -17,27 +18,34 @@ function narrowReason<Reason>(reasons: readonly Reason[], value: unknown): Reaso
   return reason;
 }
 
-function buildQuarantine({ targetType, record }: Target, values: SafetyForm): MutationInput {
-  const payload = {
+function buildQuarantine(
+  records: CompanyRecords,
+  target: Target,
+  values: SafetyForm,
+): MutationInput {
+  return buildTargetQuarantine(records, target, {
     reason: narrowReason(QUARANTINE_REASONS, values.reason),
     note: toOptionalText(values.note),
     photoRef: values.photoRef,
-  };
-  const recordId = record.id;
-  return targetType === 'kit'
-    ? { type: 'kit.quarantine', recordId, payload: { ...payload, memberIds: record.memberIds } }
-    : { type: `${targetType}.quarantine`, recordId, payload };
+  });
 }
 
-function buildMutation(action: SafetyAction, target: Target, values: SafetyForm): MutationInput {
-  if (action === 'quarantine') return buildQuarantine(target, values);
+function buildMutation(
+  records: CompanyRecords,
+  action: SafetyAction,
+  target: Target,
+  values: SafetyForm,
+): MutationInput {
+  if (action === 'quarantine') return buildQuarantine(records, target, values);
   const { targetType, record } = target;
   if (targetType === 'kit') throw new Error(`action must be quarantine for a kit, got ${action}`);
   const recordId = record.id;
   const note = toOptionalText(values.note);
   if (action === 'retire') {
-    const reason = narrowReason(RETIRE_REASONS, values.reason);
-    return { type: `${targetType}.retire`, recordId, payload: { reason, note } };
+    const payload = { reason: narrowReason(RETIRE_REASONS, values.reason), note };
+    if (targetType === 'item') return { type: 'item.retire', recordId, payload };
+    const componentIds = listComponentIds(records, recordId);
+    return { type: 'fallSystem.retire', recordId, payload: { ...payload, componentIds } };
   }
   const reason = narrowReason(SERVICE_REASONS, values.reason);
   return { type: `${targetType}.service`, recordId, payload: { reason, note } };
@@ -51,7 +59,9 @@ export function buildSafetyMutations(
   values: SafetyForm,
 ): MutationInput[] {
   return [
-    buildMutation(action, target, values),
-    ...listInvolvedTargets(records, target, values).map((other) => buildQuarantine(other, values)),
+    buildMutation(records, action, target, values),
+    ...listInvolvedTargets(records, target, values).map((other) =>
+      buildQuarantine(records, other, values),
+    ),
   ];
 }

@@ -4,7 +4,7 @@ import { useAction } from '@/components/feedback/useAction';
 import { useConfirm, useToast } from '@/components/ui';
 import { useResolutions, useWaitingEntries } from '@/hooks/data';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
-import { countDependentChanges, isSafetyRestriction } from '@/sync/changes/waitingChanges';
+import { countDependentChanges, dropsSafetyRestriction } from '@/sync/changes/waitingChanges';
 import type { OutboxEntry } from '@/sync/outbox/types';
 
 /** These drop or move work, so the user confirms them. */
@@ -49,7 +49,7 @@ export function useChangeActions(entry: OutboxEntry) {
     const dependentCount = countDependentChanges(entries, entry);
     return [
       t('signatureRef' in mutation.payload ? 'warning.discardSigned' : 'warning.discard'),
-      isSafetyRestriction(mutation) && t('warning.discardRestriction'),
+      dropsSafetyRestriction(entries, entry) && t('warning.discardRestriction'),
       dependentCount > 0 && t('warning.dependents', { count: dependentCount }),
     ]
       .filter(Boolean)

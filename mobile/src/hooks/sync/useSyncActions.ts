@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/components/feedback/useAction';
 import { useActionMenu, useConfirm, useToast } from '@/components/ui';
 import { useResolutions, useWaitingEntries, useWaitingUploads } from '@/hooks/data';
-import { isSafetyRestriction } from '@/sync/changes/waitingChanges';
+import { dropsSafetyRestriction } from '@/sync/changes/waitingChanges';
 import type { Upload } from '@/sync/files/uploadQueue';
 
 /** The decisions on refused files, and on all refused work at once, such as after a membership has ended. */
@@ -14,7 +14,8 @@ export function useSyncActions() {
   const showMenu = useActionMenu();
   const showToast = useToast();
   const { runAction, errorMessage } = useAction();
-  const rejectedEntries = useWaitingEntries().filter(({ state }) => state === 'rejected');
+  const entries = useWaitingEntries();
+  const rejectedEntries = entries.filter(({ state }) => state === 'rejected');
   const rejectedUploads = useWaitingUploads().filter(({ state }) => state === 'rejected');
   const rejectedCount = rejectedEntries.length + rejectedUploads.length;
 
@@ -35,7 +36,7 @@ export function useSyncActions() {
   }
 
   async function discardAll() {
-    const hasRestriction = rejectedEntries.some(({ mutation }) => isSafetyRestriction(mutation));
+    const hasRestriction = rejectedEntries.some((entry) => dropsSafetyRestriction(entries, entry));
     const message = [t('all.discardMessage'), hasRestriction && t('warning.discardRestriction')]
       .filter(Boolean)
       .join(' ');

@@ -4,11 +4,11 @@ import type {
   InspectionCreatePayload,
   InspectionResult,
   MemberInspection,
-  QuarantinePayload,
   Verdict,
 } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import { buildInspectionSnapshot, type InspectionSnapshotInput } from '@/lib/inspectionSnapshot';
+import { buildTargetQuarantine } from '@/lib/safety/quarantine';
 
 import { describeUnfitReason, type Assessment } from './assessment';
 import { listFailedPoints, MAX_NOTE_LENGTH, type PointFinding } from './findings';
@@ -96,13 +96,14 @@ export function buildInspectionPayload(
 }
 
 /** Takes a failed item or system out of service before its inspection is signed. */
-export function buildQuarantineMutation(t: TFunction<'inspection'>, assessment: Assessment) {
-  const payload: QuarantinePayload = {
+export function buildQuarantineMutation(
+  t: TFunction<'inspection'>,
+  records: CompanyRecords,
+  assessment: Assessment,
+) {
+  return buildTargetQuarantine(records, assessment.target, {
     reason: 'damage',
     note: buildNote(t, assessment),
     photoRef: listFailedPoints(assessment.findings).flatMap(({ photos }) => photos)[0] ?? null,
-  };
-  const { targetType, record } = assessment.target;
-  if (targetType === 'kit') throw new Error('targetType must be item or fallSystem, got kit');
-  return { type: `${targetType}.quarantine` as const, recordId: record.id, payload };
+  });
 }

@@ -12,12 +12,20 @@ export interface RecallItems {
   /** Their serials cannot be compared with the range, and nobody has quarantined or excluded them. */
   unchecked: Item[];
   quarantined: Item[];
-  /** Inside the ranges, and returned to service by an inspection. */
+  /** Inside the ranges or found affected by a manual check, and returned to service by an inspection. */
   cleared: Item[];
 }
 
 function hasRecallDefect(item: Item): boolean {
   return item.openDefects.some((defect) => defect.kind === 'recall');
+}
+
+const isConfirmed = (recall: Recall, item: Item) => recall.confirmedItemIds?.includes(item.id);
+
+/** Whether an item whose serial cannot be compared with the range has had no decision yet. */
+function needsManualCheck(recall: Recall, item: Item): boolean {
+  const isChecked = isConfirmed(recall, item) || recall.excludedItemIds.includes(item.id);
+  return !isChecked && !hasRecallDefect(item);
 }
 
 /** Items that a worker holds come first, because they have to be collected. */
@@ -31,12 +39,11 @@ export function sortRecalledItems(items: readonly Item[]): Item[] {
 
 export function groupRecallItems(records: CompanyRecords, recall: Recall): RecallItems {
   const { affected, incomparable } = findRecalledItems(records, recall);
+  const confirmed = incomparable.filter((item) => isConfirmed(recall, item));
   return {
-    unchecked: incomparable.filter(
-      (item) => !hasRecallDefect(item) && !recall.excludedItemIds.includes(item.id),
-    ),
+    unchecked: incomparable.filter((item) => needsManualCheck(recall, item)),
     quarantined: [...affected, ...incomparable].filter(hasRecallDefect),
-    cleared: affected.filter((item) => !hasRecallDefect(item)),
+    cleared: [...affected, ...confirmed].filter((item) => !hasRecallDefect(item)),
   };
 }
 
@@ -46,10 +53,9 @@ export function countHolders(items: readonly Item[]): number {
 
 /** The recalls of the item's model whose serial range has to be compared with its label by hand. */
 export function listUncheckedRecalls(recalls: readonly Recall[], item: Item): Recall[] {
-  if (item.retiredOn || hasRecallDefect(item)) return [];
+  if (item.retiredOn) return [];
   return recalls.filter(
-    (recall) =>
-      matchRecall(recall, item) === 'incomparable' && !recall.excludedItemIds.includes(item.id),
+    (recall) => matchRecall(recall, item) === 'incomparable' && needsManualCheck(recall, item),
   );
 }
 

@@ -9,6 +9,7 @@ import {
   createTestId,
   TEST_UNIT_ID,
 } from '../../../test/builders';
+import { buildInspectionCreate } from '../../../test/fakeApi/testPhone';
 import { syncRemoteChanges } from '../../../test/inspectionSteps';
 import { pickDate } from '../../../test/pickDate';
 import { navigateTo, renderApp } from '../../../test/renderApp';
@@ -168,4 +169,23 @@ test('a manager reads recalls but cannot add one', async () => {
 
   expect(await screen.findByText('Serials H-100 to H-200')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'New recall' })).toBeNull();
+});
+
+test('an item that a manual check found affected is not checked again after it is cleared', async () => {
+  const environment = await openRecall([incomparableItem]);
+  const getDefects = () =>
+    environment.server.getRecords().items.get(incomparableItem.id).openDefects;
+  await pressButton(/23B0042/);
+  await pressButton('It is affected: quarantine it');
+  await waitFor(() => expect(getDefects()).toHaveLength(1));
+
+  await syncRemoteChanges(environment, [
+    buildInspectionCreate(incomparableItem.id, {
+      clearedDefectIds: [getDefects()[0].id],
+      note: 'Buckle replaced',
+    }),
+  ]);
+
+  expect(await screen.findByText('Cleared by an inspection · 1')).toBeVisible();
+  expect(screen.queryByText('Check by hand · 1')).toBeNull();
 });

@@ -2,6 +2,7 @@ import type { Mutation } from '@/api/types';
 
 import { selectSendableEntries } from '../outbox/dependencies';
 import { isFailedEntry, type OutboxEntry } from '../outbox/types';
+import { getReferencedIds } from '../reducers';
 
 /** `blocked`: pending, but held back until the user decides on an earlier change to the same record. */
 export type ChangeState = 'conflict' | 'rejected' | 'blocked' | 'pending';
@@ -39,6 +40,19 @@ export function countDependentChanges(entries: readonly OutboxEntry[], entry: Ou
 export function isSafetyRestriction(mutation: Mutation): boolean {
   if (mutation.type === 'inspection.create') return mutation.payload.verdict === 'unfit';
   return mutation.type === 'recall.create' || /\.(quarantine|retire)$/.test(mutation.type);
+}
+
+/** Whether discarding `entry` drops a restriction: its own, or one on the item that it creates. */
+export function dropsSafetyRestriction(
+  entries: readonly OutboxEntry[],
+  entry: OutboxEntry,
+): boolean {
+  const { type, recordId } = entry.mutation;
+  if (type !== 'item.create') return isSafetyRestriction(entry.mutation);
+  return entries.some(
+    ({ mutation }) =>
+      isSafetyRestriction(mutation) && getReferencedIds(mutation).includes(recordId),
+  );
 }
 
 /** Whether `mutation` belongs on the detail screen of `recordId`. */

@@ -1,4 +1,4 @@
-import type { Item, MutationEnvelope } from '@/api/types';
+import type { Defect, FallSystem, Item, MutationEnvelope } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
 
 import { openDefect } from './defects';
@@ -16,14 +16,44 @@ export function leaveKit(records: CompanyRecords, item: Item): CompanyRecords {
   return patchRecords(updated, 'kits', [kit.id], { memberIds, holderWorkerId });
 }
 
+/** Keeps a former component of a retired system out of service until it is inspected. */
+export function buildRetiredSystemDefect(
+  system: FallSystem,
+  { id, occurredAt }: MutationEnvelope,
+  context: MutationContext,
+): Defect {
+  return { id, kind: 'componentRemoved', at: clampToNow(occurredAt, context), note: system.name };
+}
+
 /**
  * Opens the defects of the item's system on the item, so that leaving the system cannot return it to
- * service. A `componentRemoved` defect says nothing of the other components.
+ * service. The system's `componentRemoved` defects say nothing of the other components.
  */
-export function inheritSystemDefects(records: CompanyRecords, item: Item): CompanyRecords {
-  return (records.fallSystems.get(item.systemId)?.openDefects ?? [])
-    .filter(({ kind }) => kind !== 'componentRemoved')
-    .reduce((updated, defect) => openDefect(updated, 'items', [item.id], defect), records);
+export function inheritSystemDefects(
+  records: CompanyRecords,
+  item: Item,
+  mutation: MutationEnvelope,
+  context: MutationContext,
+): CompanyRecords {
+  const system = records.fallSystems.get(item.systemId);
+  if (!system) return records;
+  const defects = system.openDefects.filter(({ kind }) => kind !== 'componentRemoved');
+  if (system.retiredOn) defects.push(buildRetiredSystemDefect(system, mutation, context));
+  return defects.reduce(
+    (updated, defect) => openDefect(updated, 'items', [item.id], defect),
+    records,
+  );
+}
+
+/** Opens a system's defect on those of `itemIds` that have left it, as if the defect had arrived first. */
+export function quarantineFormerComponents(
+  records: CompanyRecords,
+  systemId: string,
+  itemIds: readonly string[],
+  defect: Defect,
+): CompanyRecords {
+  const formerIds = itemIds.filter((id) => records.items.get(id)?.systemId !== systemId);
+  return openDefect(records, 'items', formerIds, defect);
 }
 
 /** A system that loses a component is out of service until it passes an inspection. */

@@ -90,9 +90,13 @@ export const fallSystemHandlers: MutationHandlers<`fallSystem.${'create' | 'upda
 
     'fallSystem.delete': {
       check: (records, { recordId }) => checkDeletable(records.fallSystems.get(recordId)),
-      apply(records, { recordId }) {
+      apply(records, mutation, context) {
+        const { recordId } = mutation;
         const components = findSystemComponents(records, recordId);
-        const updated = components.reduce(inheritSystemDefects, records);
+        const updated = components.reduce(
+          (current, item) => inheritSystemDefects(current, item, mutation, context),
+          records,
+        );
         return removeRecords(
           patchRecords(updated, 'items', getIds(components), { systemId: null }),
           'fallSystems',
@@ -113,7 +117,12 @@ export const fallSystemHandlers: MutationHandlers<`fallSystem.${'create' | 'upda
         const item = records.items.get(mutation.payload.itemId);
         if (!system || !item || item.systemId === system.id || checkNewComponent(system, item))
           return records;
-        const updated = leaveSystem(inheritSystemDefects(records, item), item, mutation, context);
+        const updated = leaveSystem(
+          inheritSystemDefects(records, item, mutation, context),
+          item,
+          mutation,
+          context,
+        );
         return patchRecords(updated, 'items', [item.id], {
           systemId: system.id,
           unitId: system.unitId,
@@ -128,7 +137,12 @@ export const fallSystemHandlers: MutationHandlers<`fallSystem.${'create' | 'upda
       apply(records, mutation, context) {
         const item = records.items.get(mutation.payload.itemId);
         return item?.systemId === mutation.recordId
-          ? leaveSystem(inheritSystemDefects(records, item), item, mutation, context)
+          ? leaveSystem(
+              inheritSystemDefects(records, item, mutation, context),
+              item,
+              mutation,
+              context,
+            )
           : records;
       },
     },

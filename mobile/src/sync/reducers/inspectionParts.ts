@@ -1,4 +1,11 @@
-import type { InspectionSummary, MemberInspection, MutationByType, TargetType } from '@/api/types';
+import type {
+  InspectionCreatePayload,
+  InspectionSummary,
+  MemberInspection,
+  MutationByType,
+  TargetType,
+} from '@/api/types';
+import { areAllMembersFit } from '@/lib/verdict';
 
 import type { MutationContext } from './types';
 
@@ -42,6 +49,22 @@ export function listInspectionParts({ recordId, payload }: InspectionMutation): 
       parentInspectionId: recordId,
     })),
   ];
+}
+
+export function hasOnlyFitMembers({
+  members = [],
+  absentMemberIds = [],
+}: InspectionCreatePayload): boolean {
+  return areAllMembersFit(
+    members.map(({ verdict }) => verdict),
+    absentMemberIds.length,
+  );
+}
+
+/** Whether the target is unfit for a reason other than its members. */
+export function hasOwnFailure(payload: InspectionCreatePayload): boolean {
+  if (payload.verdict === 'fit') return false;
+  return payload.results.some(({ outcome }) => outcome === 'fail') || hasOnlyFitMembers(payload);
 }
 
 export function summarizeInspectionPart(

@@ -7,10 +7,13 @@ import type { Refusal } from '@/lib/refusal';
 import { TARGET_COLLECTIONS, type Target } from '@/lib/targets';
 import { isBlank } from '@/lib/text';
 import { findCommonUnit } from '@/lib/unitTree';
-import { areAllMembersFit, findFitBlocker, requiresClearanceNote } from '@/lib/verdict';
+import { findFitBlocker, requiresClearanceNote } from '@/lib/verdict';
 
 import { openDefect } from './defects';
+import { quarantineFormerComponents } from './detach';
 import {
+  hasOnlyFitMembers,
+  hasOwnFailure,
   listInspectionParts,
   summarizeInspectionPart,
   type InspectionMutation,
@@ -19,16 +22,6 @@ import {
 import { checkUnusedId, insertRecord, patchRecords } from './recordWrites';
 import { clampToNow, getCompanyDate } from './time';
 import type { MutationContext, MutationHandlers } from './types';
-
-function hasOnlyFitMembers({
-  members = [],
-  absentMemberIds = [],
-}: InspectionCreatePayload): boolean {
-  return areAllMembersFit(
-    members.map(({ verdict }) => verdict),
-    absentMemberIds.length,
-  );
-}
 
 function checkPart(records: CompanyRecords, part: InspectionPart): Refusal | undefined {
   if (part.verdict === 'unfit') return undefined;
@@ -47,10 +40,12 @@ function checkPart(records: CompanyRecords, part: InspectionPart): Refusal | und
     : undefined;
 }
 
-/** A system that is unfit only because of a component gets no defect of its own. */
-function hasOwnDefect(part: InspectionPart, payload: InspectionCreatePayload): boolean {
-  if (part.targetType === 'item') return true;
-  return part.results.some(({ outcome }) => outcome === 'fail') || hasOnlyFitMembers(payload);
+function buildFailureDefect(
+  { id, note = null }: Pick<InspectionPart, 'id' | 'note'>,
+  { doneOn }: InspectionCreatePayload,
+  context: MutationContext,
+): Defect {
+  return { id, kind: 'failedInspection', at: clampToNow(doneOn, context), note };
 }
 
 /** Defects are opened and closed by id alone, so the order in which inspections arrive does not matter. */
@@ -62,12 +57,9 @@ function getOpenDefectsAfter(
 ): Defect[] {
   if (part.verdict === 'fit')
     return record.openDefects.filter(({ id }) => !part.clearedDefectIds.includes(id));
-  if (!hasOwnDefect(part, payload)) return record.openDefects;
-  const at = clampToNow(payload.doneOn, context);
-  return [
-    ...record.openDefects,
-    { id: part.id, kind: 'failedInspection', at, note: part.note ?? null },
-  ];
+  // A system that is unfit only because of a component gets no defect of its own.
+  if (part.targetType !== 'item' && !hasOwnFailure(payload)) return record.openDefects;
+  return [...record.openDefects, buildFailureDefect(part, payload, context)];
 }
 
 /** The stored date decides wherever it can, since the due date counts from it. */
@@ -115,6 +107,20 @@ function applyPart(
   });
 }
 
+function shareSystemFailure(
+  records: CompanyRecords,
+  { recordId, payload }: InspectionMutation,
+  context: MutationContext,
+): CompanyRecords {
+  if (payload.targetType !== 'fallSystem' || !hasOwnFailure(payload)) return records;
+  return quarantineFormerComponents(
+    records,
+    payload.targetId,
+    (payload.members ?? []).map(({ targetId }) => targetId),
+    buildFailureDefect({ id: recordId, note: payload.note }, payload, context),
+  );
+}
+
 function findLastInspectedTargets(
   records: CompanyRecords,
   inspectionIds: ReadonlySet<string>,
@@ -146,6 +152,7 @@ export const inspectionHandlers: MutationHandlers<
       let updated = records;
       for (const part of listInspectionParts(mutation))
         updated = applyPart(updated, part, mutation, context);
+      updated = shareSystemFailure(updated, mutation, context);
       return openDefect(updated, 'items', absentMemberIds, {
         id: mutation.recordId,
         kind: 'missing',

@@ -3,7 +3,8 @@ import type { CompanyRecords } from '@/lib/companyRecords';
 import type { Refusal } from '@/lib/refusal';
 
 import { openDefect, type EquipmentCollection } from './defects';
-import { leaveKitAndSystem } from './detach';
+import { buildRetiredSystemDefect, leaveKitAndSystem, quarantineFormerComponents } from './detach';
+import { confirmRecalledItem } from './recalls';
 import { checkExists, patchRecords, RECORD_NOT_FOUND } from './recordWrites';
 import { clampToNow, getMutationDate } from './time';
 import type { MutationContext, MutationHandlers } from './types';
@@ -51,8 +52,12 @@ export const lifecycleHandlers: MutationHandlers<
     check: (records, { recordId }) => checkExists(records, 'fallSystems', recordId),
     apply(records, mutation, context) {
       const system = records.fallSystems.get(mutation.recordId);
-      if (!system || system.retiredOn) return records;
-      return patchRecords(records, 'fallSystems', [system.id], {
+      if (!system) return records;
+      const { componentIds = [] } = mutation.payload;
+      const defect = buildRetiredSystemDefect(system, mutation, context);
+      const updated = quarantineFormerComponents(records, system.id, componentIds, defect);
+      if (system.retiredOn) return updated;
+      return patchRecords(updated, 'fallSystems', [system.id], {
         retiredOn: getMutationDate(records, mutation, context),
       });
     },
@@ -60,14 +65,21 @@ export const lifecycleHandlers: MutationHandlers<
 
   'item.quarantine': {
     check: (records, { recordId }) => checkExists(records, 'items', recordId),
-    apply: (records, mutation, context) =>
-      openDefect(records, 'items', [mutation.recordId], toDefect(mutation, context)),
+    apply(records, mutation, context) {
+      const { recordId, payload } = mutation;
+      const updated = openDefect(records, 'items', [recordId], toDefect(mutation, context));
+      return confirmRecalledItem(updated, payload.recallId, recordId);
+    },
   },
 
   'fallSystem.quarantine': {
     check: (records, { recordId }) => checkExists(records, 'fallSystems', recordId),
-    apply: (records, mutation, context) =>
-      openDefect(records, 'fallSystems', [mutation.recordId], toDefect(mutation, context)),
+    apply(records, mutation, context) {
+      const { recordId, payload } = mutation;
+      const defect = toDefect(mutation, context);
+      const updated = openDefect(records, 'fallSystems', [recordId], defect);
+      return quarantineFormerComponents(updated, recordId, payload.componentIds ?? [], defect);
+    },
   },
 
   // `memberIds` are the members that the user saw. They are quarantined even if they have left the kit since.

@@ -1,5 +1,5 @@
 import type { Recall } from '@/api/types';
-import { putRecords, removeRecords } from '@/lib/companyRecords';
+import { putRecords, removeRecords, type CompanyRecords } from '@/lib/companyRecords';
 import { checkRecallFields, findRecalledItems } from '@/lib/recall';
 import { toFieldRefusal } from '@/lib/refusal';
 
@@ -7,6 +7,18 @@ import { openDefect } from './defects';
 import { checkExists, checkUnusedId, getIds, insertRecord } from './recordWrites';
 import { clampToNow } from './time';
 import type { MutationHandlers } from './types';
+
+/** Records that a manual check found the item affected. */
+export function confirmRecalledItem(
+  records: CompanyRecords,
+  recallId: string | undefined,
+  itemId: string,
+): CompanyRecords {
+  const recall = records.recalls.get(recallId);
+  if (!recall || recall.confirmedItemIds?.includes(itemId)) return records;
+  const confirmedItemIds = [...(recall.confirmedItemIds ?? []), itemId];
+  return putRecords(records, 'recalls', [{ ...recall, confirmedItemIds }]);
+}
 
 export const recallHandlers: MutationHandlers<
   'recall.create' | 'recall.excludeItem' | 'recall.delete'
@@ -27,6 +39,7 @@ export const recallHandlers: MutationHandlers<
         manufacturedTo: payload.manufacturedTo ?? null,
         note: payload.note ?? null,
         excludedItemIds: [],
+        confirmedItemIds: [],
       };
       const affectedIds = getIds(findRecalledItems(records, recall).affected);
       return openDefect(insertRecord(records, 'recalls', recall), 'items', affectedIds, {

@@ -1,4 +1,4 @@
-import type { Mutation, MutationType, VersionedRecord } from '@/api/types';
+import type { Mutation, MutationByType, MutationType, VersionedRecord } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
 
 import { listInspectionParts } from './inspectionParts';
@@ -21,6 +21,9 @@ function getPayloadIds(mutation: Mutation): OptionalId[] {
       return mutation.payload.inspectionIds;
     case 'kit.quarantine':
       return mutation.payload.memberIds ?? [];
+    case 'fallSystem.quarantine':
+    case 'fallSystem.retire':
+      return mutation.payload.componentIds ?? [];
     case 'handover.create': {
       const { workerId, itemIds, kitIds, workwear } = mutation.payload;
       return [
@@ -77,6 +80,12 @@ export function getFileRefs(mutation: Mutation): string[] {
   return toUniqueIds(getPayloadFileRefs(mutation));
 }
 
+function replaceComponentIds<
+  Report extends MutationByType['fallSystem.quarantine' | 'fallSystem.retire'],
+>(mutation: Report, componentIds: readonly string[]): Report {
+  return { ...mutation, payload: { ...mutation.payload, componentIds: toUniqueIds(componentIds) } };
+}
+
 /** Points each reference to item `fromId` at item `toId`. Returns `mutation` itself when it has none. */
 export function remapItemId(mutation: Mutation, fromId: string, toId: string): Mutation {
   if (!getReferencedIds(mutation).includes(fromId)) return mutation;
@@ -93,6 +102,9 @@ export function remapItemId(mutation: Mutation, fromId: string, toId: string): M
       const memberIds = toUniqueIds(mutation.payload.memberIds?.map(remapId) ?? []);
       return { ...mutation, payload: { ...mutation.payload, memberIds } };
     }
+    case 'fallSystem.quarantine':
+    case 'fallSystem.retire':
+      return replaceComponentIds(mutation, mutation.payload.componentIds?.map(remapId) ?? []);
     case 'handover.create':
       return {
         ...mutation,

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { COLLECTION_NAMES, createCompanyRecords } from '@/lib/companyRecords';
+import { findTargetById } from '@/lib/targets';
 import { compareStrings } from '@/lib/text';
 
 import { ApiSession } from '../../../../dev/demo/apiSession';
@@ -75,13 +76,21 @@ async function pullRecords(companyId) {
   );
 }
 
-/** Only the server can restore the deleted target of an inspection. */
-function inspectsDeletedRecord(records, { type, payload }) {
-  if (type !== 'inspection.create') return false;
-  const targetIds = [payload, ...payload.members].map(({ targetId }) => targetId);
-  return targetIds.some(
-    (id) => ![records.items, records.kits, records.fallSystems].some((table) => table.has(id)),
-  );
+function listReportedIds({ type, recordId, payload }) {
+  if (type === 'inspection.create')
+    return [payload, ...payload.members]
+      .map(({ targetId }) => targetId)
+      .concat(payload.absentMemberIds);
+  return /^(item|fallSystem)\.quarantine$|^fallSystem\.retire$/.test(type)
+    ? [recordId, ...(payload.componentIds ?? [])]
+    : [];
+}
+
+/** Only the server has deleted records, which take late reports and pass their defects on. */
+function needsDeletedRecord(records, mutation) {
+  if (mutation.type === 'item.delete')
+    return records.items.get(mutation.recordId)?.openDefects.length > 0;
+  return listReportedIds(mutation).some((id) => !findTargetById(records, id));
 }
 
 describe('the reducers and the real server', () => {
@@ -106,7 +115,7 @@ describe('the reducers and the real server', () => {
       ...setupMutations,
       ...fc.sample(mutationArbitrary, { seed, numRuns: MUTATION_COUNT, unbiased: true }),
     ]) {
-      if (inspectsDeletedRecord(records, sample)) continue;
+      if (needsDeletedRecord(records, sample)) continue;
       const isVersioned = /\.(update|delete)$/.test(sample.type);
       const mutation = isVersioned
         ? { ...sample, baseVersion: findVersionedRecord(records, sample)?.version ?? 1 }

@@ -80,7 +80,7 @@ export function listActionEvents(
     case 'item.retire':
     case 'fallSystem.retire': {
       const { reason, note = null } = mutation.payload;
-      const wasRetired = transition.before === transition.after;
+      const wasRetired = transition.before[equipmentCollection].get(mutation.recordId)?.retiredOn;
       return wasRetired
         ? []
         : describeRecord(equipmentCollection, { kind: 'retired', reason, detail: note });

@@ -1,5 +1,6 @@
 import type { FallSystem, Item, Kit, Mutation } from '@/api/types';
 
+import { listInspectionParts } from '../inspectionParts';
 import {
   describeWorker,
   findEventTarget,
@@ -65,22 +66,23 @@ function listUnitEvents(
   return [{ ...target, kind: 'edited', changes: [{ field: 'unitId', oldValue, newValue }] }];
 }
 
-/** A failed inspection has its `inspected` event instead. */
+/** The defect of a record's own failed inspection has the `inspected` event instead. */
 function listDefectEvents(
   mutation: Mutation,
   { target, previous, current }: RecordChange<Item | FallSystem>,
 ): EventDraft[] {
   const previousIds = new Set(previous?.openDefects.map(({ id }) => id));
-  const isInspection = mutation.type === 'inspection.create';
+  const ownInspection =
+    mutation.type === 'inspection.create'
+      ? listInspectionParts(mutation).find(({ targetId }) => targetId === target.targetId)
+      : undefined;
   const isQuarantine =
     mutation.type === 'item.quarantine' ||
     mutation.type === 'kit.quarantine' ||
     mutation.type === 'fallSystem.quarantine';
   const photoRef = isQuarantine ? (mutation.payload.photoRef ?? null) : null;
   return (current?.openDefects ?? [])
-    .filter(
-      ({ id, kind }) => !previousIds.has(id) && !(isInspection && kind === 'failedInspection'),
-    )
+    .filter(({ id }) => !previousIds.has(id) && id !== ownInspection?.id)
     .map(({ kind, note, at }) => ({
       ...target,
       kind: 'quarantined',
