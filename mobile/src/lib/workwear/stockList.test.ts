@@ -65,4 +65,14 @@ describe('buildStockList', () => {
   ])('finds by the query "%s"', (query, expectedMatches) => {
     expect(listMatches(garments, query, 'all')).toEqual(expectedMatches);
   });
+
+  test.each([
+    ['Gilet alta visibilità', 'gilet visibilita'],
+    ['Hi-vis jacket', 'hi vis'],
+    ['Winter hi-vis jacket', 'winter hi-vis'],
+  ])('finds "%s" by the query "%s"', (garmentType, query) => {
+    const matches = listMatches(buildGarments([{ garmentType, size: 'L' }]), query, 'all');
+
+    expect(matches).toEqual([`${garmentType} L`]);
+  });
 });

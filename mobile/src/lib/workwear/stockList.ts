@@ -2,6 +2,7 @@ import type { WorkwearStock } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import { groupBy } from '@/lib/groupBy';
 import { foldText, sortByText } from '@/lib/text';
+import { toSearchText } from '@/lib/textSearch';
 
 export type StockLevel = 'sufficient' | 'low' | 'empty';
 export type StockFilter = 'all' | 'low' | 'empty';
@@ -60,18 +61,21 @@ function matchesFilter(stock: WorkwearStock, filter: StockFilter): boolean {
   return filter === 'all' || level === filter || level === 'empty';
 }
 
+function splitWords(text: string): string[] {
+  return toSearchText(text).split(/[\s-]+/);
+}
+
 /** Every word of `query` must be part of the garment type, or be the size. */
 function matchesQuery(stock: WorkwearStock, query: string): boolean {
-  const sizeWords = foldText(stock.size).split(/\s+/);
-  const [firstWord = '', ...otherWords] = foldText(query).split(/\s+/);
-  const typeText = foldText(stock.garmentType);
-  const typeWords = typeText.split(/\s+/);
+  const sizeWords = splitWords(stock.size);
+  const [firstWord = '', ...otherWords] = splitWords(query);
+  const typeWords = splitWords(stock.garmentType);
   // After the first word, "s" is the size S rather than a part of "shirt".
   const matchesLaterWord = (word: string) =>
     sizeWords.includes(word) ||
     (!LETTER_SIZES.includes(word) && typeWords.some((typeWord) => typeWord.startsWith(word)));
   return (
-    (typeText.includes(firstWord) || sizeWords.includes(firstWord)) &&
+    (typeWords.some((typeWord) => typeWord.includes(firstWord)) || sizeWords.includes(firstWord)) &&
     otherWords.every(matchesLaterWord)
   );
 }
