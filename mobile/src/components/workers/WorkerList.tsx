@@ -57,11 +57,7 @@ export function WorkerList({ query, unitId, onClearQuery, onAdd }: WorkerListPro
         )
       }
       emptyState={
-        hasWorkers ? (
-          <NoMatchState onReset={resetFilters} />
-        ) : (
-          <NoWorkersState onAdd={onAdd} helpTopic="workers" />
-        )
+        hasWorkers ? <NoMatchState onReset={resetFilters} /> : <NoWorkersState onAdd={onAdd} />
       }
       onRefresh={refresh}
       renderItem={(worker) => (

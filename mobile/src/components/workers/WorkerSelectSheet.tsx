@@ -48,10 +48,7 @@ function OpenWorkerSelectSheet({
     onClose();
   }
 
-  function openForm() {
-    onClose();
-    navigation.navigate('WorkerForm');
-  }
+  const openForm = () => navigation.navigate('WorkerForm');
 
   // Not a `Sheet`, so that it can also be the content of a dialog.
   return (
@@ -64,7 +61,13 @@ function OpenWorkerSelectSheet({
       <List
         items={workers}
         getKey={({ id }) => id}
-        emptyState={isBlank(query) ? <NoWorkersState onAdd={openForm} /> : <NoMatchState />}
+        emptyState={
+          isBlank(query) ? (
+            <NoWorkersState onAdd={openForm} closeSheet={onClose} />
+          ) : (
+            <NoMatchState />
+          )
+        }
         renderItem={(worker) => (
           <WorkerRow
             worker={worker}

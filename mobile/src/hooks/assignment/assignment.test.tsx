@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildDefect, buildItem, buildKit, buildWorker } from '../../../test/builders';
 import { navigateTo, renderApp, setOnline } from '../../../test/renderApp';
+import { tapTag } from '../../../test/scanSteps';
 import { fillField, pressButton } from '../../../test/userActions';
 
 const TAG_UID = '04A1B2C3D4E5F6';
@@ -31,11 +32,6 @@ async function openWorker(records) {
   return environment;
 }
 
-async function tapTag({ nfcReader }) {
-  await waitFor(() => expect(nfcReader.isScanning.get()).toBe(true));
-  await act(async () => nfcReader.tapTag(TAG_UID));
-}
-
 describe('from an item', () => {
   it('assigns it to the chosen worker', async () => {
     const { server } = await openItem({ items: [item] });
@@ -53,6 +49,16 @@ describe('from an item', () => {
 
     await screen.findByText('Marta Conti');
     expect(screen.queryByText('Aldo Riva')).toBeNull();
+  });
+
+  it('closes the empty list of workers when their import is chosen', async () => {
+    await openItem({ items: [item], workers: [] });
+    await pressButton('Assign');
+
+    await pressButton('Import a spreadsheet');
+
+    await screen.findByRole('button', { name: 'Choose a file' });
+    expect(screen.queryByRole('button', { name: 'Import a spreadsheet' })).toBeNull();
   });
 
   it('acceptance check 7: refuses to assign an out-of-service item, with the reason', async () => {
@@ -114,7 +120,7 @@ describe('from a worker', () => {
     const { server, devices } = await openWorker({ items: [item] });
 
     await pressButton('Assign');
-    await tapTag(devices);
+    await tapTag({ devices }, TAG_UID);
     await pressButton('Choose 1');
 
     await waitFor(() => expect(getItem(server).holderWorkerId).toBe(marta.id));
@@ -145,7 +151,7 @@ describe('from a worker', () => {
     const { devices } = await openWorker({ items: [{ ...item, ...fields }] });
 
     await pressButton('Assign');
-    await tapTag(devices);
+    await tapTag({ devices }, TAG_UID);
 
     expect(await screen.findByText(reason)).toBeVisible();
     expect(screen.getByRole('button', { name: 'Nothing selected yet' })).toBeDisabled();
@@ -168,7 +174,7 @@ describe('from a worker', () => {
 
     await pressButton('Return');
     await pressButton('Scan or search');
-    await tapTag(devices);
+    await tapTag({ devices }, TAG_UID);
     await pressButton('Choose 1');
     await pressButton('Return 1');
 
@@ -183,7 +189,7 @@ describe('from a worker', () => {
 
     await pressButton('Return');
     await pressButton('Scan or search');
-    await tapTag(devices);
+    await tapTag({ devices }, TAG_UID);
 
     expect(await screen.findByText("Marta Conti doesn't hold this.")).toBeVisible();
   });
