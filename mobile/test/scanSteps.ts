@@ -1,6 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import type { TestEnvironment } from './renderApp';
+import { navigateTo, renderApp, type TestEnvironment } from './renderApp';
+
+export async function openScan(
+  options?: Parameters<typeof renderApp>[0],
+): Promise<TestEnvironment> {
+  const environment = await renderApp(options);
+  await navigateTo('Scan');
+  return environment;
+}
 
 export async function waitForScan({ devices }: TestEnvironment): Promise<void> {
   await waitFor(() => expect(devices.nfcReader.isScanning.get()).toBe(true));

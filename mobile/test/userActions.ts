@@ -14,3 +14,7 @@ export async function fillField(label: string, text: string): Promise<void> {
   const field = await screen.findByLabelText(label);
   await act(async () => void fireEvent.changeText(field, text));
 }
+
+export const findHeading = (name: string | RegExp) => screen.findByRole('heading', { name });
+
+export const findButton = (name: string | RegExp) => screen.findByRole('button', { name });

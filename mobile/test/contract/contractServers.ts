@@ -33,7 +33,7 @@ export async function startRealServer(): Promise<ContractServer> {
   };
 }
 
-export async function startFakeServer(): Promise<ContractServer> {
+async function startFakeServer(): Promise<ContractServer> {
   const server = createFakeServer({ clock: { now: () => new Date() } });
   return {
     createApi: server.createApi,
@@ -41,6 +41,12 @@ export async function startFakeServer(): Promise<ContractServer> {
     stop: async () => undefined,
   };
 }
+
+/** The rows of a `describe.each` that runs one suite against both servers. */
+export const CONTRACT_SERVERS = [
+  ['the fake API', startFakeServer],
+  ['the real server', startRealServer],
+] as const;
 
 /** An in-memory file store whose downloads go over HTTP. */
 export function createDownloadingFileStore() {

@@ -8,9 +8,7 @@ import {
   buildUnit,
 } from '../../../test/builders';
 import { navigateTo, renderApp } from '../../../test/renderApp';
-import { pressButton, selectOption } from '../../../test/userActions';
-
-const findButton = (name) => screen.findByRole('button', { name });
+import { findButton, pressButton, selectOption } from '../../../test/userActions';
 
 async function openDeadlines(options) {
   const environment = await renderApp(options);

@@ -14,11 +14,9 @@ import {
 } from '../../../test/builders';
 import { createApiError } from '../../../test/fakeApi';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { findButton, pressButton } from '../../../test/userActions';
 
 const OVERDUE = { nextDueOn: '2027-01-09' };
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 function seedClient(server, itemOverrides) {
   const companyId = createTestId();

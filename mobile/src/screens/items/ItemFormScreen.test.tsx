@@ -1,22 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem, buildItemCreatePayload, buildWorker } from '../../../test/builders';
 import { createPickedDocument } from '../../../test/fakeDevices/sampleFiles';
+import { pickDate } from '../../../test/pickDate';
 import { navigateTo, renderApp } from '../../../test/renderApp';
-
-async function press(name, role = 'button') {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(element));
-}
-
-const fill = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-
-async function pickDate(label, date) {
-  await press(new RegExp(`^${label}`));
-  fireEvent.changeText(screen.getByTestId('date-picker-input'), date);
-  await act(async () => fireEvent.press(screen.getByTestId('date-picker-confirm')));
-}
+import { fillField, pressButton, pressControl } from '../../../test/userActions';
 
 /** Opens a new item whose required fields are already valid. */
 async function openFilledForm(options) {
@@ -26,7 +14,7 @@ async function openFilledForm(options) {
 }
 
 async function saveNewItem(server) {
-  await press('Save');
+  await pressButton('Save');
   await waitFor(() => expect(server.getRecords().items.size).toBe(1));
   return server.getRecords().items.toArray()[0];
 }
@@ -35,14 +23,14 @@ test('acceptance check 3: first use on 1 January and 12 months give the next 1 J
   const { server } = await renderApp();
   await navigateTo('ItemForm');
 
-  await fill('Manufacturer', 'Altura');
-  await fill('Model', 'Summit Pro');
-  await press('Category');
-  await press(/^Full-body harness/, 'radio');
-  await fill('Serial number', 'H-1');
+  await fillField('Manufacturer', 'Altura');
+  await fillField('Model', 'Summit Pro');
+  await pressButton('Category');
+  await pressControl(/^Full-body harness/, 'radio');
+  await fillField('Serial number', 'H-1');
   await pickDate('Manufacture date', '2026-11-01');
   await pickDate('First use', '2027-01-01');
-  await fill('Inspection interval in months', '12');
+  await fillField('Inspection interval in months', '12');
   const item = await saveNewItem(server);
 
   expect(item.nextDueOn).toBe('2028-01-01');
@@ -54,7 +42,7 @@ test('saving an empty form marks each required field', async () => {
   await renderApp();
   await navigateTo('ItemForm');
 
-  await press('Save');
+  await pressButton('Save');
 
   expect(await screen.findAllByText('Fill this in')).toHaveLength(5);
 });
@@ -62,8 +50,8 @@ test('saving an empty form marks each required field', async () => {
 test('a duplicate serial is refused beside its field, and nothing typed is lost', async () => {
   const { server } = await openFilledForm({ records: { items: [buildItem({ serial: 'H-7' })] } });
 
-  await fill('Serial number', ' h-7 ');
-  await press('Save');
+  await fillField('Serial number', ' h-7 ');
+  await pressButton('Save');
 
   expect(await screen.findByText('This is already in use')).toBeVisible();
   expect(screen.getByText(/Summit Pro · H-7 is already registered/)).toBeVisible();
@@ -74,8 +62,8 @@ test('a duplicate serial is refused beside its field, and nothing typed is lost'
 test('an interval of 61 months is refused with the allowed range', async () => {
   await openFilledForm();
 
-  await fill('Inspection interval in months', '61');
-  await press('Save');
+  await fillField('Inspection interval in months', '61');
+  await pressButton('Save');
 
   expect(await screen.findByText('Choose an interval from 1 to 60 months')).toBeVisible();
 });
@@ -83,8 +71,8 @@ test('an interval of 61 months is refused with the allowed range', async () => {
 test('the expiry date follows the service life as it is typed', async () => {
   const { server } = await openFilledForm();
 
-  await fill('Service life in years', '1');
-  await fill('Service life in years', '10');
+  await fillField('Service life in years', '1');
+  await fillField('Service life in years', '10');
 
   expect((await saveNewItem(server)).expiresOn).toBe('2036-03-01');
 });
@@ -93,7 +81,7 @@ test('the service life leaves an expiry date that the user chose', async () => {
   const { server } = await openFilledForm();
 
   await pickDate('Expiry date', '2030-05-05');
-  await fill('Service life in years', '10');
+  await fillField('Service life in years', '10');
 
   expect((await saveNewItem(server)).expiresOn).toBe('2030-05-05');
 });
@@ -101,9 +89,9 @@ test('the service life leaves an expiry date that the user chose', async () => {
 test('a workwear category asks for a wash limit', async () => {
   const { server } = await openFilledForm();
 
-  await press(/^Category/);
-  await press(/^High-visibility/, 'radio');
-  await fill('Wash limit', '25');
+  await pressButton(/^Category/);
+  await pressControl(/^High-visibility/, 'radio');
+  await fillField('Wash limit', '25');
 
   expect(await saveNewItem(server)).toMatchObject({ type: 'workwear', washLimit: 25 });
 });
@@ -111,7 +99,7 @@ test('a workwear category asks for a wash limit', async () => {
 test('an attached PDF is saved under its name and uploaded', async () => {
   const { server } = await openFilledForm();
 
-  await press('Attach a PDF');
+  await pressButton('Attach a PDF');
   await screen.findByText('manual');
   const { documents } = await saveNewItem(server);
 
@@ -126,7 +114,7 @@ test.each([
   const { devices } = await openFilledForm();
   devices.documentPicker.pickDocument.mockResolvedValue(file);
 
-  await press('Attach a PDF');
+  await pressButton('Attach a PDF');
 
   expect(await screen.findByText(expectedMessage)).toBeVisible();
 });
@@ -134,9 +122,9 @@ test.each([
 test('a photo from the camera is saved with the item', async () => {
   const { server } = await openFilledForm();
 
-  await press('Add a photo');
-  await press('Take a photo');
-  await press('Take photo');
+  await pressButton('Add a photo');
+  await pressButton('Take a photo');
+  await pressButton('Take photo');
   await screen.findByRole('button', { name: 'Replace photo' });
 
   expect((await saveNewItem(server)).photoRef).toEqual(expect.any(String));
@@ -146,10 +134,10 @@ test('a denied camera is explained, and the gallery still works', async () => {
   const { devices } = await openFilledForm();
   devices.camera.setPermission('requestable', 'blocked');
 
-  await press('Add a photo');
-  await press('Take a photo');
+  await pressButton('Add a photo');
+  await pressButton('Take a photo');
   await screen.findByText('Camera access is off');
-  await press('Choose from gallery');
+  await pressButton('Choose from gallery');
 
   expect(await screen.findByRole('button', { name: 'Replace photo' })).toBeVisible();
 });
@@ -158,7 +146,7 @@ test('a save that the phone cannot store is shown, and the form stays', async ()
   const { devices } = await openFilledForm();
   devices.keyValueStore.failWrites();
 
-  await press('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(/^Not saved/)).toBeVisible();
   expect(screen.getByLabelText('Serial number')).toHaveDisplayValue('H-NEW');
@@ -167,8 +155,8 @@ test('a save that the phone cannot store is shown, and the form stays', async ()
 test('closing the form after typing asks before discarding', async () => {
   await openFilledForm();
 
-  await fill('Notes', 'Spare');
-  await press('Close');
+  await fillField('Notes', 'Spare');
+  await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
@@ -178,8 +166,8 @@ test('an edit sends only the changed fields', async () => {
   const { server } = await renderApp({ records: { items: [item] } });
   await navigateTo('ItemForm', { itemId: item.id });
 
-  await fill('Model', 'Summit Pro 2');
-  await press('Save');
+  await fillField('Model', 'Summit Pro 2');
+  await pressButton('Save');
 
   await waitFor(() => expect(server.getRecords().items.get(item.id).version).toBe(2));
   const push = server.requests.find(({ operation }) => operation === 'pushMutations');

@@ -2,9 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildDefect, buildItem, buildKit, buildWorker, TEST_TODAY } from '../../../test/builders';
 import { navigateTo, renderApp } from '../../../test/renderApp';
-import { fillField, pressButton } from '../../../test/userActions';
+import { fillField, findButton, pressButton } from '../../../test/userActions';
 
-const findButton = (name) => screen.findByRole('button', { name });
 const kit = buildKit();
 const getKit = (server) => server.getRecords().kits.get(kit.id);
 const waitForMembers = (server, items) =>
