@@ -26,7 +26,13 @@ export function createBrowserPdfViewer(fileStore: BrowserFileStore) {
     }, [path]);
 
     return (
-      <object ref={objectRef} type="application/pdf" data-testid="pdf-view" className="fake-pdf">
+      <object
+        ref={objectRef}
+        type="application/pdf"
+        aria-label="PDF"
+        data-testid="pdf-view"
+        className="fake-pdf"
+      >
         <p>This browser has no PDF viewer.</p>
       </object>
     );

@@ -195,3 +195,9 @@ body:has(> .system-bars) > [style*='safe-area-inset-top'] {
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* On a phone, text shrinks in a row only when its style says so, and then even inside a word. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+}

@@ -97,10 +97,15 @@ export const MAX_FONT_SCALE = 1.6;
 /** Four tab labels share one bar, and the largest sizes would break a word at 360 points. */
 export const MAX_FONT_SCALE_OVERRIDES: Record<string, number> = {
   tab: 1.1,
+  heading: 1.4,
+  title: 1.25,
   display: 1.1,
-  verdict: 1.1,
+  verdict: 1,
   figure: 1.1,
 };
+
+/** A search field's placeholder cannot wrap, and shares its line with a button. */
+export const MAX_SEARCH_FONT_SCALE = 1.15;
 
 export const sizes = { gutter: 20, target: 48, action: 56, answer: 60, tabBar: 64 } as const;
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Icon, joinLabelParts, Text, Touchable } from '@/components/ui';
 import { useCompany, useRole } from '@/hooks/data';
@@ -20,12 +21,12 @@ export function CompanySwitcher() {
         className="flex-row items-center gap-2 rounded-control border border-border bg-surface px-3.5 py-2"
       >
         <Icon name="business" size={20} />
-        <Text variant="secondaryStrong" numberOfLines={1} className="shrink">
-          {name}
-        </Text>
-        <Text variant="secondary" className="shrink-0 grow">
-          {roleName}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap gap-x-2">
+          <Text variant="secondaryStrong" numberOfLines={1} className="shrink">
+            {name}
+          </Text>
+          <Text variant="secondary">{roleName}</Text>
+        </View>
         <Icon name="chevron-down" size={18} />
       </Touchable>
       {isOpen && <CompanySheet onClose={() => setIsOpen(false)} />}

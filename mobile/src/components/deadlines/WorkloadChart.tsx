@@ -50,7 +50,7 @@ export function WorkloadChart({ bars, selectedPeriod, onSelect }: WorkloadChartP
     return (
       <Touchable
         key={period}
-        aria-selected={isSelected}
+        accessibilityState={{ selected: isSelected }}
         accessibilityLabel={t('chart.bar', { period: getPeriodName(t, formats, period), count })}
         className={joinClassNames('justify-end rounded-control', isSelected && 'bg-surfaceMuted')}
         onPress={() => onSelect(isSelected ? undefined : period)}

@@ -20,8 +20,8 @@ export function VerdictCard({ label, state, message, children }: VerdictCardProp
     <SummaryCard tone={tone}>
       <View className="gap-1">
         <Text variant="label">{label}</Text>
-        <View className="flex-row items-center gap-2.5">
-          <Icon name={state === 'unfit' ? 'ban' : icon} size={36} color={tone} />
+        <View className="flex-row items-center gap-2">
+          <Icon name={state === 'unfit' ? 'ban' : icon} size={34} color={tone} />
           <Text
             variant="verdict"
             color={tone}

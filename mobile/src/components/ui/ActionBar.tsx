@@ -10,7 +10,7 @@ interface ActionBarProps {
   caption?: string;
   /** Why the last action failed. */
   errorMessage?: string | null;
-  /** A button to the left of the main one. */
+  /** A button to the left of the main one, or above it when their labels need more than one line. */
   secondary?: ReactNode;
   /** The main button, which takes the remaining width. */
   children: ReactNode;
@@ -27,9 +27,9 @@ export function ActionBar({ caption, errorMessage, secondary, children }: Action
             {caption}
           </Text>
         )}
-        <View className="flex-row items-center gap-2.5">
-          {secondary && <View className="min-w-28 max-w-[45%]">{secondary}</View>}
-          <View className="flex-1 gap-2">{children}</View>
+        <View className="flex-row flex-wrap items-center gap-2.5">
+          {secondary && <View className="min-w-28 max-w-full grow">{secondary}</View>}
+          <View className="max-w-full grow-[100] gap-2">{children}</View>
         </View>
       </View>
     </View>

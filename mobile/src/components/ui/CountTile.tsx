@@ -15,6 +15,7 @@ interface CountTileProps {
   label: string;
   /** Undefined while the count is not known, which is never drawn as 0. */
   count: number | undefined;
+  /** Without an icon the tile is compact, so that three fit in a row. */
   icon?: IconName;
   tone?: Tone;
   onPress?: () => void;
@@ -24,7 +25,11 @@ interface CountTileProps {
 export function CountTile({ label, count, icon, tone, onPress }: CountTileProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormats();
-  const className = joinClassNames(useCardClassName(), 'flex-1 p-3.5');
+  const className = joinClassNames(
+    useCardClassName(),
+    'flex-1 py-3.5 pl-3.5',
+    icon ? 'pr-3.5' : 'pr-1',
+  );
   const countText = count === undefined ? undefined : formatNumber(count);
   const accessibilityLabel = joinLabelParts(label, countText ?? t('loading'));
   const content = (
@@ -42,7 +47,7 @@ export function CountTile({ label, count, icon, tone, onPress }: CountTileProps)
           {countText}
         </Text>
       )}
-      <Text variant="secondary">{label}</Text>
+      <Text variant={icon ? 'secondary' : 'caption'}>{label}</Text>
     </>
   );
 

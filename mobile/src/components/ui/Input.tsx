@@ -61,8 +61,8 @@ export function Input({
         }}
         className={joinClassNames(
           'min-w-0 flex-1 self-stretch py-3 font-regular text-[17px] outline-none',
-          isCentered ? 'px-1 text-center' : 'pr-4',
-          !isCentered && (leading ? 'pl-2' : 'pl-4'),
+          isCentered && 'px-1 text-center',
+          !isCentered && (leading ? 'pl-2 pr-1' : 'px-4'),
           inputProps.multiline && 'min-h-24',
         )}
         style={{ color }}

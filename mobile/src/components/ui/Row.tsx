@@ -25,7 +25,7 @@ function RowContent({ title, subtitle, icon, iconColor, leading, isDestructive }
   return (
     <>
       {icon ? <Icon name={icon} color={iconColor ?? color} /> : leading}
-      <View className="flex-1">
+      <View className="min-w-24 flex-1">
         <Text variant="secondaryStrong" color={color}>
           {title}
         </Text>
@@ -60,7 +60,7 @@ export function Row({
       {!!value && (
         <Text
           variant="secondary"
-          className={joinClassNames('text-right', onPress ? 'max-w-[42%]' : 'max-w-[55%]')}
+          className={joinClassNames('shrink text-right', onPress ? 'max-w-[42%]' : 'max-w-[55%]')}
         >
           {value}
         </Text>

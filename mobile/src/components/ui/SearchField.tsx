@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_SEARCH_FONT_SCALE } from '@/constants/tokens';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
@@ -27,6 +29,7 @@ export function SearchField({ action, ...inputProps }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_SEARCH_FONT_SCALE}
         className="flex-1"
         leading={
           <View className="pl-3.5">

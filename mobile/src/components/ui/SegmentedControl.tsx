@@ -24,7 +24,7 @@ export function SegmentedControl<Value extends string>({
       role="tablist"
       aria-label={accessibilityLabel}
       className={joinClassNames(
-        'flex-row rounded-control',
+        'flex-row flex-wrap rounded-control',
         surface === 'light' ? 'bg-surfaceSunken' : 'bg-surfaceInverseRaised',
       )}
     >
@@ -37,11 +37,11 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             accessibilityLabel={option.label}
             onPress={() => onChange(option.value)}
-            className="shrink grow p-1"
+            className="max-w-full grow p-1"
           >
             <View
               className={joinClassNames(
-                'grow justify-center rounded-[11px] px-2 py-1',
+                'grow justify-center rounded-[11px] px-0.5 py-1',
                 isSelected && 'bg-surface',
               )}
             >

@@ -25,13 +25,12 @@ export function OrganizationScreen({ navigation }: RootScreenProps<'Organization
       onPress={() => navigation.navigate('UnitForm')}
     />
   );
-  const header = (
-    <Header label={company.name} title={t('title')} helpTopic="organization" actions={addButton} />
-  );
+  // With large text, the one-word title leaves room for only one button beside it.
+  const titleProps = { label: company.name, title: t('title') };
 
   if (!isReady || !hasUnits) {
     return (
-      <Screen header={header}>
+      <Screen header={<Header {...titleProps} actions={addButton} />}>
         {isReady ? <NoUnitsState /> : <RecordsPendingState skeleton={<ListSkeleton />} />}
       </Screen>
     );
@@ -42,8 +41,13 @@ export function OrganizationScreen({ navigation }: RootScreenProps<'Organization
       layout="list"
       header={
         <>
-          {header}
-          <SearchField placeholder={t('tree.search')} value={query} onChangeText={setQuery} />
+          <Header {...titleProps} helpTopic="organization" />
+          <SearchField
+            placeholder={t('tree.search')}
+            value={query}
+            onChangeText={setQuery}
+            action={addButton}
+          />
         </>
       }
     >
