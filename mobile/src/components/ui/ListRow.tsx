@@ -57,11 +57,11 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={3}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={3}>
             {subtitle}
           </Text>
         )}
