@@ -25,9 +25,9 @@ export function BatchProgressCard({ batch, children }: { batch: Batch; children?
   useAnnouncement(lastEntryText);
   return (
     <SummaryCard>
-      <View accessible className="flex-row items-baseline gap-2.5">
+      <View accessible className="flex-row items-center gap-3">
         <Text variant="verdict">{readyEntries.length}</Text>
-        <Text variant="secondary" className="flex-1">
+        <Text variant="bodyStrong" className="flex-1">
           {progress}
         </Text>
       </View>

@@ -15,9 +15,9 @@ export function BatchResultCard({ fitCount, unfitCount, extraFact }: BatchResult
   const total = fitCount + unfitCount;
   return (
     <SummaryCard tone={unfitCount > 0 ? 'danger' : 'success'}>
-      <View accessible className="flex-row items-baseline gap-2.5">
+      <View accessible className="flex-row items-center gap-3">
         <Text variant="verdict">{total}</Text>
-        <Text variant="secondary" className="flex-1">
+        <Text variant="bodyStrong" className="flex-1">
           {t('progress.open', { count: total })}
         </Text>
       </View>

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ProgressBar, SummaryCard, SummaryFacts, Text } from '@/components/ui';
+import { SummaryCard, SummaryFacts, Text } from '@/components/ui';
 import { useFormats } from '@/i18n/useFormats';
 import { getInDatePercent, getShareTone, type InDateShare } from '@/lib/compliance/overview';
+
+import { InDateBar } from './InDateBar';
 
 export function ComplianceSummaryCard({ share }: { share: InDateShare }) {
   const { t } = useTranslation('compliance');
@@ -18,12 +20,7 @@ export function ComplianceSummaryCard({ share }: { share: InDateShare }) {
           {t('overview.percent', { percent: getInDatePercent(share) })}
         </Text>
       </View>
-      <ProgressBar
-        value={inDateCount}
-        maximum={totalCount}
-        color={tone}
-        accessibilityLabel={t('overview.inDateLabel')}
-      />
+      <InDateBar share={share} accessibilityLabel={t('overview.inDateLabel')} />
       <SummaryFacts
         facts={[
           { label: t('overview.inDate'), value: formatNumber(inDateCount) },

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Icon, joinLabelParts, ProgressBar, Text, Touchable } from '@/components/ui';
+import { Card, Icon, joinLabelParts, Text, Touchable } from '@/components/ui';
 import { useFormats } from '@/i18n/useFormats';
 import { getInDatePercent, getShareTone, type UnitShare } from '@/lib/compliance/overview';
+
+import { InDateBar } from './InDateBar';
 
 const INDENT_WIDTH = 16;
 const MAX_INDENT_DEPTH = 3;
@@ -37,12 +39,7 @@ export function UnitShareRow({ share, onPress }: { share: UnitShare; onPress: ()
             </Text>
             <Icon name="chevron-forward" size={18} />
           </View>
-          <ProgressBar
-            value={inDateCount}
-            maximum={totalCount}
-            color={tone}
-            accessibilityLabel={shareText}
-          />
+          <InDateBar share={share} accessibilityLabel={shareText} />
         </Card>
       </Touchable>
     </View>

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { Card, Divider, Text } from '@/components/ui';
 
-/** A word that half of the card would break, such as a tag UID or a long serial number. */
-const LONG_WORD_PATTERN = /\S{13}/;
+/** Half of the card would break a long word, such as a tag UID, and stack a long text. */
+const WIDE_VALUE_PATTERN = /\S{13}|.{36}/;
 
 interface Fact {
   label: string;
@@ -24,7 +24,7 @@ export function FactsCard({ facts, note }: FactsCardProps) {
           <View
             key={label}
             accessible
-            className={LONG_WORD_PATTERN.test(value) ? 'w-full' : 'w-1/2 pr-2'}
+            className={WIDE_VALUE_PATTERN.test(value) ? 'w-full' : 'w-1/2 pr-2'}
           >
             <Text variant="caption">{label}</Text>
             <Text variant="secondaryStrong">{value}</Text>

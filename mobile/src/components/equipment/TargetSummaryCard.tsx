@@ -15,7 +15,11 @@ import { useCompanyRecords } from '@/hooks/data';
 import { useStatusWindow } from '@/hooks/equipment/useStatusWindow';
 import { useFormats } from '@/i18n/useFormats';
 import { getTargetName, getTargetPictogram } from '@/lib/equipment/targetDisplay';
-import { getSummaryDescription, listSummaryFacts } from '@/lib/equipment/targetSummary';
+import {
+  getSummaryDescription,
+  getSummaryTitle,
+  listSummaryFacts,
+} from '@/lib/equipment/targetSummary';
 import { summarizeTargetStatus } from '@/lib/status';
 import type { Target } from '@/lib/targets';
 
@@ -47,8 +51,8 @@ export function TargetSummaryCard({ target }: { target: Target }) {
             <StatusChip {...chip} />
             {summary.isNeverInspected && <Text variant="caption">{t('row.neverInspected')}</Text>}
           </View>
-          <Text variant="title">{getTargetName(target)}</Text>
-          <Text variant="secondary">{getSummaryDescription(t, tCatalog, ruleSet, target)}</Text>
+          <Text variant="title">{getSummaryTitle(t, tCatalog, target)}</Text>
+          <Text variant="secondary">{getSummaryDescription(t, records, ruleSet, target)}</Text>
         </View>
         {photoRef ? (
           <PhotoView

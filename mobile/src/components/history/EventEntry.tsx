@@ -42,11 +42,14 @@ export const EventEntry = memo(function EventEntry({
   const formats = useFormats();
   const { title, changeLines } = describeEvent(t, formats, event);
   const { detail, photoRef, syncState } = event;
+  const targetLabel = getEventTargetLabel(t, formats, event);
+  // The label of a batch is its inspector, and that of a handover is its worker.
+  const isTargetNamed = targetLabel === event.actorName || title.endsWith(targetLabel);
   return (
     <TimelineEntry title={title} isLast={isLast} {...getEventAppearance(event)}>
-      {showsTarget && (
+      {showsTarget && !isTargetNamed && (
         <Text variant="secondary" color="primary">
-          {getEventTargetLabel(t, formats, event)}
+          {targetLabel}
         </Text>
       )}
       <Text variant="secondary">

@@ -38,7 +38,7 @@ export function HistorySection({ targetId, workerId }: HistorySectionProps) {
           key={event.id}
           event={event}
           isLast={index === events.length - 1}
-          showsTarget={event.targetId !== targetId}
+          showsTarget={event.targetId !== (targetId ?? workerId)}
         />
       ));
     }

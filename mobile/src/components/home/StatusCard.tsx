@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { StatusShareBar } from '@/components/status/StatusShareBar';
 import {
   Button,
   Icon,
   joinLabelParts,
-  SegmentBar,
   StatusChip,
   SummaryCard,
   Text,
@@ -57,15 +57,7 @@ export function StatusCard({ dashboard }: { dashboard: Dashboard }) {
         </Text>
         <Icon name="arrow-forward" size={18} color="secondary" />
       </Touchable>
-      <SegmentBar
-        accessibilityLabel={t('summary.shares', counts)}
-        segments={[
-          { weight: counts.inService, color: 'success' },
-          { weight: counts.due, color: 'warning' },
-          { weight: counts.overdue, color: 'danger' },
-          { weight: counts.outOfService, color: 'primary' },
-        ]}
-      />
+      <StatusShareBar counts={counts} />
       <Button label={t('scan')} icon="nfc" onPress={() => navigation.navigate('Scan')} />
     </SummaryCard>
   );

@@ -26,7 +26,7 @@ export function SystemsSection({ systems }: { systems: SystemsOverview }) {
       ))}
       <RowGroup>
         <Row
-          leading={<Pictogram name="horizontalLifeline" size={32} />}
+          leading={<Pictogram name="horizontalLifeline" size={26} />}
           title={t('systems.title')}
           subtitle={findingText || noFindingText}
           onPress={() =>

@@ -1,6 +1,6 @@
 import { ApiError } from '@/api/ApiError';
-import { DetailSkeleton, ErrorState, Header, NotFoundState, Screen } from '@/components/ui';
-import { useSyncStatus } from '@/hooks/data';
+import { RequestErrorState } from '@/components/feedback/RequestErrorState';
+import { DetailSkeleton, Header, NotFoundState, Screen } from '@/components/ui';
 
 interface DetailFallbackProps {
   title: string;
@@ -11,12 +11,10 @@ interface DetailFallbackProps {
 
 /** The screen of a signed record that has not loaded. */
 export function DetailFallback({ title, isLoading, error, retry }: DetailFallbackProps) {
-  const { isOffline } = useSyncStatus();
-
   function renderState() {
     if (isLoading) return <DetailSkeleton />;
     if (error instanceof ApiError && error.kind === 'refused') return <NotFoundState />;
-    return <ErrorState isOffline={isOffline} onRetry={retry} />;
+    return <RequestErrorState error={error} onRetry={retry} />;
   }
 
   return <Screen header={<Header title={title} />}>{renderState()}</Screen>;

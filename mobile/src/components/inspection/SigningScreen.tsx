@@ -44,7 +44,7 @@ export function SigningScreen(props: SigningScreenProps) {
     >
       <View className="flex-1">{children}</View>
       {blockerMessage === undefined && (
-        <View className="px-gutter pb-3 pt-2">
+        <View className="border-t border-border px-gutter py-3">
           <SignatureCard signature={signature} caption={props.signerCaption} />
         </View>
       )}

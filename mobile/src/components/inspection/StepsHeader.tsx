@@ -80,7 +80,7 @@ export function StepsHeader({ target, steps, step, onSelect, onDiscard }: StepsH
     <>
       <Header
         leading="close"
-        label={joinDetails(step.target !== target && name, position)}
+        label={joinDetails(position, step.target !== target && name)}
         {...getTargetTitle(step.target)}
         actions={
           <>

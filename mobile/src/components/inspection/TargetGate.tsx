@@ -1,15 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ActionBar,
-  Button,
-  DetailSkeleton,
-  EmptyState,
-  Header,
-  NotFoundState,
-  Screen,
-} from '@/components/ui';
+import { FallbackScreen } from '@/components/feedback/FallbackScreen';
+import { ActionBar, Button, EmptyState, Header, NotFoundState, Screen } from '@/components/ui';
 import { useCompanyRecords, useCompanyView } from '@/hooks/data';
 import { findTargetById, type Target } from '@/lib/targets';
 
@@ -29,6 +22,7 @@ export function TargetGate({ targetId, onDiscardDraft, children }: TargetGatePro
   const isEmptyKit = target?.targetType === 'kit' && target.record.memberIds.length === 0;
   const isRetired = target && target.targetType !== 'kit' && target.record.retiredOn !== null;
   if (target && !isEmptyKit && !isRetired) return children(target);
+  if (!target && !isReady) return <FallbackScreen kind="form" title={t('title')} />;
 
   const refusal = isRetired ? 'retired' : 'emptyKit';
   return (
@@ -43,7 +37,7 @@ export function TargetGate({ targetId, onDiscardDraft, children }: TargetGatePro
         )
       }
     >
-      {!target && (isReady ? <NotFoundState /> : <DetailSkeleton />)}
+      {!target && <NotFoundState />}
       {target && (
         <EmptyState
           icon={isRetired ? 'archive-outline' : 'briefcase-outline'}

@@ -10,7 +10,11 @@ export function Breadcrumbs({ unitNames = [] }: { unitNames?: readonly string[] 
   const ancestorUnits = useCompanyView((view) => view.scope.ancestorUnits);
   const names = [companyName, ...ancestorUnits.map(({ name }) => name), ...unitNames];
   return (
-    <Text variant="secondary" aria-label={t('breadcrumbs', { names: names.join(', ') })}>
+    <Text
+      variant="secondary"
+      numberOfLines={2}
+      aria-label={t('breadcrumbs', { names: names.join(', ') })}
+    >
       {names.join(' › ')}
     </Text>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Unit } from '@/api/types';
+import { StatusShareBar } from '@/components/status/StatusShareBar';
 import { useStatusChip } from '@/components/status/useStatusChip';
 import { CountTile, Icon, Row, RowGroup, SummaryCard, Text } from '@/components/ui';
 import { useCompanyRecords } from '@/hooks/data';
@@ -52,6 +53,7 @@ export function UnitSummary({ unit, overview }: { unit: Unit; overview: UnitOver
           </View>
           <Icon name={UNIT_ICONS[unit.kind]} size={44} />
         </View>
+        {itemCount > 0 && <StatusShareBar counts={counts} />}
       </SummaryCard>
       <View className="flex-row gap-2.5">
         {TILE_STATUSES.map((status) => {

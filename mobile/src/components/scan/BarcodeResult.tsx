@@ -85,6 +85,7 @@ export function BarcodeResult({ barcode, onOpen, onScanAgain }: BarcodeResultPro
           <Button
             variant={code ? 'plain' : 'primary'}
             label={t('scanAgain')}
+            icon={code ? undefined : 'scan-outline'}
             onPress={onScanAgain}
           />
         </>

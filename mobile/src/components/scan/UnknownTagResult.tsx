@@ -78,6 +78,7 @@ export function UnknownTagResult({ tagUid, onScanAgain }: UnknownTagResultProps)
       <Button
         variant={isInOtherUnit ? 'primary' : 'plain'}
         label={t('scanAgain')}
+        icon={isInOtherUnit ? 'nfc' : undefined}
         onPress={onScanAgain}
       />
       <EquipmentPickerSheet

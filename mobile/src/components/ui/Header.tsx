@@ -9,6 +9,9 @@ import { HelpIconButton } from './helpLinks';
 import { IconButton } from './IconButton';
 import { Text, type TextVariant } from './Text';
 
+/** A longer label would be truncated on two lines too, so it takes only one. */
+const MAX_TWO_LINE_LABEL_LENGTH = 40;
+
 interface TitleProps {
   /** The small upper-case line above the title. */
   label?: string;
@@ -21,7 +24,7 @@ export function Title({ label, title, serial, variant }: TitleProps & { variant:
   return (
     <View className="flex-1">
       {!!label && (
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={label.length > MAX_TWO_LINE_LABEL_LENGTH ? 1 : 2}>
           {label}
         </Text>
       )}

@@ -52,6 +52,19 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
   );
 }
 
+export function FormSkeleton() {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: 4 }, (_, index) => (
+        <View key={index} className="gap-2.5 pt-1">
+          <Skeleton className="h-4 w-1/3" />
+          <Skeleton className="h-[52px]" />
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 export function DetailSkeleton() {
   return (
     <SkeletonGroup>

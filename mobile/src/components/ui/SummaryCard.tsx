@@ -4,21 +4,23 @@ import { View } from 'react-native';
 import { summarySurfaceColors, toneColors, type Tone } from '@/constants/tokens';
 
 import { Divider } from './Card';
+import { joinClassNames } from './joinClassNames';
 import { SurfaceContext, type ForegroundColor } from './surface';
 import { Text } from './Text';
 
 interface SummaryCardProps {
   /** The worst state among the records that the card summarizes. */
   tone?: Tone;
+  className?: string;
   children: ReactNode;
 }
 
 /** The near-black card of a screen. Primitives inside it take their inverse colours. */
-export function SummaryCard({ tone = 'neutral', children }: SummaryCardProps) {
+export function SummaryCard({ tone = 'neutral', className, children }: SummaryCardProps) {
   const circleStyle = { backgroundColor: toneColors.inverse[tone].tint };
   return (
     <View
-      className="gap-3 overflow-hidden rounded-sheet p-5"
+      className={joinClassNames('gap-3 overflow-hidden rounded-sheet p-5', className)}
       style={{ backgroundColor: summarySurfaceColors[tone] }}
     >
       <View
@@ -47,7 +49,7 @@ export function SummaryFacts({ facts }: { facts: readonly SummaryFact[] }) {
       <Divider />
       <View className="flex-row flex-wrap gap-x-2 gap-y-3">
         {facts.map(({ label, value, color }) => (
-          <View key={label} accessible className="grow gap-0.5">
+          <View key={label} accessible className="max-w-full grow gap-0.5">
             <Text variant="label">{label}</Text>
             <Text variant="secondaryStrong" color={color}>
               {value}

@@ -36,7 +36,7 @@ export { Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { SectionLabel } from './SectionLabel';
 export { SegmentedControl } from './SegmentedControl';
-export { DetailSkeleton, ListSkeleton, Skeleton } from './Skeleton';
+export { DetailSkeleton, FormSkeleton, ListSkeleton, Skeleton } from './Skeleton';
 export { Spinner } from './Spinner';
 export { EmptyState, ErrorState, NoMatchState, NoPermissionState, NotFoundState } from './states';
 export { StatusChip, type StatusChipProps } from './StatusChip';

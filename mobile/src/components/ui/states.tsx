@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -53,7 +54,7 @@ export function EmptyState(props: EmptyStateProps) {
       <Text variant="title" role="heading" className="text-center">
         {title}
       </Text>
-      <Text variant="secondary" className="text-center">
+      <Text variant="secondary" className="max-w-[320px] text-center">
         {message}
       </Text>
       {action && <Button className="mt-4 self-stretch" {...action} />}
@@ -97,6 +98,12 @@ export function ErrorState({ onRetry, isOffline = false, message }: ErrorStatePr
   );
 }
 
+function useBackAction() {
+  const { t } = useTranslation();
+  const { goBack } = useNavigation();
+  return { label: t('actions.goBack'), icon: 'arrow-back', onPress: goBack } as const;
+}
+
 export function NoPermissionState() {
   const { t } = useTranslation();
   return (
@@ -104,6 +111,7 @@ export function NoPermissionState() {
       icon="lock-closed-outline"
       title={t('noPermission.title')}
       message={t('noPermission.message')}
+      action={useBackAction()}
     />
   );
 }
@@ -115,6 +123,7 @@ export function NotFoundState() {
       icon="file-tray-outline"
       title={t('notFound.title')}
       message={t('notFound.message')}
+      action={useBackAction()}
     />
   );
 }

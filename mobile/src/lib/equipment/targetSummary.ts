@@ -5,7 +5,7 @@ import type { Formats } from '@/i18n/formats';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import { findProductStandard } from '@/lib/compliance/ruleSets';
 import { getLatestInspectedOn } from '@/lib/dueDate';
-import { findKitMembers } from '@/lib/lookups';
+import { findKitMembers, findSystemComponents } from '@/lib/lookups';
 import type { StatusWindow } from '@/lib/status';
 import type { Target } from '@/lib/targets';
 import { compareStrings } from '@/lib/text';
@@ -18,16 +18,28 @@ interface SummaryFact {
   color?: 'warning' | 'danger';
 }
 
-export function getSummaryDescription(
+/** What the record is. The screen's header already shows its serial or name. */
+export function getSummaryTitle(
   t: TFunction<'items'>,
   tCatalog: TFunction<'catalog'>,
+  { targetType, record }: Target,
+): string {
+  if (targetType === 'kit') return t('itemCount', { count: record.memberIds.length });
+  return targetType === 'item' ? record.model : tCatalog(`systemKind.${record.kind}`);
+}
+
+export function getSummaryDescription(
+  t: TFunction<'items'>,
+  records: CompanyRecords,
   ruleSet: RuleSet,
   { targetType, record }: Target,
 ): string {
   const tagText = t(record.tagUid ? 'summary.tagBound' : 'summary.noTag');
   if (targetType === 'kit') return joinDetails(record.code, tagText);
-  if (targetType === 'fallSystem')
-    return joinDetails(tCatalog(`systemKind.${record.kind}`), tagText);
+  if (targetType === 'fallSystem') {
+    const count = findSystemComponents(records, record.id).length;
+    return joinDetails(t('componentCount', { count }), tagText);
+  }
   return joinDetails(record.manufacturer, findProductStandard(ruleSet, record.category), tagText);
 }
 
@@ -36,7 +48,7 @@ function getDeadlineColor(date: string, window: StatusWindow): SummaryFact['colo
   return date <= window.dueThroughOn ? 'warning' : undefined;
 }
 
-/** When the record was inspected and is due next, then its expiry, installation date or member count. */
+/** When the record was inspected and is due next, then its expiry or installation date. A kit takes its members' earliest deadlines. */
 export function listSummaryFacts(
   t: TFunction<'items'>,
   formats: Formats,
@@ -54,13 +66,15 @@ export function listSummaryFacts(
   });
 
   if (targetType === 'kit') {
-    const dueDates = findKitMembers(records, record).map(({ nextDueOn }) => nextDueOn);
+    const members = findKitMembers(records, record);
+    const dueDates = members.map(({ nextDueOn }) => nextDueOn);
+    const expiryDates = members.flatMap(({ expiresOn }) => expiresOn ?? []);
     const inspectedOn =
       record.lastInspection && formats.getInstantDate(record.lastInspection.doneOn);
     return [
       describeDate(t('summary.inspected'), inspectedOn),
       describeDeadline(t('summary.nextDue'), dueDates.sort(compareStrings)[0]),
-      { label: t('summary.items'), value: formats.formatNumber(dueDates.length) },
+      describeDeadline(t('summary.expires'), expiryDates.sort(compareStrings)[0]),
     ];
   }
   return [

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { EventKind } from '@/api/types';
 import { ActivityFilterSheet } from '@/components/activity/ActivityFilterSheet';
 import { ActivityRow } from '@/components/activity/ActivityRow';
+import { RequestErrorState } from '@/components/feedback/RequestErrorState';
 import {
   EmptyState,
-  ErrorState,
   FilterChips,
   Header,
   IconButton,
@@ -39,7 +39,7 @@ export function ActivityScreen() {
   );
 
   function renderEmptyState() {
-    if (isIncomplete) return <ErrorState isOffline={isOffline} onRetry={history.retry} />;
+    if (isIncomplete) return <RequestErrorState error={history.error} onRetry={history.retry} />;
     if (!history.hasServerEvents) return <ListSkeleton />;
     const state = kind || filterCount > 0 ? 'noMatch' : 'empty';
     const resetAction = { label: t('noMatch.reset'), onPress: activity.resetFilters };

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
+import { FallbackScreen } from '@/components/feedback/FallbackScreen';
 import { ChangesNotice } from '@/components/inspection/ChangesNotice';
 import { ChecklistActionBar } from '@/components/inspection/ChecklistActionBar';
 import { FindingsForm } from '@/components/inspection/FindingsForm';
-import { Header, IconButton, NotFoundState, Screen } from '@/components/ui';
+import { Header, IconButton, Screen } from '@/components/ui';
 import { useBatchEntry } from '@/hooks/batch/useBatchEntry';
 import { useCompanyView } from '@/hooks/data';
 import { getTargetTitle } from '@/lib/equipment/targetTitle';
@@ -14,12 +15,7 @@ import type { RootScreenProps } from '@/navigation/types';
 export function BatchItemScreen({ route }: RootScreenProps<'BatchItem'>) {
   const { t } = useTranslation('batch');
   const item = useCompanyView((view) => view.records.items.get(route.params.itemId));
-  if (item) return <Checklist item={item} />;
-  return (
-    <Screen header={<Header title={t('title')} />}>
-      <NotFoundState />
-    </Screen>
-  );
+  return item ? <Checklist item={item} /> : <FallbackScreen kind="list" title={t('title')} />;
 }
 
 function Checklist({ item }: { item: Item }) {

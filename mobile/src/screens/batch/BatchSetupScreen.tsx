@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RecentBatches } from '@/components/batch/RecentBatches';
 import { UnitSelectSheet } from '@/components/equipment/UnitSelectSheet';
 import { useAction } from '@/components/feedback/useAction';
+import { FallbackScreen } from '@/components/feedback/FallbackScreen';
 import {
   ActionBar,
   Button,
@@ -68,9 +69,7 @@ export function BatchSetupScreen({ route, navigation }: RootScreenProps<'BatchSe
 
   function getCaption(): string | undefined {
     if (isSelectionTooLarge) return t('setup.tooMany', { limit: MAX_BATCH_ITEM_COUNT });
-    return isReady && scope.kind !== 'none'
-      ? t('setup.expected', { count: expectedCount })
-      : undefined;
+    return scope.kind !== 'none' ? t('setup.expected', { count: expectedCount }) : undefined;
   }
 
   async function startBatch(): Promise<void> {
@@ -98,6 +97,7 @@ export function BatchSetupScreen({ route, navigation }: RootScreenProps<'BatchSe
     );
   }
 
+  if (!isReady) return <FallbackScreen kind="form" title={t('title')} />;
   return (
     <Screen
       header={<Header leading="close" title={t('title')} helpTopic="batch" />}
@@ -106,7 +106,7 @@ export function BatchSetupScreen({ route, navigation }: RootScreenProps<'BatchSe
           <Button
             label={t(entryCount > 0 ? 'setup.continue' : 'setup.start')}
             icon="nfc"
-            disabled={!isReady || isSelectionTooLarge}
+            disabled={isSelectionTooLarge}
             isLoading={isRunning}
             onPress={() => runAction(startBatch)}
           />

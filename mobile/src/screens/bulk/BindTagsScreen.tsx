@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FallbackScreen } from '@/components/feedback/FallbackScreen';
 import { NfcPanel } from '@/components/scan/NfcPanel';
 import { RESULT_PULSE_SIZE, ScanMessage } from '@/components/scan/ScanMessage';
 import {
@@ -8,7 +9,6 @@ import {
   Button,
   Header,
   IconButton,
-  NotFoundState,
   Notice,
   ProgressBar,
   Screen,
@@ -29,13 +29,7 @@ export function BindTagsScreen({ route, navigation }: RootScreenProps<'BindTags'
   const progress = t('tags.progress', { taggedCount, itemCount: items.length });
   const resultKind = untaggedItems.length > 0 ? 'partial' : 'complete';
 
-  if (items.length === 0) {
-    return (
-      <Screen header={<Header leading="close" title={t('tags.title')} />}>
-        <NotFoundState />
-      </Screen>
-    );
-  }
+  if (items.length === 0) return <FallbackScreen kind="form" title={t('tags.title')} />;
   return (
     <Screen
       surface="inverse"
@@ -99,7 +93,7 @@ export function BindTagsScreen({ route, navigation }: RootScreenProps<'BindTags'
       ) : (
         <ScanMessage
           isActive={false}
-          icon="checkmark"
+          icon={resultKind === 'complete' ? 'checkmark' : 'pricetag-outline'}
           tone={resultKind === 'complete' ? 'success' : 'warning'}
           size={RESULT_PULSE_SIZE}
           title={t(`tags.${resultKind}.title`, { count: untaggedItems.length })}

@@ -1,12 +1,9 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProductStep } from '@/components/bulk/ProductStep';
 import { ReviewStep } from '@/components/bulk/ReviewStep';
 import { SerialsStep } from '@/components/bulk/SerialsStep';
-import { RecordsPendingState } from '@/components/equipment/RecordsPendingState';
-import { NoUnitState } from '@/components/items/NoUnitState';
-import { DetailSkeleton, Header, Screen } from '@/components/ui';
+import { TargetFormGate } from '@/components/equipment/TargetFormGate';
 import { useBulkRegistration } from '@/hooks/bulk/useBulkRegistration';
 import { useCompanyView } from '@/hooks/data';
 import { toModelTemplate } from '@/lib/bulk/modelTemplates';
@@ -29,25 +26,19 @@ function BulkSteps({ defaultValues, onSaved }: BulkStepsProps) {
 export function BulkRegisterScreen({ route, navigation }: RootScreenProps<'BulkRegister'>) {
   const { t } = useTranslation('bulk');
   const { templateItemId, unitId } = route.params ?? {};
-  const isReady = useCompanyView((view) => view.status === 'ready');
   const units = useCompanyView((view) => view.records.units);
   const templateItem = useCompanyView((view) => view.records.items.get(templateItemId));
-
-  function renderState(state: ReactNode) {
-    return <Screen header={<Header leading="close" title={t('product.title')} />}>{state}</Screen>;
-  }
-
-  if (!isReady) return renderState(<RecordsPendingState skeleton={<DetailSkeleton />} />);
-  if (units.size === 0) return renderState(<NoUnitState />);
 
   const defaultValues = toItemFormValues({
     ...(templateItem && toModelTemplate(templateItem)),
     unitId: unitId ?? templateItem?.unitId ?? getOnlyUnitId(units),
   });
   return (
-    <BulkSteps
-      defaultValues={defaultValues}
-      onSaved={(itemIds) => navigation.replace('BindTags', { itemIds })}
-    />
+    <TargetFormGate title={t('product.title')}>
+      <BulkSteps
+        defaultValues={defaultValues}
+        onSaved={(itemIds) => navigation.replace('BindTags', { itemIds })}
+      />
+    </TargetFormGate>
   );
 }

@@ -12,7 +12,7 @@ export function ChecklistEditorScreen({ route }: RootScreenProps<'ChecklistEdito
   const category = route.params?.category ?? '';
   const title = category ? getCategoryName(tCatalog, category) : t('editor.newTitle');
   return (
-    <RoleGate title={title} isAllowed={canEditChecklists}>
+    <RoleGate kind="form" title={title} isAllowed={canEditChecklists}>
       <ChecklistEditor title={title} category={category} />
     </RoleGate>
   );

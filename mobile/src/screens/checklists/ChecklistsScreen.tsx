@@ -60,7 +60,7 @@ export function ChecklistsScreen({ navigation }: RootScreenProps<'Checklists'>) 
   }
 
   return (
-    <RoleGate title={t('checklists.title')} isAllowed={canEditChecklists}>
+    <RoleGate kind="list" title={t('checklists.title')} isAllowed={canEditChecklists}>
       <Screen
         layout="list"
         header={

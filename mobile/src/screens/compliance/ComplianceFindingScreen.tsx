@@ -39,7 +39,7 @@ export function ComplianceFindingScreen({ route }: RootScreenProps<'ComplianceFi
   const isClear = targets.length === 0;
 
   return (
-    <RoleGate title={title} isAllowed={canReadCompliance}>
+    <RoleGate kind="list" title={title} isAllowed={canReadCompliance}>
       <Screen
         layout="list"
         header={

@@ -76,7 +76,11 @@ export function DeadlinesScreen({ route, navigation }: TabScreenProps<'Deadlines
           message={t(unit ? 'empty.unitMessage' : 'empty.message')}
           action={
             unit
-              ? { label: t('showAllUnits'), onPress: () => selectUnit(undefined) }
+              ? {
+                  label: t('showAllUnits'),
+                  icon: 'arrow-forward',
+                  onPress: () => selectUnit(undefined),
+                }
               : {
                   label: t('empty.openEquipment'),
                   icon: 'arrow-forward',

@@ -33,6 +33,7 @@ export function ExportScreen() {
     >
       {isOffline && (
         <Notice
+          tone="warning"
           icon="cloud-offline-outline"
           title={t('offline.title')}
           message={t('offline.message')}

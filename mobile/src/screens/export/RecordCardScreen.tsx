@@ -25,7 +25,7 @@ function RecordCard({ item }: { item: Item }) {
   const { history, openCard, shareCard } = useRecordCard(item);
   const { runAction, isRunning, errorMessage } = useAction();
   const inspectionCount = countInspections(history.events);
-  const formatCount = (count: number) => (history.hasAllEvents ? String(count) : undefined);
+  const formatCount = (count: number) => (history.hasAllEvents ? String(count) : '–');
   return (
     <Screen
       header={<Header label={t('card.title')} title={item.serial} />}

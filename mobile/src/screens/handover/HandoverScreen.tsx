@@ -16,7 +16,7 @@ export function HandoverScreen({ route, navigation }: RootScreenProps<'Handover'
   const [isChoosingWorker, setIsChoosingWorker] = useState(!route.params?.workerId);
   const chooseWorker = () => setIsChoosingWorker(true);
   return (
-    <RoleGate title={t('title')} isAllowed={canAssignEquipment}>
+    <RoleGate kind="form" title={t('title')} isAllowed={canAssignEquipment}>
       {worker ? (
         <HandoverEditor key={worker.id} worker={worker} onChangeWorker={chooseWorker} />
       ) : (

@@ -40,7 +40,7 @@ export function HandoverSignatureScreen({ route }: RootScreenProps<'HandoverSign
   const { t } = useTranslation('handover');
   const worker = useCompanyView((view) => view.records.workers.get(route.params.workerId));
   return (
-    <RoleGate title={t('title')} isAllowed={canAssignEquipment}>
+    <RoleGate kind="list" title={t('title')} isAllowed={canAssignEquipment}>
       {worker && <HandoverSignature worker={worker} />}
     </RoleGate>
   );

@@ -90,7 +90,7 @@ export function LeaverScreen({ route }: RootScreenProps<'Leaver'>) {
   const { t } = useTranslation('handover');
   const worker = useCompanyView((view) => view.records.workers.get(route.params.workerId));
   return (
-    <RoleGate title={t('leaver.title')} isAllowed={canAssignEquipment}>
+    <RoleGate kind="form" title={t('leaver.title')} isAllowed={canAssignEquipment}>
       {worker && <Leaver worker={worker} />}
     </RoleGate>
   );

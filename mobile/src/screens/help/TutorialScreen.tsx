@@ -6,7 +6,6 @@ import { useIllustrations } from '@/components/help/illustrations';
 import {
   ActionBar,
   Button,
-  Card,
   Header,
   IconButton,
   Screen,
@@ -71,19 +70,23 @@ export function TutorialScreen({ route, navigation }: RootScreenProps<'Tutorial'
   return (
     <Screen header={header} footer={footer} scrollKey={progress}>
       {/* An illustration shows buttons, so a press on it has to respond: it moves forward. */}
-      <View aria-hidden>
-        <Touchable accessibilityLabel={forwardAction.label} onPress={() => forwardAction.onPress()}>
-          <SummaryCard>
-            <View className="min-h-60 justify-center gap-4">{illustrations[stepIndex]}</View>
+      <View aria-hidden className="grow">
+        <Touchable
+          className="grow"
+          accessibilityLabel={forwardAction.label}
+          onPress={() => forwardAction.onPress()}
+        >
+          <SummaryCard className="grow">
+            <View className="min-h-60 grow justify-center gap-4">{illustrations[stepIndex]}</View>
           </SummaryCard>
         </Touchable>
       </View>
-      <Card>
+      <View className="min-h-40 gap-2 px-1 pt-2">
         <Text variant="title" role="heading">
           {steps[stepIndex]?.title}
         </Text>
-        <Text>{steps[stepIndex]?.text}</Text>
-      </Card>
+        <Text color="secondary">{steps[stepIndex]?.text}</Text>
+      </View>
     </Screen>
   );
 }

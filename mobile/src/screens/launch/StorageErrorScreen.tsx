@@ -16,7 +16,11 @@ export function StorageErrorScreen() {
           tone="danger"
           title={t('storageError.damagedTitle', { count })}
           message={t('storageError.damagedMessage')}
-          action={{ label: t('storageError.discardDamaged'), onPress: discardDamagedEntries }}
+          action={{
+            label: t('storageError.discardDamaged'),
+            icon: 'arrow-forward',
+            onPress: discardDamagedEntries,
+          }}
         />
       </Screen>
     );

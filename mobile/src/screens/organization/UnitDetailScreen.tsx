@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FallbackScreen } from '@/components/organization/FallbackScreen';
+import { FallbackScreen } from '@/components/feedback/FallbackScreen';
 import { UnitDetail } from '@/components/organization/UnitDetail';
 import { useCompanyView } from '@/hooks/data';
 import type { RootScreenProps } from '@/navigation/types';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FallbackScreen } from '@/components/organization/FallbackScreen';
+import { FallbackScreen } from '@/components/feedback/FallbackScreen';
 import { UnitEditor } from '@/components/organization/UnitEditor';
 import { useCompanyView, useRole } from '@/hooks/data';
 import { useEditedRecord } from '@/hooks/equipment/useEditedRecord';
@@ -16,5 +16,5 @@ export function UnitFormScreen({ route }: RootScreenProps<'UnitForm'>) {
   if (isReady && isAllowed && (unit || !unitId))
     return <UnitEditor unit={unit} parentId={parentId} />;
   const title = t(unitId ? 'form.editTitle' : 'form.newTitle');
-  return <FallbackScreen leading="close" title={title} isAllowed={isAllowed} />;
+  return <FallbackScreen kind="form" title={title} isAllowed={isAllowed} />;
 }

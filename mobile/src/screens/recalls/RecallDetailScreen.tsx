@@ -2,19 +2,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Recall } from '@/api/types';
-import { RecordsPendingState } from '@/components/equipment/RecordsPendingState';
+import { FallbackScreen } from '@/components/feedback/FallbackScreen';
 import { RecallItemList } from '@/components/recalls/RecallItemList';
 import { RecallSummaryCard } from '@/components/recalls/RecallSummaryCard';
-import {
-  Card,
-  DetailSkeleton,
-  Header,
-  IconButton,
-  NotFoundState,
-  Notice,
-  Screen,
-  Text,
-} from '@/components/ui';
+import { Card, Header, IconButton, Notice, Screen, Text } from '@/components/ui';
 import { useCompanyRecords, useCompanyView, useRefresh, useRole } from '@/hooks/data';
 import { useOpenTarget } from '@/hooks/equipment/useOpenTarget';
 import { useRecallActions } from '@/hooks/recalls/useRecallActions';
@@ -90,9 +81,5 @@ export function RecallDetailScreen({ route }: RootScreenProps<'RecallDetail'>) {
   const recall = useCompanyView((view) => view.records.recalls.get(route.params.recallId));
   const isReady = useCompanyView((view) => view.status === 'ready');
   if (isReady && recall) return <RecallDetail recall={recall} />;
-  return (
-    <Screen header={<Header title={t('recall.label')} />}>
-      {isReady ? <NotFoundState /> : <RecordsPendingState skeleton={<DetailSkeleton />} />}
-    </Screen>
-  );
+  return <FallbackScreen title={t('recall.label')} />;
 }

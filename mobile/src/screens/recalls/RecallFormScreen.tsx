@@ -36,7 +36,7 @@ export function RecallFormScreen() {
     );
   }
   return (
-    <TargetFormGate title={title} isMissing={false}>
+    <TargetFormGate title={title}>
       <Screen
         header={header}
         footer={

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FallbackScreen } from '@/components/organization/FallbackScreen';
+import { FallbackScreen } from '@/components/feedback/FallbackScreen';
 import { WorkerDetail } from '@/components/workers/WorkerDetail';
 import { useCompanyView } from '@/hooks/data';
 import type { RootScreenProps } from '@/navigation/types';

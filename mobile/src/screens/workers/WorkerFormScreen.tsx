@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FallbackScreen } from '@/components/organization/FallbackScreen';
+import { FallbackScreen } from '@/components/feedback/FallbackScreen';
 import { NoUnitsState } from '@/components/organization/NoUnitsState';
 import { Header, Screen } from '@/components/ui';
 import { WorkerEditor } from '@/components/workers/WorkerEditor';
@@ -19,7 +19,7 @@ export function WorkerFormScreen({ route }: RootScreenProps<'WorkerForm'>) {
   const title = t(workerId ? 'form.editTitle' : 'form.newTitle');
 
   if (!isReady || !isAllowed || (workerId && !worker))
-    return <FallbackScreen leading="close" title={title} isAllowed={isAllowed} />;
+    return <FallbackScreen kind="form" title={title} isAllowed={isAllowed} />;
   if (units.size === 0) {
     return (
       <Screen header={<Header leading="close" title={title} />}>

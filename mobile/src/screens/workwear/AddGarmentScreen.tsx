@@ -109,7 +109,7 @@ export function AddGarmentScreen({ route }: RootScreenProps<'AddGarment'>) {
   const garmentType = route.params?.garmentType;
   const title = t(garmentType ? 'garmentForm.addSizes' : 'garmentForm.title');
   return (
-    <RoleGate title={title} isAllowed={canEditStock}>
+    <RoleGate kind="form" title={title} isAllowed={canEditStock}>
       <GarmentEditor title={title} garmentType={garmentType} />
     </RoleGate>
   );

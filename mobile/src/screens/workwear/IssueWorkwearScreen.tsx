@@ -56,7 +56,7 @@ function IssueEditor({ initialChoice }: { initialChoice: Partial<IssueChoice> })
 export function IssueWorkwearScreen({ route }: RootScreenProps<'IssueWorkwear'>) {
   const { t } = useTranslation('workwear');
   return (
-    <RoleGate title={t('issue.title')} isAllowed={canIssueWorkwear}>
+    <RoleGate kind="form" title={t('issue.title')} isAllowed={canIssueWorkwear}>
       <IssueEditor initialChoice={route.params ?? {}} />
     </RoleGate>
   );

@@ -14,6 +14,7 @@ import {
   SelectSheet,
   TextField,
 } from '@/components/ui';
+import { NoStockState } from '@/components/workwear/NoStockState';
 import { QuantityRow } from '@/components/workwear/QuantityRow';
 import { useDeliveryForm } from '@/hooks/workwear/useDeliveryForm';
 import { useFormats } from '@/i18n/useFormats';
@@ -52,9 +53,17 @@ function DeliveryEditor({ garmentType }: { garmentType?: string }) {
   const { control, groups, otherGarmentTypes, totalQuantity } = delivery;
   const hasGarment = groups.length > 0;
   const [isChoosing, setIsChoosing] = useState(!hasGarment);
+  const header = <Header leading="close" title={t('delivery.title')} />;
+  if (!hasGarment && otherGarmentTypes.length === 0) {
+    return (
+      <Screen header={header}>
+        <NoStockState />
+      </Screen>
+    );
+  }
   return (
     <Screen
-      header={<Header leading="close" title={t('delivery.title')} />}
+      header={header}
       footer={
         <SubmitBar
           label={t('delivery.submit')}
@@ -104,7 +113,7 @@ function DeliveryEditor({ garmentType }: { garmentType?: string }) {
 export function ReceiveDeliveryScreen({ route }: RootScreenProps<'ReceiveDelivery'>) {
   const { t } = useTranslation('workwear');
   return (
-    <RoleGate title={t('delivery.title')} isAllowed={canEditStock}>
+    <RoleGate kind="form" title={t('delivery.title')} isAllowed={canEditStock}>
       <DeliveryEditor garmentType={route.params?.garmentType} />
     </RoleGate>
   );

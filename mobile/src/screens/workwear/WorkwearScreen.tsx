@@ -153,7 +153,7 @@ function StockList() {
 export function WorkwearScreen() {
   const { t } = useTranslation('workwear');
   return (
-    <RoleGate title={t('title')} isAllowed={canReadWorkwear}>
+    <RoleGate kind="list" title={t('title')} isAllowed={canReadWorkwear}>
       <StockList />
     </RoleGate>
   );
