@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
 import { App } from '@/App';
+import { navigationRef } from '@/navigation/navigationRef';
 
 import { loadBrowserDevice } from './fakes/loadBrowserDevice';
 import { fetchPreviewConfig } from './preview/devServiceClient';
@@ -22,6 +23,7 @@ async function loadPage(): Promise<ReactElement> {
   }
 
   const { deviceAdapters, control } = await loadBrowserDevice();
+  window.holdfastNavigation = navigationRef;
   window.holdfastPreview = control;
   return (
     <>

@@ -1,4 +1,5 @@
 import type { Barcode, NfcAvailability, NfcScanEnd, Reminder } from '../../mobile/src/device/types';
+import type { navigationRef } from '../../mobile/src/navigation/navigationRef';
 
 /** Persisted in localStorage under `holdfast.preview.settings`; any subset may be stored. */
 export interface PreviewSettings {
@@ -40,5 +41,7 @@ export interface PreviewControl {
 declare global {
   interface Window {
     holdfastPreview: PreviewControl;
+    /** Lets screenshots open a route in a state in which no button leads to it. */
+    holdfastNavigation: typeof navigationRef;
   }
 }

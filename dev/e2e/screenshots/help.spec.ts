@@ -2,6 +2,7 @@ import { HELP_TOPICS } from '@/help/topics';
 
 import { expect, t, test } from '../harness';
 import { openFromMore } from '../steps/account';
+import { openRoute } from './support/routes';
 
 test('help index, search and manual', async ({ company, openDevice }) => {
   const device = await openDevice(company);
@@ -35,5 +36,13 @@ test('tutorials', async ({ company, openDevice }) => {
       await device.captureScreen(`help/tutorial-${topic}-${index + 1}`);
       await device.press(t(index < steps.length - 1 ? 'help:next' : 'common:actions.done'));
     }
+  }
+});
+
+test('manual pages', async ({ company, openDevice }) => {
+  const device = await openDevice(company);
+  for (const topic of HELP_TOPICS) {
+    await openRoute(device, ['ManualPage', { topic }]);
+    await device.captureScreen(`help/manual-${topic}`, { fullHeight: true });
   }
 });

@@ -98,9 +98,9 @@ test('item form', async ({ company, openDevice }) => {
   await expect(device.getText(t('history:created.item'))).toBeVisible();
   await device.captureScreen('items/detail-photo');
   await device.press(/^manual/);
-  // Chromium's PDF plugin reports no load event; a blank view compresses to under 10 kB.
+  // Chromium's PDF plugin reports no load event; a blank view compresses to under 25 kB.
   const pdfView = device.page.getByTestId('pdf-view');
-  await expect.poll(async () => (await pdfView.screenshot()).length).toBeGreaterThan(10_000);
+  await expect.poll(async () => (await pdfView.screenshot()).length).toBeGreaterThan(25_000);
   await device.captureScreen('items/pdf-viewer');
   await device.press(t('common:actions.back'));
 
