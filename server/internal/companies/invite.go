@@ -138,7 +138,31 @@ func acceptInvite(tx *gorm.DB, userID string, invite membershipRow, now time.Tim
 	if err != nil {
 		return err
 	}
-	return recordMembershipEvent(tx, userID, now, api.EventKindEdited, invite, *membership)
+	if err := recordMembershipEvent(tx, userID, now, api.EventKindEdited, invite, *membership); err != nil {
+		return err
+	}
+	return revokeInvitesTo(tx, *membership, now)
+}
+
+// revokeInvitesTo revokes the company's other invites to the member's email address. Each would let the
+// member return after a removal.
+func revokeInvitesTo(tx *gorm.DB, member membershipRow, now time.Time) error {
+	query := queryMemberships(tx).Where("company_id = ? AND invite_email = ?", member.CompanyID, member.UserEmail)
+	return revokeInvites(tx, query, *member.UserID, now)
+}
+
+// revokeInvites revokes the open invites among the memberships that query selects, on behalf of userID.
+func revokeInvites(tx, query *gorm.DB, userID string, now time.Time) error {
+	var invites []membershipRow
+	if err := query.Where("status = 'invited'").Find(&invites).Error; err != nil {
+		return err
+	}
+	for _, invite := range invites {
+		if err := endMembership(tx, userID, invite, now); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func newInvalidInviteCodeError() error {

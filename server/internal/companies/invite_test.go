@@ -193,3 +193,28 @@ func TestJoinAfterRemovalContinuesTheScopeCounter(t *testing.T) {
 
 	require.Greater(t, getScopeCounter(server, invite.ID), getScopeCounter(server, member.MembershipID))
 }
+
+func createEmailedInviteCode(company *apitest.Company, email string) string {
+	return *apitest.Decode[api.Membership](inviteByEmail(company, email), http.StatusCreated).InviteCode
+}
+
+func TestRemovedMemberCannotRejoinWithASecondInviteToTheirAddress(t *testing.T) {
+	server := apitest.Start(t)
+	company, invitee := server.CreateCompany(), server.SignIn(inviteeEmail)
+	firstCode, secondCode := createEmailedInviteCode(company, inviteeEmail), createEmailedInviteCode(company, inviteeEmail)
+	joined := apitest.Decode[api.CompanyMembership](joinCompany(invitee, firstCode), http.StatusOK)
+
+	company.Admin.Delete("/memberships/" + joined.Membership.ID).RequireStatus(http.StatusNoContent)
+
+	joinCompany(invitee, secondCode).RequireError(http.StatusUnprocessableEntity, api.ErrorCodeInvalidInviteCode)
+}
+
+func TestJoinKeepsAnotherCompanysInviteToTheSameAddress(t *testing.T) {
+	server := apitest.Start(t)
+	invitee := server.SignIn(inviteeEmail)
+	otherCompanyCode := createEmailedInviteCode(server.CreateCompany(), inviteeEmail)
+
+	joinCompany(invitee, createEmailedInviteCode(server.CreateCompany(), inviteeEmail)).RequireStatus(http.StatusOK)
+
+	joinCompany(invitee, otherCompanyCode).RequireStatus(http.StatusOK)
+}
