@@ -6,6 +6,7 @@ import { MissingPdfPrinter } from '@/components/pdf/MissingPdfPrinter';
 import { OverlayProvider } from '@/components/ui';
 import { colors } from '@/constants/tokens';
 import { useSession } from '@/hooks/data';
+import { LostCompanyContext, useLostCompany } from '@/hooks/home/useLostCompany';
 import { ReminderProvider } from '@/hooks/reminders/ReminderProvider';
 import { CompanyFormatsProvider, DeviceFormatsProvider, useAppLanguage } from '@/i18n/providers';
 import { LaunchScreen } from '@/screens/launch/LaunchScreen';
@@ -26,6 +27,7 @@ const THEME: Theme = {
 export function SessionRouter() {
   const session = useSession();
   const language = useAppLanguage();
+  const lostCompany = useLostCompany(session);
   const pendingNavigationRef = useRef<PendingNavigation | null>(null);
   const { status } = session;
   if (status === 'loading') return <LaunchScreen />;
@@ -48,7 +50,9 @@ export function SessionRouter() {
         <PendingNavigationContext value={pendingNavigationRef}>
           <NavigationContainer ref={navigationRef} theme={THEME} onReady={runPendingNavigation}>
             <OverlayProvider>
-              <RootNavigator stage={status} />
+              <LostCompanyContext value={lostCompany}>
+                <RootNavigator stage={status} />
+              </LostCompanyContext>
               {status === 'ready' && <ReminderTapHandler />}
               {status === 'ready' && <InterruptedFaultHandler />}
             </OverlayProvider>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { LostCompanyNotice } from '@/components/company/LostCompanyNotice';
 import { AccountActions } from '@/components/settings/AccountActions';
 import {
   Button,
@@ -26,6 +27,7 @@ export function ChooseCompanyScreen({ navigation }: RootScreenProps<'ChooseCompa
       <Text color="secondary" className="pb-2">
         {t('chooseCompany.message')}
       </Text>
+      <LostCompanyNotice />
       {hasUnsentWork && (
         <Notice
           tone="warning"

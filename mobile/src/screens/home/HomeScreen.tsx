@@ -1,6 +1,7 @@
 import { memo } from 'react';
 
 import { CompanySwitcher } from '@/components/company/CompanySwitcher';
+import { LostCompanyNotice } from '@/components/company/LostCompanyNotice';
 import { HandoverDraftNotices } from '@/components/handover/HandoverDraftNotices';
 import { FirstPullSection } from '@/components/home/FirstPullSection';
 import { HomeHeader } from '@/components/home/HomeHeader';
@@ -22,6 +23,7 @@ const Home = memo(function Home({ dashboard }: { dashboard: Dashboard | undefine
   return (
     <Screen header={<HomeHeader isFirstRun={!!dashboard?.setupStep} />} onRefresh={refresh}>
       <CompanySwitcher />
+      <LostCompanyNotice />
       <DraftNotices />
       <HandoverDraftNotices />
       <HomeContent dashboard={dashboard} />
