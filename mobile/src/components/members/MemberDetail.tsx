@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Membership } from '@/api/types';
@@ -22,6 +23,8 @@ export function MemberDetail({
   const navigation = useRootNavigation();
   const { control, isDirty, releaseGuard, isOwn, ...submission } = useRoleForm(member);
   const name = getMemberName(member);
+  const role = useWatch({ control, name: 'role' });
+  const mayLoseAccess = isDirty && !isOwn && role !== 'admin';
 
   function closeScreen(): void {
     releaseGuard();
@@ -42,6 +45,7 @@ export function MemberDetail({
       />
       {isLastAdmin && <Notice message={t('member.lastAdmin')} />}
       <RoleFields control={control} isLocked={isLastAdmin} />
+      {mayLoseAccess && <Notice tone="warning" message={t('member.syncFirst')} />}
       {isOwn && !isLastAdmin && <LeaveCompanyAction />}
       {!isOwn && <RemoveMembershipAction membership={member} onRemoved={closeScreen} />}
     </Screen>

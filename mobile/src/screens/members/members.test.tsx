@@ -124,6 +124,15 @@ describe('member', () => {
     ).toBeOnTheScreen();
   });
 
+  it('warns about unsent work before a role is limited', async () => {
+    await openMembers();
+    await pressButton(/^Giulia Ferri/);
+
+    await selectOption(/^Manager/);
+
+    expect(await screen.findByText(/^Let them sync first/)).toBeOnTheScreen();
+  });
+
   it('leaves the list when removed', async () => {
     await openMembers();
     await pressButton(/^Giulia Ferri/);
