@@ -6,9 +6,14 @@ import type { Unit } from '@/api/types';
 import { useFormSubmit } from '@/components/feedback/useAction';
 import { useDiscardGuard, useToast } from '@/components/ui';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
-import { useEnqueue } from '@/hooks/data';
+import { useCompanyRecords, useEnqueue } from '@/hooks/data';
 import { createFormResolver } from '@/lib/forms/formRules';
-import { createUnitFormValues, toUnitFields, UnitForm } from '@/lib/organization/unitForm';
+import {
+  createUnitFormValues,
+  isUnitNameInUse,
+  toUnitFields,
+  UnitForm,
+} from '@/lib/organization/unitForm';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { MutationInput } from '@/sync/enqueue';
 import { pickChangedFields } from '@/sync/reducers/recordWrites';
@@ -30,6 +35,7 @@ export function useUnitForm(unit: Unit | undefined, parent: Unit | undefined) {
   const { t } = useTranslation('organization');
   const { uuidGenerator } = useDeviceAdapters();
   const navigation = useRootNavigation();
+  const records = useCompanyRecords();
   const enqueue = useEnqueue();
   const showToast = useToast();
   const [unitId] = useState(() => unit?.id ?? uuidGenerator.createUuid());
@@ -40,6 +46,10 @@ export function useUnitForm(unit: Unit | undefined, parent: Unit | undefined) {
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
 
   const submission = useFormSubmit(form, async (values) => {
+    if (isUnitNameInUse(records, unitId, values)) {
+      form.setError('name', { message: 'organization:form.nameInUse' }, { shouldFocus: true });
+      return;
+    }
     const mutations = listMutations(unitId, unit, values);
     if (mutations.length > 0) await enqueue(mutations);
     releaseGuard();

@@ -6,9 +6,14 @@ import type { Worker } from '@/api/types';
 import { useFormSubmit } from '@/components/feedback/useAction';
 import { useDiscardGuard, useToast } from '@/components/ui';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
-import { useEnqueue } from '@/hooks/data';
+import { useCompanyRecords, useEnqueue } from '@/hooks/data';
 import { createFormResolver } from '@/lib/forms/formRules';
-import { toWorkerFields, toWorkerFormValues, WorkerForm } from '@/lib/workers/workerForm';
+import {
+  isEmployeeCodeInUse,
+  toWorkerFields,
+  toWorkerFormValues,
+  WorkerForm,
+} from '@/lib/workers/workerForm';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { pickChangedFields } from '@/sync/reducers/recordWrites';
 
@@ -19,6 +24,7 @@ export function useWorkerForm(worker: Worker | undefined, unitId: string | undef
   const { t } = useTranslation('workers');
   const { uuidGenerator } = useDeviceAdapters();
   const navigation = useRootNavigation();
+  const records = useCompanyRecords();
   const enqueue = useEnqueue();
   const showToast = useToast();
   const confirmDeactivation = useConfirmDeactivation({ offersLeaver: false });
@@ -49,9 +55,18 @@ export function useWorkerForm(worker: Worker | undefined, unitId: string | undef
     navigation.goBack();
   }
 
-  const submission = useFormSubmit(form, (values) =>
-    worker ? updateWorker(worker, values) : createWorker(values),
-  );
+  const submission = useFormSubmit(form, async (values) => {
+    // Two offline phones can save the same code, and those workers must stay editable.
+    const isCodeChanged = values.employeeCode !== worker?.employeeCode;
+    if (
+      isCodeChanged &&
+      isEmployeeCodeInUse(records, worker?.id ?? newWorkerId, values.employeeCode)
+    ) {
+      form.setError('employeeCode', { message: 'workers:form.codeInUse' }, { shouldFocus: true });
+      return;
+    }
+    await (worker ? updateWorker(worker, values) : createWorker(values));
+  });
 
   return { form, ...submission };
 }

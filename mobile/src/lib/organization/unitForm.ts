@@ -1,5 +1,8 @@
 import type { Unit, UnitKind } from '@/api/types';
+import type { CompanyRecords } from '@/lib/companyRecords';
 import { RequiredText } from '@/lib/forms/formRules';
+import { foldText } from '@/lib/text';
+import { getChildUnits } from '@/lib/unitTree';
 
 export class UnitForm {
   @RequiredText(120)
@@ -19,4 +22,15 @@ export function createUnitFormValues(parent: Unit | undefined): UnitForm {
 
 export function toUnitFields({ name, kind, parentId }: UnitForm): UnitForm {
   return { name: name.trim(), kind, parentId };
+}
+
+/** Whether a sub-unit of `parentId`, other than `unitId`, has `name`. */
+export function isUnitNameInUse(
+  records: CompanyRecords,
+  unitId: string,
+  { name, parentId }: UnitForm,
+): boolean {
+  return getChildUnits(records, parentId).some(
+    (sibling) => sibling.id !== unitId && foldText(sibling.name) === foldText(name),
+  );
 }

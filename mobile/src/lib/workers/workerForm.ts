@@ -1,5 +1,7 @@
 import type { Worker } from '@/api/types';
+import type { CompanyRecords } from '@/lib/companyRecords';
 import { OptionalText, RequiredChoice, RequiredText, toOptionalText } from '@/lib/forms/formRules';
+import { foldText } from '@/lib/text';
 
 type WorkerFields = Pick<Worker, 'fullName' | 'employeeCode' | 'unitId' | 'active'>;
 
@@ -34,4 +36,21 @@ export function toWorkerFields({
 }: WorkerForm): WorkerFields {
   if (unitId === null) throw new Error('unitId must be set in a validated worker form, got null');
   return { fullName: fullName.trim(), employeeCode: toOptionalText(employeeCode), unitId, active };
+}
+
+/** Whether a worker other than `workerId`, active or not, has `employeeCode`. A blank code is never in use. */
+export function isEmployeeCodeInUse(
+  records: CompanyRecords,
+  workerId: string,
+  employeeCode: string,
+): boolean {
+  const foldedCode = foldText(employeeCode);
+  return (
+    foldedCode !== '' &&
+    records.workers
+      .toArray()
+      .some(
+        (worker) => worker.id !== workerId && foldText(worker.employeeCode ?? '') === foldedCode,
+      )
+  );
 }

@@ -59,6 +59,26 @@ describe('the organization tree', () => {
     await waitFor(() => expect(findUnit(server, 'North site')).toBeUndefined());
   });
 
+  it('refuses the name of a sibling unit, ignoring case', async () => {
+    await openTree();
+    await chooseUnitAction('Harbour site', 'Add a sub-unit');
+
+    await fillField('Name', 'dept a ');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Another unit at this level has this name')).toBeVisible();
+  });
+
+  it('accepts the name of a unit that has another parent', async () => {
+    const { server } = await openTree();
+    await chooseUnitAction('Dept B', 'Add a sub-unit');
+
+    await fillField('Name', 'Dept A');
+    await pressButton('Save');
+
+    await waitFor(() => expect(server.getRecords().units.size).toBe(4));
+  });
+
   it('names everything inside a unit that cannot be deleted', async () => {
     await openTree({
       records: {

@@ -80,6 +80,28 @@ describe('the worker form', () => {
     );
   });
 
+  it("refuses another worker's employee code", async () => {
+    await renderApp({ records: { workers: [buildWorker({ employeeCode: 'E-7' })] } });
+    await navigateTo('WorkerForm');
+
+    await fillField('Full name', 'Ada Riva');
+    await fillField('Employee code', 'e-7');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^Another worker has this code/)).toBeVisible();
+  });
+
+  it('saves a worker whose unchanged employee code is shared', async () => {
+    const workers = [marta, luca].map((worker) => ({ ...worker, employeeCode: 'E-7' }));
+    const { server } = await openWorker({ workers });
+    await chooseWorkerAction('Edit worker');
+
+    await fillField('Full name', 'Marta Riva');
+    await pressButton('Save');
+
+    await waitFor(() => expect(getWorker(server).fullName).toBe('Marta Riva'));
+  });
+
   it('requires a name and a unit', async () => {
     await renderApp({ records: { units: [buildUnit({ name: 'Yard' })] } });
     await navigateTo('WorkerForm');
