@@ -4,6 +4,7 @@ import type { ImportOptions } from '@/api/types';
 import { ActionBar, Button, Header, Screen } from '@/components/ui';
 import type { UploadedSpreadsheet } from '@/hooks/import/useImportPreview';
 import { useFormats } from '@/i18n/useFormats';
+import { getNextQuestion } from '@/lib/import/importOptions';
 import { useAndroidBack } from '@/navigation/useAndroidBack';
 
 import { ColumnList } from './ColumnList';
@@ -26,12 +27,13 @@ export function MatchColumnsStep(props: MatchColumnsStepProps) {
   useAndroidBack(onBack);
   const { preview, options, fileName } = upload;
   const optionsProps = { preview, options, disabled: isLoading, onChange: onChangeOptions };
-  const caption = preview.isReady
-    ? t('import.columns.rowCount', {
+  const nextQuestion = getNextQuestion(preview);
+  const caption = nextQuestion
+    ? t(`import.columns.next.${nextQuestion}`)
+    : t('import.columns.rowCount', {
         count: preview.rowCount,
         number: formatNumber(preview.rowCount),
-      })
-    : t('import.columns.notReady');
+      });
 
   return (
     <Screen

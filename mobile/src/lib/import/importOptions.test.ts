@@ -1,4 +1,4 @@
-import { mapColumn, selectSheet } from './importOptions';
+import { getNextQuestion, mapColumn, selectSheet } from './importOptions';
 
 const columns = [
   { header: 'Ref', sample: 'A-1', field: null },
@@ -22,4 +22,17 @@ test('selectSheet keeps the defaults and drops the answers about columns', () =>
   );
 
   expect(options).toEqual({ defaultCategory: 'rope', sheetName: 'Ropes' });
+});
+
+test.each([
+  ['encoding', { encoding: { line: 4 }, missingFields: ['category'] }],
+  ['dateOrder', { dateOrder: { line: 2 }, missingFields: ['category'] }],
+  ['columns', { missingFields: ['category', 'serial'] }],
+  ['columns', { ambiguousFields: ['model'] }],
+  ['unit', { missingFields: ['category', 'unit'] }],
+  ['category', { missingFields: ['category'] }],
+])('getNextQuestion returns %s for %j', (expected, overrides) => {
+  const questions = { missingFields: [], ambiguousFields: [], ...overrides };
+
+  expect(getNextQuestion({ questions })).toBe(expected);
 });

@@ -20,9 +20,16 @@ export function selectSheet(options: ImportOptions, sheetName: string): ImportOp
   return { ...keptOptions, sheetName };
 }
 
-/** The required fields that only a column can fill. A unit and a category can also have a default. */
-export function listFieldsWithoutColumn({ questions }: ImportPreview): ImportField[] {
-  return questions.missingFields.filter((field) => field !== 'unit' && field !== 'category');
+/** The required fields that can take one value for the whole file. */
+const DEFAULTED_FIELDS = ['unit', 'category'] as const;
+
+/** The required fields that only a column can fill. */
+export function listFieldsWithoutColumn({
+  questions,
+}: Pick<ImportPreview, 'questions'>): ImportField[] {
+  return questions.missingFields.filter(
+    (field) => !DEFAULTED_FIELDS.some((name) => name === field),
+  );
 }
 
 /** The headers of the columns whose values the import leaves out. */
@@ -38,4 +45,14 @@ export function lacksResultColumn({ fields, columns }: ImportPreview): boolean {
     fields.includes('result') &&
     !columns.some(({ field }) => field === 'result' || field === 'status')
   );
+}
+
+/** The first unanswered question in the order of the screen, or undefined when there is none. */
+export function getNextQuestion({ questions }: Pick<ImportPreview, 'questions'>) {
+  const { encoding, dateOrder, missingFields, ambiguousFields } = questions;
+  if (encoding) return 'encoding';
+  if (dateOrder) return 'dateOrder';
+  if (ambiguousFields.length > 0 || listFieldsWithoutColumn({ questions }).length > 0)
+    return 'columns';
+  return DEFAULTED_FIELDS.find((field) => missingFields.includes(field));
 }
