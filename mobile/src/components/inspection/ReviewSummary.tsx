@@ -24,10 +24,11 @@ export function ReviewSummary({ assessment, isBlocked, onOpenStep, children }: R
   const { own, members, steps, verdict } = assessment;
   const state = isBlocked && verdict === 'fit' ? 'unfinished' : verdict;
   const failedMemberCount = members.filter((member) => member.verdict === 'unfit').length;
+  const staysOutOfService = state === 'unfit' && own.openDefects.length > 0;
   const message =
     failedMemberCount > 0
       ? t('review.failedMembers', { count: failedMemberCount, total: members.length })
-      : t(`review.message.${state}`);
+      : t(`review.message.${staysOutOfService ? 'stillUnfit' : state}`);
   return (
     <>
       <VerdictCard

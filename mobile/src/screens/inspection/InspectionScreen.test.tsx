@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildDefect, buildItem } from '../../../test/builders';
+import { buildDefect, buildItem, buildUnit } from '../../../test/builders';
 import {
   failPoint,
   passRemaining,
@@ -85,6 +85,16 @@ describe('item inspection', () => {
 
     await waitForInspections(environment, 1);
     expect(environment.getServerItem()?.openDefects).toEqual([]);
+  });
+
+  it('says that an unfit item with an open defect stays out of service', async () => {
+    await openInspection({ openDefects: [buildDefect()] });
+    await passRemaining();
+    await pressControl('Still there: Damaged', 'radio');
+
+    await pressControl('Review and sign');
+
+    expect(await screen.findByText('It stays out of service.')).toBeOnTheScreen();
   });
 
   it('closes a failed inspection and its earlier quarantine with one answer', async () => {
@@ -222,6 +232,20 @@ describe('item inspection', () => {
     await pressControl('Save inspection');
 
     await waitForInspections(environment, 1);
+  });
+
+  it('opens the Sync screen from the notice of a refused inspection', async () => {
+    const otherUnit = buildUnit();
+    const item = buildItem();
+    const environment = await renderApp({ records: { units: [otherUnit], items: [item] } });
+    await navigateTo('Inspection', { targetType: 'item', targetId: item.id });
+    await passRemaining();
+    environment.server.changeMembership({ role: 'manager', unitId: otherUnit.id });
+    await signAndSave();
+
+    await pressControl(/^The server didn't accept this/);
+
+    expect(await screen.findByText('Needs your decision')).toBeOnTheScreen();
   });
 
   it('acceptance check 9: an offline inspection waits on the phone and syncs on reconnect', async () => {
