@@ -12,11 +12,20 @@ function describeIn(language, fields) {
 }
 
 const change = (field, oldValue, newValue) => ({ changes: [{ field, oldValue, newValue }] });
+const changeMembership = (kind, oldStatus, newStatus) => ({
+  kind,
+  targetType: 'membership',
+  ...change('status', oldStatus, newStatus),
+});
 
 test.each([
   ['Item registered', { kind: 'created' }],
   ['Kit deleted', { kind: 'deleted', targetType: 'kit' }],
   ['Handover signed by Marta', { kind: 'created', targetType: 'handover' }],
+  ['Invite created', changeMembership('created', null, 'invited')],
+  ['Invite accepted', changeMembership('edited', 'invited', 'active')],
+  ['Invite revoked', changeMembership('deleted', 'invited', 'removed')],
+  ['Member removed', changeMembership('deleted', 'active', 'removed')],
   ['Tag bound', { kind: 'tagged', ...change('tagUid', null, '04AA') }],
   ['Tag removed', { kind: 'tagged', ...change('tagUid', '04AA', null) }],
   ['Assigned to Marta', { kind: 'assigned' }],

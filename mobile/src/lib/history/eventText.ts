@@ -63,6 +63,15 @@ function getLinkTitle(t: HistoryTranslator, changes: readonly EventChange[]): st
   return to ? t(`link.${field}.added`, { to }) : t(`link.${field}.removed`, { from });
 }
 
+/** The title of an event that creates, accepts or revokes an invite. */
+function getInviteTitle(t: HistoryTranslator, event: HistoryEvent): string | undefined {
+  const status = event.changes.find(({ field }) => field === 'status');
+  if (event.targetType !== 'membership' || !status) return undefined;
+  if (status.newValue === 'invited') return t('invite.created');
+  if (status.oldValue !== 'invited') return undefined;
+  return t(status.newValue === 'active' ? 'invite.accepted' : 'invite.revoked');
+}
+
 function getTitle(t: HistoryTranslator, event: HistoryEvent): string {
   const { kind, targetType, inspection, quantity, workerName } = event;
   const name = workerName ?? t('unknownWorker');
@@ -108,7 +117,7 @@ export function describeEvent(
   const linkTitle = getLinkTitle(t, event.changes);
   if (linkTitle) return { title: linkTitle, changeLines: [] };
   return {
-    title: getTitle(t, event),
+    title: getInviteTitle(t, event) ?? getTitle(t, event),
     changeLines: event.changes.map((change) => describeChange(t, formats, change)),
   };
 }
