@@ -125,6 +125,14 @@ test.each([
   expect(deadlines.map(({ dueOn }) => dueOn)).toEqual(expected);
 });
 
+test('the upcoming deadlines leave out what is more than twelve months away', () => {
+  const items = [buildItem({ nextDueOn: '2028-01-10', expiresOn: '2028-01-11' })];
+
+  const deadlines = listUpcomingDeadlines(buildCompanyRecords({ items }), TEST_TODAY, 3);
+
+  expect(deadlines.map(({ dueOn }) => dueOn)).toEqual(['2028-01-10']);
+});
+
 test('the workload counts what is overdue and twelve months, empty ones included', () => {
   const items = ['2026-12-01', '2027-03-01', '2027-03-31', '2028-01-01'].map((nextDueOn) =>
     buildItem({ nextDueOn }),

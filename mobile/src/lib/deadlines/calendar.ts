@@ -142,7 +142,7 @@ const listItemsDatedBetween = createShardSelector(
   },
 );
 
-/** The first `limit` deadlines of the calendar's months. In a large register the next few days have enough. */
+/** The first `limit` deadlines of the next twelve months. In a large register the next few days have enough. */
 export function listUpcomingDeadlines(
   records: CompanyRecords,
   today: CalendarDate,
@@ -156,7 +156,10 @@ export function listUpcomingDeadlines(
   if (nearDeadlines.length >= limit) return takeEarliest(nearDeadlines, limit);
 
   const months = buildCalendar(records, today).filter(({ period }) => isMonthPeriod(period));
-  return takeDeadlines(months, limit).flatMap(({ deadlines }) => deadlines);
+  const endsOn = addCalendarMonths(today, WORKLOAD_MONTH_COUNT);
+  return takeDeadlines(months, limit)
+    .flatMap(({ deadlines }) => deadlines)
+    .filter(({ dueOn }) => dueOn <= endsOn);
 }
 
 /** The bars of the workload chart: what is overdue, then twelve months from the current one. */
