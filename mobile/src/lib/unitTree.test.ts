@@ -5,6 +5,7 @@ import {
   flattenUnitTree,
   getBranchUnitIds,
   getChildUnits,
+  getUnitLabel,
   getUnitPath,
 } from './unitTree';
 
@@ -57,5 +58,18 @@ describe('unit tree', () => {
       { unit: bay10, depth: 1, hasChildren: false },
       { unit: otherSite, depth: 0, hasChildren: false },
     ]);
+  });
+});
+
+describe('getUnitLabel', () => {
+  it('returns the name when it is unique', () => {
+    expect(getUnitLabel(records, roof.id)).toBe('Roof');
+  });
+
+  it('returns the path when another unit has the name', () => {
+    const plantRoof = buildUnit({ name: 'roof', parentId: otherSite.id });
+    const units = [site, bay2, roof, otherSite, plantRoof];
+
+    expect(getUnitLabel(createCompanyRecords({ units }), roof.id)).toBe('Harbour › bay 2 › Roof');
   });
 });

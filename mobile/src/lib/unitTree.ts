@@ -1,6 +1,7 @@
 import type { Unit, UnitContents, UnitManager } from '@/api/types';
 
 import type { CompanyRecords } from './companyRecords';
+import { groupBy } from './groupBy';
 import {
   findFallSystemsByUnit,
   findItemsByUnit,
@@ -9,7 +10,7 @@ import {
 } from './lookups';
 import { memoizeByIdentity, type RecordTable } from './records';
 import type { Refusal } from './refusal';
-import { sortByText } from './text';
+import { foldText, sortByText } from './text';
 
 export interface UnitTreeRow {
   unit: Unit;
@@ -54,6 +55,22 @@ export function getUnitPath(records: CompanyRecords, unitId: string): Unit[] {
     unit = records.units.get(unit.parentId);
   }
   return path;
+}
+
+const groupUnitsByName = memoizeByIdentity((units: RecordTable<Unit>) =>
+  groupBy(units.toArray(), ({ name }) => foldText(name)),
+);
+
+/** The unit's name, or its path when another unit has that name. Undefined for an unknown unit. */
+export function getUnitLabel(
+  records: CompanyRecords,
+  unitId: string | null | undefined,
+): string | undefined {
+  const unit = records.units.get(unitId);
+  if (!unit) return undefined;
+  const isNameUnique = groupUnitsByName(records.units).get(foldText(unit.name))?.length === 1;
+  const namedUnits = isNameUnique ? [unit] : getUnitPath(records, unit.id);
+  return namedUnits.map(({ name }) => name).join(' › ');
 }
 
 export function isUnitInBranch(

@@ -4,6 +4,7 @@ import { Row, RowGroup, SectionLabel } from '@/components/ui';
 import { useCompanyRecords } from '@/hooks/data';
 import { useFormats } from '@/i18n/useFormats';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
+import { getUnitLabel } from '@/lib/unitTree';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 /** An older batch is reached from the inspection of any of its items. */
@@ -27,7 +28,7 @@ export function RecentBatches() {
             key={id}
             icon="ribbon-outline"
             title={formatDateTime(doneOn)}
-            subtitle={joinDetails(records.units.get(unitId)?.name, inspectorName)}
+            subtitle={joinDetails(getUnitLabel(records, unitId), inspectorName)}
             value={t('itemCount', { count: fitCount + unfitCount })}
             onPress={() => navigation.navigate('BatchDetail', { batchId: id })}
           />

@@ -22,13 +22,14 @@ import type { PreviewRow } from '@/lib/bulk/bulkPreview';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
 import type { ItemForm } from '@/lib/items/itemForm';
 import { getModelName } from '@/lib/targets';
+import { getUnitLabel } from '@/lib/unitTree';
 
 import { BulkHeader } from './BulkHeader';
 
 function ProductSummary({ product, itemCount }: { product: ItemForm; itemCount: number }) {
   const { t } = useTranslation('bulk');
   const { formatNumber } = useFormats();
-  const unitName = useCompanyView((view) => view.records.units.get(product.unitId)?.name);
+  const unitName = useCompanyView((view) => getUnitLabel(view.records, product.unitId));
   return (
     <SummaryCard>
       <View className="flex-row items-center gap-3">

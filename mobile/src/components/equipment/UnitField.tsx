@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Unit } from '@/api/types';
 import { Field, PickerControl } from '@/components/ui';
 import { useCompanyView } from '@/hooks/data';
+import { getUnitLabel } from '@/lib/unitTree';
 
 import type { EquipmentFieldProps } from './fieldProps';
 import { UnitSelectSheet } from './UnitSelectSheet';
@@ -33,7 +34,7 @@ export function UnitField<Values extends FieldValues>({
   const { t } = useTranslation(['items', 'common']);
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
-  const unitName = useCompanyView((view) => view.records.units.get(value)?.name);
+  const unitName = useCompanyView((view) => getUnitLabel(view.records, value));
   const [isOpen, setIsOpen] = useState(false);
   const title = label ?? t('fields.unitId');
   return (

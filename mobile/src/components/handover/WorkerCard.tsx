@@ -4,9 +4,10 @@ import type { Worker } from '@/api/types';
 import { Avatar, ListRow } from '@/components/ui';
 import { useCompanyView } from '@/hooks/data';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
+import { getUnitLabel } from '@/lib/unitTree';
 
 export function WorkerCard({ worker, trailing }: { worker: Worker; trailing?: ReactNode }) {
-  const unitName = useCompanyView((view) => view.records.units.get(worker.unitId)?.name);
+  const unitName = useCompanyView((view) => getUnitLabel(view.records, worker.unitId));
   return (
     <ListRow
       title={worker.fullName}

@@ -8,6 +8,7 @@ import { useCompanyRecords } from '@/hooks/data';
 import { getCategoryName } from '@/lib/categories';
 import { listCategoryKeys } from '@/lib/checklists';
 import { selectSheet } from '@/lib/import/importOptions';
+import { getUnitLabel } from '@/lib/unitTree';
 
 import type { ImportOptionsProps } from './ImportQuestions';
 
@@ -39,7 +40,7 @@ export function FileSettings({ preview, options, disabled, onChange }: ImportOpt
     );
   }
 
-  const unitRow = renderDefaultRow('unit', records.units.get(defaultUnitId ?? null)?.name);
+  const unitRow = renderDefaultRow('unit', getUnitLabel(records, defaultUnitId));
   const categoryRow =
     preview.fields.includes('category') &&
     renderDefaultRow('category', defaultCategory && getCategoryName(tCatalog, defaultCategory));

@@ -5,6 +5,7 @@ import { Button, Text } from '@/components/ui';
 import { useCompanyView } from '@/hooks/data';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
 import type { ItemFilters } from '@/lib/items/itemList';
+import { getUnitLabel } from '@/lib/unitTree';
 
 interface ActiveFilterSummaryProps {
   filters: ItemFilters;
@@ -15,7 +16,7 @@ interface ActiveFilterSummaryProps {
 export function ActiveFilterSummary({ filters, onClear }: ActiveFilterSummaryProps) {
   const { t } = useTranslation(['items', 'catalog']);
   const { status, type, unitId, dueWithinDays } = filters;
-  const unitName = useCompanyView((view) => view.records.units.get(unitId)?.name);
+  const unitName = useCompanyView((view) => getUnitLabel(view.records, unitId));
   return (
     <View className="-my-2 flex-row items-center gap-3">
       <Text variant="secondary" className="flex-1">

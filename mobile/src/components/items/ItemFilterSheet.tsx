@@ -7,6 +7,7 @@ import { ActionBar, Button, Field, FilterChips, PickerControl, Sheet } from '@/c
 import { useCompanyView } from '@/hooks/data';
 import { ITEM_TYPES } from '@/lib/items/itemForm';
 import type { ItemFilters } from '@/lib/items/itemList';
+import { getUnitLabel } from '@/lib/unitTree';
 
 const DUE_WINDOW_DAYS = [7, 30, 60, 90];
 
@@ -20,7 +21,7 @@ interface ItemFilterSheetProps {
 /** Mounting opens it. Each choice applies at once, and the button shows how many items are left. */
 export function ItemFilterSheet({ filters, matchCount, onChange, onClose }: ItemFilterSheetProps) {
   const { t } = useTranslation(['items', 'common', 'catalog']);
-  const unitName = useCompanyView((view) => view.records.units.get(filters.unitId)?.name);
+  const unitName = useCompanyView((view) => getUnitLabel(view.records, filters.unitId));
   const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
   return (
     <Sheet

@@ -12,6 +12,7 @@ import { useCompanyView, useRefresh, useRole } from '@/hooks/data';
 import { useHeldEquipment } from '@/hooks/workers/useHoldings';
 import { useWorkerMenu } from '@/hooks/workers/useWorkerMenu';
 import { canAssignEquipment, canEditWorkers } from '@/lib/permissions';
+import { getUnitLabel } from '@/lib/unitTree';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { HeldEquipmentRow } from './HeldEquipmentRow';
@@ -24,6 +25,7 @@ export function WorkerDetail({ worker }: { worker: Worker }) {
   const { refresh } = useRefresh();
   const openMenu = useWorkerMenu(worker);
   const unit = useCompanyView((view) => view.records.units.get(worker.unitId));
+  const unitLabel = useCompanyView((view) => getUnitLabel(view.records, worker.unitId));
   const equipment = useHeldEquipment(worker.id);
   const inspectAction = {
     label: t('actions.inspect'),
@@ -52,7 +54,7 @@ export function WorkerDetail({ worker }: { worker: Worker }) {
         <RowGroup>
           <Row
             icon={UNIT_ICONS[unit.kind]}
-            title={unit.name}
+            title={unitLabel ?? unit.name}
             value={t(`catalog:unitKind.${unit.kind}`)}
             onPress={() => navigation.push('UnitDetail', { unitId: unit.id })}
           />

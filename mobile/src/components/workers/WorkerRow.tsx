@@ -4,6 +4,7 @@ import type { Worker } from '@/api/types';
 import { Avatar, ListRow } from '@/components/ui';
 import { useCompanyView } from '@/hooks/data';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
+import { getUnitLabel } from '@/lib/unitTree';
 import type { HoldingSummary } from '@/lib/workers/heldEquipment';
 
 import { useWorkerChip } from './useWorkerChip';
@@ -16,7 +17,7 @@ interface WorkerRowProps {
 
 export function WorkerRow({ worker, holding, onPress }: WorkerRowProps) {
   const { t } = useTranslation('workers');
-  const unitName = useCompanyView((view) => view.records.units.get(worker.unitId)?.name);
+  const unitName = useCompanyView((view) => getUnitLabel(view.records, worker.unitId));
   const chip = useWorkerChip(worker, holding);
   const showsTotal = holding && (!worker.active || holding.itemCount > holding.worstStatusCount);
   return (

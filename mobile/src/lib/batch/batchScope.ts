@@ -4,7 +4,7 @@ import type { Item } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import { findItemsByHolder } from '@/lib/lookups';
 import { isItemDue, type StatusWindow } from '@/lib/status';
-import { getBranchUnitIds } from '@/lib/unitTree';
+import { getBranchUnitIds, getUnitLabel } from '@/lib/unitTree';
 
 /** The server's limit for one certificate. */
 export const MAX_BATCH_ITEM_COUNT = 2000;
@@ -52,7 +52,7 @@ export function getScopeLabel(
   records: CompanyRecords,
   scope: BatchScope,
 ): string {
-  const unitName = scope.kind === 'unit' && records.units.get(scope.unitId)?.name;
+  const unitName = scope.kind === 'unit' && getUnitLabel(records, scope.unitId);
   const workerName = scope.kind === 'worker' && records.workers.get(scope.workerId)?.fullName;
   return unitName || workerName || t(`scope.${scope.kind}.title`);
 }

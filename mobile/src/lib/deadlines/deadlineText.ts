@@ -5,6 +5,7 @@ import type { Formats } from '@/i18n/formats';
 import { countDaysBetween } from '../calendarDate';
 import type { CompanyRecords } from '../companyRecords';
 import { joinDetails } from '../equipment/targetDisplay';
+import { getUnitLabel } from '../unitTree';
 
 import {
   isMonthPeriod,
@@ -47,7 +48,7 @@ export function getDeadlineSubtitle(
   return joinDetails(
     target.targetType === 'item'
       ? target.record.serial
-      : records.units.get(target.record.unitId)?.name,
+      : getUnitLabel(records, target.record.unitId),
     period !== OVERDUE_PERIOD && kind === 'expiry' && t('expires'),
     isDistant && dueOn.slice(0, 4),
   );

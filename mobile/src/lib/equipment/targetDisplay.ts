@@ -7,6 +7,7 @@ import type { CompanyRecords } from '@/lib/companyRecords';
 import { findSystemComponents } from '@/lib/lookups';
 import type { StatusLabel, StatusSummary } from '@/lib/status';
 import type { Target } from '@/lib/targets';
+import { getUnitLabel } from '@/lib/unitTree';
 
 /** Joins the parts that have a value with a middle dot. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
@@ -34,7 +35,7 @@ export function getTargetSubtitle(
   records: CompanyRecords,
   { targetType, record }: Target,
 ): string {
-  const unitName = records.units.get(record.unitId)?.name;
+  const unitName = getUnitLabel(records, record.unitId);
   if (targetType === 'fallSystem') {
     const count = findSystemComponents(records, record.id).length;
     return joinDetails(unitName, count > 0 && t('componentCount', { count }));
