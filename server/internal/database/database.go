@@ -36,10 +36,11 @@ const minReaderCount = 12
 
 const driverName = "sqlite3_holdfast"
 
-// The connection string has no option for temp_store. By default each large savepoint journal goes to a temporary file.
+// The connection string has no option for these. By default each large savepoint journal goes to a temporary file, and
+// the write-ahead log keeps the largest size that a long read has ever let it reach.
 func init() {
 	sql.Register(driverName, &sqlite3.SQLiteDriver{ConnectHook: func(connection *sqlite3.SQLiteConn) error {
-		_, err := connection.Exec("PRAGMA temp_store = MEMORY", nil)
+		_, err := connection.Exec("PRAGMA temp_store = MEMORY; PRAGMA journal_size_limit = 64000000", nil)
 		return err
 	}})
 }
@@ -58,6 +59,10 @@ func Open(ctx context.Context, dataDir string) (*DB, error) {
 	path := filepath.Join(dataDir, FileName)
 	if err := migrateSchema(ctx, path); err != nil {
 		return nil, fmt.Errorf("migrate %s: %w", path, err)
+	}
+	// SQLite creates the file readable by everyone, and gives its mode to the write-ahead log.
+	if err := os.Chmod(path, 0o600); err != nil {
+		return nil, err
 	}
 	writer, writerPool, err := openPool(path, writerOptions, 1)
 	if err != nil {

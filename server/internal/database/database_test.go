@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
+	"os"
 	"path/filepath"
 	"sync"
 	"syscall"
@@ -111,6 +112,18 @@ func TestOpenKeepsTheEpochOfAnExistingDatabase(t *testing.T) {
 	dataDir := t.TempDir()
 
 	assert.Equal(t, readEpoch(t, openDatabase(t, dataDir)), readEpoch(t, openDatabase(t, dataDir)))
+}
+
+func TestOpenMakesTheDatabaseAndItsLogPrivate(t *testing.T) {
+	dataDir := t.TempDir()
+
+	require.NoError(t, openDatabase(t, dataDir).Write(t.Context(), database.ReplaceEpoch))
+
+	for _, name := range []string{database.FileName, database.FileName + "-wal"} {
+		info, err := os.Stat(filepath.Join(dataDir, name))
+		require.NoError(t, err)
+		assert.Equal(t, fs.FileMode(0o600), info.Mode(), name)
+	}
 }
 
 func TestOpenAcceptsURICharactersInThePath(t *testing.T) {
