@@ -21,11 +21,13 @@ import (
 	"holdfast/server/internal/digest"
 	"holdfast/server/internal/export"
 	"holdfast/server/internal/files"
+	"holdfast/server/internal/history"
 	"holdfast/server/internal/httpserver"
 	"holdfast/server/internal/imports"
 	"holdfast/server/internal/jobs"
 	"holdfast/server/internal/mail"
 	"holdfast/server/internal/rulesets"
+	"holdfast/server/internal/syncapi"
 )
 
 const (
@@ -76,7 +78,8 @@ func New(ctx context.Context, settings config.Config, clock clockwork.Clock, log
 	fileService.RegisterRoutes(router)
 	importService.RegisterRoutes(router)
 	export.RegisterRoutes(router, db, clock, logger, settings.DataDir)
-	registerDomainRoutes(router, db, clock, logger)
+	syncapi.RegisterRoutes(router, db, clock, logger)
+	history.RegisterRoutes(router, db)
 
 	scheduledJobs := []jobs.Job{
 		{Name: "cleanup", Interval: jobInterval, Run: authService.DeleteExpired},

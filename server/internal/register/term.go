@@ -67,6 +67,12 @@ func (v Vocabulary[Value]) Format(value Value, language api.Language) string {
 	return string(value)
 }
 
+// HasValue reports whether value has a term.
+func (v Vocabulary[Value]) HasValue(value Value) bool {
+	_, isKnown := v.terms[value]
+	return isKnown
+}
+
 // Parse returns the value that text spells, in any language.
 func (v Vocabulary[Value]) Parse(text string) (value Value, isKnown bool) {
 	value, isKnown = v.valuesByKey[NormalizeTerm(text)]

@@ -12,6 +12,7 @@ import (
 	"slices"
 
 	"holdfast/server/api"
+	"holdfast/server/internal/register"
 	"holdfast/server/internal/validation"
 )
 
@@ -22,14 +23,6 @@ const (
 	// nameRule leaves room for the version in a snapshot's ruleSetVersion.
 	nameRule = "max=50"
 )
-
-// builtInCategories are the keys of the app's category catalog.
-var builtInCategories = []string{
-	"fullBodyHarness", "sitHarness", "lanyard", "energyAbsorber", "connector", "retractableFallArrester",
-	"guidedFallArrester", "rope", "sling", "descender", "ascender", "pulley", "helmet", "tripodWinch", "eyeProtection",
-	"hearingProtection", "respiratoryProtection", "gloves", "footwear", "highVisibility", "flameResistant", "anchorPoint",
-	"horizontalLifeline", "verticalLifeline", "rigidRail",
-}
 
 // GetKey returns the identifier of one version of a rule set.
 func GetKey(ruleSet api.RuleSet) string {
@@ -79,7 +72,7 @@ func validateRuleSet(ruleSet api.RuleSet) error {
 
 func validateCategories(field string, categories []string) error {
 	for _, category := range categories {
-		if !slices.Contains(builtInCategories, category) {
+		if !register.Categories.HasValue(category) {
 			return fmt.Errorf("%s must name built-in categories, got %q", field, category)
 		}
 	}
