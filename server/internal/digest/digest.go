@@ -98,7 +98,7 @@ func (s *Service) loadMessage(ctx context.Context, recipient recipient, today st
 		if err != nil {
 			return err
 		}
-		statuses, err := status.LoadResolver(tx, actor.CompanyID, today, user.ReminderDays)
+		statuses, err := status.LoadResolver(tx, actor, today, user.ReminderDays)
 		if err != nil {
 			return err
 		}

@@ -42,19 +42,16 @@ func listRecipients(tx *gorm.DB) ([]recipient, error) {
 // Garments past their wash limit lead, whatever their dates are.
 func listDeadlines(tx *gorm.DB, actor policy.Actor, lastDueOn string) ([]deadline, error) {
 	selectFrom := func(table, columns string) *gorm.DB {
-		return tx.Table(table+" AS record").
-			Select(columns+`, units.name AS unit_name, next_due_on,
-				coalesce(json_array_length(open_defects), 0) AS open_defect_count`).
-			Joins("JOIN units ON units.id = record.unit_id").
-			Where("record.company_id = ? AND record.deleted_at IS NULL AND retired_on IS NULL", actor.CompanyID).
-			Scopes(actor.ScopeToBranch("record.unit_id"))
+		return actor.SelectLiveRecords(tx, table).Where("retired_on IS NULL").
+			Select(columns + `, (SELECT units.name FROM units WHERE units.id = unit_id) AS unit_name, next_due_on,
+				coalesce(json_array_length(open_defects), 0) AS open_defect_count`)
 	}
 	var deadlines []deadline
 	err := tx.Raw(`SELECT * FROM (? UNION ALL ?) WHERE next_due_on <= ? OR wash_count > wash_limit
 		ORDER BY (wash_count > wash_limit) IS TRUE DESC, next_due_on, name, serial`,
 		selectFrom("items", `manufacturer || ' ' || model AS name, serial, expires_on IS next_due_on AS is_expiry, system_id,
 			wash_count, wash_limit`),
-		selectFrom("fall_systems", "record.name, NULL, FALSE, record.id, 0, NULL"),
+		selectFrom("fall_systems", "name, NULL, FALSE, id, 0, NULL"),
 		lastDueOn,
 	).Scan(&deadlines).Error
 	return deadlines, err

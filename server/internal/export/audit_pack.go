@@ -9,7 +9,6 @@ import (
 	"os"
 	"time"
 
-	"holdfast/server/api"
 	"holdfast/server/internal/duedate"
 	"holdfast/server/internal/files"
 )
@@ -27,18 +26,12 @@ func (p *auditPack) prepare(s *selection, output io.Writer) (err error) {
 	if p.documents, err = listDocuments(s); err != nil {
 		return err
 	}
-	// The items are counted while the register is written, so it comes before the summary.
-	itemCountsByStatus := map[duedate.Status]int{}
-	countItem := func(row equipmentRow) bool {
-		if row.targetType == api.TargetTypeItem {
-			itemCountsByStatus[row.status]++
-		}
-		return true
-	}
-	archive := zip.NewWriter(output)
+	// The tally fills while the register is written, so the register comes before the summary.
+	tally := &statusTally{itemCountsByStatus: map[duedate.Status]int{}}
+	archive := newZipWriter(output)
 	for _, tables := range [][]table{
-		{buildEquipmentTable(s, registerTerm, listRegisterFields(), countItem)},
-		{buildSummaryTable(s, itemCountsByStatus, p.documents), buildUnusableTable(s)},
+		{buildObservedRegisterTable(s, tally.addRow)},
+		{buildSummaryTable(s, tally.itemCountsByStatus, p.documents), tally.buildUnusableTable()},
 		{buildIndexTable(s, p.documents)},
 	} {
 		entry, err := p.createEntry(archive, tables[0].name.GetText(s.language)+".xlsx")
@@ -58,7 +51,7 @@ func (p *auditPack) write(output io.Writer, workbooks *temporaryFile) error {
 	if err != nil {
 		return err
 	}
-	archive := zip.NewWriter(output)
+	archive := newZipWriter(output)
 	for _, entry := range source.File {
 		if err := archive.Copy(entry); err != nil {
 			return err

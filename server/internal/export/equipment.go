@@ -22,10 +22,27 @@ type equipmentRow struct {
 	cells      map[api.ImportField]cell
 }
 
-var registerTerm = newTerm("Register", "Registro")
+func (r equipmentRow) listCells(fields []api.ImportField) []cell {
+	cells := make([]cell, len(fields))
+	for index, field := range fields {
+		cells[index] = r.cells[field]
+	}
+	return cells
+}
 
 func buildRegisterTable(s *selection) table {
-	return buildEquipmentTable(s, registerTerm, listRegisterFields(), func(equipmentRow) bool { return true })
+	return buildObservedRegisterTable(s, func(equipmentRow) {})
+}
+
+// buildObservedRegisterTable also passes each row to observeRow as it is written.
+func buildObservedRegisterTable(s *selection, observeRow func(equipmentRow)) table {
+	fields := listRegisterFields()
+	return table{newTerm("Register", "Registro"), listRegisterColumns(fields), func(writeRow rowWriter) error {
+		return visitEquipment(s, func(row equipmentRow) error {
+			observeRow(row)
+			return writeRow(row.listCells(fields)...)
+		})
+	}}
 }
 
 func listRegisterFields() []api.ImportField {
@@ -39,24 +56,12 @@ func listRegisterFields() []api.ImportField {
 	return fields
 }
 
-// buildEquipmentTable has the given columns of the register, and the rows that isListed accepts.
-func buildEquipmentTable(s *selection, name register.Term, fields []api.ImportField, isListed func(equipmentRow) bool) table {
+func listRegisterColumns(fields []api.ImportField) []column {
 	columns := make([]column, len(fields))
 	for index, field := range fields {
 		columns[index] = getRegisterColumn(field)
 	}
-	return table{name, columns, func(writeRow rowWriter) error {
-		return visitEquipment(s, func(row equipmentRow) error {
-			if !isListed(row) {
-				return nil
-			}
-			cells := make([]cell, len(fields))
-			for index, field := range fields {
-				cells[index] = row.cells[field]
-			}
-			return writeRow(cells...)
-		})
-	}}
+	return columns
 }
 
 func getRegisterColumn(field api.ImportField) column {
@@ -92,7 +97,7 @@ func visitEquipment(s *selection, visit func(equipmentRow) error) error {
 	reader := &equipmentReader{
 		selection: s, groupNamesByID: map[string]string{}, usedNameKeys: map[string]bool{}, kitCodesByID: map[string]*string{},
 	}
-	if reader.statuses, err = status.LoadResolver(s.tx, s.actor.CompanyID, s.getToday(), user.ReminderDays); err != nil {
+	if reader.statuses, err = status.LoadResolver(s.tx, s.actor, s.getToday(), user.ReminderDays); err != nil {
 		return err
 	}
 	if reader.workersByID, err = loadByID[model.Worker](s.selectRecords("workers")); err != nil {

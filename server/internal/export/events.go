@@ -36,8 +36,9 @@ var eventColumns = []column{
 
 func buildEventTable(s *selection) table {
 	return table{newTerm("History", "Cronologia"), eventColumns, func(writeRow rowWriter) error {
-		query := s.tx.Table("events").Select(`at, target_type, target_label, kind, reason, detail, changes, worker_name, quantity,
-			`+targetUnitSQL+` AS unit_id, (SELECT `+model.UserNameSQL+` FROM users WHERE users.id = user_id) AS actor_name,
+		query := s.tx.Table("events").Select(`at, target_type, target_label, kind, reason, detail, worker_name, quantity,
+			nullif(changes, '[]') AS changes, `+targetUnitSQL+` AS unit_id,
+			(SELECT `+model.UserNameSQL+` FROM users WHERE users.id = user_id) AS actor_name,
 			coalesce((SELECT verdict FROM inspections WHERE inspections.id = inspection_id), '') AS verdict,
 			EXISTS (SELECT 1 FROM inspection_voids AS void WHERE void.inspection_id = events.inspection_id) AS is_void`).
 			Where("company_id = ?", s.actor.CompanyID).

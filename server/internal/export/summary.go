@@ -20,12 +20,32 @@ var unusableFields = []api.ImportField{
 
 var summaryStatuses = []duedate.Status{duedate.OutOfService, duedate.Overdue, duedate.Due, duedate.InService, duedate.Retired}
 
+// statusTally keeps what the summary needs from the rows of the register.
+type statusTally struct {
+	itemCountsByStatus map[duedate.Status]int
+	unusableRows       [][]cell
+}
+
+func (t *statusTally) addRow(row equipmentRow) {
+	if row.targetType == api.TargetTypeItem {
+		t.itemCountsByStatus[row.status]++
+	}
+	if row.status == duedate.Overdue || row.status == duedate.OutOfService {
+		t.unusableRows = append(t.unusableRows, row.listCells(unusableFields))
+	}
+}
+
 // buildUnusableTable lists the equipment that is overdue or out of service.
-func buildUnusableTable(s *selection) table {
-	return buildEquipmentTable(s, newTerm("Overdue or out of service", "Da non usare"), unusableFields,
-		func(row equipmentRow) bool {
-			return row.status == duedate.Overdue || row.status == duedate.OutOfService
-		})
+func (t *statusTally) buildUnusableTable() table {
+	name := newTerm("Overdue or out of service", "Da non usare")
+	return table{name, listRegisterColumns(unusableFields), func(writeRow rowWriter) error {
+		for _, cells := range t.unusableRows {
+			if err := writeRow(cells...); err != nil {
+				return err
+			}
+		}
+		return nil
+	}}
 }
 
 type summaryFact struct {

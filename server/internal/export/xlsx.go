@@ -27,6 +27,7 @@ type workbook struct {
 func writeXLSX(output io.Writer, language api.Language, tables ...table) (err error) {
 	book := &workbook{file: excelize.NewFile(), language: language}
 	defer func() { err = errors.Join(err, book.file.Close()) }()
+	book.file.SetZipWriter(func(output io.Writer) excelize.ZipWriter { return newZipWriter(output) })
 	if err := book.createStyles(); err != nil {
 		return err
 	}

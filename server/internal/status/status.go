@@ -5,9 +5,10 @@ import (
 	"gorm.io/gorm"
 
 	"holdfast/server/internal/duedate"
+	"holdfast/server/internal/policy"
 )
 
-// Resolver answers for one company, on one date.
+// Resolver answers for one actor's scope, on one date.
 type Resolver struct {
 	today        string
 	reminderDays int
@@ -15,23 +16,21 @@ type Resolver struct {
 	factsByGroupID map[string]duedate.Facts
 }
 
-// LoadResolver reads the company's kits and fall systems.
-func LoadResolver(tx *gorm.DB, companyID, today string, reminderDays int) (Resolver, error) {
+// LoadResolver reads the kits and fall systems in the actor's scope. Their members and components share their unit.
+func LoadResolver(tx *gorm.DB, actor policy.Actor, today string, reminderDays int) (Resolver, error) {
 	var groups []struct {
 		ID string
 		duedate.Facts
 	}
+	systems := actor.SelectLiveRecords(tx, "fall_systems").
+		Select("id, next_due_on, retired_on, open_defects, 0 AS wash_count, NULL AS wash_limit")
+	parts := actor.SelectLiveRecords(tx, "items").Where("coalesce(system_id, kit_id) IS NOT NULL").
+		Select("coalesce(system_id, kit_id), next_due_on, NULL, open_defects, wash_count, wash_limit")
 	err := tx.Raw(`SELECT id, min(next_due_on) AS next_due_on, max(retired_on) AS retired_on,
 			coalesce(sum(json_array_length(open_defects)), 0) AS open_defect_count,
 			coalesce(max(wash_count) FILTER (WHERE wash_count > wash_limit), 0) AS wash_count,
 			min(wash_limit) FILTER (WHERE wash_count > wash_limit) AS wash_limit
-		FROM (
-			SELECT id, next_due_on, retired_on, open_defects, 0 AS wash_count, NULL AS wash_limit
-			FROM fall_systems WHERE company_id = ? AND deleted_at IS NULL
-			UNION ALL
-			SELECT coalesce(system_id, kit_id), next_due_on, NULL, open_defects, wash_count, wash_limit FROM items
-			WHERE company_id = ? AND deleted_at IS NULL AND coalesce(system_id, kit_id) IS NOT NULL
-		) GROUP BY id`, companyID, companyID).Scan(&groups).Error
+		FROM (? UNION ALL ?) GROUP BY id`, systems, parts).Scan(&groups).Error
 	resolver := Resolver{today: today, reminderDays: reminderDays, factsByGroupID: make(map[string]duedate.Facts, len(groups))}
 	for _, group := range groups {
 		resolver.factsByGroupID[group.ID] = group.Facts
