@@ -15,6 +15,9 @@ export interface UploadedSpreadsheet {
   fileName: string;
   options: ImportOptions;
   preview: ImportPreview;
+  /** False after a failed change of options, which the server may have stored all the same. */
+  areOptionsStored: boolean;
+  step: 'columns' | 'preview';
 }
 
 /** Uploads a spreadsheet once, and previews it again whenever the user changes an option. */
@@ -35,7 +38,19 @@ export function useImportPreview() {
     const preview = await api
       .createImport({ companyId, kind, path, options })
       .finally(() => fileStore.deleteFile(path));
-    setUpload({ kind, fileName: document.displayName, options, preview });
+    const fileName = document.displayName;
+    setUpload({ kind, fileName, options, preview, areOptionsStored: true, step: 'columns' });
+  }
+
+  /** Does nothing if the user has closed the file meanwhile. */
+  function updateUpload(changes: Partial<UploadedSpreadsheet>): void {
+    setUpload((latest) => latest && { ...latest, ...changes });
+  }
+
+  async function storeOptions(importId: string, options: ImportOptions): Promise<void> {
+    updateUpload({ areOptionsStored: false });
+    const preview = await api.previewImport(importId, options);
+    updateUpload({ options, preview, areOptionsStored: true });
   }
 
   return {
@@ -48,11 +63,14 @@ export function useImportPreview() {
         if (document) await uploadDocument(kind, document);
       }),
     changeOptions: (current: UploadedSpreadsheet, options: ImportOptions) =>
+      runAction(() => storeOptions(current.preview.id, options)),
+    openPreview: ({ preview, options, areOptionsStored }: UploadedSpreadsheet) =>
       runAction(async () => {
-        const preview = await api.previewImport(current.preview.id, options);
-        // The user may have closed the file meanwhile.
-        setUpload((latest) => latest && { ...current, options, preview });
+        // A commit applies the server's options, so they must be those that the user confirms.
+        if (!areOptionsStored) await storeOptions(preview.id, options);
+        updateUpload({ step: 'preview' });
       }),
+    closePreview: () => updateUpload({ step: 'columns' }),
     closeFile: () => setUpload(null),
   };
 }

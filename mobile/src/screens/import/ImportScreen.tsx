@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { useAction } from '@/components/feedback/useAction';
 import { CommitStep } from '@/components/import/CommitStep';
 import { MatchColumnsStep } from '@/components/import/MatchColumnsStep';
@@ -11,11 +9,18 @@ import { useImportPreview, type UploadedSpreadsheet } from '@/hooks/import/useIm
 import type { RootScreenProps } from '@/navigation/types';
 
 export function ImportScreen({ route, navigation }: RootScreenProps<'Import'>) {
-  const { upload, isLoading, errorMessage, pickFile, changeOptions, closeFile } =
-    useImportPreview();
+  const {
+    upload,
+    isLoading,
+    errorMessage,
+    pickFile,
+    changeOptions,
+    openPreview,
+    closePreview,
+    closeFile,
+  } = useImportPreview();
   const { value: confirmedImport, saveDraft, removeDraft } = useConfirmedImport();
   const { runAction } = useAction();
-  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   useDiscardGuard(!!upload && !confirmedImport);
 
   function confirmImport({ preview, kind, fileName }: UploadedSpreadsheet) {
@@ -24,7 +29,6 @@ export function ImportScreen({ route, navigation }: RootScreenProps<'Import'>) {
 
   function forgetImport() {
     closeFile();
-    setIsPreviewOpen(false);
     void runAction(removeDraft);
   }
 
@@ -54,19 +58,15 @@ export function ImportScreen({ route, navigation }: RootScreenProps<'Import'>) {
     );
   }
 
-  return isPreviewOpen ? (
-    <PreviewStep
-      upload={upload}
-      onConfirm={() => confirmImport(upload)}
-      onBack={() => setIsPreviewOpen(false)}
-    />
+  return upload.step === 'preview' ? (
+    <PreviewStep upload={upload} onConfirm={() => confirmImport(upload)} onBack={closePreview} />
   ) : (
     <MatchColumnsStep
       upload={upload}
       isLoading={isLoading}
       errorMessage={errorMessage}
       onChangeOptions={(options) => changeOptions(upload, options)}
-      onContinue={() => setIsPreviewOpen(true)}
+      onContinue={() => openPreview(upload)}
       onBack={closeFile}
     />
   );
