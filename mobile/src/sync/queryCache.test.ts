@@ -67,3 +67,16 @@ it('starts empty when the stored cache is damaged', async () => {
 
   expect(readQuery(phone, 'members')).toBeUndefined();
 });
+
+it('leaves no timer when it closes with a save pending', async () => {
+  const { phone } = await setUpSyncedPhone();
+  for (const name of ['first', 'second']) {
+    phone.getEngine().queryClient.setQueryData(getKey(name), ['Sam']);
+    await jest.advanceTimersByTimeAsync(100);
+  }
+
+  await phone.close();
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(jest.getTimerCount()).toBe(0);
+});

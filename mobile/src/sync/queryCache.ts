@@ -12,6 +12,7 @@ const FORMAT_VERSION = 1;
 const STORAGE_KEY = 'client';
 const COMPANY_KEY_ROOT = 'company';
 const STALE_TIME_MS = 30_000;
+const SAVE_DELAY_MS = 1000;
 
 /** Leaves room under the storage limit for the escaping that nesting the text in JSON adds. */
 const MAX_PERSISTED_BYTES = 240_000;
@@ -87,6 +88,8 @@ export async function openQueryCache(
       removeItem: (key) => cacheStorage.removeMany([key]),
     },
     serialize: serializeWithinLimit,
+    // The persister's own throttle cannot be cancelled, so it would write after `close`.
+    throttleTime: 0,
     retry({ error }) {
       reportError(error);
       return undefined;
@@ -94,10 +97,17 @@ export async function openQueryCache(
   });
 
   await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(reportError);
+
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  function saveQueries(): void {
+    saveTimer = undefined;
+    void persistQueryClientSave({ queryClient, persister, dehydrateOptions: DEHYDRATE_OPTIONS });
+  }
+
   // Not `persistQueryClientSubscribe`: that saves on every cache event, such as a thumbnail's.
   const stopPersisting = queryClient.getQueryCache().subscribe(({ type, query }) => {
     if (!isCompanyQuery(query) || (type !== 'updated' && type !== 'removed')) return;
-    void persistQueryClientSave({ queryClient, persister, dehydrateOptions: DEHYDRATE_OPTIONS });
+    saveTimer ??= setTimeout(saveQueries, SAVE_DELAY_MS);
   });
 
   return {
@@ -108,7 +118,7 @@ export async function openQueryCache(
       const queryKey = getCompanyQueryKey(companyId);
       queryClient.removeQueries({ queryKey, type: 'inactive' });
       void queryClient.resetQueries({ queryKey });
-      // The persister writes up to a second later, and the app may be killed before that.
+      // The next save is up to a second later, and the app may be killed before that.
       await persister.removeClient();
     },
     refetchFailedQueries: () =>
@@ -118,6 +128,7 @@ export async function openQueryCache(
       }),
     close() {
       stopPersisting();
+      clearTimeout(saveTimer);
       queryClient.clear();
     },
   };
