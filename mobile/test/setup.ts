@@ -1,9 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
 import 'reflect-metadata';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The library's own hook, which its main entry adds later, lets timers run before it unmounts.
+// They would update the app outside `act`.
+afterEach(cleanupAsync);
 
 jest.mock(
   'react-native-safe-area-context',
