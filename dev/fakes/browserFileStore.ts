@@ -1,9 +1,10 @@
 import * as idb from 'idb-keyval';
 
 import { DownloadError } from '@/device/DownloadError';
-import { getDirectoryPath, getFileName } from '@/device/filePaths';
+import { getFileName } from '@/device/filePaths';
 import type { Connectivity, FileStore } from '@/device/types';
 
+import { getDirectoryPath } from '../../mobile/test/fakeDevices/getDirectoryPath';
 import { encodeBase64, fetchBlob } from './blobs';
 import { fileTable } from './browserStores';
 

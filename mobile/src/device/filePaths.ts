@@ -2,8 +2,3 @@
 export function getFileName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
-
-/** Returns `path` without its last segment; `''` is the document directory. */
-export function getDirectoryPath(path: string): string {
-  return path.slice(0, Math.max(path.lastIndexOf('/'), 0));
-}

@@ -11,7 +11,6 @@ import type { CompanyRecords } from '@/lib/companyRecords';
 import {
   applyMutation,
   checkMutation,
-  findVersionedRecord,
   getPendingEvents,
   getPendingInspections,
   type MutationContext,
@@ -29,6 +28,7 @@ import {
 import { createApiError } from './errors';
 import { findReportFromFormerScope, hasEverStored, recoverTarget } from './lateReports';
 import { containsRecord, listUnitManagers } from './scope';
+import { findVersionedRecord } from './versionedRecords';
 import { applyVoid, checkVoid } from './voidInspection';
 
 const MAX_MUTATION_COUNT = 200;

@@ -1,7 +1,8 @@
 import { DownloadError } from '@/device/DownloadError';
-import { getDirectoryPath, getFileName } from '@/device/filePaths';
+import { getFileName } from '@/device/filePaths';
 import type { DownloadRequest, FileStore } from '@/device/types';
 
+import { getDirectoryPath } from './getDirectoryPath';
 import { createTemporaryFile, readTemporaryFile } from './sampleFiles';
 
 /** Returns the response body, or throws a `DownloadError`. */

@@ -5,10 +5,11 @@ import type { CompanyRecords } from '@/lib/companyRecords';
 import { listComponentIds } from '@/lib/safety/quarantine';
 import { findTargetById } from '@/lib/targets';
 import type { MutationInput } from '@/sync/enqueue';
-import { findVersionedRecord, remapItemId } from '@/sync/reducers';
+import { remapItemId } from '@/sync/reducers';
 
 import { buildMutation } from '../builders';
 import { createScenario } from '../builders/mutationArbitrary';
+import { findVersionedRecord } from '../fakeApi/versionedRecords';
 import type { Random } from './random';
 
 const SAMPLE_COUNT = 600;

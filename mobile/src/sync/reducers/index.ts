@@ -1,5 +1,5 @@
 export { applyMutation, checkMutation } from './dispatch';
 export { getPendingEvents } from './events/pendingEvents';
 export { getPendingInspections } from './pendingInspections';
-export { findVersionedRecord, getFileRefs, getReferencedIds, remapItemId } from './references';
+export { getFileRefs, getReferencedIds, remapItemId } from './references';
 export type { MutationContext } from './types';

@@ -9,7 +9,8 @@ import { buildServer } from '../../../../dev/services/apiServer';
 import { startBackend } from '../../../../dev/services/backend';
 import { buildMutationContext, createTestId, TEST_USER_NAME } from '../../../test/builders';
 import { createScenario } from '../../../test/builders/mutationArbitrary';
-import { applyMutation, checkMutation, findVersionedRecord, getPendingEvents } from '.';
+import { findVersionedRecord } from '../../../test/fakeApi/versionedRecords';
+import { applyMutation, checkMutation, getPendingEvents } from '.';
 
 const SEEDS = Array.from(
   { length: Number(process.env.PARITY_SEED_COUNT ?? 6) },
