@@ -6,7 +6,7 @@ import { createPdfPrinter } from './pdfPrinter';
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 
 const printMock = jest.mocked(printToFileAsync);
-const hangForEver = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -41,7 +41,7 @@ test('printToPdf sets A4 margins by CSS, and a fixed text size, on Android', asy
 });
 
 test('printToPdf does not start a job while another is running', async () => {
-  printMock.mockImplementationOnce(hangForEver);
+  printMock.mockImplementationOnce(createPendingPromise);
   const printer = createPdfPrinter();
 
   void printer.printToPdf('first');
@@ -52,7 +52,7 @@ test('printToPdf does not start a job while another is running', async () => {
 });
 
 test('printToPdf rejects a hung job and then runs the next', async () => {
-  printMock.mockImplementationOnce(hangForEver);
+  printMock.mockImplementationOnce(createPendingPromise);
   const printer = createPdfPrinter();
 
   const results = Promise.allSettled([printer.printToPdf('first'), printer.printToPdf('second')]);

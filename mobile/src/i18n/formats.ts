@@ -96,7 +96,6 @@ export function createFormats({ language, timeZone, today }: FormatOptions) {
     formatShortDate,
     formatRelativeDay,
     getInstantDate,
-    formatTime,
     formatDateTime,
     formatRecentInstant,
     formatNumber: (value: number) => numberFormat.format(value),

@@ -1,4 +1,4 @@
-/** Caches `compute` for each key for good, so the keys must be few, such as languages or time zones. */
+/** Caches `compute` for each key without eviction, so the keys must be few, such as languages or time zones. */
 export function memoizeByKey<Result extends object>(
   compute: (key: string) => Result,
 ): (key: string) => Result {

@@ -47,6 +47,10 @@ export function createStatusWindow(today: CalendarDate, reminderDays: number): S
   return { today, dueThroughOn: addCalendarDays(today, reminderDays) };
 }
 
+export function isUsable(status: Status | undefined): status is 'inService' | 'due' {
+  return status === 'inService' || status === 'due';
+}
+
 /** Positive when `first` is worse than `second`. */
 export function compareSeverity(first: Status, second: Status): number {
   return SEVERITY[first] - SEVERITY[second];

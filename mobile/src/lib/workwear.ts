@@ -11,6 +11,10 @@ export function getOutstandingQuantity(issue: WorkwearIssue): number {
   return issue.quantity - issue.returnedQuantity - issue.dismissedQuantity;
 }
 
+export function isOutstanding(issue: WorkwearIssue): boolean {
+  return getOutstandingQuantity(issue) > 0;
+}
+
 export function getGarmentLabel({ garmentType, size }: GarmentIdentity): string {
   return `${garmentType} · ${size}`;
 }

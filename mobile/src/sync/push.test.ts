@@ -102,7 +102,7 @@ describe('exactly once', () => {
   );
 });
 
-describe('failures that a retry can mend', () => {
+describe('retryable failures', () => {
   it.each([
     ['no answer', ApiError.fromNetworkFailure()],
     ['408', createApiError(408, 'requestTimeout')],

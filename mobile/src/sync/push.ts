@@ -25,7 +25,7 @@ interface PushPass {
   deferredMutationIds: Set<string>;
 }
 
-/** Returns a function that sends all that a company can send, and rejects on a failure that a retry can mend. */
+/** Returns a function that sends all that a company can send, and rejects on a retryable failure. */
 export function createPusher({ api, outbox, clock, onAnswered }: PusherOptions) {
   const internalErrorCounts = new Map<string, number>();
   let initialBatchSize = MAX_BATCH_SIZE;

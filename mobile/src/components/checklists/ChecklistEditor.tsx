@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { SubmitBar } from '@/components/feedback/SubmitBar';
-import { Button, Header, Screen, Text, TextField } from '@/components/ui';
+import { FormScreen } from '@/components/feedback/FormScreen';
+import { Button, Text, TextField } from '@/components/ui';
 import { useChecklistForm } from '@/hooks/checklists/useChecklistForm';
 
 import { PointsField } from './PointsField';
@@ -13,15 +13,10 @@ interface ChecklistEditorProps {
 }
 
 export function ChecklistEditor({ title, category }: ChecklistEditorProps) {
-  const { t } = useTranslation(['compliance', 'common']);
+  const { t } = useTranslation('compliance');
   const { form, isBuiltIn, submission, deleteChecklist } = useChecklistForm(category);
   return (
-    <Screen
-      header={<Header leading="close" label={t('editor.label')} title={title} />}
-      footer={
-        <SubmitBar label={t('common:actions.save')} icon="checkmark" submission={submission} />
-      }
-    >
+    <FormScreen label={t('editor.label')} title={title} submission={submission}>
       {!category && (
         <TextField
           control={form.control}
@@ -40,6 +35,6 @@ export function ChecklistEditor({ title, category }: ChecklistEditorProps) {
         />
       )}
       <Text variant="caption">{t('editor.keepsReports')}</Text>
-    </Screen>
+    </FormScreen>
   );
 }

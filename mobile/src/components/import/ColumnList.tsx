@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ImportField } from '@/api/types';
 import { Row, RowGroup, SectionLabel, SelectSheet } from '@/components/ui';
+import { joinDetails } from '@/lib/equipment/targetDisplay';
 import { mapColumn } from '@/lib/import/importOptions';
 
 import type { ImportOptionsProps } from './ImportQuestions';
@@ -40,7 +41,7 @@ export function ColumnList({ preview, options, disabled, onChange }: ImportOptio
           <Row
             key={index}
             title={getHeader(index)}
-            subtitle={[getFieldName(field), sample].filter(Boolean).join(' · ')}
+            subtitle={joinDetails(getFieldName(field), sample)}
             icon={field ? 'checkmark-circle' : 'remove-circle-outline'}
             iconColor={field ? 'success' : 'secondary'}
             disabled={disabled}

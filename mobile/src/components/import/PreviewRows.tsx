@@ -4,13 +4,13 @@ import type { ImportRow, ImportRowError } from '@/api/types';
 import { useStatusChip } from '@/components/status/useStatusChip';
 import { ListRow, Text, Thumbnail } from '@/components/ui';
 import { useFormats } from '@/i18n/useFormats';
+import { joinDetails } from '@/lib/equipment/targetDisplay';
 
 export function ErrorRow({ error }: { error: ImportRowError }) {
   const { t } = useTranslation('transfer');
-  const title = [t('import.preview.line', { line: error.line }), error.header].filter(Boolean);
   return (
     <ListRow
-      title={title.join(' · ')}
+      title={joinDetails(t('import.preview.line', { line: error.line }), error.header)}
       subtitle={error.value ? t('import.preview.value', { value: error.value }) : undefined}
       leading={<Thumbnail icon="warning-outline" />}
     >
@@ -42,7 +42,7 @@ export function RecordRow({ row }: { row: ImportRow }) {
   return (
     <ListRow title={row.label} status={getWarningChip()}>
       <Text variant="caption">
-        {[t('import.preview.line', { line: row.line }), ...dateTexts].join(' · ')}
+        {joinDetails(t('import.preview.line', { line: row.line }), ...dateTexts)}
       </Text>
     </ListRow>
   );

@@ -7,31 +7,51 @@ import type { ControlledFieldProps } from '@/components/ui/form/Field';
 import { WorkerSelectSheet } from '@/components/workers/WorkerSelectSheet';
 import { useCompanyView } from '@/hooks/data';
 
+interface WorkerFieldProps<Values extends FieldValues> extends ControlledFieldProps<
+  Values,
+  string | null
+> {
+  /** Defaults to `label`. */
+  sheetTitle?: string;
+  /** Called after the user chooses, to fill in dependent fields. */
+  onSelect?: (workerId: string) => void;
+}
+
 /** The form value is a worker's id, or null. */
 export function WorkerField<Values extends FieldValues>({
   control,
   name,
   label,
   isOptional,
-}: ControlledFieldProps<Values, string | null>) {
+  sheetTitle = label,
+  onSelect,
+}: WorkerFieldProps<Values>) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
-  const { value, onChange } = field;
+  const { ref, value, onChange } = field;
   const workerName = useCompanyView((view) => view.records.workers.get(value)?.fullName);
   const [isOpen, setIsOpen] = useState(false);
+
+  function selectWorker(workerId: string): void {
+    onChange(workerId);
+    onSelect?.(workerId);
+  }
+
   return (
     <Field label={label} isOptional={isOptional} error={fieldState.error?.message}>
       <PickerControl
+        ref={ref}
         label={label}
         valueText={workerName}
         placeholder={t('field.choose')}
+        isInvalid={fieldState.invalid}
         onPress={() => setIsOpen(true)}
         onClear={isOptional ? () => onChange(null) : undefined}
       />
       <WorkerSelectSheet
         isOpen={isOpen}
-        title={label}
-        onSelect={(worker) => onChange(worker.id)}
+        title={sheetTitle}
+        onSelect={(worker) => selectWorker(worker.id)}
         onClose={() => setIsOpen(false)}
       />
     </Field>

@@ -29,9 +29,7 @@ export function ReminderSheet({ onClose }: { onClose: () => void }) {
       isOpen
       title={t('reminders.title')}
       onClose={onClose}
-      footer={
-        <SubmitBar label={t('common:actions.save')} icon="checkmark" submission={submission} />
-      }
+      footer={<SubmitBar label={t('common:actions.save')} submission={submission} />}
     >
       <NumberField
         control={form.control}

@@ -7,7 +7,7 @@ import { SheetModal } from '@/components/ui/overlay/SheetModal';
 import { useCompanyRecords } from '@/hooks/data';
 import { useHeldEquipment } from '@/hooks/workers/useHoldings';
 import { findIssuesByWorker } from '@/lib/lookups';
-import { getGarmentLabel, getOutstandingQuantity } from '@/lib/workwear';
+import { getGarmentLabel, getOutstandingQuantity, isOutstanding } from '@/lib/workwear';
 
 import { HeldEquipmentRow } from './HeldEquipmentRow';
 
@@ -24,9 +24,7 @@ interface DeactivationSheetProps {
 export function DeactivationSheet({ worker, offersLeaver, onAnswer }: DeactivationSheetProps) {
   const { t } = useTranslation(['workers', 'common']);
   const equipment = useHeldEquipment(worker.id);
-  const issues = findIssuesByWorker(useCompanyRecords(), worker.id).filter(
-    (issue) => getOutstandingQuantity(issue) > 0,
-  );
+  const issues = findIssuesByWorker(useCompanyRecords(), worker.id).filter(isOutstanding);
   const holdsAnything = equipment.length + issues.length > 0;
   const cancel = () => onAnswer('cancel');
   const leaverAction = { label: t('deactivate.takeBack'), onPress: () => onAnswer('openLeaver') };

@@ -1,10 +1,7 @@
-import { useState } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Worker } from '@/api/types';
-import { Field, PickerControl } from '@/components/ui';
-import { WorkerSelectSheet } from '@/components/workers/WorkerSelectSheet';
+import { WorkerField } from '@/components/safety/WorkerField';
 import { useCompanyRecords } from '@/hooks/data';
 import { useGarments } from '@/hooks/workwear/useGarments';
 import { suggestStockId } from '@/lib/workwear/issueHistory';
@@ -13,38 +10,26 @@ import type { IssueForm } from '@/lib/workwear/workwearForms';
 
 /** The worker of an issue. Choosing one suggests their last size, unless the user chose a size. */
 export function RecipientField({ form }: { form: UseFormReturn<IssueForm> }) {
-  const { t } = useTranslation(['workwear', 'common']);
+  const { t } = useTranslation('workwear');
   const records = useCompanyRecords();
   const garments = useGarments();
-  const [isOpen, setIsOpen] = useState(false);
-  const { field, fieldState } = useController({ control: form.control, name: 'workerId' });
-  const { ref, value: workerId, onChange } = field;
+  const shownWorkerId = useWatch({ control: form.control, name: 'workerId' });
 
-  function selectWorker(worker: Worker): void {
+  function suggestSize(workerId: string): void {
     const { garmentType, stockId } = form.getValues();
     const sizes = findGarment(garments, garmentType)?.stocks ?? [];
     const isSuggestedSize =
-      stockId === null || stockId === suggestStockId(records, workerId, sizes);
-    if (isSuggestedSize) form.setValue('stockId', suggestStockId(records, worker.id, sizes));
-    onChange(worker.id);
+      stockId === null || stockId === suggestStockId(records, shownWorkerId, sizes);
+    if (isSuggestedSize) form.setValue('stockId', suggestStockId(records, workerId, sizes));
   }
 
   return (
-    <Field label={t('fields.worker')} error={fieldState.error?.message}>
-      <PickerControl
-        ref={ref}
-        label={t('fields.worker')}
-        valueText={records.workers.get(workerId)?.fullName}
-        placeholder={t('common:field.choose')}
-        isInvalid={fieldState.invalid}
-        onPress={() => setIsOpen(true)}
-      />
-      <WorkerSelectSheet
-        isOpen={isOpen}
-        title={t('issue.chooseWorker')}
-        onSelect={selectWorker}
-        onClose={() => setIsOpen(false)}
-      />
-    </Field>
+    <WorkerField
+      control={form.control}
+      name="workerId"
+      label={t('fields.worker')}
+      sheetTitle={t('issue.chooseWorker')}
+      onSelect={suggestSize}
+    />
   );
 }

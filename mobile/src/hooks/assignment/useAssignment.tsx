@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Worker } from '@/api/types';
 import { RefusalSheet } from '@/components/assignment/RefusalSheet';
+import { useMessageDialog } from '@/components/feedback/useMessageDialog';
 import { useConfirm } from '@/components/ui';
 import { showDialog, useOverlayStore } from '@/components/ui/overlay/overlay.store';
 import { WorkerSelectSheet } from '@/components/workers/WorkerSelectSheet';
@@ -19,12 +20,13 @@ import { listAssignMutations, listReturnMutations } from './assignmentMutations'
  * failure, never rejects, and resolves with whether it saved.
  */
 export function useAssignment() {
-  const { t } = useTranslation(['assignment', 'common']);
+  const { t } = useTranslation('assignment');
   const records = useCompanyRecords();
   const role = useRole();
   const today = useToday();
   const overlayStore = useOverlayStore();
   const confirm = useConfirm();
+  const showMessage = useMessageDialog();
   const { saveAction } = useSaveAction();
 
   function describeTargets(targets: readonly Target[]): string {
@@ -74,12 +76,7 @@ export function useAssignment() {
   async function returnEquipment(targets: readonly Target[]): Promise<boolean> {
     const held = targets.filter(isHoldable).filter(({ record }) => record.holderWorkerId);
     if (held.length === 0) {
-      await confirm({
-        title: t('return.nothingTitle'),
-        message: t('return.nothingMessage'),
-        confirmLabel: t('common:actions.close'),
-        cancelLabel: null,
-      });
+      await showMessage(t('return.nothingTitle'), t('return.nothingMessage'));
       return false;
     }
     const hasKitMember = held.some(

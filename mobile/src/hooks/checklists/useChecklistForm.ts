@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAction, useFormSubmit } from '@/components/feedback/useAction';
+import { useMessageDialog } from '@/components/feedback/useMessageDialog';
 import { useConfirm, useDiscardGuard, useToast } from '@/components/ui';
 import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import { useCompanyRecords, useEnqueue } from '@/hooks/data';
@@ -23,6 +24,7 @@ export function useChecklistForm(category: string) {
   const records = useCompanyRecords();
   const enqueue = useEnqueue();
   const confirm = useConfirm();
+  const showMessage = useMessageDialog();
   const showToast = useToast();
   // As they were when the form opened, so that a colleague's edit conflicts instead of being overwritten.
   const [checklist] = useState(() => findCompanyChecklist(records, category));
@@ -61,17 +63,13 @@ export function useChecklistForm(category: string) {
     else await saveAndClose(buildSaveMutation(values));
   });
 
-  function confirmDeletion(): Promise<boolean> {
+  async function confirmDeletion(): Promise<boolean> {
     const isInUse =
       !isBuiltIn &&
       records.items.toArray().some((item) => item.category === category && !item.retiredOn);
     if (isInUse) {
-      return confirm({
-        title: t('editor.inUse.title'),
-        message: t('editor.inUse.message'),
-        confirmLabel: t('common:actions.close'),
-        cancelLabel: null,
-      }).then(() => false);
+      await showMessage(t('editor.inUse.title'), t('editor.inUse.message'));
+      return false;
     }
     const action = isBuiltIn ? 'restore' : 'delete';
     return confirm({

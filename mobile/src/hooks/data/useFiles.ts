@@ -46,7 +46,7 @@ export function useFileUri(fileRef: string | null | undefined) {
   const { findFile, fetchFile } = useFiles();
   const { fileStore } = useDeviceAdapters();
   const localFile = fileRef ? findFile(fileRef) : undefined;
-  const { data, isLoading, error, refetch } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ['file', fileRef],
     queryFn: fileRef && !localFile ? () => fetchFile(fileRef) : skipToken,
     staleTime: 0,
@@ -54,5 +54,5 @@ export function useFileUri(fileRef: string | null | undefined) {
   });
   const path = (localFile ?? data)?.path;
   const uri = useMemo(() => path && fileStore.getUri(path), [fileStore, path]);
-  return { uri, isLoading, error, retry: refetch };
+  return { uri, error, retry: refetch };
 }

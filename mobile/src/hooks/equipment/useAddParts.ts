@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
+import { useMessageDialog } from '@/components/feedback/useMessageDialog';
 import { useConfirm, useToast } from '@/components/ui';
 import { useCompanyId, useEnqueue, useErrorMessage, useSyncEngine } from '@/hooks/data';
 import {
@@ -25,11 +26,12 @@ function getItemName(record: Item): string {
  * It asks before it takes an item from another one. A refused item does not stop the others.
  */
 export function useAddParts(parentType: ParentTarget['targetType']) {
-  const { t } = useTranslation([PARENT_NAMESPACES[parentType], 'common']);
+  const { t } = useTranslation(PARENT_NAMESPACES[parentType]);
   const companyId = useCompanyId();
   const { views } = useSyncEngine();
   const enqueue = useEnqueue();
   const confirm = useConfirm();
+  const showMessage = useMessageDialog();
   const showToast = useToast();
   const showFailure = useFailureDialog();
   const getErrorMessage = useErrorMessage();
@@ -84,12 +86,8 @@ export function useAddParts(parentType: ParentTarget['targetType']) {
       const refusalLines = await saveParts(parent, items);
       const addedCount = items.length - refusalLines.length;
       if (refusalLines.length > 0) {
-        await confirm({
-          title: t('parts.refused', { count: refusalLines.length }),
-          message: joinLines(refusalLines),
-          confirmLabel: t('common:actions.close'),
-          cancelLabel: null,
-        });
+        const title = t('parts.refused', { count: refusalLines.length });
+        await showMessage(title, joinLines(refusalLines));
       }
       if (addedCount > 0) showToast(t('parts.added', { count: addedCount }));
       return addedCount > 0;

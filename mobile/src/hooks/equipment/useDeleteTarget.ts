@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useMessageDialog } from '@/components/feedback/useMessageDialog';
 import { useConfirm } from '@/components/ui';
 import { getTargetShortLabel } from '@/lib/equipment/targetDisplay';
 import type { Target } from '@/lib/targets';
@@ -15,15 +16,13 @@ export function useDeleteTarget() {
   const { t } = useTranslation(['items', 'common']);
   const navigation = useRootNavigation();
   const confirm = useConfirm();
+  const showMessage = useMessageDialog();
   const { saveAction } = useSaveAction();
 
   async function explainBlock(target: Target): Promise<void> {
     const title = t('delete.blockedTitle', { name: getTargetShortLabel(target) });
-    if (target.targetType === 'kit' || target.record.retiredOn) {
-      const confirmLabel = t('common:actions.close');
-      await confirm({ title, message: t('delete.blocked'), confirmLabel, cancelLabel: null });
-      return;
-    }
+    if (target.targetType === 'kit' || target.record.retiredOn)
+      return showMessage(title, t('delete.blocked'));
     const message = t('delete.blockedRetire');
     if (await confirm({ title, message, confirmLabel: t('actions.retire') }))
       navigation.navigate('Retire', { targetType: target.targetType, targetId: target.record.id });

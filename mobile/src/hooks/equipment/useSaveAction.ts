@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm, useToast } from '@/components/ui';
+import { useMessageDialog } from '@/components/feedback/useMessageDialog';
+import { useToast } from '@/components/ui';
 import { useEnqueue } from '@/hooks/data';
 import { getRefusalMessage, type Refusal } from '@/lib/refusal';
 import type { MutationInput } from '@/sync/enqueue';
@@ -14,10 +15,9 @@ interface SaveTexts {
 
 /** Saves an action that has no form. Neither function rejects. */
 export function useSaveAction() {
-  const { t } = useTranslation();
-  const { t: tErrors } = useTranslation('errors');
+  const { t } = useTranslation('errors');
   const enqueue = useEnqueue();
-  const confirm = useConfirm();
+  const showMessage = useMessageDialog();
   const showToast = useToast();
   const showFailure = useFailureDialog();
 
@@ -33,9 +33,8 @@ export function useSaveAction() {
     return true;
   }
 
-  async function showRefusal(title: string, refusal: Refusal): Promise<void> {
-    const message = getRefusalMessage(tErrors, refusal);
-    await confirm({ title, message, confirmLabel: t('actions.close'), cancelLabel: null });
+  function showRefusal(title: string, refusal: Refusal): Promise<void> {
+    return showMessage(title, getRefusalMessage(t, refusal));
   }
 
   return { saveAction, showRefusal };

@@ -5,12 +5,13 @@ import type { ExportQuery } from '@/api/modules/exports.api';
 import { useFormSubmit } from '@/components/feedback/useAction';
 import { useApi, useCompany, useCompanyRecords, useToday } from '@/hooks/data';
 import { useShareDownload } from '@/hooks/files/useShareDownload';
-import { resolveLanguage } from '@/i18n';
+import { useLanguage } from '@/i18n/useLanguage';
 import { ExportForm, getDateRange } from '@/lib/export/exportForm';
 import { createFormResolver } from '@/lib/forms/formRules';
 
 export function useExportForm() {
-  const { t, i18n } = useTranslation('export');
+  const { t } = useTranslation('export');
+  const language = useLanguage();
   const api = useApi();
   const company = useCompany();
   const { units } = useCompanyRecords();
@@ -27,7 +28,7 @@ export function useExportForm() {
     const unit = units.get(values.unitId);
     const query: ExportQuery = {
       companyId: company.id,
-      language: resolveLanguage([i18n.language]),
+      language,
       unitId: unit?.id,
       ...getDateRange(values, today),
     };

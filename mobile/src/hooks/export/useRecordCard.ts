@@ -14,8 +14,8 @@ import {
 import { useStatusWindow } from '@/hooks/equipment/useStatusWindow';
 import { useTemporaryPath } from '@/hooks/files/useTemporaryPath';
 import { useShowPdf } from '@/hooks/pdf/useShowPdf';
-import { resolveLanguage } from '@/i18n';
 import { useFormats } from '@/i18n/useFormats';
+import { useLanguage } from '@/i18n/useLanguage';
 import { renderRecordCard } from '@/lib/export/recordCard';
 import {
   hasEveryInspection,
@@ -45,7 +45,8 @@ function useCardEvents(item: Item) {
 
 /** The card is printed anew each time and never uploaded, because the item keeps changing. */
 export function useRecordCard(item: Item) {
-  const { t, i18n } = useTranslation('export');
+  const { t } = useTranslation('export');
+  const language = useLanguage();
   const { fileStore, pdfPrinter, sharing } = useDeviceAdapters();
   const { fetchFile } = useFiles();
   const company = useCompany();
@@ -74,7 +75,7 @@ export function useRecordCard(item: Item) {
 
   async function printCard(): Promise<string> {
     const markup = renderRecordCard({
-      language: resolveLanguage([i18n.language]),
+      language,
       formats,
       company,
       records,

@@ -1,20 +1,18 @@
 import type { Worker } from '@/api/types';
+import { listReturnMutations } from '@/hooks/assignment/assignmentMutations';
 import type { LeaverForm, LeaverGarment } from '@/lib/handover/leaver';
-import type { Target } from '@/lib/targets';
+import type { HoldableTarget } from '@/lib/workers/assignable';
 import type { MutationInput } from '@/sync/enqueue';
 
 export function buildLeaverMutations(
   worker: Worker,
-  equipment: readonly Target[],
+  equipment: readonly HoldableTarget[],
   garments: readonly LeaverGarment[],
   { excludedIds, dismissReason, isDeactivated }: LeaverForm,
 ): MutationInput[] {
-  const mutations: MutationInput[] = [];
-  for (const { targetType, record } of equipment) {
-    const type = targetType === 'kit' ? 'kit.return' : 'item.return';
-    if (!excludedIds.includes(record.id))
-      mutations.push({ type, recordId: record.id, payload: {} });
-  }
+  const mutations = listReturnMutations(
+    equipment.filter(({ record }) => !excludedIds.includes(record.id)),
+  );
   for (const { issue, returnedQuantity, dismissedQuantity } of garments) {
     if (returnedQuantity > 0) {
       const payload = { quantity: returnedQuantity };

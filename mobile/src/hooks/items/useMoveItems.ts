@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
+import { useMessageDialog } from '@/components/feedback/useMessageDialog';
 import { useConfirm, useToast } from '@/components/ui';
 import { useSaveAction } from '@/hooks/equipment/useSaveAction';
 import { isItemUnitReadOnly } from '@/lib/assignment';
@@ -10,19 +11,18 @@ import { isItemUnitReadOnly } from '@/lib/assignment';
  * follows its holder, kit or system stays, and the user is told before anything moves.
  */
 export function useMoveItems() {
-  const { t } = useTranslation(['items', 'common']);
+  const { t } = useTranslation('items');
   const confirm = useConfirm();
+  const showMessage = useMessageDialog();
   const showToast = useToast();
   const { saveAction } = useSaveAction();
 
   async function confirmPartialMove(fixedCount: number, movableCount: number): Promise<boolean> {
-    const explanation = {
-      title: t('move.fixedTitle', { count: fixedCount }),
-      message: t('move.fixedMessage'),
-    };
+    const title = t('move.fixedTitle', { count: fixedCount });
+    const message = t('move.fixedMessage');
     if (movableCount > 0)
-      return confirm({ ...explanation, confirmLabel: t('move.moveRest', { count: movableCount }) });
-    await confirm({ ...explanation, confirmLabel: t('common:actions.close'), cancelLabel: null });
+      return confirm({ title, message, confirmLabel: t('move.moveRest', { count: movableCount }) });
+    await showMessage(title, message);
     return false;
   }
 

@@ -20,7 +20,7 @@ interface RebuildOptions {
   signal: AbortSignal;
 }
 
-/** Keeps the phone's pending notifications in line with one user's deadlines. */
+/** Derives the phone's pending notifications from one user's deadlines. */
 export function createReminderService(devices: DeviceAdapters, userId: string) {
   const { clock, crashReporter, keyValueStore, reminderScheduler } = devices;
   const storage = createUserStorage(keyValueStore, userId).openNamespace<ReminderLog>(

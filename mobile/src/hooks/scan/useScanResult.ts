@@ -5,7 +5,7 @@ import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import { useCompanyId, useCompanyRecords, useCompanyView } from '@/hooks/data';
 import { useStatusWindow } from '@/hooks/equipment/useStatusWindow';
 import { findScannedTarget, type Scan } from '@/lib/scan/scan';
-import { summarizeTargetStatus } from '@/lib/status';
+import { isUsable, summarizeTargetStatus } from '@/lib/status';
 import { findTargetByTagUid, type Target } from '@/lib/targets';
 import { getTargetRoute } from '@/navigation/targetRoute';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -33,7 +33,7 @@ export function useScanResult() {
 
   function openTarget(target: Target) {
     const { status } = summarizeTargetStatus(records, target, statusWindow);
-    haptics.play(status === 'inService' || status === 'due' ? 'success' : 'error');
+    haptics.play(isUsable(status) ? 'success' : 'error');
     navigation.dispatch(
       StackActions.replace(...getTargetRoute(target.targetType, target.record.id)),
     );

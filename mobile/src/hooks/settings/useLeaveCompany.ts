@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/components/feedback/useAction';
+import { useMessageDialog } from '@/components/feedback/useMessageDialog';
 import { useConfirm } from '@/components/ui';
 import { useApi, useCompany, useSessionActions, useSignedInSession } from '@/hooks/data';
 
 import { useUnsentCount } from './useUnsentCount';
 
 export function useLeaveCompany() {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('settings');
   const api = useApi();
   const company = useCompany();
   const { memberships } = useSignedInSession();
   const { refreshAccount } = useSessionActions();
   const unsentCount = useUnsentCount(company.id);
   const confirm = useConfirm();
+  const showMessage = useMessageDialog();
   const { runAction, isRunning, errorMessage } = useAction();
 
   async function leaveCompany(): Promise<void> {
@@ -25,13 +27,7 @@ export function useLeaveCompany() {
   async function confirmLeave(): Promise<void> {
     // The server would refuse this work from a former member.
     if (unsentCount > 0) {
-      await confirm({
-        title: t('leave.unsentTitle'),
-        message: t('leave.unsentMessage', { count: unsentCount }),
-        confirmLabel: t('common:actions.done'),
-        cancelLabel: null,
-      });
-      return;
+      return showMessage(t('leave.unsentTitle'), t('leave.unsentMessage', { count: unsentCount }));
     }
     const isConfirmed = await confirm({
       title: t('leave.title', { company: company.name }),

@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import type { WorkwearStock } from '@/api/types';
-import { useConfirm, useToast } from '@/components/ui';
-import { useEnqueue, useRefusal } from '@/hooks/data';
-import { useFailureDialog } from '@/hooks/equipment/useFailureDialog';
+import { useConfirm } from '@/components/ui';
+import { useRefusal } from '@/hooks/data';
+import { useSaveAction } from '@/hooks/equipment/useSaveAction';
 import { getGarmentLabel } from '@/lib/workwear';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
-import { MutationRefusedError, type MutationInput } from '@/sync/enqueue';
+import type { MutationInput } from '@/sync/enqueue';
 
 /** Returns a function that deletes `stock` after a confirmation, or explains why it cannot. */
 export function useDeleteStock(stock: WorkwearStock) {
   const { t } = useTranslation(['workwear', 'common']);
   const navigation = useRootNavigation();
-  const enqueue = useEnqueue();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const showFailure = useFailureDialog();
+  const { saveAction, showRefusal } = useSaveAction();
   const deletion: MutationInput = {
     type: 'workwearStock.delete',
     recordId: stock.id,
@@ -25,7 +23,8 @@ export function useDeleteStock(stock: WorkwearStock) {
   const refusal = useRefusal(deletion);
 
   return async function deleteStock(): Promise<void> {
-    if (refusal) return showFailure(t('delete.failed'), new MutationRefusedError(refusal, 0));
+    const failureTitle = t('delete.failed');
+    if (refusal) return showRefusal(failureTitle, refusal);
     const isConfirmed = await confirm({
       title: t('delete.title', { name: getGarmentLabel(stock) }),
       message: t('delete.message'),
@@ -33,12 +32,7 @@ export function useDeleteStock(stock: WorkwearStock) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    try {
-      await enqueue(deletion);
-      showToast(t('delete.done'));
+    if (await saveAction([deletion], { successMessage: t('delete.done'), failureTitle }))
       navigation.goBack();
-    } catch (error) {
-      await showFailure(t('delete.failed'), error);
-    }
   };
 }

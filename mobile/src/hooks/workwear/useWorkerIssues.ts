@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 
 import { useCompanyRecords } from '@/hooks/data';
-import { isOutstanding, listWorkerIssues } from '@/lib/workwear/issueHistory';
+import { isOutstanding } from '@/lib/workwear';
+import { listWorkerIssues } from '@/lib/workwear/issueHistory';
 
 /** All that the worker was ever issued, and the issues with garments outstanding, newest first. */
 export function useWorkerIssues(workerId: string) {

@@ -1,4 +1,5 @@
 import type { Item, RuleSet } from '@/api/types';
+import { isUsable } from '@/lib/status';
 
 import type { CompanyRecords } from '../companyRecords';
 import { getLatestInspectedOn } from '../dueDate';
@@ -60,7 +61,7 @@ function assessTarget(
 ): Assessment {
   const { record } = target;
   const item = target.targetType === 'item' ? target.record : undefined;
-  const isInDate = status === 'inService' || status === 'due';
+  const isInDate = isUsable(status);
   return {
     target,
     isInDate,

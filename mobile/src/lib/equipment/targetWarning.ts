@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Formats } from '@/i18n/formats';
-import { findServiceLifeEnd, type StatusSummary } from '@/lib/status';
+import { findServiceLifeEnd, isUsable, type StatusSummary } from '@/lib/status';
 import type { Target } from '@/lib/targets';
 
 import { getTargetShortLabel } from './targetDisplay';
@@ -20,7 +20,7 @@ export function getTargetWarning(
   target: Target,
   { status, cause }: StatusSummary,
 ): TargetWarning | undefined {
-  if (status === undefined || status === 'inService' || status === 'due') return undefined;
+  if (status === undefined || isUsable(status)) return undefined;
   if (status === 'retired')
     return { title: t('warning.retiredTitle'), message: t('warning.retired') };
 

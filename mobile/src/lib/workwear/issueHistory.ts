@@ -2,11 +2,7 @@ import type { WorkwearIssue, WorkwearStock } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import { findIssuesByStock, findIssuesByWorker } from '@/lib/lookups';
 import { compareStrings } from '@/lib/text';
-import { getGarmentLabel, getOutstandingQuantity } from '@/lib/workwear';
-
-export function isOutstanding(issue: WorkwearIssue): boolean {
-  return getOutstandingQuantity(issue) > 0;
-}
+import { getGarmentLabel, getOutstandingQuantity, isOutstanding } from '@/lib/workwear';
 
 /** Newest first. Within one day, what the worker kept precedes what came back. */
 export function listWorkerIssues(records: CompanyRecords, workerId: string): WorkwearIssue[] {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ProfileFields } from '@/components/auth/ProfileFields';
-import { SubmitBar } from '@/components/feedback/SubmitBar';
-import { Header, Screen, useToast } from '@/components/ui';
+import { FormScreen } from '@/components/feedback/FormScreen';
+import { useToast } from '@/components/ui';
 import { useProfileForm } from '@/hooks/auth/useProfileForm';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -14,13 +14,8 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
     navigation.goBack();
   });
   return (
-    <Screen
-      header={<Header leading="close" title={t('profile')} />}
-      footer={
-        <SubmitBar label={t('common:actions.save')} icon="checkmark" submission={submission} />
-      }
-    >
+    <FormScreen title={t('profile')} submission={submission}>
       <ProfileFields control={control} />
-    </Screen>
+    </FormScreen>
   );
 }

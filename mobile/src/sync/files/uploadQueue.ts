@@ -38,7 +38,7 @@ export interface UploadQueue {
   /** Gives up on a rejected upload. */
   discard(fileRef: string): Promise<void>;
   remove(fileRefs: readonly string[]): Promise<void>;
-  /** Sends every pending file. Rejects with the first failure that a retry can mend. */
+  /** Sends every pending file. Rejects with the first retryable failure. */
   uploadPendingFiles(): Promise<void>;
 }
 

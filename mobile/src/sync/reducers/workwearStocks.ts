@@ -3,7 +3,7 @@ import { removeRecords, type CompanyRecords } from '@/lib/companyRecords';
 import { checkInteger, checkRequiredText, STOCK_QUANTITY_RANGE } from '@/lib/fieldRules';
 import { findIssuesByStock } from '@/lib/lookups';
 import { toFieldRefusal, type Refusal } from '@/lib/refusal';
-import { checkStockAvailable, findStockByGarment, getOutstandingQuantity } from '@/lib/workwear';
+import { checkStockAvailable, findStockByGarment, isOutstanding } from '@/lib/workwear';
 
 import {
   checkUnusedId,
@@ -78,9 +78,7 @@ export const workwearStockHandlers: MutationHandlers<`workwearStock.${'create' |
     'workwearStock.delete': {
       check(records, { recordId }) {
         const quantity = records.workwearStocks.get(recordId)?.quantity ?? 0;
-        const isIssued = findIssuesByStock(records, recordId).some(
-          (issue) => getOutstandingQuantity(issue) > 0,
-        );
+        const isIssued = findIssuesByStock(records, recordId).some(isOutstanding);
         return quantity > 0 || isIssued ? { code: 'stockInUse' } : undefined;
       },
       apply: (records, { recordId }) => removeRecords(records, 'workwearStocks', [recordId]),

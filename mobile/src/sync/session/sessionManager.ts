@@ -126,7 +126,7 @@ export function createSessionManager({
     return storedToken && createUserStorage(devices.keyValueStore, storedToken.userId);
   }
 
-  /** Returns 0 if the storage cannot be read at all, which a retry may mend. */
+  /** Returns 0 if the storage cannot be read at all, which may be temporary. */
   function countStoredDamage(): Promise<number> {
     return openStoredUserStorage()
       .then((storage) => (storage ? countDamagedEntries(storage) : 0))

@@ -20,7 +20,7 @@ export function createTokenStorage({
   const removeToken = () => secureStore.removeItem(TOKEN_KEY);
 
   return {
-    /** An unreadable token counts as absent: signing in again mends that, and loses nothing. */
+    /** An unreadable token counts as absent: signing in again replaces it, and loses nothing. */
     async readToken(): Promise<StoredToken | undefined> {
       // The iOS keychain outlives an uninstall, and the key-value store does not.
       if ((await keyValueStore.getItem(INSTALL_MARKER_KEY)) === null) {

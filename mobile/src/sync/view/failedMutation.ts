@@ -23,7 +23,7 @@ function mergeWorseFacts<Equipment extends Item | FallSystem>(
   };
 }
 
-/** A system shows its worst component, so one that was added in vain still counts. */
+/** A system shows its worst component, so one whose addition was refused still counts. */
 function mergeWorseItem(current: Item, attempted: Item): Item {
   return {
     ...mergeWorseFacts(current, attempted),
@@ -32,7 +32,7 @@ function mergeWorseItem(current: Item, attempted: Item): Item {
   };
 }
 
-/** A kit shows its worst member, so one that was added in vain still counts. */
+/** A kit shows its worst member, so one whose addition was refused still counts. */
 function mergeWorseKit(current: Kit, attempted: Kit): Kit {
   return { ...current, memberIds: [...new Set([...current.memberIds, ...attempted.memberIds])] };
 }

@@ -12,7 +12,6 @@ interface SelectFieldProps<Values extends FieldValues, Value> extends Controlled
 > {
   options: readonly SelectOption<Value>[];
   placeholder?: string;
-  disabled?: boolean;
   emptyState?: ReactNode;
   /** Called after the user chooses, to fill in dependent fields. */
   onSelect?: (value: Value) => void;
@@ -24,7 +23,6 @@ export function SelectField<Values extends FieldValues, Value extends string | n
   name,
   options,
   placeholder,
-  disabled,
   emptyState,
   onSelect,
   ...labelProps
@@ -41,7 +39,6 @@ export function SelectField<Values extends FieldValues, Value extends string | n
         valueText={options.find((option) => option.value === value)?.label}
         placeholder={placeholder ?? t('field.choose')}
         isInvalid={fieldState.invalid}
-        disabled={disabled}
         onPress={() => setIsOpen(true)}
         onClear={labelProps.isOptional ? () => onChange(null) : undefined}
       />

@@ -11,7 +11,6 @@ export interface MenuAction {
   subtitle?: string;
   icon: IconName;
   isDestructive?: boolean;
-  disabled?: boolean;
   onPress: () => void;
 }
 
