@@ -95,6 +95,7 @@ export async function loadBrowserDevice() {
     clock,
     uuidGenerator: { createUuid: () => crypto.randomUUID() },
     localization: createBrowserLocalization(settings),
+    modalDismissalMs: 0,
   };
 
   const control: PreviewControl = {

@@ -12,9 +12,7 @@ import { createFakeDeviceAdapters } from './fakeDevices';
 const formats = createFormats({ language: 'en', timeZone: 'Europe/Rome', today: '2027-01-15' });
 
 /** Renders a component that needs no session. Screens are tested with `renderApp`. */
-export function renderUi(element: ReactElement) {
-  const devices = createFakeDeviceAdapters();
-
+export function renderUi(element: ReactElement, devices = createFakeDeviceAdapters()) {
   function Providers({ children }: { children: ReactNode }) {
     return (
       <DeviceAdaptersContext value={devices}>

@@ -24,6 +24,9 @@ import { SignaturePad } from './SignaturePad';
 import { screenReader } from './screenReader';
 import type { DeviceAdapters } from './types';
 
+/** UIKit ends even an unanimated dismissal later, on the main thread, and an unmounted modal has no event for it. */
+const IOS_MODAL_DISMISSAL_MS = 100;
+
 /** Builds the phone's adapters. Call it once, at start: they register process-wide listeners. */
 export function createDeviceAdapters(apiBaseUrl: string): DeviceAdapters {
   const crashReporter = createCrashReporter();
@@ -59,5 +62,6 @@ export function createDeviceAdapters(apiBaseUrl: string): DeviceAdapters {
     clock: { now: () => new Date() },
     uuidGenerator: { createUuid: () => randomUUID() },
     localization,
+    modalDismissalMs: Platform.OS === 'ios' ? IOS_MODAL_DISMISSAL_MS : 0,
   };
 }

@@ -1,10 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { OverlayProvider } from '@/components/ui';
-import '@/i18n';
-
+import { renderUi } from '../../test/renderUi';
 import { AndroidDatePicker, IosDatePicker } from './datePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -12,8 +9,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
-
-const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** `getPickerProps` returns what the native picker was given. */
 const PLATFORMS = [
@@ -35,13 +30,7 @@ const PLATFORMS = [
 
 function renderPicker(DatePicker, props = {}) {
   const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
-  render(
-    <SafeAreaInsetsContext value={INSETS}>
-      <OverlayProvider>
-        <DatePicker title="First use" initialDate="2027-01-15" {...callbacks} {...props} />
-      </OverlayProvider>
-    </SafeAreaInsetsContext>,
-  );
+  renderUi(<DatePicker title="First use" initialDate="2027-01-15" {...callbacks} {...props} />);
   return callbacks;
 }
 

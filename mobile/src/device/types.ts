@@ -316,4 +316,6 @@ export interface DeviceAdapters {
   clock: Clock;
   uuidGenerator: UuidGenerator;
   localization: Localization;
+  /** How long after a modal is unmounted the system can present or dismiss another. */
+  modalDismissalMs: number;
 }

@@ -78,6 +78,7 @@ export function createFakeDeviceAdapters() {
       getRegionCode: jest.fn((): string | null => 'IT'),
       getTimeZone: jest.fn(() => 'Europe/Rome'),
     },
+    modalDismissalMs: 0,
   } satisfies DeviceAdapters;
 }
 

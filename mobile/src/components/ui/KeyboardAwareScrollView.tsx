@@ -1,7 +1,17 @@
-import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   TextInput,
   View,
@@ -12,7 +22,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 /** Space kept above and below a revealed control, enough for its label and its error message. */
 const CONTROL_MARGIN = 40;
 
-const FILL_STYLE = { flex: 1 };
 const CONTENT_STYLE = { flexGrow: 1 };
 
 const ScrollIntoViewContext = createContext<(control: HostInstance | null) => void>(() => {});
@@ -22,14 +31,46 @@ export function useScrollIntoView() {
   return useContext(ScrollIntoViewContext);
 }
 
+const OpenSheetCountContext = createContext<RefObject<number>>({ current: 0 });
+
+/**
+ * For a sheet: keeps the enclosing scroll view from following the sheet's focused input, which
+ * React Native measures as if it were inside that view.
+ */
+export function useSuspendEnclosingScroll(): void {
+  const openSheetCountRef = useContext(OpenSheetCountContext);
+  useEffect(() => {
+    openSheetCountRef.current += 1;
+    return () => {
+      openSheetCountRef.current -= 1;
+    };
+  }, [openSheetCountRef]);
+}
+
+/**
+ * The height of a keyboard that was open before the mount, until it closes. `KeyboardAvoidingView`
+ * reacts only to events, and Android sends none when the keyboard stays open from screen to screen.
+ */
+function useInitialKeyboardHeight(): number {
+  const [height] = useState(() => (Platform.OS === 'android' && Keyboard.metrics()?.height) || 0);
+  const [hasClosed, setHasClosed] = useState(false);
+  useEffect(() => {
+    if (height === 0) return;
+    const subscription = Keyboard.addListener('keyboardDidHide', () => setHasClosed(true));
+    return () => subscription.remove();
+  }, [height]);
+  return hasClosed ? 0 : height;
+}
+
 /** Fills the window and shrinks above the keyboard, which covers the bottom safe area. */
 export function KeyboardInsetView({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const initialKeyboardHeight = useInitialKeyboardHeight();
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={FILL_STYLE}
+      style={{ flex: 1, marginBottom: initialKeyboardHeight }}
     >
       {children}
     </KeyboardAvoidingView>
@@ -51,6 +92,7 @@ export function KeyboardAwareScrollView({
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
+  const openSheetCountRef = useRef(0);
 
   const scrollIntoView = useCallback((control: HostInstance | null) => {
     if (!contentRef.current) return;
@@ -65,7 +107,8 @@ export function KeyboardAwareScrollView({
   }, []);
 
   const scrollToFocusedInput = useCallback(() => {
-    if (Keyboard.isVisible()) scrollIntoView(TextInput.State.currentlyFocusedInput());
+    if (!Keyboard.isVisible() || openSheetCountRef.current > 0) return;
+    scrollIntoView(TextInput.State.currentlyFocusedInput());
   }, [scrollIntoView]);
 
   useEffect(() => {
@@ -94,7 +137,9 @@ export function KeyboardAwareScrollView({
         className="grow gap-3 px-gutter"
         style={{ paddingBottom: bottomPadding }}
       >
-        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+        <ScrollIntoViewContext value={scrollIntoView}>
+          <OpenSheetCountContext value={openSheetCountRef}>{children}</OpenSheetCountContext>
+        </ScrollIntoViewContext>
       </View>
     </ScrollView>
   );

@@ -1,12 +1,15 @@
-import { useEffect, useId, useState, type ReactNode } from 'react';
+import { Fragment, useEffect, useId, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+
+import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 
 import { createOverlayStore, OverlayStoreContext, useOverlayStore } from './overlay.store';
 import { Toast } from './Toast';
 
 /** Enables `useConfirm`, `useActionMenu`, `useToast` and `Sheet`. */
 export function OverlayProvider({ children }: { children: ReactNode }) {
-  const [store] = useState(createOverlayStore);
+  const { modalDismissalMs } = useDeviceAdapters();
+  const [store] = useState(() => createOverlayStore(modalDismissalMs));
   return (
     <OverlayStoreContext value={store}>
       {children}
@@ -35,7 +38,7 @@ export function OverlayHost({ isRoot = false }: { isRoot?: boolean }) {
   if (!isTopmost) return null;
   return (
     <>
-      {dialog?.element}
+      <Fragment key={dialog?.id}>{dialog?.element}</Fragment>
       {toast && <Toast message={toast} />}
     </>
   );

@@ -1,14 +1,19 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, View } from 'react-native';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Title } from '../Header';
 import { IconButton } from '../IconButton';
-import { KeyboardAwareScrollView, KeyboardInsetView } from '../KeyboardAwareScrollView';
+import {
+  KeyboardAwareScrollView,
+  KeyboardInsetView,
+  useSuspendEnclosingScroll,
+} from '../KeyboardAwareScrollView';
 import { SlideIn } from '../motion';
 import { BottomPaddingContext } from '../screenContexts';
 import { SurfaceContext } from '../surface';
+import { useIsPresentable } from './useIsPresentable';
 
 const CONTENT_BOTTOM_PADDING = 16;
 const SLIDE_OFFSET = 240;
@@ -39,6 +44,12 @@ export function SheetModal({
 }: SheetModalProps & { overlay?: ReactNode }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isPresentable = useIsPresentable();
+  useSuspendEnclosingScroll();
+  // The keyboard of the screen below would cover the sheet's buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+  if (!isPresentable) return null;
+
   const sizeStyle = { flexShrink: 1, flexGrow: layout === 'list' ? 1 : 0 };
   return (
     // iOS cannot present a picker or another modal during a native dismissal animation, so there is none.

@@ -11,14 +11,22 @@ export interface ToastMessage {
 interface OverlayState {
   /** The hosts of the open sheets, outermost first. The last one draws the overlays. */
   hostIds: string[];
-  dialog: { element: ReactNode; dismiss: () => void } | null;
+  dialog: { id: number; element: ReactNode; dismiss: () => void } | null;
   toast: ToastMessage | null;
+  modalDismissalMs: number;
 }
 
 type OverlayStore = StoreApi<OverlayState>;
 
-export function createOverlayStore(): OverlayStore {
-  return createStore<OverlayState>(() => ({ hostIds: [], dialog: null, toast: null }));
+let nextDialogId = 1;
+
+export function createOverlayStore(modalDismissalMs: number): OverlayStore {
+  return createStore<OverlayState>(() => ({
+    hostIds: [],
+    dialog: null,
+    toast: null,
+    modalDismissalMs,
+  }));
 }
 
 export const OverlayStoreContext = createContext<OverlayStore | null>(null);
@@ -39,14 +47,18 @@ export function showDialog<Result>(
   renderDialog: (close: (result: Result) => void) => ReactNode,
 ): Promise<Result> {
   store.getState().dialog?.dismiss();
+  const id = nextDialogId++;
   return new Promise((resolve) => {
     function close(result: Result) {
+      const { dialog, modalDismissalMs } = store.getState();
+      // A late call, such as from a photo that was still being taken, leaves the next dialog open.
+      if (dialog?.id !== id) return;
       store.setState({ dialog: null });
-      // The native modal is removed before the caller presents anything else.
-      requestAnimationFrame(() => resolve(result));
+      // The native modal is gone before the caller opens a picker or closes the sheet below it.
+      setTimeout(() => resolve(result), modalDismissalMs);
     }
     store.setState({
-      dialog: { element: renderDialog(close), dismiss: () => close(dismissedValue) },
+      dialog: { id, element: renderDialog(close), dismiss: () => close(dismissedValue) },
     });
   });
 }
