@@ -54,6 +54,58 @@ const TEXT_PROPERTY_PATTERN =
 const WORDS_SELECTOR =
   ':matches(Literal[value=/^[A-Z][a-z]/], TemplateLiteral[quasis.0.value.raw=/^[A-Z][a-z]/])';
 
+const UNTRANSLATED_TEXT_SYNTAX = [
+  `Property[key.name=/^${TEXT_PROPERTY_PATTERN}$/]`,
+  'CallExpression[callee.name=showToast]',
+]
+  .flatMap((parent) => [
+    `${parent} > ${WORDS_SELECTOR}`,
+    `${parent} > ConditionalExpression > ${WORDS_SELECTOR}`,
+  ])
+  .map((selector) => ({ selector, message: 'Text for the user must come from a translation.' }));
+
+// The preview, Jest and TypeScript accept everything in the next three lists. A phone does not.
+
+const MISSING_IN_HERMES = 'Hermes does not have it.';
+
+const PHONE_RESTRICTED_PROPERTIES = [
+  { property: 'toSorted', message: 'Hermes does not have it; use [...values].sort().' },
+  { property: 'localeCompare', message: 'It is very slow on Hermes; use sortByText.' },
+  { object: 'Object', property: 'groupBy', message: MISSING_IN_HERMES },
+  { object: 'Map', property: 'groupBy', message: MISSING_IN_HERMES },
+  { object: 'Array', property: 'fromAsync', message: MISSING_IN_HERMES },
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+    message: MISSING_IN_HERMES,
+  },
+];
+
+const PHONE_RESTRICTED_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'localStorage',
+  'navigator',
+  'window',
+];
+
+const WEB_ONLY_CLASS_PATTERN =
+  /(^| )((grid|inline|block|fixed|sticky|truncate|divide|space|whitespace|break|order|shadow|ring|transition)(-| |$)|overflow-(auto|[xy]-)|(hover|first|last|odd|even|before|after):)/;
+
+const PHONE_RESTRICTED_SYNTAX = [
+  {
+    selector:
+      'MemberExpression[property.name!=next] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+    message: 'Hermes has no iterator helpers; spread the iterator into an array.',
+  },
+  {
+    selector: `JSXAttribute[name.name=/[cC]lassName$/] Literal[value=${WEB_ONLY_CLASS_PATTERN}]`,
+    message:
+      'On a phone, NativeWind ignores this class, draws it differently or remounts the view.',
+  },
+];
+
 const VIEW_LAYERS = ['screens', 'components'];
 
 module.exports = defineConfig([
@@ -99,25 +151,20 @@ module.exports = defineConfig([
     },
   },
   {
-    // The rule above reads only JSX. This one covers menus, confirmations, actions and toasts.
+    files: ['mobile/src/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-globals': ['error', ...PHONE_RESTRICTED_GLOBALS],
+      'no-restricted-properties': ['error', ...PHONE_RESTRICTED_PROPERTIES],
+      'no-restricted-syntax': ['error', ...PHONE_RESTRICTED_SYNTAX],
+    },
+  },
+  {
+    // `no-literal-string` reads only JSX. This one covers menus, confirmations, actions and toasts.
     files: ['mobile/src/{screens,components,hooks}/**'],
     ignores: ['**/*.test.*'],
     rules: {
-      'no-restricted-syntax': [
-        'error',
-        ...[
-          `Property[key.name=/^${TEXT_PROPERTY_PATTERN}$/]`,
-          'CallExpression[callee.name=showToast]',
-        ]
-          .flatMap((parent) => [
-            `${parent} > ${WORDS_SELECTOR}`,
-            `${parent} > ConditionalExpression > ${WORDS_SELECTOR}`,
-          ])
-          .map((selector) => ({
-            selector,
-            message: 'Text for the user must come from a translation.',
-          })),
-      ],
+      'no-restricted-syntax': ['error', ...PHONE_RESTRICTED_SYNTAX, ...UNTRANSLATED_TEXT_SYNTAX],
     },
   },
   restrictImports('**', [], DEVICE_IMPORTS),
