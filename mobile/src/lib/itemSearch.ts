@@ -3,7 +3,8 @@ import type { Item } from '@/api/types';
 import type { CompanyRecords } from './companyRecords';
 import { memoizeByIdentity, type RecordShard } from './records';
 import { compactSerial } from './serial';
-import { compareStrings, foldText } from './text';
+import { compareStrings } from './text';
+import { toSearchText } from './textSearch';
 
 interface SearchEntry {
   item: Item;
@@ -15,7 +16,7 @@ const getSearchEntries = memoizeByIdentity((shard: RecordShard<Item>): SearchEnt
   [...shard.values()].map((item) => ({
     item,
     serial: compactSerial(item.serial),
-    description: foldText(`${item.manufacturer} ${item.model} ${item.batchNumber ?? ''}`),
+    description: toSearchText(`${item.manufacturer} ${item.model} ${item.batchNumber ?? ''}`),
   })),
 );
 
@@ -29,7 +30,7 @@ function containsEveryWord({ serial, description }: SearchEntry, words: readonly
 function listMatches(records: CompanyRecords, query: string): SearchEntry[] {
   const serialQuery = compactSerial(query);
   if (!serialQuery) return [];
-  const words = foldText(query).split(/\s+/);
+  const words = toSearchText(query).split(/\s+/);
 
   const matches: SearchEntry[] = [];
   for (const shard of records.items.shards) {

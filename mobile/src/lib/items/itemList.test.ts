@@ -80,6 +80,18 @@ test("the search finds an item by its holder's name", () => {
   expect(listSerials(seed, { query: 'conti mar' })).toEqual(['held']);
 });
 
+test.each(['niccolo', 'Niccolò', 'kostal', 'Košťál'])(
+  'the search "%s" ignores accents',
+  (query) => {
+    const worker = buildWorker({ fullName: 'Niccolò Conti' });
+    const item = buildItem({ serial: 'match', manufacturer: 'Košťál', holderWorkerId: worker.id });
+
+    expect(listSerials({ workers: [worker], items: [item, buildItem()] }, { query })).toEqual([
+      'match',
+    ]);
+  },
+);
+
 test('the search puts an exact serial before worse partial matches', () => {
   const seed = {
     items: [buildItem({ serial: 'K-10', nextDueOn: '2027-01-01' }), buildItem({ serial: 'K-1' })],

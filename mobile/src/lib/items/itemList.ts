@@ -4,7 +4,8 @@ import { findMatchingItems } from '@/lib/itemSearch';
 import { findItemsBySerial } from '@/lib/lookups';
 import { memoizeByIdentity, type RecordTable } from '@/lib/records';
 import { isItemDue, type Status, type StatusWindow } from '@/lib/status';
-import { foldText, isBlank } from '@/lib/text';
+import { isBlank } from '@/lib/text';
+import { createQueryMatcher, toSearchText } from '@/lib/textSearch';
 import { getBranchUnitIds } from '@/lib/unitTree';
 
 import { mapStatuses, sortItemsByStatus, type ItemsByStatus } from './itemOrder';
@@ -32,18 +33,18 @@ export const STATUS_ORDER: readonly Status[] = [
 const getWorkerSearchEntries = memoizeByIdentity((workers: RecordTable<Worker>) =>
   workers.toArray().map(({ id, fullName, employeeCode }) => ({
     id,
-    text: foldText(`${fullName} ${employeeCode ?? ''}`),
+    text: toSearchText(`${fullName} ${employeeCode ?? ''}`),
   })),
 );
 
 /** Matches an item by its serial, model or batch number, or by its holder's name or code. */
-function createQueryMatcher(records: CompanyRecords, query: string): (item: Item) => boolean {
+function createItemMatcher(records: CompanyRecords, query: string): (item: Item) => boolean {
   if (isBlank(query)) return () => true;
-  const words = foldText(query).split(/\s+/);
+  const isMatch = createQueryMatcher(query);
   const matchingItems = findMatchingItems(records, query);
   const workerIds = new Set<string | null>(
     getWorkerSearchEntries(records.workers)
-      .filter(({ text }) => words.every((word) => text.includes(word)))
+      .filter(({ text }) => isMatch(text))
       .map(({ id }) => id),
   );
   return (item) => matchingItems.has(item) || workerIds.has(item.holderWorkerId);
@@ -66,7 +67,7 @@ export function groupItemsByStatus(
   const groups = sortItemsByStatus(records, window);
   if (isBlank(query) && countSheetFilters({ type, unitId, dueWithinDays }) === 0) return groups;
   const unitIds = unitId === undefined ? undefined : getBranchUnitIds(records, unitId);
-  const matchesQuery = createQueryMatcher(records, query);
+  const matchesQuery = createItemMatcher(records, query);
   return mapStatuses((status) =>
     groups[status].filter(
       (item) =>
