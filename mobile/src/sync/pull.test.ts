@@ -183,11 +183,16 @@ describe('a narrower scope', () => {
   const departmentItem = buildItem({ unitId: department.id });
   const historyKey = getCompanyQueryKey(TEST_COMPANY_ID, 'events');
 
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   async function setUpDemotion() {
     const context = await setUpSyncedPhone({
       records: { units: [department], items: [item, departmentItem] },
     });
     context.phone.getEngine().queryClient.setQueryData(historyKey, { serial: item.serial });
+    // The query cache reaches the disk after a delay.
+    await jest.runOnlyPendingTimersAsync();
     context.server.changeMembership({ role: 'manager', unitId: department.id });
     await context.phone.sync();
     return context;

@@ -71,11 +71,19 @@ it('pulls on a poll', async () => {
   expect(phone.getItem(item.id).notes).toBe('New');
 });
 
-it('does not poll in the background, and pulls on foreground', async () => {
+it('does not poll in the background', async () => {
+  const { server, appLifecycle } = await setUp();
+  appLifecycle.setForeground(false);
+
+  await jest.advanceTimersByTimeAsync(600_000);
+
+  expect(server.requests).toEqual([]);
+});
+
+it('pulls once on foreground', async () => {
   const { server, appLifecycle } = await setUp();
   appLifecycle.setForeground(false);
   await jest.advanceTimersByTimeAsync(600_000);
-  expect(server.requests).toEqual([]);
 
   appLifecycle.setForeground(true);
   await finishRunningWork();

@@ -72,7 +72,7 @@ describe('BindTagsScreen', () => {
     expect(await screen.findByText('Scan the tag of K-1')).toBeOnTheScreen();
   });
 
-  it('stays on the item and stops the reader when the save fails', async () => {
+  it('stops the reader when the save fails', async () => {
     const environment = await openBindTags();
     environment.devices.keyValueStore.failWrites();
 
@@ -80,7 +80,15 @@ describe('BindTagsScreen', () => {
 
     expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
     expect(environment.devices.nfcReader.isScanning.get()).toBe(false);
+  });
+
+  it('asks for the same item again after a failed save', async () => {
+    const environment = await openBindTags();
+    environment.devices.keyValueStore.failWrites();
+    await tapTag(environment, FIRST_UID);
+
     await pressControl('Scan again');
+
     expect(screen.getByText('Scan the tag of K-1')).toBeOnTheScreen();
   });
 });

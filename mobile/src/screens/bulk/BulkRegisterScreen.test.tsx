@@ -49,19 +49,27 @@ describe('BulkRegisterScreen', () => {
     expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
   });
 
-  it('adds a range without its registered serial, then asks for the first tag', async () => {
+  it('adds a range without its registered serial', async () => {
     const { server } = await openSerialsStep();
-
     await reviewRange('K-0098', 'K-0100');
     expect(await screen.findByText('Already registered for this model')).toBeOnTheScreen();
+
     await pressControl('Add 2 items');
 
-    expect(await screen.findByText('Scan the tag of K-0098')).toBeOnTheScreen();
     const shared = { model: 'Oval', intervalMonths: 6, manufacturedOn: '2026-11-01' };
     await expectNewItems(server, [
       { ...shared, serial: 'K-0098' },
       { ...shared, serial: 'K-0100' },
     ]);
+  });
+
+  it('asks for the first tag after it has added a range', async () => {
+    await openSerialsStep();
+    await reviewRange('K-0098', 'K-0100');
+
+    await pressControl('Add 2 items');
+
+    expect(await screen.findByText('Scan the tag of K-0098')).toBeOnTheScreen();
   });
 
   it.each([

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildChecklist,
@@ -12,6 +12,7 @@ import {
   TEST_COMPANY_ID,
   TEST_UNIT_ID,
 } from '../../../test/builders';
+import { pickDate } from '../../../test/pickDate';
 import { navigateTo, renderApp, restartApp, setOnline } from '../../../test/renderApp';
 import { fillField, pressButton, selectOption } from '../../../test/userActions';
 
@@ -63,13 +64,22 @@ describe('a stricter rule set', () => {
   });
 });
 
-test('a finding opens its list, where intervals are shortened to the rule', async () => {
+test('a finding opens the list of its equipment with the reason', async () => {
   const item = buildItem({ intervalMonths: 24 });
-  const { server } = await renderApp({ records: { items: [item] } });
+  await renderApp({ records: { items: [item] } });
   await navigateTo('Compliance');
 
   await pressButton('Interval past the rule, 1');
+
   expect(await screen.findByText(`${item.serial} · every 24 months, limit 12`)).toBeTruthy();
+});
+
+test('shortening sets an interval to the maximum of its rule', async () => {
+  const item = buildItem({ intervalMonths: 24 });
+  const { server } = await renderApp({ records: { items: [item] } });
+  await navigateTo('Compliance');
+  await pressButton('Interval past the rule, 1');
+
   await pressButton('Shorten 1 interval');
   await pressButton('Shorten');
 
@@ -110,13 +120,20 @@ describe('the interval of a new item', () => {
     expect(screen.getByLabelText(INTERVAL_LABEL).props.value).toBe(expectedText);
   });
 
-  it('is saved past the rule only after a confirmation that cites it', async () => {
+  it('is not saved past the rule when the confirmation that cites it is declined', async () => {
     const { server } = await renderApp({ records: { companies: stricterCompanies } });
     await navigateTo('ItemForm', { prefill: buildItemCreatePayload({ intervalMonths: 9 }) });
+
     await pressButton('Save');
     expect(await screen.findByText(/^Test Decree \(law\) allows at most 6 months/)).toBeTruthy();
     await pressButton('Change the interval');
+
     expect(server.getRecords().items.size).toBe(0);
+  });
+
+  it('is saved past the rule once that is confirmed', async () => {
+    const { server } = await renderApp({ records: { companies: stricterCompanies } });
+    await navigateTo('ItemForm', { prefill: buildItemCreatePayload({ intervalMonths: 9 }) });
 
     await pressButton('Save');
     await pressButton('Use 9 months anyway');
@@ -129,9 +146,7 @@ test('bulk registration asks about an interval past the rule before the serials'
   const item = buildItem({ intervalMonths: 24 });
   await renderApp({ records: { items: [item] } });
   await navigateTo('BulkRegister', { templateItemId: item.id });
-  await pressButton(/^Manufacture date/);
-  fireEvent.changeText(screen.getByTestId('date-picker-input'), '2026-11-01');
-  fireEvent.press(screen.getByTestId('date-picker-confirm'));
+  await pickDate('Manufacture date', '2026-11-01');
 
   await pressButton('Continue');
 

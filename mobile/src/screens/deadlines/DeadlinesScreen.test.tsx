@@ -100,14 +100,22 @@ test('a company without equipment is told how deadlines appear', async () => {
   expect(await screen.findByText('No deadlines yet')).toBeVisible();
 });
 
-test('with notifications denied the deadlines stay, and the notice opens the settings', async () => {
-  const { devices } = await openDeadlines({
+test('the deadlines stay when notifications are denied', async () => {
+  await openDeadlines({
     records: { items: [buildItem()] },
     prepare: ({ devices }) => devices.reminderScheduler.setPermission('blocked'),
   });
 
   expect(await findButton(/^Summit Pro/)).toBeVisible();
   expect(screen.getByText('Notifications are off')).toBeVisible();
+});
+
+test('the notice of denied notifications opens the settings', async () => {
+  const { devices } = await openDeadlines({
+    records: { items: [buildItem()] },
+    prepare: ({ devices }) => devices.reminderScheduler.setPermission('blocked'),
+  });
+
   await pressButton('Open settings');
 
   await waitFor(() => expect(devices.appSettings.open).toHaveBeenCalled());

@@ -46,7 +46,7 @@ test('exporting shows an error and shares nothing when a Wi-Fi sign-in page answ
   expect(devices.sharing.shareFile).not.toHaveBeenCalled();
 });
 
-test('the screen warns of a change that is not synced, and cannot export offline', async () => {
+test('the screen warns of a change that is not synced', async () => {
   const item = buildItem();
   const environment = await renderApp({ records: { items: [item] } });
   await setOnline(environment, false);
@@ -57,5 +57,13 @@ test('the screen warns of a change that is not synced, and cannot export offline
   await navigateTo('Export');
 
   expect(await screen.findByText("1 change on this phone isn't synced")).toBeOnTheScreen();
+});
+
+test('exporting is disabled while offline', async () => {
+  const environment = await renderApp();
+  await setOnline(environment, false);
+
+  await navigateTo('Export');
+
   expect(screen.getByRole('button', { name: 'Export and share' })).toBeDisabled();
 });

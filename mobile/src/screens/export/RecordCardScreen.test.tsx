@@ -40,9 +40,14 @@ test('the card has each inspection with its remarks and signature, from every pa
 
   expect(markup).toContain('Inspected: unfit');
   expect(markup).toContain('<b>Fail:</b>');
-  expect(markup).toContain('Cut &lt;b&gt;webbing&lt;/b&gt;');
   expect(markup).toContain(SAMPLE_PNG_BASE64);
   expect(markup).not.toContain('Incomplete history');
+});
+
+test('the card prints markup in a remark as text', async () => {
+  const markup = await printCard(await startWithHistory());
+
+  expect(markup).toContain('Cut &lt;b&gt;webbing&lt;/b&gt;');
 });
 
 test('the card says that it is incomplete when the phone is offline', async () => {

@@ -170,12 +170,20 @@ describe("a tag outside a manager's branch", () => {
     expect(screen.queryByRole('button', { name: 'Create a new item' })).toBeNull();
   });
 
-  it('may belong to another unit while offline, and is checked on reconnection', async () => {
+  it('may belong to another unit while offline', async () => {
     const environment = await openScanAsManager();
     await setOnline(environment, false);
 
     await tapTag(environment, TAG_UID);
+
     expect(screen.getByText(/may belong to another unit/)).toBeOnTheScreen();
+  });
+
+  it('is checked on reconnection when it was scanned offline', async () => {
+    const environment = await openScanAsManager();
+    await setOnline(environment, false);
+    await tapTag(environment, TAG_UID);
+
     await setOnline(environment, true);
 
     expect(await findHeading('This tag belongs to another unit')).toBeOnTheScreen();

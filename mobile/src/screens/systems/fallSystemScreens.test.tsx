@@ -1,7 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildDefect, buildFallSystem, buildItem, TEST_TODAY } from '../../../test/builders';
+import { pickDate } from '../../../test/pickDate';
 import { navigateTo, renderApp } from '../../../test/renderApp';
+import { tapTag } from '../../../test/scanSteps';
 import { fillField, pressButton, selectOption } from '../../../test/userActions';
 
 const system = buildFallSystem({ locationNote: 'Reach it by the east ladder' });
@@ -20,9 +22,7 @@ test('a new system is due one interval after its installation', async () => {
   await fillField('Name', 'Mast rail');
   await pressButton('Kind');
   await selectOption('Rigid rail');
-  await pressButton(/^Installation date/);
-  fireEvent.changeText(screen.getByTestId('date-picker-input'), '2026-11-15');
-  await act(async () => fireEvent.press(screen.getByTestId('date-picker-confirm')));
+  await pickDate('Installation date', '2026-11-15');
   expect(await screen.findByText('Next due on 15 November 2027')).toBeVisible();
   await pressButton('Save');
 
@@ -69,12 +69,20 @@ test('the detail shows the location note and the components', async () => {
   expect(screen.getByRole('button', { name: /^End anchor/ })).toBeVisible();
 });
 
-test('removing a component warns, then takes the system out of service', async () => {
+test('removing a component warns that the system goes out of service', async () => {
   await openSystem({ items: [buildItem({ serial: 'A-1', systemId: system.id })] });
+  await pressButton('Edit');
 
+  await pressButton('Remove Summit Pro A-1');
+
+  expect(await screen.findByText(/^The system goes out of service/)).toBeVisible();
+});
+
+test('removing a component takes the system out of service', async () => {
+  await openSystem({ items: [buildItem({ serial: 'A-1', systemId: system.id })] });
   await pressButton('Edit');
   await pressButton('Remove Summit Pro A-1');
-  expect(await screen.findByText(/^The system goes out of service/)).toBeVisible();
+
   await pressButton('Remove');
 
   expect(await screen.findByText('Out of service')).toBeVisible();
@@ -87,8 +95,7 @@ test('taking a component from another system warns that it stops that system', a
 
   await pressButton('Add components');
   await pressButton(/^Scan or search/);
-  await waitFor(() => expect(devices.nfcReader.isScanning.get()).toBe(true));
-  await act(async () => devices.nfcReader.tapTag(item.tagUid));
+  await tapTag({ devices }, item.tagUid);
   await pressButton('Choose 1');
 
   expect(await screen.findByText(/is in Mast rail[^]*is out of service until/)).toBeVisible();

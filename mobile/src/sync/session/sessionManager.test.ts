@@ -194,12 +194,21 @@ describe('refreshing the account', () => {
 });
 
 describe('a 401', () => {
-  it('asks for sign-in and sends the kept outbox afterwards', async () => {
+  it('asks for sign-in', async () => {
+    const { phone, server } = await setUp();
+    await phone.enqueue(buildInspectionCreate(item.id));
+    server.revokeSessions();
+
+    await phone.sync();
+
+    expect(phone.getSession()).toEqual({ status: 'signedOut', expiredEmail: TEST_USER_EMAIL });
+  });
+
+  it('keeps the outbox, and sends it after the next sign-in', async () => {
     const { phone, server } = await setUp();
     await phone.enqueue(buildInspectionCreate(item.id));
     server.revokeSessions();
     await phone.sync();
-    expect(phone.getSession()).toEqual({ status: 'signedOut', expiredEmail: TEST_USER_EMAIL });
 
     await signIn(phone, server);
     await phone.sync();
