@@ -13,6 +13,9 @@ export const INTERVAL_MONTHS_RANGE: IntegerRange = { min: 1, max: 60 };
 export const ISSUE_QUANTITY_RANGE: IntegerRange = { min: 1, max: 10_000 };
 export const STOCK_QUANTITY_RANGE: IntegerRange = { min: 0, max: 1_000_000 };
 
+/** The API's limit for a note or a reason. */
+export const MAX_NOTE_LENGTH = 2000;
+
 type OptionalDate = CalendarDate | null | undefined;
 type ItemDates = Pick<
   ItemCreatePayload,

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, Notice, SectionLabel, Skeleton, Text } from '@/components/ui';
-import { useErrorMessage, useEvents, useSyncStatus } from '@/hooks/data';
+import { Button, Card, SectionLabel, Skeleton, Text } from '@/components/ui';
+import { useEvents, useSyncStatus } from '@/hooks/data';
 
 import { EventEntry } from './EventEntry';
+import { IncompleteHistoryNotice } from './IncompleteHistoryNotice';
 
 const INITIAL_EVENT_COUNT = 5;
 const EVENTS_PER_STEP = 20;
@@ -17,8 +18,7 @@ interface HistorySectionProps {
 
 /** The timeline of one record, or of what one worker received and returned, newest first. */
 export function HistorySection({ targetId, workerId }: HistorySectionProps) {
-  const { t } = useTranslation(['history', 'common']);
-  const getErrorMessage = useErrorMessage();
+  const { t } = useTranslation('history');
   const { isOffline } = useSyncStatus();
   const history = useEvents({ targetId, workerId });
   const [visibleCount, setVisibleCount] = useState(INITIAL_EVENT_COUNT);
@@ -54,15 +54,7 @@ export function HistorySection({ targetId, workerId }: HistorySectionProps) {
           <View>{renderEntries()}</View>
         </Card>
       )}
-      {isIncomplete && isOffline && <Notice icon="cloud-offline-outline" message={t('offline')} />}
-      {isIncomplete && !isOffline && (
-        <Notice
-          tone="warning"
-          title={t('loadFailed')}
-          message={getErrorMessage(history.error)}
-          action={{ label: t('common:actions.retry'), onPress: history.retry }}
-        />
-      )}
+      {isIncomplete && <IncompleteHistoryNotice error={history.error} onRetry={history.retry} />}
       {(history.hasMore || history.events.length > events.length) && (
         <Button
           variant="secondary"

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Field, Input, Notice, RowGroup, SectionLabel, SwitchRow } from '@/components/ui';
 import { groupDefects } from '@/lib/defectGroups';
+import { MAX_NOTE_LENGTH } from '@/lib/fieldRules';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { Assessment } from '@/lib/inspection/assessment';
 import {
   decideDefects,
   getDefectDecision,
-  MAX_NOTE_LENGTH,
   updatePoint,
   type Findings,
   type FindingsUpdate,

@@ -6,11 +6,8 @@ import type { Outcome } from '@/api/types';
 import { PhotoView } from '@/components/equipment/PhotoView';
 import { Card, IconButton, Input, Text } from '@/components/ui';
 import { useAddPhoto } from '@/hooks/equipment/useAddPhoto';
-import {
-  MAX_NOTE_LENGTH,
-  MAX_POINT_PHOTO_COUNT,
-  type PointFinding,
-} from '@/lib/inspection/findings';
+import { MAX_NOTE_LENGTH } from '@/lib/fieldRules';
+import { MAX_POINT_PHOTO_COUNT, type PointFinding } from '@/lib/inspection/findings';
 
 import { AnswerButton, type AnswerAppearance } from './AnswerButton';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '@/components/feedback/useAction';
 import { ActionBar, Button, Sheet, Text, TextField, useConfirmDiscard } from '@/components/ui';
+import { MAX_NOTE_LENGTH } from '@/lib/fieldRules';
 import { createFormResolver } from '@/lib/forms/formRules';
-import { MAX_NOTE_LENGTH } from '@/lib/inspection/findings';
 import { ReasonForm } from '@/lib/inspection/reasonForm';
 
 interface ReasonSheetProps {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TargetRow } from '@/components/equipment/TargetRow';
 import { EquipmentPickerSheet } from '@/components/scan/EquipmentPickerSheet';
 import { Button, SectionLabel, SelectField, Text } from '@/components/ui';
+import { WorkerField } from '@/components/workers/WorkerField';
 import { useCompanyRecords } from '@/hooks/data';
 import {
   isRetired,
@@ -15,8 +16,6 @@ import {
 import type { SafetyForm } from '@/lib/safety/safetyForm';
 import type { Target } from '@/lib/targets';
 import { sortByText } from '@/lib/text';
-
-import { WorkerField } from './WorkerField';
 
 interface FallEquipmentFieldsProps {
   form: UseFormReturn<SafetyForm>;

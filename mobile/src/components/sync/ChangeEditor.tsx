@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { UnitField } from '@/components/equipment/UnitField';
 import { FormScreen } from '@/components/feedback/FormScreen';
-import { WorkerField } from '@/components/safety/WorkerField';
 import { DateField, TextField } from '@/components/ui';
+import { WorkerField } from '@/components/workers/WorkerField';
 import { useChangeForm } from '@/hooks/sync/useChangeForm';
 import { useChangeTextContext } from '@/hooks/sync/useChangeTextContext';
 import { getFieldLabel } from '@/sync/changes/changeFields';

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import type { WorkwearStock } from '@/api/types';
+import { IncompleteHistoryNotice } from '@/components/history/IncompleteHistoryNotice';
 import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
-import { List, ListSkeleton, Notice, SectionLabel, Spinner, Text } from '@/components/ui';
-import { useErrorMessage, useRefresh, useSyncStatus } from '@/hooks/data';
+import { List, ListSkeleton, SectionLabel, Spinner, Text } from '@/components/ui';
+import { useRefresh, useSyncStatus } from '@/hooks/data';
 import { useStockMovements } from '@/hooks/workwear/useStockMovements';
 
 import { MovementRow } from './MovementRow';
 import { StockSummaryCard } from './StockSummaryCard';
 
 export function MovementList({ stock }: { stock: WorkwearStock }) {
-  const { t } = useTranslation(['workwear', 'history', 'common']);
-  const getErrorMessage = useErrorMessage();
+  const { t } = useTranslation('workwear');
   const { refresh } = useRefresh();
   const { isOffline } = useSyncStatus();
   const { movements, isLoaded, isLoadingMore, error, loadMore, retry } = useStockMovements(
@@ -19,17 +19,9 @@ export function MovementList({ stock }: { stock: WorkwearStock }) {
   );
 
   function renderFooter() {
-    if (isOffline) return <Notice icon="cloud-offline-outline" message={t('history:offline')} />;
-    if (!isLoaded && !error) return <ListSkeleton rowCount={3} />;
-    if (!error) return isLoadingMore && <Spinner />;
-    return (
-      <Notice
-        tone="warning"
-        title={t('history:loadFailed')}
-        message={getErrorMessage(error)}
-        action={{ label: t('common:actions.retry'), onPress: retry }}
-      />
-    );
+    if (isOffline || error) return <IncompleteHistoryNotice error={error} onRetry={retry} />;
+    if (!isLoaded) return <ListSkeleton rowCount={3} />;
+    return isLoadingMore && <Spinner />;
   }
 
   return (

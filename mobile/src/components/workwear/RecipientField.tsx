@@ -1,7 +1,7 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { WorkerField } from '@/components/safety/WorkerField';
+import { WorkerField } from '@/components/workers/WorkerField';
 import { useCompanyRecords } from '@/hooks/data';
 import { useGarments } from '@/hooks/workwear/useGarments';
 import { suggestStockId } from '@/lib/workwear/issueHistory';

@@ -1,6 +1,7 @@
 import type { EventKind, HistoryEvent } from '@/api/types';
 import type { CalendarDate } from '@/lib/calendarDate';
 import { Rule, toFieldError } from '@/lib/forms/formRules';
+import { groupBy } from '@/lib/groupBy';
 import { sortByText } from '@/lib/text';
 
 /** In the order of the filter chips: the safety record first. */
@@ -37,14 +38,7 @@ export function groupEventsByDate<Event extends HistoryEvent>(
   events: readonly Event[],
   getDate: (instant: string) => CalendarDate,
 ): Map<CalendarDate, Event[]> {
-  const eventsByDate = new Map<CalendarDate, Event[]>();
-  for (const event of events) {
-    const date = getDate(event.at);
-    const dateEvents = eventsByDate.get(date);
-    if (dateEvents) dateEvents.push(event);
-    else eventsByDate.set(date, [event]);
-  }
-  return eventsByDate;
+  return groupBy(events, ({ at }) => getDate(at));
 }
 
 /** One option for each user, sorted by name. A later entry's name replaces an earlier one's. */

@@ -3,6 +3,7 @@ import englishCountries from 'i18n-iso-countries/langs/en.json';
 import italianCountries from 'i18n-iso-countries/langs/it.json';
 
 import type { Language } from '@/api/types';
+import { toSearchText } from '@/lib/textSearch';
 
 import { sortByText } from '../text';
 
@@ -36,16 +37,12 @@ function getCountryName(code: string, language: Language): string {
   return names.at(COMMON_NAME_CODES.includes(code) ? -1 : 0) ?? code;
 }
 
-function removeAccents(text: string): string {
-  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-}
-
 export function listCountryOptions(language: Language): RegionOption[] {
   const options = Object.keys(COUNTRY_NAMES.en).map((code) => ({
     value: code,
     label: getCountryName(code, language),
   }));
-  return sortByText(options, ({ label }) => removeAccents(label));
+  return sortByText(options, ({ label }) => toSearchText(label));
 }
 
 export function getTimeZoneLabel(timeZone: string): string {

@@ -1,8 +1,7 @@
 import type { WorkwearIssue } from '@/api/types';
-import { checkInteger } from '@/lib/fieldRules';
+import { checkInteger, MAX_NOTE_LENGTH } from '@/lib/fieldRules';
 import { OptionalText } from '@/lib/forms/formRules';
 import { getOutstandingQuantity } from '@/lib/workwear';
-import { MAX_NOTE_LENGTH } from '@/lib/workwear/workwearForms';
 
 /** Holds only the exceptions: by default everything comes back, also what a sync adds meanwhile. */
 export class LeaverForm {

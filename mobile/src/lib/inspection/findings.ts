@@ -6,7 +6,6 @@ import type { CompanyRecords } from '@/lib/companyRecords';
 import type { DefectGroup } from '@/lib/defectGroups';
 import { getTargetLabel, type Target } from '@/lib/targets';
 
-export const MAX_NOTE_LENGTH = 2000;
 export const MAX_POINT_PHOTO_COUNT = 10;
 
 const SERVICE_LIFE_POINT_KEY = 'withinServiceLife';

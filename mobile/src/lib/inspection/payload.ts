@@ -7,11 +7,12 @@ import type {
   Verdict,
 } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
+import { MAX_NOTE_LENGTH } from '@/lib/fieldRules';
 import { buildInspectionSnapshot, type InspectionSnapshotInput } from '@/lib/inspectionSnapshot';
 import { buildTargetQuarantine } from '@/lib/safety/quarantine';
 
 import { describeUnfitReason, type Assessment } from './assessment';
-import { listFailedPoints, MAX_NOTE_LENGTH, type PointFinding } from './findings';
+import { listFailedPoints, type PointFinding } from './findings';
 import type { InspectionAssessment } from './inspectionDraft';
 
 export interface SigningContext extends Pick<

@@ -1,11 +1,11 @@
 import type { Unit, UnitManager } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import { findKitsByUnit } from '@/lib/lookups';
-import { summarizeFallSystemStatus, type StatusWindow } from '@/lib/status';
+import { isUsable, summarizeFallSystemStatus, type StatusWindow } from '@/lib/status';
 import { countItemsByUnitAndStatus, createStatusCounts } from '@/lib/statusCounts';
 import { sortByText } from '@/lib/text';
 import { getBranchUnitIds, getChildUnits, getUnitPath } from '@/lib/unitTree';
-import { isUnusable, sortWorstFirst } from '@/lib/workers/heldEquipment';
+import { sortWorstFirst } from '@/lib/workers/heldEquipment';
 
 export type UnitOverview = ReturnType<typeof buildUnitOverview>;
 
@@ -27,7 +27,7 @@ export function buildUnitOverview(records: CompanyRecords, unitId: string, windo
     unusableItemCount: counts.overdue + counts.outOfService,
     unusableSystemCount: fallSystems.filter(
       (system) =>
-        !system.retiredOn && isUnusable(summarizeFallSystemStatus(records, system, window).status),
+        !system.retiredOn && !isUsable(summarizeFallSystemStatus(records, system, window).status),
     ).length,
     workerCount: records.workers.toArray().filter(isInBranch).length,
     childUnits: getChildUnits(records, unitId),

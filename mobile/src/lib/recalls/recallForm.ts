@@ -1,5 +1,6 @@
 import type { RecallCreatePayload } from '@/api/types';
 import type { CalendarDate } from '@/lib/calendarDate';
+import { MAX_NOTE_LENGTH } from '@/lib/fieldRules';
 import {
   OptionalText,
   RequiredText,
@@ -40,7 +41,7 @@ export class RecallForm {
   @RangeBound('manufacturedTo')
   manufacturedTo: CalendarDate | null = null;
 
-  @OptionalText(2000)
+  @OptionalText(MAX_NOTE_LENGTH)
   note = '';
 }
 

@@ -1,5 +1,6 @@
 import type { QuarantineReason, RetireReason, ServiceReason } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
+import { MAX_NOTE_LENGTH } from '@/lib/fieldRules';
 import { OptionalText, Rule } from '@/lib/forms/formRules';
 import type { Target } from '@/lib/targets';
 import { isBlank } from '@/lib/text';
@@ -27,7 +28,7 @@ export class SafetyForm implements FallSelection {
   @Rule((reason) => (reason === null ? 'safety:errors.reasonRequired' : undefined))
   reason: SafetyReason | null = null;
 
-  @OptionalText(2000)
+  @OptionalText(MAX_NOTE_LENGTH)
   @Rule<SafetyForm, string>((note, { reason }) =>
     reason === 'other' && isBlank(note) ? 'safety:errors.noteRequired' : undefined,
   )

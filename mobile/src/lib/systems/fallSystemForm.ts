@@ -4,6 +4,7 @@ import type {
   FallSystemCreatePayload,
   FallSystemKind,
 } from '@/api/types';
+import { MAX_NOTE_LENGTH } from '@/lib/fieldRules';
 
 import type { CalendarDate } from '../calendarDate';
 import { FALLBACK_INTERVAL_MONTHS } from '../compliance/ruleSets';
@@ -47,7 +48,7 @@ export class FallSystemForm {
   @RequiredChoice()
   unitId: string | null = null;
 
-  @OptionalText(2000)
+  @OptionalText(MAX_NOTE_LENGTH)
   locationNote = '';
 
   @SystemDate('installedOn')

@@ -6,6 +6,7 @@ import { findItemsByHolder, findKitsByHolder } from '@/lib/lookups';
 import {
   compareSeverity,
   getItemStatus,
+  isUsable,
   summarizeTargetStatus,
   type Status,
   type StatusWindow,
@@ -23,10 +24,6 @@ export interface HoldingSummary {
   worstStatus: Status;
   worstStatusCount: number;
   nextDueOn: CalendarDate;
-}
-
-export function isUnusable(status: Status): boolean {
-  return compareSeverity(status, 'due') > 0;
 }
 
 /** Orders by status, then by name. An empty kit ranks with what is in service. */
@@ -76,7 +73,7 @@ function summarizeItemsByHolder(
       nextDueOn,
     };
     summary.itemCount += 1;
-    if (isUnusable(status)) summary.unusableCount += 1;
+    if (!isUsable(status)) summary.unusableCount += 1;
     if (compareSeverity(status, summary.worstStatus) > 0) {
       summary.worstStatus = status;
       summary.worstStatusCount = 0;

@@ -2,14 +2,18 @@ import { Type } from 'class-transformer';
 import { ValidateNested } from 'class-validator';
 
 import type { CompanyRecords } from '@/lib/companyRecords';
-import { checkInteger, ISSUE_QUANTITY_RANGE, STOCK_QUANTITY_RANGE } from '@/lib/fieldRules';
+import {
+  checkInteger,
+  ISSUE_QUANTITY_RANGE,
+  MAX_NOTE_LENGTH,
+  STOCK_QUANTITY_RANGE,
+} from '@/lib/fieldRules';
 import { OptionalText, RequiredChoice, RequiredText, Rule } from '@/lib/forms/formRules';
 import { foldText, isBlank } from '@/lib/text';
 import { findStockByGarment } from '@/lib/workwear';
 
 const MAX_GARMENT_TYPE_LENGTH = 120;
 const MAX_SIZE_LENGTH = 30;
-export const MAX_NOTE_LENGTH = 2000;
 
 function getIssueQuantityError(quantity: number): string | undefined {
   return checkInteger(quantity, ISSUE_QUANTITY_RANGE) && 'workwear:errors.issueQuantity';

@@ -5,13 +5,13 @@ import type { EventKind } from '@/api/types';
 import { ActivityFilterSheet } from '@/components/activity/ActivityFilterSheet';
 import { ActivityRow } from '@/components/activity/ActivityRow';
 import { RequestErrorState } from '@/components/feedback/RequestErrorState';
+import { IncompleteHistoryNotice } from '@/components/history/IncompleteHistoryNotice';
 import {
   EmptyState,
   FilterChips,
   Header,
   IconButton,
   ListSkeleton,
-  Notice,
   Screen,
   SectionList,
   Text,
@@ -53,12 +53,6 @@ export function ActivityScreen() {
     );
   }
 
-  function renderIncompleteNotice() {
-    if (isOffline) return <Notice icon="cloud-offline-outline" message={t('history:offline')} />;
-    const retryAction = { label: t('common:actions.retry'), onPress: history.retry };
-    return <Notice tone="warning" title={t('history:loadFailed')} action={retryAction} />;
-  }
-
   return (
     <Screen
       layout="list"
@@ -87,7 +81,9 @@ export function ActivityScreen() {
             onChange={activity.setKind}
           />
           {!!filterSummary && <Text variant="secondary">{filterSummary}</Text>}
-          {isIncomplete && sections.length > 0 && renderIncompleteNotice()}
+          {isIncomplete && sections.length > 0 && (
+            <IncompleteHistoryNotice error={history.error} onRetry={history.retry} />
+          )}
           {isFilterSheetOpen && (
             <ActivityFilterSheet
               filters={filters}

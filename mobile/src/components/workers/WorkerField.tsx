@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Field, PickerControl } from '@/components/ui';
 import type { ControlledFieldProps } from '@/components/ui/form/Field';
-import { WorkerSelectSheet } from '@/components/workers/WorkerSelectSheet';
 import { useCompanyView } from '@/hooks/data';
+
+import { WorkerSelectSheet } from './WorkerSelectSheet';
 
 interface WorkerFieldProps<Values extends FieldValues> extends ControlledFieldProps<
   Values,
