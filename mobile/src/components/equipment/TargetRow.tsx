@@ -24,6 +24,8 @@ interface TargetRowProps {
   isSelected?: boolean;
   trailing?: ReactNode;
   subtitle?: string;
+  /** Replaces the status and its detail while the equipment would otherwise show as usable. */
+  warning?: string;
   /** Puts the status at the right, without its detail. */
   isCompact?: boolean;
   /** Defaults to the user's reminder window. */
@@ -54,6 +56,7 @@ export function TargetRow({
   target,
   onPress,
   subtitle,
+  warning,
   isCompact = false,
   statusWindow,
   ...rowProps
@@ -62,13 +65,18 @@ export function TargetRow({
   const getStatusChip = useStatusChip();
   const openTarget = useOpenTarget();
   const openRecord = () => openTarget(target.targetType, target.record.id);
+  const isUsable = texts.statusLabel === 'inService' || texts.statusLabel === 'due';
+  const warningChip =
+    warning && isUsable
+      ? ({ label: warning, icon: 'warning', tone: 'warning' } as const)
+      : undefined;
   return (
     <ListRow
       title={getTargetName(target)}
       subtitle={subtitle ?? texts.subtitle}
       leading={<TargetThumbnail target={target} />}
-      status={getStatusChip(texts.statusLabel)}
-      statusDetail={isCompact ? undefined : texts.statusDetail}
+      status={warningChip ?? getStatusChip(texts.statusLabel)}
+      statusDetail={isCompact || warningChip ? undefined : texts.statusDetail}
       statusPosition={isCompact ? 'trailing' : 'below'}
       onPress={onPress === null ? undefined : (onPress ?? openRecord)}
       {...rowProps}

@@ -7,6 +7,7 @@ import { SectionList } from '@/components/ui';
 import { useCompanyRecords } from '@/hooks/data';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
 import { sortRecalledItems, type RecallItems } from '@/lib/recalls/recallSummary';
+import { getUnitLabel } from '@/lib/unitTree';
 
 const SECTION_COLORS = {
   unchecked: 'warning',
@@ -31,7 +32,8 @@ interface RecallItemListProps {
 /** The items of a recall in sections, each with its holder or else its unit. */
 export function RecallItemList({ groups, onPressItem, ...listProps }: RecallItemListProps) {
   const { t } = useTranslation('safety');
-  const { workers, units } = useCompanyRecords();
+  const records = useCompanyRecords();
+  const uncheckedIds = useMemo(() => new Set(groups.unchecked?.map(({ id }) => id)), [groups]);
   const sections = useMemo(
     () =>
       SECTION_KEYS.map((key) => {
@@ -43,14 +45,15 @@ export function RecallItemList({ groups, onPressItem, ...listProps }: RecallItem
   );
 
   function renderItem(item: Item) {
-    const holder = workers.get(item.holderWorkerId);
+    const holder = records.workers.get(item.holderWorkerId);
     const location = holder
       ? t('recall.heldBy', { name: holder.fullName })
-      : units.get(item.unitId)?.name;
+      : getUnitLabel(records, item.unitId);
     return (
       <TargetRow
         target={{ targetType: 'item', record: item }}
         subtitle={joinDetails(item.serial, location)}
+        warning={uncheckedIds.has(item.id) ? t('recall.check.label') : undefined}
         onPress={onPressItem ? () => onPressItem(item) : null}
       />
     );

@@ -108,6 +108,18 @@ test('an item that is added later with an incomparable serial is listed for a ma
   expect(await screen.findByText('Check by hand · 1')).toBeVisible();
 });
 
+test('an item that needs a manual check is not shown as in service', async () => {
+  await openRecall([incomparableItem]);
+
+  expect(await screen.findByRole('button', { name: /23B0042.*Check the label$/ })).toBeVisible();
+});
+
+test('an overdue item that needs a manual check keeps its status', async () => {
+  await openRecall([{ ...incomparableItem, nextDueOn: '2027-01-01' }]);
+
+  expect(await screen.findByRole('button', { name: /23B0042.*Overdue/ })).toBeVisible();
+});
+
 test('a manual check quarantines the item with the note of the recall', async () => {
   const { server } = await openRecall([incomparableItem]);
 
