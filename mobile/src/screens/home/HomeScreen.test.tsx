@@ -27,6 +27,12 @@ function seedClient(server, itemOverrides) {
 }
 
 describe('counts', () => {
+  it('counts an expired item under a caption that does not ask for an inspection', async () => {
+    await renderApp({ records: { items: [buildItem({ ...OVERDUE, expiresOn: '2027-01-09' })] } });
+
+    expect(await findButton('Overdue, 1')).toHaveTextContent(/overdue or expired/);
+  });
+
   it.each([
     ['Overdue, 1', 'LATE'],
     ['Due in 30 days, 1', 'DAY-30'],
