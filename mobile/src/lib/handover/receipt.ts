@@ -2,6 +2,7 @@ import type { Handover, HandoverLine } from '@/api/types';
 import { i18n } from '@/i18n';
 import { createFormats } from '@/i18n/formats';
 import { getCategoryName } from '@/lib/categories';
+import { joinDetails } from '@/lib/equipment/targetDisplay';
 import { html } from '@/lib/pdf/html';
 import { renderFacts, renderPdfPage, renderSignature, renderTable } from '@/lib/pdf/page';
 
@@ -54,7 +55,7 @@ export function renderReceipt(handover: Handover, signatureDataUri: string): str
   return renderPdfPage({
     language,
     title: t('receipt.title'),
-    subtitle: formats.formatDate(issuedOn, 'long'),
+    subtitle: joinDetails(snapshot.workerName, formats.formatDate(issuedOn, 'long')),
     company,
     reference: t('receipt.reference', { id: handover.id }),
     body: [

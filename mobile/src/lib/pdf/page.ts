@@ -2,13 +2,14 @@ import type { CompanySnapshot, Language } from '@/api/types';
 
 import { html, type Html, type HtmlValue } from './html';
 import { PDF_STYLES } from './styles';
+import { BRAND_SYMBOL, TONE_SYMBOLS } from './symbols';
 
 interface PdfPage {
   language: Language;
   title: string;
   subtitle: string;
   company: Pick<CompanySnapshot, 'name' | 'address'>;
-  /** Identifies the document, and is repeated with `title` at the top of each page. */
+  /** Identifies the document, and is repeated with `title` and `subtitle` at the top of each page. */
   reference: string;
   body: HtmlValue;
 }
@@ -31,7 +32,11 @@ export function renderPdfPage({ language, title, subtitle, company, reference, b
           <thead>
             <tr>
               <td>
-                <div class="running"><span>Holdfast · ${title}</span><span>${reference}</span></div>
+                <div class="running">
+                  <b>${BRAND_SYMBOL} Holdfast</b>
+                  <span class="subject">${title} · ${subtitle}</span>
+                  <span>${reference}</span>
+                </div>
               </td>
             </tr>
           </thead>
@@ -41,7 +46,7 @@ export function renderPdfPage({ language, title, subtitle, company, reference, b
                 <div class="masthead">
                   <div>
                     <h1>${title}</h1>
-                    <p class="secondary">${subtitle}</p>
+                    <p class="subtitle">${subtitle}</p>
                   </div>
                   <div class="company">
                     <b>${company.name}</b>
@@ -64,14 +69,26 @@ export interface PdfFact {
   isWide?: boolean;
 }
 
-/** Labelled values in four columns. A fact without a value is left out. */
+/** A longer value takes two columns. */
+const MAX_SINGLE_COLUMN_LENGTH = 44;
+
+function getFactClassName({ value, isWide }: PdfFact): string {
+  if (isWide) return 'wide';
+  return (value?.length ?? 0) > MAX_SINGLE_COLUMN_LENGTH ? 'double' : '';
+}
+
+/** Labelled values in four columns, the wide ones last. A fact without a value is left out. */
 export function renderFacts(facts: readonly PdfFact[]): Html {
-  const cells = facts.map(
-    ({ label, value, isWide }) =>
-      !!value &&
-      html`<div class="${isWide && 'wide'}">
-        <p class="label">${label}</p>
-        <p class="note">${value}</p>
+  const sortedFacts = [
+    ...facts.filter(({ isWide }) => !isWide),
+    ...facts.filter(({ isWide }) => isWide),
+  ];
+  const cells = sortedFacts.map(
+    (fact) =>
+      !!fact.value &&
+      html`<div class="${getFactClassName(fact)}">
+        <p class="label">${fact.label}</p>
+        <p class="note">${fact.value}</p>
       </div>`,
   );
   return html`<div class="facts">${cells}</div>`;
@@ -149,6 +166,7 @@ export function renderBanner({ tone, title, message, figures }: PdfBanner): Html
       </div>`,
   );
   return html`<div class="banner ${tone}">
+    ${TONE_SYMBOLS[tone]}
     <div>
       <strong>${title}</strong>
       <p>${message}</p>

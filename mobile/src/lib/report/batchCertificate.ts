@@ -28,6 +28,7 @@ export function renderBatchCertificate(
   const locale = getSnapshotLocale(firstInspection);
   const { t, translateCatalog, formats } = locale;
   const groups = groupBatchInspections(inspections);
+  const signedOn = formats.getInstantDate(batch.doneOn);
   const unfitCount = groups.unfit.length;
 
   const sections = (['unfit', 'fit', 'void'] as const).map(
@@ -40,7 +41,7 @@ export function renderBatchCertificate(
   return renderPdfPage({
     language: snapshot.language,
     title: t('certificate.title'),
-    subtitle: formats.formatDate(formats.getInstantDate(batch.doneOn), 'long'),
+    subtitle: formats.formatDate(signedOn, 'long'),
     company: snapshot.company,
     reference: t('reference', { id: batch.id }),
     body: [
@@ -56,7 +57,11 @@ export function renderBatchCertificate(
           { label: translateCatalog('verdict.unfit'), value: String(unfitCount) },
         ],
       }),
-      renderFacts([{ label: t('fact.ruleSet'), value: snapshot.ruleSetVersion }]),
+      renderFacts([
+        { label: t('certificate.issuedOn'), value: formats.formatDate(signedOn) },
+        { label: t('certificate.inspector'), value: snapshot.inspector.name },
+        { label: t('fact.ruleSet'), value: snapshot.ruleSetVersion },
+      ]),
       sections,
       renderSignature({
         statement: t('certificate.statement'),

@@ -29,6 +29,13 @@ function buildInspection(
   return { ...inspection!, snapshot: { ...inspection!.snapshot, ...snapshot } };
 }
 
+const VOIDING = {
+  reason: 'Wrong harness',
+  at: TEST_NOW,
+  userId: TEST_USER_ID,
+  actorName: 'Sam Rivera',
+};
+
 function renderReport(inspection: Inspection): string {
   return renderInspectionReport({ inspection, children: [] }, new Map());
 }
@@ -59,14 +66,33 @@ describe('renderInspectionReport', () => {
   });
 
   it('does not call a void inspection fit', () => {
-    const voiding = {
-      reason: 'Wrong harness',
-      at: TEST_NOW,
-      userId: TEST_USER_ID,
-      actorName: 'Sam Rivera',
-    };
+    expect(renderReport({ ...buildInspection('fit'), void: VOIDING })).not.toContain('fit for use');
+  });
 
-    expect(renderReport({ ...buildInspection('fit'), void: voiding })).not.toContain('fit for use');
+  it('does not call the members of a void inspection fit', () => {
+    const inspection = { ...buildInspection('fit'), void: VOIDING };
+
+    const markup = renderInspectionReport({ inspection, children: [inspection] }, new Map());
+
+    expect(markup).not.toMatch(/>Fit</);
+  });
+
+  it('names the equipment in the head that each page repeats', () => {
+    const [head] = renderReport(buildInspection('fit', 'H-77')).split('</thead>');
+
+    expect(head).toContain('H-77');
+  });
+
+  it('names the failed points of a member in the summary before the signature', () => {
+    const results = [{ key: 'stitching', text: 'Stitching is intact', outcome: 'fail' as const }];
+    const children = [{ ...buildInspection('unfit'), results }];
+
+    const markup = renderInspectionReport(
+      { inspection: buildInspection('unfit'), children },
+      new Map(),
+    );
+
+    expect(markup.split('class="signature"')[0]).toContain('Fail:</b> Stitching is intact');
   });
 });
 

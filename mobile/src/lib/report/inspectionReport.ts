@@ -9,7 +9,7 @@ import {
   renderTable,
 } from '@/lib/pdf/page';
 
-import { renderInspectionTable } from './inspectionTable';
+import { renderInspectionTable, renderVerdictWord } from './inspectionTable';
 import {
   getInspectedLabel,
   getNextDueOn,
@@ -56,12 +56,13 @@ function renderVerdict({ t, translateCatalog, formats }: ReportLocale, detail: I
 }
 
 function renderChecklist({ t, translateCatalog }: ReportLocale, { results }: Inspection): Html {
+  const hasNotes = results.some(({ note }) => note);
   return renderTable({
     columns: [
       { label: t('column.number'), widthPercent: 6 },
       { label: t('column.point') },
-      { label: t('column.outcome'), widthPercent: 14 },
-      { label: t('column.note'), widthPercent: 34 },
+      { label: t('column.outcome'), widthPercent: 16 },
+      ...(hasNotes ? [{ label: t('column.note'), widthPercent: 34 }] : []),
     ],
     rows: results.map(({ text, outcome, note }, index) => ({
       isFailed: outcome === 'fail',
@@ -71,7 +72,7 @@ function renderChecklist({ t, translateCatalog }: ReportLocale, { results }: Ins
         html`<b class="${OUTCOME_CLASS_NAMES[outcome]}"
           >${translateCatalog(`outcome.${outcome}`)}</b
         >`,
-        html`<p class="note">${note}</p>`,
+        ...(hasNotes ? [html`<p class="note">${note}</p>`] : []),
       ],
     })),
   });
@@ -132,7 +133,7 @@ export function renderInspectionReport(detail: InspectionDetail, images: ReportI
   const { inspection } = detail;
   const { snapshot, targetType } = inspection;
   const locale = getSnapshotLocale(inspection);
-  const { t, translateCatalog, formats } = locale;
+  const { t, formats } = locale;
   const members = sortFailuresFirst(detail.children);
 
   const memberSummary =
@@ -141,13 +142,8 @@ export function renderInspectionReport(detail: InspectionDetail, images: ReportI
       ${renderInspectionTable(locale, members, snapshot.absentMembers)}`;
   const memberSections = members.map(
     (member) =>
-      html`<div class="keep">
-        <h2>
-          ${getInspectedLabel(member)}:
-          <span class="${member.verdict === 'fit' ? 'success' : 'danger'}"
-            >${translateCatalog(`verdict.${member.verdict}`)}</span
-          >
-        </h2>
+      html`<div class="keep member">
+        <h2><span>${getInspectedLabel(member)}</span>${renderVerdictWord(locale, member)}</h2>
         ${renderFacts(listTargetFacts(locale, member))} ${renderFindings(locale, member, images)}
       </div>`,
   );
@@ -157,7 +153,7 @@ export function renderInspectionReport(detail: InspectionDetail, images: ReportI
     title: t(`title.${targetType}`),
     subtitle: getInspectedLabel(inspection),
     company: snapshot.company,
-    reference: t('reference', { id: inspection.id }),
+    reference: joinDetails(inspection.void && t('void'), t('reference', { id: inspection.id })),
     body: [
       renderVerdict(locale, detail),
       html`<h2>${t('identification')}</h2>`,

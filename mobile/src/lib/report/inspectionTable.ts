@@ -6,26 +6,45 @@ import { renderTable } from '@/lib/pdf/page';
 
 import { getNextDueOn, type ReportLocale } from './reportFacts';
 
-function buildRow({ t, translateCatalog, formats }: ReportLocale, inspection: Inspection) {
+function isFit({ verdict, void: voiding }: Inspection): boolean {
+  return verdict === 'fit' && !voiding;
+}
+
+export function renderVerdictWord(
+  { t, translateCatalog }: ReportLocale,
+  inspection: Inspection,
+): Html {
+  const text = inspection.void ? t('void') : translateCatalog(`verdict.${inspection.verdict}`);
+  return html`<b class="${isFit(inspection) ? 'success' : 'danger'}">${text}</b>`;
+}
+
+/** A point's text describes sound equipment, so it is never printed without its outcome. */
+function renderFailedPoints({ translateCatalog }: ReportLocale, { results }: Inspection): Html[] {
+  return results
+    .filter(({ outcome }) => outcome === 'fail')
+    .map(
+      ({ text }) => html`<p><b class="danger">${translateCatalog('outcome.fail')}:</b> ${text}</p>`,
+    );
+}
+
+function buildRow(locale: ReportLocale, inspection: Inspection) {
+  const { t, translateCatalog, formats } = locale;
   const { name, serial, category, holderName, unitName } = inspection.snapshot.target;
   const nextDueOn = getNextDueOn({ inspection, children: [] });
-  const isFit = inspection.verdict === 'fit' && !inspection.void;
-  const verdictText = inspection.void
-    ? t('void')
-    : translateCatalog(`verdict.${inspection.verdict}`);
   const details = joinDetails(
     category && getCategoryName(translateCatalog, category),
     holderName ?? unitName,
   );
   return {
-    isFailed: !isFit,
+    isFailed: !isFit(inspection),
     cells: [
       html`<b>${name}</b>
         <p class="secondary">${details}</p>
+        ${renderFailedPoints(locale, inspection)}
         <p class="note">${inspection.note}</p>`,
       serial,
       formats.formatDate(formats.getInstantDate(inspection.doneOn)),
-      html`<b class="${isFit ? 'success' : 'danger'}">${verdictText}</b>`,
+      renderVerdictWord(locale, inspection),
       nextDueOn ? formats.formatDate(nextDueOn) : !inspection.void && t('doNotUse'),
     ],
   };
