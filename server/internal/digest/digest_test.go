@@ -54,12 +54,12 @@ func TestDigestListsOverdueThenDueEquipment(t *testing.T) {
 	assert.Contains(t, digest.Text, `
 Overdue, do not use (2)
 - Roof line (Inspection · Dept A): 1 Feb 2027
-- Petzl Avao (Inspection · Dept A · YESTERDAY): 14 Mar 2027
+- Petzl Avao · YESTERDAY (Inspection · Dept A): 14 Mar 2027
 
 Due by 14 Apr 2027 (3)
-- Petzl Avao (Inspection · Dept A · TODAY): 15 Mar 2027
-- Petzl Avao (Expiry · Dept A · EXPIRING): 1 Apr 2027
-- Petzl Avao (Inspection · Dept A · LAST-DAY): 14 Apr 2027
+- Petzl Avao · TODAY (Inspection · Dept A): 15 Mar 2027
+- Petzl Avao · EXPIRING (Expiry · Dept A): 1 Apr 2027
+- Petzl Avao · LAST-DAY (Inspection · Dept A): 14 Apr 2027
 `)
 }
 
@@ -225,5 +225,5 @@ func TestDigestListsAGarmentPastItsWashLimitAsOverdue(t *testing.T) {
 
 	runDigestAt(t, org, firstWeekStart)
 
-	assert.Regexp(t, `Overdue, do not use \(1\)\n- Petzl Vest \(Wash limit · .*\): 3 of 2 washes`, getOnlyDigest(t, org, org.Device).Text)
+	assert.Regexp(t, `Overdue, do not use \(1\)\n- Petzl Vest · \S+ \(Wash limit · .*\): 3 of 2 washes`, getOnlyDigest(t, org, org.Device).Text)
 }

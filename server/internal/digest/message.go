@@ -99,11 +99,11 @@ func (t texts) buildSection(title string, deadlines []deadline) mail.Section {
 	}
 	for _, deadline := range deadlines {
 		reason, value := t.describeDeadline(deadline)
-		details := []string{reason, deadline.UnitName}
+		label := deadline.Name
 		if deadline.Serial != nil {
-			details = append(details, *deadline.Serial)
+			label += " · " + *deadline.Serial
 		}
-		section.Rows = append(section.Rows, mail.Row{Title: deadline.Name, Detail: strings.Join(details, " · "), Value: value})
+		section.Rows = append(section.Rows, mail.Row{Title: label, Detail: reason + " · " + deadline.UnitName, Value: value})
 	}
 	return section
 }
