@@ -200,4 +200,5 @@ body:has(> .system-bars) > [style*='safe-area-inset-top'] {
 :where([dir='auto']) {
   flex-shrink: 0;
   min-width: 0;
+  max-width: 100%;
 }

@@ -19,7 +19,7 @@ export function ActiveFilterSummary({ filters, onClear }: ActiveFilterSummaryPro
   const unitName = useCompanyView((view) => getUnitLabel(view.records, unitId));
   return (
     <View className="-my-2 flex-row items-center gap-3">
-      <Text variant="secondary" className="flex-1">
+      <Text variant="secondary" className="flex-1 py-2">
         {joinDetails(
           status && t(`catalog:status.${status}`),
           type && t(`catalog:itemType.${type}`),

@@ -47,10 +47,10 @@ export const UnitLink = memo(function UnitLink({ unit, counts, hasChevron }: Uni
     >
       <View className="flex-row items-center">
         <View className="flex-1">
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={3}>
             {unit.name}
           </Text>
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={3}>
             {subtitle}
           </Text>
         </View>

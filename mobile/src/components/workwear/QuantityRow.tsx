@@ -15,7 +15,7 @@ export function QuantityRow({ title, subtitle, errorMessage, ...stepperProps }: 
   return (
     <View className="gap-1.5 py-3">
       <View className="flex-row flex-wrap items-center gap-2">
-        <View className="max-w-full grow">
+        <View className="min-w-20 flex-1">
           <Text variant="secondaryStrong">{title}</Text>
           {!!subtitle && <Text variant="caption">{subtitle}</Text>}
         </View>
