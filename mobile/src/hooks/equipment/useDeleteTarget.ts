@@ -21,8 +21,8 @@ export function useDeleteTarget() {
 
   async function explainBlock(target: Target): Promise<void> {
     const title = t('delete.blockedTitle', { name: getTargetShortLabel(target) });
-    if (target.targetType === 'kit' || target.record.retiredOn)
-      return showMessage(title, t('delete.blocked'));
+    if (target.targetType === 'kit') return showMessage(title, t('delete.blockedKit'));
+    if (target.record.retiredOn) return showMessage(title, t('delete.blocked'));
     const message = t('delete.blockedRetire');
     if (await confirm({ title, message, confirmLabel: t('actions.retire') }))
       navigation.navigate('Retire', { targetType: target.targetType, targetId: target.record.id });

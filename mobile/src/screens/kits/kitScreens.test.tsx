@@ -223,3 +223,12 @@ test('deleting a kit keeps its items', async () => {
   await waitFor(() => expect(getKit(server)).toBeUndefined());
   expect(server.getRecords().items.get(item.id).kitId).toBeNull();
 });
+
+test('an inspected kit cannot be deleted, and the refusal says how to reuse it', async () => {
+  await openKit({ kits: [{ ...kit, inspectionCount: 1 }] });
+
+  await pressButton('More actions');
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/rename it and use it again/)).toBeVisible();
+});
