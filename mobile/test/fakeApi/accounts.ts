@@ -146,6 +146,16 @@ export function createAccountHandlers({ database, token, now, getUserId }: FakeR
       }
       if (findMembership(database, userId, invite.companyId))
         throw createApiError(409, 'alreadyMember');
+      const { email } = getUser(database, userId);
+      const otherInvites = listMemberships(
+        database,
+        (other) =>
+          other.companyId === invite.companyId &&
+          other.id !== invite.id &&
+          other.status === 'invited' &&
+          normalizeEmail(other.email ?? '') === email,
+      );
+      for (const other of otherInvites) putMembership(database, { ...other, status: 'removed' });
       return describeMembership(
         putMembership(database, {
           ...invite,

@@ -118,6 +118,19 @@ describe.each(CONTRACT_SERVERS)('%s', (_, startServer) => {
       });
     });
 
+    it("revokes a new member's other invite to the same address", async () => {
+      const { admin, companyId } = await createCompany(server);
+      const { api } = await createUser(server);
+      const request = { companyId, role: 'inspector', email: (await api.getMe()).user.email };
+      await admin.api.createMembership(request);
+      const { inviteCode } = await admin.api.createMembership(request);
+
+      await api.joinCompany({ inviteCode });
+
+      const { memberships } = await admin.api.listMemberships(companyId);
+      expect(memberships.map(({ status }) => status)).toEqual(['active', 'active']);
+    });
+
     it('refuses a revoked invite', async () => {
       const { admin, companyId } = await createCompany(server);
       const { id, inviteCode } = await admin.api.createMembership({ companyId, role: 'inspector' });
