@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/App';
 import { navigationRef } from '@/navigation/navigationRef';
@@ -14,6 +15,9 @@ import { SystemBars } from './preview/SystemBars';
 import './preview/preview.css';
 
 const MIN_PANEL_WINDOW_WIDTH = 700;
+
+// A phone detaches the tabs that are not selected. A browser would keep laying them out.
+enableScreens();
 
 async function loadPage(): Promise<ReactElement> {
   const query = new URLSearchParams(window.location.search);

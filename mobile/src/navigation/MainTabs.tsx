@@ -9,6 +9,7 @@ import { EquipmentScreen } from '@/screens/equipment/EquipmentScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 
+import { PreloadedTab } from './PreloadedTab';
 import type { RootScreenProps, TabParamList } from './types';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -25,8 +26,13 @@ export function MainTabs({ navigation }: RootScreenProps<'Tabs'>) {
         )}
       >
         <Tabs.Screen name="Home" component={HomeScreen} />
-        <Tabs.Screen name="Equipment" component={EquipmentScreen} />
-        <Tabs.Screen name="Deadlines" component={DeadlinesScreen} />
+        <Tabs.Group
+          screenOptions={{ lazy: false }}
+          screenLayout={({ children }) => <PreloadedTab>{children}</PreloadedTab>}
+        >
+          <Tabs.Screen name="Equipment" component={EquipmentScreen} />
+          <Tabs.Screen name="Deadlines" component={DeadlinesScreen} />
+        </Tabs.Group>
         <Tabs.Screen name="More" component={MoreScreen} />
       </Tabs.Navigator>
     </TabChromeContext>

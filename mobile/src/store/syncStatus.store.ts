@@ -7,7 +7,6 @@ export type SyncLane = 'push' | 'upload' | 'pull';
 export interface SyncStatusState {
   /** The phone reports no connection, or the last request got no answer. */
   isOffline: boolean;
-  runningLanes: Partial<Record<SyncLane, boolean>>;
   /** The `errors` key of each lane's last run, if that failed. */
   errorCodes: Partial<Record<SyncLane, DataErrorCode>>;
   /** The end of the last complete pull. */
@@ -21,7 +20,6 @@ export function createSyncStatusStore(
 ): SyncStatusStore {
   return createStore<SyncStatusState>(() => ({
     ...initialState,
-    runningLanes: {},
     errorCodes: {},
   }));
 }

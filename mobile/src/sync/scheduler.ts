@@ -46,9 +46,6 @@ export function createScheduler({
 
   function createLane(lane: SyncLane): SyncLoop {
     return createSyncLoop(async () => {
-      statusStore.setState(({ runningLanes }) => ({
-        runningLanes: { ...runningLanes, [lane]: true },
-      }));
       const errorCode = await tasks[lane]().then(
         () => undefined,
         (error: unknown) => {
@@ -58,8 +55,7 @@ export function createScheduler({
           return getErrorCode(error);
         },
       );
-      statusStore.setState(({ runningLanes, errorCodes }) => ({
-        runningLanes: { ...runningLanes, [lane]: false },
+      statusStore.setState(({ errorCodes }) => ({
         errorCodes: { ...errorCodes, [lane]: errorCode },
       }));
       return errorCode === undefined;

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import type { Item } from '@/api/types';
 import { FactsCard } from '@/components/equipment/FactsCard';
 import { SectionLabel } from '@/components/ui';
-import { useCompanyRecords } from '@/hooks/data';
+import { useDeferredRecords } from '@/hooks/equipment/useDeferredRecords';
 import { useFormats } from '@/i18n/useFormats';
 import { listItemFacts } from '@/lib/items/itemFacts';
 
 export function ItemFacts({ item }: { item: Item }) {
   const { t } = useTranslation(['items', 'catalog']);
   const formats = useFormats();
-  const records = useCompanyRecords();
+  const records = useDeferredRecords();
+  if (!records) return null;
   return (
     <>
       <SectionLabel label={t('detail.facts')} />

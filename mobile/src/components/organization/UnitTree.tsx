@@ -33,7 +33,7 @@ export function UnitTree({ query, onReset }: { query: string; onReset: () => voi
     <List
       items={rows}
       isSpaced={false}
-      visibleRowCount={7}
+      visibleRowCount={6}
       getKey={({ unit }) => unit.id}
       header={hasAncestors && <Breadcrumbs />}
       emptyState={<NoMatchState onReset={onReset} />}

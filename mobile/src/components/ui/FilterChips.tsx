@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import type { Tone } from '@/constants/tokens';
@@ -37,19 +37,19 @@ export function FilterChips<Value extends string | number | null>({
 }: FilterChipsProps<Value>) {
   const scrollViewRef = useRef<ScrollView>(null);
   const { width: windowWidth } = useWindowDimensions();
-  const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
-  const selectedCenter = chipCenters[String(value)];
+  const chipCentersRef = useRef(new Map<Value, number>());
 
   // Another screen may have selected a chip that lies beyond the edge.
-  useEffect(() => {
-    if (selectedCenter === undefined) return;
-    const x = Math.max(selectedCenter - windowWidth / 2, 0);
-    scrollViewRef.current?.scrollTo({ x, animated: false });
-  }, [selectedCenter, windowWidth]);
+  const scrollToSelectedChip = useCallback(() => {
+    const center = chipCentersRef.current.get(value);
+    if (center === undefined) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(center - windowWidth / 2, 0), animated: false });
+  }, [value, windowWidth]);
+  useEffect(scrollToSelectedChip, [scrollToSelectedChip]);
 
   function storeChipCenter(chipValue: Value, { nativeEvent }: LayoutChangeEvent): void {
-    const center = nativeEvent.layout.x + nativeEvent.layout.width / 2;
-    setChipCenters((centers) => ({ ...centers, [String(chipValue)]: center }));
+    chipCentersRef.current.set(chipValue, nativeEvent.layout.x + nativeEvent.layout.width / 2);
+    if (chipValue === value) scrollToSelectedChip();
   }
 
   const chips = (

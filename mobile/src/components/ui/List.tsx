@@ -82,11 +82,17 @@ export function List<Item>({
       )}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
       ListFooterComponent={footer ? <View className="gap-3">{footer}</View> : null}
-      ListEmptyComponent={<View>{items ? emptyState : <ListSkeleton />}</View>}
-      contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom }}
+      ListEmptyComponent={<View className="grow">{items ? emptyState : <ListSkeleton />}</View>}
+      contentContainerStyle={{
+        paddingHorizontal: sizes.gutter,
+        paddingBottom,
+        flexGrow: items?.length === 0 ? 1 : 0,
+      }}
       initialNumToRender={initialRowCount}
       maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={WINDOW_SIZE}
+      // Android would detach a clipped row, which closes a sheet that the row has opened.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onEndReached={isResetting ? undefined : onEndReached}

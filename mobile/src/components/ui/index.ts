@@ -6,6 +6,7 @@ export { Button } from './Button';
 export { Card, Divider, RowGroup } from './Card';
 export { CountTile } from './CountTile';
 export { ErrorBoundary } from './ErrorBoundary';
+export { Deferred } from './Deferred';
 export { FilterChips, type FilterOption } from './FilterChips';
 export { DateField } from './form/DateField';
 export { Field } from './form/Field';

@@ -6,7 +6,7 @@ import { HistorySection } from '@/components/history/HistorySection';
 import { IncrementalRows } from '@/components/organization/IncrementalRows';
 import { UNIT_ICONS } from '@/components/organization/unitIcons';
 import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
-import { Header, IconButton, Row, RowGroup, Screen, SectionLabel } from '@/components/ui';
+import { Deferred, Header, IconButton, Row, RowGroup, Screen, SectionLabel } from '@/components/ui';
 import { WorkerWorkwearSection } from '@/components/workwear/WorkerWorkwearSection';
 import { useCompanyView, useRefresh, useRole } from '@/hooks/data';
 import { useHeldEquipment } from '@/hooks/workers/useHoldings';
@@ -73,7 +73,9 @@ export function WorkerDetail({ worker }: { worker: Worker }) {
         }
       />
       <WorkerWorkwearSection workerId={worker.id} />
-      <HistorySection workerId={worker.id} />
+      <Deferred>
+        <HistorySection workerId={worker.id} />
+      </Deferred>
     </Screen>
   );
 }

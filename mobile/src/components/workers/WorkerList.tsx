@@ -46,6 +46,7 @@ export function WorkerList({ query, unitId, onClearQuery, onAdd }: WorkerListPro
     <List
       items={groups[filter]}
       getKey={({ id }) => id}
+      visibleRowCount={7}
       header={
         hasWorkers && (
           <FilterChips

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -49,7 +49,8 @@ function useLocalHistorySources(): LocalHistorySources {
 export function useEvents(eventFilter: EventFilter) {
   const api = useApi();
   const companyId = useCompanyId();
-  const sources = useLocalHistorySources();
+  // A save is painted before the timelines that list it.
+  const sources = useDeferredValue(useLocalHistorySources());
   const filter = useShallow((value: EventFilter) => value)(eventFilter);
   const query = useInfiniteQuery({
     queryKey: getCompanyQueryKey(companyId, 'events', filter),

@@ -17,7 +17,6 @@ export interface SyncStatus {
   pendingUploadCount: number;
   failedUploadCount: number;
   isOffline: boolean;
-  isSyncing: boolean;
   lastSyncedAt: string | null;
   /** Why the last push, pull or upload failed. It is retried by itself. */
   errorCode: DataErrorCode | undefined;
@@ -42,8 +41,13 @@ export function useWaitingUploads(): readonly Upload[] {
 export function useSyncStatus(): SyncStatus {
   const entries = useWaitingEntries();
   const uploads = useWaitingUploads();
-  const { isOffline, lastSyncedAt, runningLanes, errorCodes } = useStore(
+  const connection = useStore(
     useSyncEngine().statusStore,
+    useShallow(({ isOffline, lastSyncedAt, errorCodes }) => ({
+      isOffline,
+      lastSyncedAt,
+      errorCode: errorCodes.push ?? errorCodes.pull ?? errorCodes.upload,
+    })),
   );
   const pendingUploadCount = uploads.filter((upload) => upload.state === 'pending').length;
   return {
@@ -51,10 +55,7 @@ export function useSyncStatus(): SyncStatus {
     failedCount: entries.filter(isFailedEntry).length,
     pendingUploadCount,
     failedUploadCount: uploads.length - pendingUploadCount,
-    isOffline,
-    isSyncing: Object.values(runningLanes).includes(true),
-    lastSyncedAt,
-    errorCode: errorCodes.push ?? errorCodes.pull ?? errorCodes.upload,
+    ...connection,
   };
 }
 

@@ -82,6 +82,7 @@ export function ComplianceScreen({ route, navigation }: RootScreenProps<'Complia
               />
             )}
             header={listHeader}
+            visibleRowCount={1}
             emptyState={!hasEquipment && emptyState}
             onRefresh={refresh}
           />

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
@@ -11,7 +10,7 @@ import { ItemFacts } from '@/components/items/ItemFacts';
 import { ItemLinks } from '@/components/items/ItemLinks';
 import { RecallCheckNotices } from '@/components/recalls/RecallCheckNotices';
 import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
-import { Header, IconButton, Screen } from '@/components/ui';
+import { Deferred, Header, IconButton, Screen } from '@/components/ui';
 import { GarmentCareCard } from '@/components/workwear/GarmentCareCard';
 import { useCompanyView, useRefresh } from '@/hooks/data';
 import { useItemMenu } from '@/hooks/items/useItemMenu';
@@ -23,8 +22,6 @@ function ItemDetail({ item }: { item: Item }) {
   const { t: tCatalog } = useTranslation('catalog');
   const { refresh } = useRefresh();
   const openMenu = useItemMenu(item);
-  // After a scan, whether the item may be used is painted first; the long sections follow.
-  const isFirstFramePainted = useDeferredValue(true, false);
   const target = { targetType: 'item', record: item } as const;
   return (
     <Screen
@@ -50,12 +47,10 @@ function ItemDetail({ item }: { item: Item }) {
       <FailedChangeNotices recordId={item.id} />
       <ItemLinks item={item} />
       <GarmentCareCard item={item} />
-      {isFirstFramePainted && (
-        <>
-          <HistorySection targetId={item.id} />
-          <ItemFacts item={item} />
-        </>
-      )}
+      <Deferred>
+        <HistorySection targetId={item.id} />
+        <ItemFacts item={item} />
+      </Deferred>
     </Screen>
   );
 }

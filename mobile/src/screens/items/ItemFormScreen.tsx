@@ -12,7 +12,7 @@ export function ItemFormScreen({ route, navigation }: RootScreenProps<'ItemForm'
   const { itemId, tagUid, unitId, fallSystemId, prefill, returnsOnSave } = route.params ?? {};
   const units = useCompanyView((view) => view.records.units);
   const systemUnitId = useCompanyView((view) => view.records.fallSystems.get(fallSystemId)?.unitId);
-  const item = useEditedRecord(useCompanyView((view) => view.records.items.get(itemId)));
+  const item = useEditedRecord((records) => records.items.get(itemId));
 
   function closeForm(savedItemId: string) {
     if (item || returnsOnSave) navigation.goBack();

@@ -14,7 +14,7 @@ export function KitFormScreen({ route, navigation }: RootScreenProps<'KitForm'>)
   const { kitId, tagUid, unitId, itemIds = [] } = route.params ?? {};
   const companyId = useCompanyId();
   const { views } = useSyncEngine();
-  const kit = useEditedRecord(useCompanyView((view) => view.records.kits.get(kitId)));
+  const kit = useEditedRecord((records) => records.kits.get(kitId));
   const itemUnitId = useCompanyView((view) => view.records.items.get(itemIds[0])?.unitId);
   const onlyUnitId = useOnlyUnitId();
   const addParts = useAddParts('kit');

@@ -12,7 +12,7 @@ export function UnitFormScreen({ route }: RootScreenProps<'UnitForm'>) {
   const { unitId, parentId } = route.params ?? {};
   const isAllowed = canEditUnits(useRole());
   const isReady = useCompanyView((view) => view.status === 'ready');
-  const unit = useEditedRecord(useCompanyView((view) => view.records.units.get(unitId)));
+  const unit = useEditedRecord((records) => records.units.get(unitId));
   if (isReady && isAllowed && (unit || !unitId))
     return <UnitEditor unit={unit} parentId={parentId} />;
   const title = t(unitId ? 'form.editTitle' : 'form.newTitle');

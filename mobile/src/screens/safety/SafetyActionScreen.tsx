@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { TargetFormGate } from '@/components/equipment/TargetFormGate';
 import { SafetyEditor } from '@/components/safety/SafetyEditor';
 import { EmptyState, Header, Screen } from '@/components/ui';
-import { useCompanyRecords } from '@/hooks/data';
 import { useEditedRecord } from '@/hooks/equipment/useEditedRecord';
 import { isRetired, listQuarantinedIds } from '@/lib/safety/fallEquipment';
 import { findTargetById } from '@/lib/targets';
@@ -20,7 +19,7 @@ export function SafetyActionScreen({ route }: RootScreenProps<keyof typeof ACTIO
   const { t } = useTranslation('safety');
   const action = ACTIONS_BY_ROUTE[route.name];
   const title = t(`${action}.title`);
-  const target = useEditedRecord(findTargetById(useCompanyRecords(), route.params.targetId));
+  const target = useEditedRecord((records) => findTargetById(records, route.params.targetId));
 
   if (target && (isRetired(target) || listQuarantinedIds(target).length === 0)) {
     const state = isRetired(target) ? 'retired' : 'emptyKit';

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { TargetFormGate } from '@/components/equipment/TargetFormGate';
 import { FallSystemEditor } from '@/components/systems/FallSystemEditor';
-import { useCompanyView } from '@/hooks/data';
 import { useEditedRecord } from '@/hooks/equipment/useEditedRecord';
 import { useOnlyUnitId } from '@/hooks/equipment/useOnlyUnitId';
 import { toFallSystemFormValues } from '@/lib/systems/fallSystemForm';
@@ -11,9 +10,7 @@ import type { RootScreenProps } from '@/navigation/types';
 export function FallSystemFormScreen({ route, navigation }: RootScreenProps<'FallSystemForm'>) {
   const { t } = useTranslation('systems');
   const { fallSystemId, tagUid, unitId } = route.params ?? {};
-  const system = useEditedRecord(
-    useCompanyView((view) => view.records.fallSystems.get(fallSystemId)),
-  );
+  const system = useEditedRecord((records) => records.fallSystems.get(fallSystemId));
   const onlyUnitId = useOnlyUnitId();
   const title = t(fallSystemId ? 'form.editTitle' : 'form.newTitle');
 

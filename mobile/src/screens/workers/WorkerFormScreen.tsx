@@ -15,7 +15,7 @@ export function WorkerFormScreen({ route }: RootScreenProps<'WorkerForm'>) {
   const isAllowed = canEditWorkers(useRole());
   const isReady = useCompanyView((view) => view.status === 'ready');
   const units = useCompanyView((view) => view.records.units);
-  const worker = useEditedRecord(useCompanyView((view) => view.records.workers.get(workerId)));
+  const worker = useEditedRecord((records) => records.workers.get(workerId));
   const title = t(workerId ? 'form.editTitle' : 'form.newTitle');
 
   if (!isReady || !isAllowed || (workerId && !worker))
