@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RuleSetUpdateNotice } from '@/components/compliance/RuleSetUpdateNotice';
 import { UpcomingDeadlines } from '@/components/deadlines/UpcomingDeadlines';
-import { Row, RowGroup } from '@/components/ui';
+import { Deferred, Row, RowGroup } from '@/components/ui';
 import type { Dashboard } from '@/lib/home/dashboard';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
@@ -22,17 +22,19 @@ export function OverviewSection({ dashboard }: { dashboard: Dashboard }) {
       <CountTiles counts={dashboard.counts} showsOverdue={false} />
       <RuleSetUpdateNotice />
       <QualificationNotice />
-      <InviteTeamRow />
-      <UpcomingDeadlines />
-      <SystemsSection systems={dashboard.systems} />
-      <RowGroup>
-        <Row
-          icon="checkmark-done-outline"
-          title={t('more.BatchSetup.title')}
-          subtitle={t('more.BatchSetup.subtitle')}
-          onPress={() => navigation.navigate('BatchSetup')}
-        />
-      </RowGroup>
+      <Deferred>
+        <InviteTeamRow />
+        <UpcomingDeadlines />
+        <SystemsSection systems={dashboard.systems} />
+        <RowGroup>
+          <Row
+            icon="checkmark-done-outline"
+            title={t('more.BatchSetup.title')}
+            subtitle={t('more.BatchSetup.subtitle')}
+            onPress={() => navigation.navigate('BatchSetup')}
+          />
+        </RowGroup>
+      </Deferred>
     </>
   );
 }

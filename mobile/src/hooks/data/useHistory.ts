@@ -72,7 +72,6 @@ export function useEvents(eventFilter: EventFilter) {
     events,
     /** False while `events` holds only this phone's work, because no page was ever fetched. */
     hasServerEvents: data !== undefined,
-    isLoading: query.isLoading,
     isFetching: query.isFetching,
     error: query.error,
     hasMore: hasNextPage,

@@ -41,13 +41,12 @@ export function useWaitingUploads(): readonly Upload[] {
 export function useSyncStatus(): SyncStatus {
   const entries = useWaitingEntries();
   const uploads = useWaitingUploads();
-  const connection = useStore(
-    useSyncEngine().statusStore,
-    useShallow(({ isOffline, lastSyncedAt, errorCodes }) => ({
-      isOffline,
-      lastSyncedAt,
-      errorCode: errorCodes.push ?? errorCodes.pull ?? errorCodes.upload,
-    })),
+  const { statusStore } = useSyncEngine();
+  const isOffline = useStore(statusStore, (state) => state.isOffline);
+  const lastSyncedAt = useStore(statusStore, (state) => state.lastSyncedAt);
+  const errorCode = useStore(
+    statusStore,
+    ({ errorCodes }) => errorCodes.push ?? errorCodes.pull ?? errorCodes.upload,
   );
   const pendingUploadCount = uploads.filter((upload) => upload.state === 'pending').length;
   return {
@@ -55,7 +54,9 @@ export function useSyncStatus(): SyncStatus {
     failedCount: entries.filter(isFailedEntry).length,
     pendingUploadCount,
     failedUploadCount: uploads.length - pendingUploadCount,
-    ...connection,
+    isOffline,
+    lastSyncedAt,
+    errorCode,
   };
 }
 
