@@ -17,6 +17,14 @@ describe('getCalendarDateInZone', () => {
   it.each(cases.calendarDate)('reads $name', ({ instant, timeZone, expectedDate }) => {
     expect(getCalendarDateInZone(instant, timeZone)).toBe(expectedDate);
   });
+
+  it('changes the date in the millisecond after midnight', () => {
+    const instants = ['2027-01-10T22:59:59.999Z', '2027-01-10T23:00:00.000Z'];
+
+    const dates = instants.map((instant) => getCalendarDateInZone(instant, 'Europe/Rome'));
+
+    expect(dates).toEqual(['2027-01-10', '2027-01-11']);
+  });
 });
 
 describe('isCalendarDate', () => {

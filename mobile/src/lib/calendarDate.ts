@@ -13,6 +13,7 @@ import { memoizeByKey } from './memoizeByKey';
 /** A date without a time or a zone, as `YYYY-MM-DD`. Two of them compare correctly as strings. */
 export type CalendarDate = string;
 
+const MS_PER_SECOND = 1000;
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 export function isCalendarDate(text: string): boolean {
@@ -43,22 +44,31 @@ export function countDaysBetween(start: CalendarDate, end: CalendarDate): number
   return differenceInCalendarDays(parseCalendarDate(end), parseCalendarDate(start));
 }
 
-const getDateFormatter = memoizeByKey((timeZone) =>
-  createDateTimeFormat('en-US', {
+/** Repeats its answer within one second: Hermes formats through a native call, and a bulk save asks thousands of times. */
+const getZoneDateReader = memoizeByKey((timeZone) => {
+  const formatter = createDateTimeFormat('en-US', {
     timeZone,
     year: 'numeric',
     month: '2-digit',
     day: '2-digit',
-  }),
-);
+  });
+  let latest: { epochSecond: number; date: CalendarDate } | undefined;
+
+  return (instant: Date): CalendarDate => {
+    const epochSecond = Math.floor(instant.getTime() / MS_PER_SECOND);
+    if (latest?.epochSecond === epochSecond) return latest.date;
+    const parts = formatter.formatToParts(instant);
+    const getPart = (type: Intl.DateTimeFormatPartTypes) =>
+      parts.find((part) => part.type === type)?.value;
+    latest = { epochSecond, date: `${getPart('year')}-${getPart('month')}-${getPart('day')}` };
+    return latest.date;
+  };
+});
 
 /**
  * Returns the date on which `instant` (a Date or RFC 3339 text) falls in the IANA zone `timeZone`. It reads date parts
  * rather than a UTC offset, because Hermes lacks the `longOffset` zone name that time zone libraries depend on.
  */
 export function getCalendarDateInZone(instant: Date | string, timeZone: string): CalendarDate {
-  const parts = getDateFormatter(timeZone).formatToParts(new Date(instant));
-  const getPart = (type: Intl.DateTimeFormatPartTypes) =>
-    parts.find((part) => part.type === type)?.value;
-  return `${getPart('year')}-${getPart('month')}-${getPart('day')}`;
+  return getZoneDateReader(timeZone)(new Date(instant));
 }
