@@ -28,6 +28,9 @@ import { createCompanyViews } from './view/companyViews';
 const LAST_SYNC_FORMAT_VERSION = 1;
 const LAST_SYNC_KEY = 'pull';
 
+/** The clean-up reads every record and lists every stored key, so the screen is drawn first. */
+const CLEAN_UP_DELAY_MS = 1000;
+
 export type SyncDevices = Pick<
   DeviceAdapters,
   'fileStore' | 'connectivity' | 'appLifecycle' | 'crashReporter' | 'clock' | 'uuidGenerator'
@@ -56,6 +59,7 @@ export async function openSyncEngine({
   const staleCompanyIds = new Set<string>();
   let me = initialMe;
   let isStopped = false;
+  let cleanUpTimer: ReturnType<typeof setTimeout> | undefined;
 
   function reportError(error: unknown): void {
     if (!isStopped && !(error instanceof ApiError)) devices.crashReporter.recordError(error);
@@ -127,10 +131,13 @@ export async function openSyncEngine({
       markAllCompaniesStale: () =>
         listCompanyIds().forEach((companyId) => staleCompanyIds.add(companyId)),
       async resume() {
+        clearTimeout(cleanUpTimer);
+        cleanUpTimer = setTimeout(() => cleanUp().catch(reportError), CLEAN_UP_DELAY_MS);
         await Promise.all([
           refreshAccount().catch(reportError),
           queryCache.refetchFailedQueries(),
-          cleanUp(),
+          // Timelines and reports show retained entries while offline.
+          retention.load(),
         ]);
       },
     },
@@ -239,6 +246,7 @@ export async function openSyncEngine({
     async stop({ shouldPurge }: { shouldPurge: boolean }): Promise<void> {
       isStopped = true;
       scheduler.stop();
+      clearTimeout(cleanUpTimer);
       try {
         for (const companyId of shouldPurge ? listCompanyIds() : []) await purgeCompany(companyId);
       } finally {
