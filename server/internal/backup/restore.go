@@ -68,7 +68,7 @@ func startNewEpoch(ctx context.Context, databaseDir string, damagedFileIDs []str
 	}
 	err = db.Write(ctx, func(tx *gorm.DB) error {
 		for _, fileID := range damagedFileIDs {
-			if err := files.Forget(tx, fileID); err != nil {
+			if err := files.DeleteRow(tx, fileID); err != nil {
 				return err
 			}
 		}

@@ -169,18 +169,8 @@ func requireRemainingAdmin(tx *gorm.DB, membership membershipRow) error {
 
 // revokeInvitesBy keeps a former admin from returning through a code that they prepared.
 func revokeInvitesBy(tx *gorm.DB, userID string, formerAdmin membershipRow, now time.Time) error {
-	var invites []membershipRow
-	err := queryMemberships(tx).Where("company_id = ? AND invited_by = ? AND status = 'invited'",
-		formerAdmin.CompanyID, formerAdmin.UserID).Find(&invites).Error
-	if err != nil {
-		return err
-	}
-	for _, invite := range invites {
-		if err := endMembership(tx, userID, invite, now); err != nil {
-			return err
-		}
-	}
-	return nil
+	query := queryMemberships(tx).Where("company_id = ? AND invited_by = ?", formerAdmin.CompanyID, formerAdmin.UserID)
+	return revokeInvites(tx, query, userID, now)
 }
 
 func requireMemberManagement(tx *gorm.DB, userID, companyID string) error {

@@ -2,11 +2,7 @@ package export
 
 import (
 	"archive/zip"
-	"crypto/sha256"
-	"encoding/hex"
-	"fmt"
 	"io"
-	"os"
 	"time"
 
 	"holdfast/server/internal/duedate"
@@ -26,12 +22,12 @@ func (p *auditPack) prepare(s *selection, output io.Writer) (err error) {
 	if p.documents, err = listDocuments(s); err != nil {
 		return err
 	}
-	// The tally fills while the register is written, so the register comes before the summary.
-	tally := &statusTally{itemCountsByStatus: map[duedate.Status]int{}}
+	// The register is written first, because the summary is collected from its rows.
+	statuses := &statusCollector{itemCountsByStatus: map[duedate.Status]int{}}
 	archive := newZipWriter(output)
 	for _, tables := range [][]table{
-		{buildObservedRegisterTable(s, tally.addRow)},
-		{buildSummaryTable(s, tally.itemCountsByStatus, p.documents), tally.buildUnusableTable()},
+		{buildObservedRegisterTable(s, statuses.addRow)},
+		{buildSummaryTable(s, statuses.itemCountsByStatus, p.documents), statuses.buildUnusableTable()},
 		{buildIndexTable(s, p.documents)},
 	} {
 		entry, err := p.createEntry(archive, tables[0].name.GetText(s.language)+".xlsx")
@@ -69,23 +65,11 @@ func (p *auditPack) write(output io.Writer, workbooks *temporaryFile) error {
 }
 
 func (p *auditPack) copyDocument(archive *zip.Writer, entry *document) error {
-	content, err := os.Open(files.GetPath(p.dataDir, entry.FileID))
-	if err != nil {
-		return err
-	}
-	defer content.Close()
 	output, err := p.createEntry(archive, entry.path)
 	if err != nil {
 		return err
 	}
-	hash := sha256.New()
-	if _, err := io.Copy(output, io.TeeReader(content, hash)); err != nil {
-		return err
-	}
-	if actualSHA256 := hex.EncodeToString(hash.Sum(nil)); actualSHA256 != *entry.SHA256 {
-		return fmt.Errorf("file %s must have SHA-256 %s, got %s", entry.FileID, *entry.SHA256, actualSHA256)
-	}
-	return nil
+	return files.WriteVerified(output, p.dataDir, files.Checksum{ID: entry.FileID, SHA256: *entry.SHA256})
 }
 
 // createEntry deflates, because readers that extract a ZIP as a stream refuse a stored entry of unknown size.

@@ -20,26 +20,26 @@ var unusableFields = []api.ImportField{
 
 var summaryStatuses = []duedate.Status{duedate.OutOfService, duedate.Overdue, duedate.Due, duedate.InService, duedate.Retired}
 
-// statusTally keeps what the summary needs from the rows of the register.
-type statusTally struct {
+// statusCollector keeps what the summary needs from the rows of the register.
+type statusCollector struct {
 	itemCountsByStatus map[duedate.Status]int
 	unusableRows       [][]cell
 }
 
-func (t *statusTally) addRow(row equipmentRow) {
+func (c *statusCollector) addRow(row equipmentRow) {
 	if row.targetType == api.TargetTypeItem {
-		t.itemCountsByStatus[row.status]++
+		c.itemCountsByStatus[row.status]++
 	}
 	if row.status == duedate.Overdue || row.status == duedate.OutOfService {
-		t.unusableRows = append(t.unusableRows, row.listCells(unusableFields))
+		c.unusableRows = append(c.unusableRows, row.listCells(unusableFields))
 	}
 }
 
 // buildUnusableTable lists the equipment that is overdue or out of service.
-func (t *statusTally) buildUnusableTable() table {
+func (c *statusCollector) buildUnusableTable() table {
 	name := newTerm("Overdue or out of service", "Da non usare")
 	return table{name, listRegisterColumns(unusableFields), func(writeRow rowWriter) error {
-		for _, cells := range t.unusableRows {
+		for _, cells := range c.unusableRows {
 			if err := writeRow(cells...); err != nil {
 				return err
 			}

@@ -4,6 +4,7 @@ import (
 	"crypto/sha256"
 	"encoding/hex"
 	"errors"
+	"fmt"
 	"io"
 	"io/fs"
 	"os"
@@ -53,29 +54,37 @@ func Copy(sourceDir, destinationDir string, checksum Checksum) error {
 
 // HardLink is Copy without using more space. It fails unless both directories are on one file system that has links.
 func HardLink(sourceDir, destinationDir string, checksum Checksum) error {
-	sourcePath, path := GetPath(sourceDir, checksum.ID), GetPath(destinationDir, checksum.ID)
-	source, err := os.Open(sourcePath)
-	if err != nil {
+	if err := WriteVerified(io.Discard, sourceDir, checksum); err != nil {
 		return err
 	}
-	defer source.Close()
-	hash := sha256.New()
-	if _, err := io.Copy(hash, source); err != nil {
-		return err
-	}
-	if hex.EncodeToString(hash.Sum(nil)) != checksum.SHA256 {
-		return ErrDamaged
-	}
+	path := GetPath(destinationDir, checksum.ID)
 	if err := disk.CreateDirectory(filepath.Dir(path)); err != nil {
 		return err
 	}
-	if err := os.Link(sourcePath, path); err != nil {
+	if err := os.Link(GetPath(sourceDir, checksum.ID), path); err != nil {
 		return err
 	}
 	return disk.Sync(filepath.Dir(path))
 }
 
-// Forget deletes the row of a file whose content is lost, so that a phone can upload it again.
-func Forget(tx *gorm.DB, fileID string) error {
+// WriteVerified writes a stored file to output. With ErrDamaged, output has already received the damaged content.
+func WriteVerified(output io.Writer, dataDir string, checksum Checksum) error {
+	content, err := os.Open(GetPath(dataDir, checksum.ID))
+	if err != nil {
+		return err
+	}
+	defer content.Close()
+	hash := sha256.New()
+	if _, err := io.Copy(output, io.TeeReader(content, hash)); err != nil {
+		return err
+	}
+	if hex.EncodeToString(hash.Sum(nil)) != checksum.SHA256 {
+		return fmt.Errorf("file %s: %w", checksum.ID, ErrDamaged)
+	}
+	return nil
+}
+
+// DeleteRow deletes the row of a file whose content is lost, so that a phone can upload it again.
+func DeleteRow(tx *gorm.DB, fileID string) error {
 	return tx.Exec("DELETE FROM files WHERE id = ?", fileID).Error
 }

@@ -97,7 +97,7 @@ func (d *directory) listPathNames(unit *model.Unit) []string {
 
 // listKits takes an empty code to match any.
 func (d *directory) listKits(unitID, name, code string) []*model.Kit {
-	return filter(d.kitsByName[unitID+register.BuildNameKey(name)], func(kit *model.Kit) bool {
+	return filterValues(d.kitsByName[unitID+register.BuildNameKey(name)], func(kit *model.Kit) bool {
 		return code == "" || register.BuildNameKey(model.GetText(kit.Code)) == register.BuildNameKey(code)
 	})
 }
@@ -117,7 +117,7 @@ func appendByKey[Value any](valuesByKey map[string][]Value, key string, value Va
 	valuesByKey[key] = append(valuesByKey[key], value)
 }
 
-func filter[Value any](values []Value, isIncluded func(Value) bool) []Value {
+func filterValues[Value any](values []Value, isIncluded func(Value) bool) []Value {
 	var includedValues []Value
 	for _, value := range values {
 		if isIncluded(value) {

@@ -63,8 +63,8 @@ func (r *rowPlanner) acceptRow() (isAccepted bool) {
 func (r *rowPlanner) findUnit(names []string) (*model.Unit, []string) {
 	for length := len(names); length > 0; length-- {
 		units, wholePathUnits := r.directory.listUnitsEndingIn(names[:length])
-		units = filter(units, func(unit *model.Unit) bool { return r.op.Branch.ContainsUnit(unit.ID) })
-		wholePathUnits = filter(wholePathUnits, func(unit *model.Unit) bool { return slices.Contains(units, unit) })
+		units = filterValues(units, func(unit *model.Unit) bool { return r.op.Branch.ContainsUnit(unit.ID) })
+		wholePathUnits = filterValues(wholePathUnits, func(unit *model.Unit) bool { return slices.Contains(units, unit) })
 		if len(wholePathUnits) > 0 || r.isExport {
 			units = wholePathUnits
 		}
@@ -126,7 +126,7 @@ func (r *rowPlanner) findWorker(fullName, code string, isUnitExact bool, nameFie
 		if !slices.ContainsFunc(codeOwners, isInBranch) {
 			r.fail(api.ImportErrorCodeExistsOutsideBranch, api.ImportFieldEmployeeCode)
 		}
-		for _, worker := range filter(codeOwners, isInBranch) {
+		for _, worker := range filterValues(codeOwners, isInBranch) {
 			if fullName == "" || buildPersonKey(worker.FullName) == buildPersonKey(fullName) {
 				return worker
 			}
@@ -137,11 +137,11 @@ func (r *rowPlanner) findWorker(fullName, code string, isUnitExact bool, nameFie
 		}
 		return nil
 	}
-	workers := filter(r.directory.workersByName[buildPersonKey(fullName)], func(worker *model.Worker) bool {
+	workers := filterValues(r.directory.workersByName[buildPersonKey(fullName)], func(worker *model.Worker) bool {
 		return isInBranch(worker) && (code == "" || worker.EmployeeCode == nil)
 	})
 	unitID := r.findUnitID()
-	if inUnit := filter(workers, func(worker *model.Worker) bool { return worker.UnitID == unitID }); len(inUnit) > 0 || isUnitExact {
+	if inUnit := filterValues(workers, func(worker *model.Worker) bool { return worker.UnitID == unitID }); len(inUnit) > 0 || isUnitExact {
 		workers = inUnit
 	}
 	if len(workers) == 0 {
@@ -223,7 +223,7 @@ func (r *rowPlanner) findFallSystem(unitID string) *model.FallSystem {
 	if name == "" {
 		return nil
 	}
-	systems := filter(r.directory.listSystems(unitID, name), func(system *model.FallSystem) bool { return r.isExport || !system.IsRetired() })
+	systems := filterValues(r.directory.listSystems(unitID, name), func(system *model.FallSystem) bool { return r.isExport || !system.IsRetired() })
 	if len(systems) == 0 {
 		r.fail(api.ImportErrorCodeUnknownFallSystem, api.ImportFieldFallSystem)
 		return nil

@@ -69,14 +69,9 @@ func LoadActor(tx *gorm.DB, userID, companyID string) (Actor, error) {
 		WHERE user_id = ? AND company_id = ? AND status = 'active'`, userID, companyID).
 		Row().Scan(&actor.MembershipID, &actor.Role, &actor.BranchUnitID, &actor.ScopeCounter)
 	if errors.Is(err, sql.ErrNoRows) {
-		return Actor{}, NewMembershipError()
+		return Actor{}, apperror.New(apperror.Forbidden, api.ErrorCodeMembershipInactive, "caller has no active membership of this company")
 	}
 	return actor, err
-}
-
-// NewMembershipError returns the refusal for a caller without an active membership.
-func NewMembershipError() error {
-	return apperror.New(apperror.Forbidden, api.ErrorCodeMembershipInactive, "caller has no active membership of this company")
 }
 
 // HasPermission reports whether the actor's role has permission.
