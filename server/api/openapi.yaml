@@ -1019,8 +1019,8 @@ components:
         previousInspectedOn: { type: string, format: date, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,datetime=2006-01-02' } }
         nextDueOn: { type: string, format: date, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,datetime=2006-01-02' } }
         clearedDefects: { type: array, items: { $ref: '#/components/schemas/Defect' }, maxItems: 100, x-oapi-codegen-extra-tags: { validate: 'max=100,dive' } }
-        absentMembers: { type: array, items: { $ref: '#/components/schemas/AbsentMemberSnapshot' }, maxItems: 200, x-oapi-codegen-extra-tags: { validate: 'max=200,dive' } }
-        ruleSetVersion: { type: string, maxLength: 60, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=60' } }
+        absentMembers: { type: array, items: { $ref: '#/components/schemas/AbsentMemberSnapshot' }, maxItems: 5000, x-oapi-codegen-extra-tags: { validate: 'max=5000,dive' } }
+        ruleSetVersion: { type: string, maxLength: 1010, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=1010' } }
     Inspection:
       type: object
       required: [id, companyId, parentInspectionId, batchId, targetType, targetId, inspectorUserId, doneOn, receivedAt, results, verdict, note, clearedDefectIds, absentMemberIds, photos, signatureRef, reportRef, snapshot, void]
@@ -1465,7 +1465,7 @@ components:
         reason: { allOf: [{ $ref: '#/components/schemas/QuarantineReason' }], x-oapi-codegen-extra-tags: { validate: 'oneof=fallArrest damage recall missing' } }
         note: { type: string, maxLength: 2000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=2000' } }
         photoRef: { type: string, format: uuid, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,uuid' } }
-        memberIds: { type: array, items: { type: string, format: uuid }, maxItems: 200, description: The members that the user saw. They are quarantined even if they have left the kit since, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200,unique,dive,uuid' } }
+        memberIds: { type: array, items: { type: string, format: uuid }, maxItems: 5000, description: The members that the user saw. They are quarantined even if they have left the kit since, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=5000,unique,dive,uuid' } }
     ServicePayload:
       type: object
       additionalProperties: false
@@ -1486,7 +1486,7 @@ components:
       properties:
         id: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: uuid } }
         targetId: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: uuid } }
-        results: { type: array, items: { $ref: '#/components/schemas/InspectionResult' }, maxItems: 100, x-oapi-codegen-extra-tags: { validate: 'max=100,dive' } }
+        results: { type: array, items: { $ref: '#/components/schemas/InspectionResult' }, maxItems: 500, x-oapi-codegen-extra-tags: { validate: 'max=500,dive' } }
         verdict: { allOf: [{ $ref: '#/components/schemas/Verdict' }], x-oapi-codegen-extra-tags: { validate: 'oneof=fit unfit' } }
         note: { type: string, maxLength: 2000, nullable: true, description: Required to clear a fallArrest or recall defect, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=2000' } }
         clearedDefectIds: { type: array, items: { type: string, format: uuid }, maxItems: 100, x-oapi-codegen-extra-tags: { validate: 'max=100,unique,dive,uuid' } }
@@ -1500,7 +1500,7 @@ components:
         targetType: { allOf: [{ $ref: '#/components/schemas/TargetType' }], x-oapi-codegen-extra-tags: { validate: 'oneof=item fallSystem kit' } }
         targetId: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: uuid } }
         doneOn: { type: string, format: date-time, x-oapi-codegen-extra-tags: { validate: required } }
-        results: { type: array, items: { $ref: '#/components/schemas/InspectionResult' }, maxItems: 100, x-oapi-codegen-extra-tags: { validate: 'max=100,dive' } }
+        results: { type: array, items: { $ref: '#/components/schemas/InspectionResult' }, maxItems: 500, x-oapi-codegen-extra-tags: { validate: 'max=500,dive' } }
         verdict: { allOf: [{ $ref: '#/components/schemas/Verdict' }], x-oapi-codegen-extra-tags: { validate: 'oneof=fit unfit' } }
         note: { type: string, maxLength: 2000, nullable: true, description: Required to clear a fallArrest or recall defect, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=2000' } }
         clearedDefectIds: { type: array, items: { type: string, format: uuid }, maxItems: 100, x-oapi-codegen-extra-tags: { validate: 'max=100,unique,dive,uuid' } }
@@ -1509,8 +1509,8 @@ components:
         signatureRef: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: uuid } }
         reportRef: { type: string, format: uuid, x-oapi-codegen-extra-tags: { validate: uuid } }
         batchId: { type: string, format: uuid, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,uuid' } }
-        members: { type: array, items: { $ref: '#/components/schemas/MemberInspection' }, maxItems: 200, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200,dive' } }
-        absentMemberIds: { type: array, items: { type: string, format: uuid }, maxItems: 200, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200,unique,dive,uuid' } }
+        members: { type: array, items: { $ref: '#/components/schemas/MemberInspection' }, maxItems: 5000, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=5000,dive' } }
+        absentMemberIds: { type: array, items: { type: string, format: uuid }, maxItems: 5000, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=5000,unique,dive,uuid' } }
     InspectionVoidPayload:
       type: object
       additionalProperties: false

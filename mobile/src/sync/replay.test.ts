@@ -1,4 +1,4 @@
-import { buildItem, TEST_COMPANY_ID } from '../../test/builders';
+import { buildFallSystem, buildItem, TEST_COMPANY_ID } from '../../test/builders';
 import {
   buildInspectionCreate,
   buildItemCreate,
@@ -35,6 +35,42 @@ describe('after the server is restored from a backup', () => {
 
     expect(server.getRecords().items.get(create.recordId).openDefects).toHaveLength(1);
     expect(phone.getEntries()).toEqual([]);
+  });
+
+  async function saveAndRestore(records, input) {
+    const { phone, server } = await setUpSyncedPhone({ records });
+    const backup = server.createBackup();
+    await phone.enqueue(input);
+    await phone.sync();
+    server.restoreBackup(backup);
+    await syncTwice(phone);
+    return server.getRecords();
+  }
+
+  it.each([
+    ['removed', 'fallSystem.removeComponent', 0],
+    ['moved to another system', 'fallSystem.addComponent', 1],
+  ])('keeps a system out of service whose component was %s', async (_, type, systemIndex) => {
+    const fallSystems = [buildFallSystem(), buildFallSystem()];
+    const anchor = buildItem({ systemId: fallSystems[0].id });
+
+    const records = await saveAndRestore(
+      { fallSystems, items: [anchor] },
+      { type, recordId: fallSystems[systemIndex].id, payload: { itemId: anchor.id } },
+    );
+
+    expect(records.fallSystems.get(anchor.systemId).openDefects).toHaveLength(1);
+  });
+
+  it('keeps the wash that took a garment past its limit', async () => {
+    const garment = buildItem({ type: 'workwear', washLimit: 25, washCount: 25 });
+
+    const records = await saveAndRestore(
+      { items: [garment] },
+      { type: 'item.service', recordId: garment.id, payload: { reason: 'wash' } },
+    );
+
+    expect(records.items.get(garment.id).washCount).toBe(26);
   });
 
   it('never shows the unfit item as free of defects', async () => {

@@ -13,7 +13,7 @@ import (
 )
 
 const restoreNotice = `Restored. Start the server.
-Phones will resync, and send again the records, inspections, voids, quarantines and retirements that they saved in the last 14 days.
+Phones will resync, and send again the records, inspections, voids, quarantines, retirements, services and component changes that they saved in the last 14 days.
 Edits, assignments, imports and membership changes since the backup must be redone. Members removed since then have access again.`
 
 func runBackup(ctx context.Context, parentDir string, environment map[string]string, output io.Writer) error {

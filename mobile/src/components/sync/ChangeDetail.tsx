@@ -5,7 +5,11 @@ import { useCompanyViews } from '@/hooks/data';
 import { useChangeActions } from '@/hooks/sync/useChangeActions';
 import { useChangeTextContext } from '@/hooks/sync/useChangeTextContext';
 import { listChangeFields } from '@/sync/changes/changeFields';
-import { isSafetyRestriction, type WaitingChange } from '@/sync/changes/waitingChanges';
+import {
+  isSafetyRestriction,
+  isUnsafeAssignment,
+  type WaitingChange,
+} from '@/sync/changes/waitingChanges';
 import { isFailedEntry } from '@/sync/outbox/types';
 
 import { ChangeActionBar } from './ChangeActionBar';
@@ -46,6 +50,13 @@ export function ChangeDetail({ change }: { change: WaitingChange }) {
               tone="warning"
               title={t('unsentRestriction.title')}
               message={t('unsentRestriction.message')}
+            />
+          )}
+          {isUnsafeAssignment(entry) && (
+            <Notice
+              tone="warning"
+              title={t('unsafeAssignment.title')}
+              message={t('unsafeAssignment.message')}
             />
           )}
           {failure && isMember && <RejectionRemedies entry={entry} actions={actions} />}

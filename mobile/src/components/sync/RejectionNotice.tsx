@@ -15,7 +15,9 @@ interface RejectionNoticeProps {
 export function RejectionNotice({ companyId, failure }: RejectionNoticeProps) {
   const { t } = useTranslation('errors');
   const context = useChangeTextContext(companyId);
-  const fieldLines = Object.entries(failure.fields ?? {}).map(
+  // Every other code names its field in its own message.
+  const fields = failure.code === 'validationFailed' ? failure.fields : undefined;
+  const fieldLines = Object.entries(fields ?? {}).map(
     ([name, code]) => `${getFieldLabel(context, name) || name}: ${t(`field.${code}`)}`,
   );
   return (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { InspectionDetail } from '@/api/types';
+import { TargetWarnings } from '@/components/equipment/TargetWarnings';
 import { DetailFallback } from '@/components/inspection/DetailFallback';
 import { SignedFindings } from '@/components/inspection/SignedFindings';
 import { SyncStateNotice } from '@/components/inspection/SyncStateNotice';
@@ -8,11 +9,12 @@ import { VerdictCard } from '@/components/inspection/VerdictCard';
 import { VoidAction } from '@/components/inspection/VoidAction';
 import { PdfActions } from '@/components/pdf/PdfActions';
 import { Header, Row, RowGroup, Screen, SummaryFacts } from '@/components/ui';
-import { useInspection } from '@/hooks/data';
+import { useCompanyRecords, useInspection } from '@/hooks/data';
 import { useOpenTarget } from '@/hooks/equipment/useOpenTarget';
 import { getReportName, getReportPdf } from '@/hooks/pdf/signedPdfs';
 import { useFormats } from '@/i18n/useFormats';
 import { getNextDueOn } from '@/lib/report/reportFacts';
+import { findTargetById } from '@/lib/targets';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function InspectionDetailScreen({ route, navigation }: RootScreenProps<'InspectionDetail'>) {
@@ -50,6 +52,7 @@ export function InspectionDetailScreen({ route, navigation }: RootScreenProps<'I
         )
       }
     >
+      {inspection.verdict === 'fit' && <CurrentWarnings targetId={inspection.targetId} />}
       <SignedVerdict detail={detail} />
       <SyncStateNotice syncState={syncState} />
       <RowGroup>
@@ -83,6 +86,12 @@ export function InspectionDetailScreen({ route, navigation }: RootScreenProps<'I
       <VoidAction inspection={inspection} isSynced={syncState === 'synced'} />
     </Screen>
   );
+}
+
+/** A fit verdict is of one record on one day. Its system, or a later defect, can still forbid its use. */
+function CurrentWarnings({ targetId }: { targetId: string }) {
+  const target = findTargetById(useCompanyRecords(), targetId);
+  return target && <TargetWarnings target={target} />;
 }
 
 function SignedVerdict({ detail }: { detail: InspectionDetail }) {

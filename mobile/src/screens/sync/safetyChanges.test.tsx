@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildFallSystem, buildItem } from '../../../test/builders';
+import { buildFallSystem, buildItem, buildWorker } from '../../../test/builders';
 import { createApiError } from '../../../test/fakeApi';
 import { navigateTo, renderApp, setOnline } from '../../../test/renderApp';
 import { pressButton, selectOption } from '../../../test/userActions';
@@ -45,4 +45,24 @@ test('a refused quarantine says that nobody else knows of it', async () => {
   await pressButton(/^Item quarantined/);
 
   expect(await screen.findByText('Others still see this equipment as usable')).toBeVisible();
+});
+
+test('an assignment that is refused for a defect says to take the equipment back', async () => {
+  const [harness, worker] = [buildItem(), buildWorker()];
+  const environment = await renderApp({ records: { items: [harness], workers: [worker] } });
+  await setOnline(environment, false);
+  await navigateTo('ItemDetail', { itemId: harness.id });
+  await pressButton('Assign');
+  await pressButton(/^Marta Conti/);
+  await screen.findByText('Offline · 1 change waiting');
+  environment.server.applyMutations([
+    { type: 'item.quarantine', recordId: harness.id, payload: { reason: 'damage' } },
+  ]);
+  await setOnline(environment, true);
+  await screen.findByText('1 change needs your decision');
+
+  await navigateTo('Sync');
+  await pressButton(/^Item assigned/);
+
+  expect(await screen.findByText('Take it back from the worker')).toBeVisible();
 });

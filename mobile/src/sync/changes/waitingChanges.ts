@@ -1,4 +1,4 @@
-import type { Mutation } from '@/api/types';
+import type { ErrorCode, Mutation } from '@/api/types';
 
 import { selectSendableEntries } from '../outbox/dependencies';
 import { isFailedEntry, type OutboxEntry } from '../outbox/types';
@@ -40,6 +40,20 @@ export function countDependentChanges(entries: readonly OutboxEntry[], entry: Ou
 export function isSafetyRestriction(mutation: Mutation): boolean {
   if (mutation.type === 'inspection.create') return mutation.payload.verdict === 'unfit';
   return mutation.type === 'recall.create' || /\.(quarantine|retire)$/.test(mutation.type);
+}
+
+const UNUSABLE_CODES: readonly ErrorCode[] = [
+  'outOfService',
+  'overdue',
+  'expired',
+  'washLimitExceeded',
+  'retired',
+];
+
+/** Whether `entry` gave a worker equipment that the server knows to be unusable. */
+export function isUnsafeAssignment({ mutation, failure }: OutboxEntry): boolean {
+  const isAssignment = mutation.type === 'handover.create' || mutation.type.endsWith('.assign');
+  return isAssignment && UNUSABLE_CODES.some((code) => code === failure?.code);
 }
 
 /** Whether discarding `entry` drops a restriction: its own, or one on the item that it creates. */

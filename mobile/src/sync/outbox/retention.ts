@@ -10,7 +10,8 @@ import type { OutboxEntry, RetainedEntry } from './types';
 
 const FORMAT_VERSION = 1;
 const RETENTION_MS = 14 * 24 * 60 * 60 * 1000;
-const RETAINED_TYPE_PATTERN = /\.(create|void|quarantine|retire)$/;
+const RETAINED_TYPE_PATTERN =
+  /\.(create|void|quarantine|retire|service|addComponent|removeComponent)$/;
 
 /** Whether the mutation is part of the safety record, which must survive a server restore. */
 export function isRetainedMutation(mutation: Mutation): boolean {
