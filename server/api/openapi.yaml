@@ -778,6 +778,7 @@ components:
         expiresOn: { type: string, format: date, nullable: true }
         washLimit: { type: integer, minimum: 1, maximum: 1000, nullable: true }
         notes: { type: string, maxLength: 2000, nullable: true }
+        manufacturerContact: { type: string, maxLength: 300, nullable: true, description: Absent from a record that an earlier server sent }
         photoRef: { type: string, format: uuid, nullable: true }
         documents: { type: array, items: { $ref: '#/components/schemas/Document' }, maxItems: 20 }
         createdOn: { type: string, format: date }
@@ -1306,6 +1307,7 @@ components:
         expiresOn: { type: string, format: date, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,datetime=2006-01-02' } }
         washLimit: { type: integer, minimum: 1, maximum: 1000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,max=1000' } }
         notes: { type: string, maxLength: 2000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=2000' } }
+        manufacturerContact: { type: string, maxLength: 300, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=300' } }
         photoRef: { type: string, format: uuid, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,uuid' } }
         documents: { type: array, items: { $ref: '#/components/schemas/Document' }, maxItems: 20, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=20,dive', gorm: 'serializer:json' } }
     ItemUpdatePayload:
@@ -1328,6 +1330,7 @@ components:
         expiresOn: { type: string, format: date, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,datetime=2006-01-02' } }
         washLimit: { type: integer, minimum: 1, maximum: 1000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,max=1000' } }
         notes: { type: string, maxLength: 2000, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=2000' } }
+        manufacturerContact: { type: string, maxLength: 300, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=300' } }
         photoRef: { type: string, format: uuid, nullable: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,uuid' } }
         documents: { type: array, items: { $ref: '#/components/schemas/Document' }, maxItems: 20, x-go-type-skip-optional-pointer: true, x-oapi-codegen-extra-tags: { validate: 'omitnil,max=20,dive' } }
     FallSystemCreatePayload:
@@ -1952,7 +1955,7 @@ components:
       enum: [items, workers]
     ImportField:
       type: string
-      enum: [recordType, serial, manufacturer, model, category, itemType, status, nextDueOn, priorInspectedOn, result, defects, intervalMonths, manufacturedOn, purchasedOn, firstUseOn, expiresOn, serviceLifeYears, batchNumber, site, unit, holder, employeeCode, kit, kitCode, fallSystem, installedOn, tagUid, washCount, washLimit, notes, createdOn, retiredOn, fullName, firstName, lastName, active]
+      enum: [recordType, serial, manufacturer, model, category, itemType, status, nextDueOn, priorInspectedOn, result, defects, intervalMonths, manufacturedOn, purchasedOn, firstUseOn, expiresOn, serviceLifeYears, batchNumber, site, unit, holder, employeeCode, kit, kitCode, fallSystem, installedOn, tagUid, washCount, washLimit, notes, createdOn, retiredOn, manufacturerContact, fullName, firstName, lastName, active]
     ImportEncoding:
       type: string
       enum: [utf-8, windows-1252, windows-1250]

@@ -79,6 +79,7 @@ export function buildItem(overrides: Partial<Item> = {}): Item {
     manufacturer: 'Altura',
     model: 'Summit Pro',
     serial: `H-${String(sequenceNumber).padStart(5, '0')}`,
+    manufacturerContact: null,
     batchNumber: null,
     manufacturedOn: '2026-03-01',
     purchasedOn: null,

@@ -145,6 +145,7 @@ func (r *equipmentReader) buildItemRow(item *model.Item) equipmentRow {
 	cells := row.cells
 	cells[api.ImportFieldSerial] = item.Serial
 	cells[api.ImportFieldManufacturer] = item.Manufacturer
+	cells[api.ImportFieldManufacturerContact] = toCell(item.ManufacturerContact)
 	cells[api.ImportFieldModel] = item.Model
 	cells[api.ImportFieldCategory] = register.Categories.Format(item.Category, r.language)
 	cells[api.ImportFieldItemType] = register.ItemTypes.Format(item.Type, r.language)

@@ -88,3 +88,15 @@ func TestExportedRegisterImportsIntoAnEmptyCompanyUnchanged(t *testing.T) {
 		})
 	}
 }
+
+func TestManufacturerContactSurvivesExportAndImport(t *testing.T) {
+	org := apitest.StartOrganization(t)
+	const expectedContact = "Via Roma 1, Lecco, +39 0341 000000"
+	org.CreateItem(object{"manufacturerContact": expectedContact})
+	company := org.Server.CreateCompany()
+	destination := company.NewDevice(company.Admin)
+
+	destination.Import(api.ImportKindItems, requestTable(org.Device, "register", "format=csv&language=en").RequireStatus(http.StatusOK).Body, nil)
+
+	assert.Equal(t, new(expectedContact), destination.PullPage().Records.Items[0].ManufacturerContact)
+}

@@ -86,6 +86,7 @@ var EquipmentColumns = []Column{
 	{api.ImportFieldCreatedOn, Date, Term{"Registered on", "Registrato il", ""}},
 	{api.ImportFieldRetiredOn, Date, Term{"Retired on", "Dismesso il",
 		"date retired|retired|disposal date|date withdrawn|data dismissione|data di dismissione"}},
+	{api.ImportFieldManufacturerContact, Text, Term{"Manufacturer contact", "Recapiti del produttore", ""}},
 }
 
 var workerColumns = []Column{

@@ -51,6 +51,7 @@ var collections = []collection{
 	{
 		name: api.CollectionItems, targetType: api.EventTargetTypeItem, source: "items", unitColumn: "unit_id",
 		fields: equipmentFields + `'type', type, 'category', category, 'manufacturer', manufacturer, 'model', model,
+			'manufacturerContact', manufacturer_contact,
 			'serial', serial, 'batchNumber', batch_number, 'manufacturedOn', manufactured_on, 'purchasedOn', purchased_on,
 			'firstUseOn', first_use_on, 'serviceLifeYears', service_life_years, 'expiresOn', expires_on,
 			'washLimit', wash_limit, 'washCount', wash_count, 'notes', notes, 'createdOn', created_on,

@@ -12,12 +12,19 @@ export const ItemAttachmentFields = memo(function ItemAttachmentFields({
 }: {
   control: Control<ItemForm>;
 }) {
-  const { t } = useTranslation('items');
+  const { t } = useTranslation(['items', 'export']);
   return (
     <>
       <SectionLabel label={t('form.sections.attachments')} />
       <PhotoField control={control} name="photoRef" />
       <DocumentsField control={control} name="documents" />
+      <TextField
+        control={control}
+        name="manufacturerContact"
+        label={t('export:card.manufacturerContact')}
+        hint={t('export:card.contactHint')}
+        isOptional
+      />
       <TextField control={control} name="notes" label={t('fields.notes')} isOptional multiline />
     </>
   );

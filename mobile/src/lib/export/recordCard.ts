@@ -9,6 +9,7 @@ import { html, type Html } from '@/lib/pdf/html';
 import { renderBanner, renderFacts, renderPdfPage, type PdfFact } from '@/lib/pdf/page';
 import { summarizeItemStatus, type StatusWindow } from '@/lib/status';
 import { getItemLabel } from '@/lib/targets';
+import { foldText } from '@/lib/text';
 
 import { lacksDetails, type RecordCardEntry } from './recordCardEntries';
 import { getCardLocale, renderEntryTable, type CardLocale } from './recordCardTable';
@@ -57,6 +58,16 @@ function renderStatus(locale: CardLocale, { records, item, window }: RecordCard)
   });
 }
 
+/** The details need entering on only one item of a manufacturer. */
+function findManufacturerContact({ items }: CompanyRecords, item: Item): string | undefined {
+  const manufacturerKey = foldText(item.manufacturer);
+  const source = [item, ...items.toArray()].find(
+    ({ manufacturer, manufacturerContact }) =>
+      manufacturerContact && foldText(manufacturer) === manufacturerKey,
+  );
+  return source?.manufacturerContact ?? undefined;
+}
+
 function listFacts(locale: CardLocale, { records, item }: RecordCard): PdfFact[] {
   const { t, translateReport, translateCatalog, formats } = locale;
   const formatDate = (date: string | null) => date && formats.formatDate(date);
@@ -88,7 +99,11 @@ function listFacts(locale: CardLocale, { records, item }: RecordCard): PdfFact[]
     },
     { label: t('card.washes'), value: item.washCount || item.washLimit ? washes : null },
     { label: t('card.retiredOn'), value: formatDate(item.retiredOn) },
-    { label: t('card.manufacturerContact'), value: t('card.seeInstructions'), isWide: true },
+    {
+      label: t('card.manufacturerContact'),
+      value: findManufacturerContact(records, item) ?? t('card.seeInstructions'),
+      isWide: true,
+    },
     { label: t('card.notes'), value: item.notes ?? NO_VALUE, isWide: true },
   ];
 }

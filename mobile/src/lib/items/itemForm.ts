@@ -105,6 +105,9 @@ export class ItemForm {
 
   documents: AttachedDocument[] = [];
 
+  @OptionalText(300)
+  manufacturerContact = '';
+
   @OptionalText(2000)
   notes = '';
 }
@@ -138,6 +141,7 @@ export function toItemFormValues(
     washLimit: source.washLimit ?? defaults.washLimit,
     photoRef: source.photoRef ?? defaults.photoRef,
     documents: source.documents ?? defaults.documents,
+    manufacturerContact: source.manufacturerContact ?? defaults.manufacturerContact,
     notes: source.notes ?? defaults.notes,
   };
 }
@@ -157,6 +161,7 @@ export function toItemPayload({ tagUid: _tagUid, ...values }: ItemForm): ItemCre
     model: values.model.trim(),
     serial: values.serial.trim(),
     batchNumber: toOptionalText(values.batchNumber),
+    manufacturerContact: toOptionalText(values.manufacturerContact),
     notes: toOptionalText(values.notes),
     washLimit: values.type === 'workwear' ? values.washLimit : null,
   };

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildInspectionMutation, buildItem } from '../../../test/builders';
 import { SAMPLE_PNG_BASE64 } from '../../../test/fakeDevices/sampleFiles';
 import { navigateTo, renderApp, setOnline } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { fillField, pressButton } from '../../../test/userActions';
 
 const EVENTS_PER_PAGE = 50;
 
@@ -62,4 +62,31 @@ test('the card says that it is incomplete when a signature is not uploaded yet',
 
   expect(markup).toContain('Signature not available');
   expect(markup).toContain('Incomplete history');
+});
+
+describe("the manufacturer's contact details", () => {
+  const contact = 'Via Roma 1, Lecco';
+
+  it('are printed after they are entered on an item that was stored without the field', async () => {
+    const item = buildItem({ manufacturerContact: undefined });
+    const environment = await renderApp({ records: { items: [item] } });
+    await navigateTo('ItemForm', { itemId: item.id });
+    await fillField("Manufacturer's contact details", contact);
+    await pressButton('Save');
+    await screen.findByText('Saved');
+
+    expect(await printCard({ environment, item })).toContain(contact);
+  });
+
+  it('come from another item of the same manufacturer only', async () => {
+    const item = buildItem({ manufacturer: 'Altura' });
+    const items = [
+      buildItem({ manufacturer: 'Kestrel', manufacturerContact: 'High Street 2' }),
+      buildItem({ manufacturer: 'ALTURA', manufacturerContact: contact }),
+      item,
+    ];
+    const environment = await renderApp({ records: { items } });
+
+    expect(await printCard({ environment, item })).toContain(contact);
+  });
 });

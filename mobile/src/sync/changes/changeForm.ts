@@ -16,6 +16,7 @@ const OPTIONAL_TEXT_FIELDS = [
   'code',
   'employeeCode',
   'batchNumber',
+  'manufacturerContact',
   'address',
   'locationNote',
   'note',

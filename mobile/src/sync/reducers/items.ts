@@ -104,6 +104,7 @@ export const itemHandlers: MutationHandlers<`item.${'create' | 'update' | 'delet
         expiresOn: payload.expiresOn ?? null,
         washLimit: payload.washLimit ?? null,
         notes: payload.notes ?? null,
+        manufacturerContact: payload.manufacturerContact ?? null,
         photoRef: payload.photoRef ?? null,
         documents: payload.documents ?? [],
         createdOn,

@@ -1,0 +1,3 @@
+-- +goose Up
+
+ALTER TABLE items ADD COLUMN manufacturer_contact TEXT;
