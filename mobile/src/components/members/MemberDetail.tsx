@@ -21,7 +21,7 @@ export function MemberDetail({
 }) {
   const { t } = useTranslation('members');
   const navigation = useRootNavigation();
-  const { control, isDirty, releaseGuard, isOwn, ...submission } = useRoleForm(member);
+  const { control, isDirty, releaseGuard, isOwn, submission } = useRoleForm(member);
   const name = getMemberName(member);
   const role = useWatch({ control, name: 'role' });
   const mayLoseAccess = isDirty && !isOwn && role !== 'admin';
@@ -34,9 +34,7 @@ export function MemberDetail({
   return (
     <Screen
       header={<Header title={t('member.label')} />}
-      footer={
-        isDirty && <SubmitBar label={t('member.save')} icon="checkmark" submission={submission} />
-      }
+      footer={isDirty && <SubmitBar label={t('member.save')} submission={submission} />}
     >
       <ListRow
         title={isOwn ? t('you', { name }) : name}

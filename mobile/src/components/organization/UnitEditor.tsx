@@ -23,7 +23,7 @@ export function UnitEditor({ unit, parentId }: UnitEditorProps) {
   const { t } = useTranslation(['organization', 'catalog', 'common']);
   const records = useCompanyRecords();
   const parent = records.units.get(parentId);
-  const { form, ...submission } = useUnitForm(unit, parent);
+  const { form, submission } = useUnitForm(unit, parent);
   const { value: kind, onChange: setKind } = useController({
     control: form.control,
     name: 'kind',

@@ -32,10 +32,8 @@ const ACTION_ICONS: Record<SafetyAction, IconName> = {
 export function SafetyEditor({ action, target }: { action: SafetyAction; target: Target }) {
   const { t } = useTranslation('safety');
   const records = useCompanyRecords();
-  const { form, selection, involvedCount, submit, isSubmitting, errorMessage } = useSafetyForm(
-    action,
-    target,
-  );
+  const { form, selection, involvedCount, submission } = useSafetyForm(action, target);
+  const { submit, isSubmitting, errorMessage } = submission;
   const { control, formState } = form;
   const members = target.targetType === 'kit' ? findKitMembers(records, target.record) : [];
   const isService = action === 'service';

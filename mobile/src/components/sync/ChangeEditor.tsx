@@ -19,7 +19,7 @@ const MULTILINE_FIELDS = ['note', 'notes', 'locationNote', 'address'];
 export function ChangeEditor({ entry }: { entry: OutboxEntry }) {
   const { t } = useTranslation('sync');
   const context = useChangeTextContext(entry.companyId);
-  const { control, ...submission } = useChangeForm(entry);
+  const { control, submission } = useChangeForm(entry);
   const { title, subject } = describeChange(context, entry);
 
   function renderField({ kind, name, isOptional }: EditableField) {

@@ -16,7 +16,7 @@ interface WorkerEditorProps {
 
 export function WorkerEditor({ worker, unitId }: WorkerEditorProps) {
   const { t } = useTranslation(['workers', 'common']);
-  const { form, ...submission } = useWorkerForm(worker, unitId);
+  const { form, submission } = useWorkerForm(worker, unitId);
   const { control } = form;
   const heldCount = useCompanyView(({ records }) =>
     worker ? findItemsByHolder(records, worker.id).length : 0,

@@ -23,5 +23,5 @@ export function useCodeForm(email: string) {
       form.setError('code', { message: 'errors:invalidCode' }, { shouldFocus: true });
     }
   });
-  return { form, ...submission };
+  return { form, submission };
 }

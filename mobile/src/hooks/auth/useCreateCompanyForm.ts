@@ -28,5 +28,5 @@ export function useCreateCompanyForm() {
   const submission = useFormSubmit(form, ({ name, country, timeZone }) =>
     createCompany({ id: companyId, name: name.trim(), country, timeZone }),
   );
-  return { control: form.control, ...submission };
+  return { control: form.control, submission };
 }

@@ -20,5 +20,5 @@ export function useEmailForm() {
     await requestCode(email);
     navigation.navigate('SignInCode', { email });
   });
-  return { control: form.control, ...submission };
+  return { control: form.control, submission };
 }

@@ -24,5 +24,5 @@ export function useJoinCompanyForm() {
       form.setError('inviteCode', { message: 'errors:invalidInviteCode' }, { shouldFocus: true });
     }
   });
-  return { control: form.control, ...submission };
+  return { control: form.control, submission };
 }

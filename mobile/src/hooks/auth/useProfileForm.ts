@@ -18,5 +18,5 @@ export function useProfileForm(onSaved?: () => void) {
     releaseGuard();
     onSaved?.();
   });
-  return { control: form.control, ...submission };
+  return { control: form.control, submission };
 }

@@ -39,5 +39,5 @@ export function useInviteForm() {
       form.setError('email', { message: 'members:invite.emailIsMember' }, { shouldFocus: true });
     }),
   );
-  return { control: form.control, ...submission };
+  return { control: form.control, submission };
 }

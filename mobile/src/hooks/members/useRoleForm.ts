@@ -47,5 +47,5 @@ export function useRoleForm({ id, userId, role, unitId }: Membership) {
     // The role and each unit's managers arrive with a pull.
     void refresh();
   });
-  return { control: form.control, isDirty, releaseGuard, isOwn, ...submission };
+  return { control: form.control, isDirty, releaseGuard, isOwn, submission };
 }

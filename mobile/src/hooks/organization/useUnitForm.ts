@@ -57,5 +57,5 @@ export function useUnitForm(unit: Unit | undefined, parent: Unit | undefined) {
     navigation.goBack();
   });
 
-  return { form, ...submission };
+  return { form, submission };
 }

@@ -40,6 +40,6 @@ export function useRecallForm() {
     reviewedRecall,
     openReview: () => form.handleSubmit((values) => setReviewedRecall(toRecallPayload(values)))(),
     closeReview,
-    ...submission,
+    submission,
   };
 }

@@ -53,5 +53,5 @@ export function useSafetyForm(action: SafetyAction, target: Target) {
   });
 
   const involvedCount = listInvolvedTargets(records, target, selection).length;
-  return { form, selection, involvedCount, ...submission };
+  return { form, selection, involvedCount, submission };
 }

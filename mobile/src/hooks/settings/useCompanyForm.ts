@@ -33,5 +33,5 @@ export function useCompanyForm() {
     showToast(t('saved'));
     navigation.goBack();
   });
-  return { control: form.control, ...submission };
+  return { control: form.control, submission };
 }

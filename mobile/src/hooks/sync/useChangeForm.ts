@@ -21,5 +21,5 @@ export function useChangeForm({ mutation }: OutboxEntry) {
     showToast(t('decision.retry.done'));
     navigation.goBack();
   });
-  return { control: form.control, ...submission };
+  return { control: form.control, submission };
 }

@@ -68,5 +68,5 @@ export function useWorkerForm(worker: Worker | undefined, unitId: string | undef
     await (worker ? updateWorker(worker, values) : createWorker(values));
   });
 
-  return { form, ...submission };
+  return { form, submission };
 }

@@ -7,7 +7,7 @@ import { useCreateCompanyForm } from '@/hooks/auth/useCreateCompanyForm';
 
 export function CreateCompanyScreen() {
   const { t } = useTranslation('auth');
-  const { control, ...submission } = useCreateCompanyForm();
+  const { control, submission } = useCreateCompanyForm();
   return (
     <FormScreen
       title={t('createCompany.title')}

@@ -10,7 +10,7 @@ import { useUser } from '@/hooks/data';
 export function CreateProfileScreen() {
   const { t } = useTranslation(['auth', 'common']);
   const { email } = useUser();
-  const { control, ...submission } = useProfileForm();
+  const { control, submission } = useProfileForm();
   return (
     <Screen
       header={<LargeHeader label={email} title={t('profile.title')} />}

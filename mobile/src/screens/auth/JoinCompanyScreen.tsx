@@ -7,7 +7,7 @@ import { useJoinCompanyForm } from '@/hooks/auth/useJoinCompanyForm';
 
 export function JoinCompanyScreen() {
   const { t } = useTranslation('auth');
-  const { control, ...submission } = useJoinCompanyForm();
+  const { control, submission } = useJoinCompanyForm();
   return (
     <Screen
       header={<Header leading="close" title={t('joinCompany.title')} />}

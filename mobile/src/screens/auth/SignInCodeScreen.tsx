@@ -11,7 +11,7 @@ import type { RootScreenProps } from '@/navigation/types';
 export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>) {
   const { t } = useTranslation('auth');
   const { email } = route.params;
-  const { form, ...submission } = useCodeForm(email);
+  const { form, submission } = useCodeForm(email);
   return (
     <Screen
       header={<Header title={t('email.header')} />}

@@ -7,7 +7,7 @@ import { useEmailForm } from '@/hooks/auth/useEmailForm';
 
 export function SignInEmailScreen() {
   const { t } = useTranslation('auth');
-  const { control, ...submission } = useEmailForm();
+  const { control, submission } = useEmailForm();
   return (
     <Screen
       header={<Header title={t('email.header')} />}

@@ -9,7 +9,7 @@ import { canManageMembers } from '@/lib/permissions';
 
 export function InviteMemberScreen() {
   const { t } = useTranslation('members');
-  const { control, ...submission } = useInviteForm();
+  const { control, submission } = useInviteForm();
   const header = <Header leading="close" label={useCompany().name} title={t('invite.title')} />;
   if (!canManageMembers(useRole())) {
     return (

@@ -22,8 +22,8 @@ const SERIAL_FIELDS = ['serialFrom', 'serialTo'] as const;
 
 export function RecallFormScreen() {
   const { t } = useTranslation('safety');
-  const { form, reviewedRecall, openReview, closeReview, submit, isSubmitting, errorMessage } =
-    useRecallForm();
+  const { form, reviewedRecall, openReview, closeReview, submission } = useRecallForm();
+  const { submit, isSubmitting, errorMessage } = submission;
   const { control } = form;
   const title = t('recall.form.title');
   const header = <Header leading="close" title={title} />;

@@ -9,7 +9,7 @@ import { canEditCompany } from '@/lib/permissions';
 
 export function EditCompanyScreen() {
   const { t } = useTranslation(['settings', 'common']);
-  const { control, ...submission } = useCompanyForm();
+  const { control, submission } = useCompanyForm();
   const header = <Header leading="close" title={t('company.details')} />;
   if (!canEditCompany(useRole())) {
     return (
@@ -21,9 +21,7 @@ export function EditCompanyScreen() {
   return (
     <Screen
       header={header}
-      footer={
-        <SubmitBar label={t('common:actions.save')} icon="checkmark" submission={submission} />
-      }
+      footer={<SubmitBar label={t('common:actions.save')} submission={submission} />}
     >
       <CompanyFields control={control} />
       <TextField

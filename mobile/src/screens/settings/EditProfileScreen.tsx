@@ -9,7 +9,7 @@ import type { RootScreenProps } from '@/navigation/types';
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>) {
   const { t } = useTranslation(['settings', 'common']);
   const showToast = useToast();
-  const { control, ...submission } = useProfileForm(() => {
+  const { control, submission } = useProfileForm(() => {
     showToast(t('common:saved'));
     navigation.goBack();
   });
