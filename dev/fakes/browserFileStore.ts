@@ -61,8 +61,8 @@ export async function loadBrowserFileStore(connectivity: Connectivity): Promise<
       urisByBlob.set(blob, uri);
       return uri;
     },
-    async appendToForm(form, { fieldName, path, mimeType, fileName = getFileName(path) }) {
-      form.append(fieldName, new File([getBlob(path)], fileName, { type: mimeType }));
+    async appendToForm(form, { fieldName, path, mimeType }) {
+      form.append(fieldName, new File([getBlob(path)], getFileName(path), { type: mimeType }));
     },
     listFiles: async (directoryPath) =>
       [...blobsByPath.keys()].filter((path) => getDirectoryPath(path) === directoryPath),

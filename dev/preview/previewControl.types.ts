@@ -13,7 +13,7 @@ export interface PreviewSettings {
   languageTag: string | null;
 }
 
-export interface ExportedFile {
+interface ExportedFile {
   path: string;
   base64: string;
 }

@@ -1,9 +1,10 @@
 import type { Backend } from '../../services/backend';
 import { t, type Device } from '../harness';
+import { escapeRegExp } from './escapeRegExp';
 
 /** Matches an accessible name whose first part is `text`. */
 export function matchNameStart(text: string): RegExp {
-  return new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(,|$)`);
+  return new RegExp(`^${escapeRegExp(text)}(,|$)`);
 }
 
 export async function requestSignInCode(device: Device, email: string): Promise<void> {

@@ -1,4 +1,5 @@
 import { expect, t, type Device } from '../harness';
+import { escapeRegExp } from './escapeRegExp';
 
 interface NewItemFields {
   manufacturer?: string;
@@ -10,7 +11,7 @@ interface NewItemFields {
 
 /** Matches a row or picker whose accessible name contains `text`. */
 export function matchPart(text: string): RegExp {
-  return new RegExp(text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
+  return new RegExp(escapeRegExp(text));
 }
 
 export async function openEquipment(device: Device): Promise<void> {

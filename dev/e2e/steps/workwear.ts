@@ -15,7 +15,7 @@ export async function chooseSize(device: Device, size: string): Promise<void> {
 }
 
 /** Fills in the garment fields of an issue or of a handover line. */
-export async function chooseGarment(device: Device, garment: Garment, quantity = 1): Promise<void> {
+async function chooseGarment(device: Device, garment: Garment, quantity = 1): Promise<void> {
   await device.press(matchNameStart(t('workwear:fields.garment')));
   await device.page.getByRole('radio', { name: matchNameStart(garment.garmentType) }).click();
   await chooseSize(device, garment.size);

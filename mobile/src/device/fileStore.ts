@@ -87,10 +87,13 @@ export const fileStore: FileStore = {
   },
   readBase64: async (path) => getExistingFile(path).base64(),
   getUri: (path) => getFile(path).uri,
-  async appendToForm(form: NativeFormData, part) {
-    const { fieldName, path, mimeType, fileName = getFileName(path) } = part;
+  async appendToForm(form: NativeFormData, { fieldName, path, mimeType }) {
     // An upload of a missing file would fail like a lost connection, and be retried for ever.
-    form.append(fieldName, { uri: getExistingFile(path).uri, name: fileName, type: mimeType });
+    form.append(fieldName, {
+      uri: getExistingFile(path).uri,
+      name: getFileName(path),
+      type: mimeType,
+    });
   },
   async listFiles(directoryPath) {
     const directory = getDirectory(directoryPath);

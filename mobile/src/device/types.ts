@@ -112,8 +112,6 @@ interface UploadPart {
   fieldName: string;
   path: string;
   mimeType: string;
-  /** The file name that the server receives. Defaults to the last segment of `path`. */
-  fileName?: string;
 }
 
 export interface DownloadRequest {

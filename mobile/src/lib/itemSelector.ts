@@ -12,7 +12,7 @@ export interface ItemSet {
 }
 
 /** The items that changed, or whose status may have: as they were, and as they are. */
-export interface ItemChange {
+interface ItemChange {
   removed: ItemSet;
   added: ItemSet;
 }

@@ -58,9 +58,7 @@ export function findKitMembers(records: CompanyRecords, kit: Kit): readonly Item
   return kit.memberIds.flatMap((id) => records.items.get(id) ?? []);
 }
 
-export function groupComponentsBySystem(
-  records: CompanyRecords,
-): ReadonlyMap<string, readonly Item[]> {
+function groupComponentsBySystem(records: CompanyRecords): ReadonlyMap<string, readonly Item[]> {
   return itemsBySystem.groupAll(records.items);
 }
 

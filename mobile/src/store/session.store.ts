@@ -5,7 +5,7 @@ import type { CompanyMembership, User } from '@/api/types';
 import type { SyncEngine } from '@/sync/engine';
 
 /** The services of one sign-in. They stop working when it ends. */
-export interface UserServices {
+interface UserServices {
   api: HoldfastApi;
   engine: SyncEngine;
 }

@@ -5,7 +5,7 @@ import { getCalendarDateInZone } from '@/lib/calendarDate';
 
 const MINUTE_MS = 60_000;
 
-export interface TodayState {
+interface TodayState {
   getToday(timeZone: string): string;
 }
 

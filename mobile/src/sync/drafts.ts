@@ -34,7 +34,7 @@ export interface DraftAddress<Value = unknown> {
   id: string;
 }
 
-export interface DraftsState {
+interface DraftsState {
   draftsByKey: ReadonlyMap<string, Draft>;
 }
 

@@ -44,9 +44,9 @@ export function createFakeFileStore(): FakeFileStore {
       new Uint8Array(readFile(path).subarray(0, byteCount)),
     readBase64: async (path) => readFile(path).toString('base64'),
     getUri: (path) => createTemporaryFile(files.get(path) ?? '').uri,
-    async appendToForm(form, { fieldName, path, mimeType, fileName = getFileName(path) }) {
+    async appendToForm(form, { fieldName, path, mimeType }) {
       const blob = new Blob([new Uint8Array(readFile(path))], { type: mimeType });
-      form.append(fieldName, blob, fileName);
+      form.append(fieldName, blob, getFileName(path));
     },
     listFiles: async (directoryPath) =>
       [...files.keys()].filter((path) => getDirectoryPath(path) === directoryPath),

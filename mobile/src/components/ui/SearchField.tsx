@@ -13,7 +13,6 @@ interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
-  onSubmitEditing?: () => void;
   autoFocus?: boolean;
   /** A button beside the field, such as the one that opens the filters. */
   action?: ReactNode;

@@ -17,7 +17,6 @@ interface TimelineEntryProps {
   tone?: Tone | 'current';
   /** The last entry has no connecting line. */
   isLast: boolean;
-  trailing?: ReactNode;
   children?: ReactNode;
 }
 
@@ -33,7 +32,6 @@ export function TimelineEntry({
   marker,
   tone = 'neutral',
   isLast,
-  trailing,
   children,
 }: TimelineEntryProps) {
   return (
@@ -58,7 +56,6 @@ export function TimelineEntry({
         {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
         {children}
       </View>
-      {trailing && <View>{trailing}</View>}
     </View>
   );
 }

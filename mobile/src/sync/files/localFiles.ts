@@ -24,7 +24,7 @@ export interface LocalFile {
 
 export type FileSource = { uri: string; sizeBytes?: number } | { base64: string };
 
-export interface ImportOptions {
+interface ImportOptions {
   /** The kind of content to accept; by default JPEG, PNG and PDF. */
   kind?: 'image' | 'pdf';
   /** By default a new one. */

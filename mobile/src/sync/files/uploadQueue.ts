@@ -24,7 +24,7 @@ export function isWaitingUpload({ state }: Upload): boolean {
   return state === 'pending' || state === 'rejected';
 }
 
-export interface UploadsState {
+interface UploadsState {
   uploadsByRef: ReadonlyMap<string, Upload>;
 }
 

@@ -7,7 +7,7 @@ import { isFailedEntry, type FailedEntry, type OutboxEntry } from './types';
 
 const FORMAT_VERSION = 1;
 
-export interface OutboxState {
+interface OutboxState {
   /** In sequence order. */
   entries: readonly OutboxEntry[];
 }

@@ -5,7 +5,7 @@ import type { Mutation } from '@/api/types';
  * `acknowledged`: the server has applied it, but the replica does not show that yet.
  * `conflict` (409) and `rejected` wait for the user's decision.
  */
-export type OutboxEntryState = 'pending' | 'acknowledged' | 'conflict' | 'rejected';
+type OutboxEntryState = 'pending' | 'acknowledged' | 'conflict' | 'rejected';
 
 export interface OutboxEntry {
   /** The order of saving, across all of the user's companies. */

@@ -3,7 +3,7 @@ import type { KeyValueStore } from '@/device/types';
 import { StorageError } from './StorageError';
 
 /** Android accepts a larger value, but some phones then fail on every read of it. */
-export const MAX_VALUE_BYTES = 500_000;
+const MAX_VALUE_BYTES = 500_000;
 
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
@@ -15,7 +15,7 @@ function isWithinValueLimit(text: string): boolean {
 }
 
 /** The values of one stored format. Every method rejects with a `StorageError`. */
-export interface StorageNamespace<Value> {
+interface StorageNamespace<Value> {
   listKeys(): Promise<string[]>;
   read(key: string): Promise<Value | undefined>;
   /** Rejects if a key is missing. */

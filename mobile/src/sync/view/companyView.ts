@@ -8,7 +8,7 @@ import type { Replica } from '../replica/types';
 import { applyFailedMutation } from './failedMutation';
 
 /** One outbox entry, applied on top of the replica and the steps before it. */
-export interface ViewStep {
+interface ViewStep {
   mutation: Mutation;
   isFailed: boolean;
   recordsBefore: CompanyRecords;

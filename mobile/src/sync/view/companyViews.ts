@@ -7,7 +7,7 @@ import type { MutationContext } from '../reducers';
 import type { Replicas } from '../replica/replicas';
 import { buildCompanyView, buildMutationContext, type CompanyView } from './companyView';
 
-export interface CompanyViewsState {
+interface CompanyViewsState {
   /** One for each active membership. */
   views: readonly CompanyView[];
 }
