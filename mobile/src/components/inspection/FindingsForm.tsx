@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, Input, Notice, RowGroup, SectionLabel, SwitchRow } from '@/components/ui';
@@ -17,6 +18,9 @@ import { requiresClearanceNote } from '@/lib/verdict';
 import { DefectCard } from './DefectCard';
 import { PointCard } from './PointCard';
 
+/** The points that a large phone shows without scrolling. */
+const VISIBLE_POINT_COUNT = 5;
+
 interface FindingsFormProps {
   assessment: Assessment;
   onChange: (update: FindingsUpdate) => void;
@@ -27,6 +31,8 @@ export function FindingsForm({ assessment, onChange }: FindingsFormProps) {
   const { t } = useTranslation('inspection');
   const navigation = useRootNavigation();
   const { target, findings, openDefects, serviceLifeEnd } = assessment;
+  // The points below the screen's edge follow the first frame.
+  const pointLimit = useDeferredValue(Infinity, VISIBLE_POINT_COUNT);
   const defectGroups = groupDefects(openDefects);
   const needsClearanceNote = openDefects.some(
     (defect) => requiresClearanceNote(defect) && findings.defectDecisions[defect.id] === 'resolved',
@@ -75,7 +81,7 @@ export function FindingsForm({ assessment, onChange }: FindingsFormProps) {
       ))}
       {needsClearanceNote && noteField}
       {openDefects.length > 0 && <SectionLabel label={t('checklist')} />}
-      {findings.points.map((point) => (
+      {findings.points.slice(0, pointLimit).map((point) => (
         <PointCard
           key={point.key}
           point={point}

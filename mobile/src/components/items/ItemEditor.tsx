@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { UnitField } from '@/components/equipment/UnitField';
 import { FormScreen } from '@/components/feedback/FormScreen';
 import { TagField } from '@/components/scan/TagField';
+import { Deferred } from '@/components/ui';
 import { useItemForm, type ItemFormOptions } from '@/hooks/items/useItemForm';
 import { isItemUnitReadOnly } from '@/lib/assignment';
 
@@ -32,8 +33,10 @@ export function ItemEditor(props: ItemFormOptions) {
         disabled={isUnitReadOnly}
         hint={isUnitReadOnly ? t('form.hints.unitReadOnly') : undefined}
       />
-      <ItemScheduleFields control={control} item={item} />
-      <ItemAttachmentFields control={control} />
+      <Deferred>
+        <ItemScheduleFields control={control} item={item} />
+        <ItemAttachmentFields control={control} />
+      </Deferred>
     </FormScreen>
   );
 }

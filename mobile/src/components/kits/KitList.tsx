@@ -22,6 +22,7 @@ export function KitList({ query, onSelect }: KitListProps) {
     <List
       items={kits}
       getKey={(kit) => kit.id}
+      visibleRowCount={5}
       scrollResetKey={query}
       onRefresh={refresh}
       renderItem={(record) => (

@@ -43,6 +43,7 @@ export function FallSystemList({ query }: { query: string }) {
     <SectionList
       sections={sections}
       getKey={(system) => system.id}
+      visibleRowCount={6}
       scrollResetKey={query}
       onRefresh={refresh}
       renderItem={(record) => (

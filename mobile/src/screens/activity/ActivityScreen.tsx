@@ -98,6 +98,7 @@ export function ActivityScreen() {
       <SectionList
         sections={sections}
         getKey={(event) => event.id}
+        visibleRowCount={7}
         renderItem={(event) => <ActivityRow event={event} />}
         emptyState={renderEmptyState()}
         footer={history.isLoadingMore && <ListSkeleton rowCount={2} />}
