@@ -8,7 +8,7 @@ import { SyncStateNotice } from '@/components/inspection/SyncStateNotice';
 import { VerdictCard } from '@/components/inspection/VerdictCard';
 import { VoidAction } from '@/components/inspection/VoidAction';
 import { PdfActions } from '@/components/pdf/PdfActions';
-import { Header, Row, RowGroup, Screen, SummaryFacts } from '@/components/ui';
+import { Deferred, Header, Row, RowGroup, Screen, SummaryFacts } from '@/components/ui';
 import { useCompanyRecords, useInspection } from '@/hooks/data';
 import { useOpenTarget } from '@/hooks/equipment/useOpenTarget';
 import { getReportName, getReportPdf } from '@/hooks/pdf/signedPdfs';
@@ -82,7 +82,9 @@ export function InspectionDetailScreen({ route, navigation }: RootScreenProps<'I
           />
         )}
       </RowGroup>
-      <SignedFindings detail={detail} />
+      <Deferred>
+        <SignedFindings detail={detail} />
+      </Deferred>
       <VoidAction inspection={inspection} isSynced={syncState === 'synced'} />
     </Screen>
   );

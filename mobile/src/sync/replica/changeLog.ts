@@ -20,6 +20,10 @@ export function countChanges(log: ChangeLog): number {
   return Object.values(log).reduce((count, changes) => count + changes.length, 0);
 }
 
+export function hasRemoval(log: ChangeLog): boolean {
+  return Object.values(log).some((changes) => changes.some((change) => typeof change === 'string'));
+}
+
 /** The changes that turn an empty company into `records`. */
 export function listAllRecords(records: CompanyRecords): ChangeLog {
   return buildChangeLog((collection) => records[collection].toArray());

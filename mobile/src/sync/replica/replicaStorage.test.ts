@@ -130,6 +130,17 @@ test('a full resync leaves no record of the former scope on disk', async () => {
   expect(getStoredText(store)).not.toContain(formerItem.id);
 });
 
+test("a record that leaves a manager's branch leaves the disk", async () => {
+  const items = buildItems(100);
+  const { store, storage, stored } = await setUp(items);
+  const scope = { role: 'manager', unitId: items[0].unitId };
+  const replica = { ...buildNextReplica(stored.replica, [], [items[0].id]), scope };
+
+  await storage.write(TEST_COMPANY_ID, replica, stored);
+
+  expect(getStoredText(store)).not.toContain(items[0].id);
+});
+
 test('the first write replaces the chunks of format 1 and keeps their records', async () => {
   const { store, storage, stored } = await openFixture(fixtureV1.keyValueStore);
 

@@ -6,6 +6,7 @@ import {
   concatChangeLogs,
   countChanges,
   diffRecords,
+  hasRemoval,
   listAllRecords,
   replayChangeLog,
   type Change,
@@ -192,7 +193,10 @@ export function createReplicaStorage(storage: UserStorage): ReplicaStorage {
         return writeAllRecords(companyId, replica, previous.manifest);
 
       const stored = await appendChanges(companyId, replica, previous.manifest, log);
-      return stored.manifest.appendedCount > maxAppendedCount ? compact(companyId, stored) : stored;
+      // A record that has left a manager's branch must leave the older chunks too.
+      const hasLostRecord = Boolean(replica.scope.unitId) && hasRemoval(log);
+      const isCompactionDue = hasLostRecord || stored.manifest.appendedCount > maxAppendedCount;
+      return isCompactionDue ? compact(companyId, stored) : stored;
     },
 
     removeOrphanChunks,
