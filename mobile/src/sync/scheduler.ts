@@ -1,13 +1,13 @@
 import { ApiError } from '@/api/ApiError';
 import type { AppLifecycle, Connectivity, Unsubscribe } from '@/device/types';
-import type { SyncLane, SyncStatusStore } from '@/store/syncStatus.store';
+import type { SyncTaskName, SyncStatusStore } from '@/store/syncStatus.store';
 
 import { getErrorCode } from './errorCode';
 import { createSyncLoop, type SyncLoop } from './syncLoop';
 
 const POLL_INTERVAL_MS = 60_000;
 
-export interface SchedulerTasks extends Record<SyncLane | 'prefetch', () => Promise<void>> {
+export interface SchedulerTasks extends Record<SyncTaskName | 'prefetch', () => Promise<void>> {
   /** Makes the next pull cover every company. */
   markAllCompaniesStale(): void;
   /** Runs at start, on foreground and on reconnect. */
@@ -18,8 +18,8 @@ export interface Scheduler {
   /** Turns on the triggers: writes, foreground, reconnect, the poll and retries. */
   start(): void;
   stop(): void;
-  /** Runs the lanes soon, if the scheduler is started. */
-  requestRun(...lanes: (SyncLane | 'prefetch')[]): void;
+  /** Runs the tasks soon, if the scheduler is started. */
+  requestRun(...names: (SyncTaskName | 'prefetch')[]): void;
   /** Pushes, then pulls every company. Never rejects: failures show in the status store. */
   syncRecords(): Promise<void>;
   /** Uploads, and downloads attached documents. Never rejects. */
@@ -34,7 +34,7 @@ interface SchedulerOptions {
   reportError(error: unknown): void;
 }
 
-/** Decides when each lane runs. The lanes fail and back off independently. */
+/** Decides when each task runs. The tasks fail and back off independently. */
 export function createScheduler({
   tasks,
   statusStore,
@@ -44,9 +44,9 @@ export function createScheduler({
 }: SchedulerOptions): Scheduler {
   let unsubscribes: Unsubscribe[] | undefined;
 
-  function createLane(lane: SyncLane): SyncLoop {
+  function createTaskLoop(name: SyncTaskName): SyncLoop {
     return createSyncLoop(async () => {
-      const errorCode = await tasks[lane]().then(
+      const errorCode = await tasks[name]().then(
         () => undefined,
         (error: unknown) => {
           reportError(error);
@@ -56,16 +56,16 @@ export function createScheduler({
         },
       );
       statusStore.setState(({ errorCodes }) => ({
-        errorCodes: { ...errorCodes, [lane]: errorCode },
+        errorCodes: { ...errorCodes, [name]: errorCode },
       }));
       return errorCode === undefined;
     });
   }
 
   const loops = {
-    push: createLane('push'),
-    upload: createLane('upload'),
-    pull: createLane('pull'),
+    push: createTaskLoop('push'),
+    upload: createTaskLoop('upload'),
+    pull: createTaskLoop('pull'),
     // Every pull asks for it again, so it needs no retries of its own.
     prefetch: createSyncLoop(() =>
       tasks
@@ -74,18 +74,18 @@ export function createScheduler({
         .then(() => true),
     ),
   };
-  const lanes = [loops.push, loops.upload, loops.pull];
+  const retryingLoops = [loops.push, loops.upload, loops.pull];
 
   function resume(): void {
     tasks.markAllCompaniesStale();
-    for (const lane of lanes) void lane.run();
+    for (const loop of retryingLoops) void loop.run();
     tasks.resume().catch(reportError);
   }
 
   function poll(): void {
     if (!appLifecycle.isForeground()) return;
     tasks.markAllCompaniesStale();
-    for (const lane of lanes) lane.runUnlessBackingOff();
+    for (const loop of retryingLoops) loop.runUnlessBackingOff();
   }
 
   return {
@@ -101,13 +101,13 @@ export function createScheduler({
           if (isOnline) resume();
         }),
       ];
-      for (const lane of lanes) lane.setRetryEnabled(true);
+      for (const loop of retryingLoops) loop.setRetryEnabled(true);
       resume();
     },
     stop() {
       for (const unsubscribe of unsubscribes ?? []) unsubscribe();
       unsubscribes = undefined;
-      for (const lane of lanes) lane.setRetryEnabled(false);
+      for (const loop of retryingLoops) loop.setRetryEnabled(false);
     },
     requestRun(...names) {
       if (!unsubscribes) return;

@@ -46,7 +46,7 @@ const saveWork: Action = async (world, { phone }) => {
   for (const mutation of mutations ?? []) phone.savedMutations.set(mutation.id, mutation);
 };
 
-/** Not awaited, so that the lanes of all phones overlap. */
+/** Not awaited, so that the sync tasks of all phones overlap. */
 const startSync: Action = ({ random }, { phone }) => {
   if (!phone.isSignedIn()) return;
   const engine = phone.app.getEngine();
