@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Header, IconButton, useActionMenu } from '@/components/ui';
+import { Header, MenuButton, useActionMenu } from '@/components/ui';
 import { useTargetMenuActions } from '@/hooks/equipment/useTargetMenuActions';
 import { useTagActions } from '@/hooks/scan/useTagActions';
 import type { ParentTarget } from '@/lib/equipment/parts';
@@ -32,16 +32,5 @@ export function ParentHeader({ parent, onEdit }: ParentHeaderProps) {
     });
   }
 
-  return (
-    <Header
-      {...titleProps}
-      actions={
-        <IconButton
-          icon="ellipsis-horizontal"
-          accessibilityLabel={t('actions.more')}
-          onPress={openMenu}
-        />
-      }
-    />
-  );
+  return <Header {...titleProps} actions={<MenuButton onPress={openMenu} />} />;
 }

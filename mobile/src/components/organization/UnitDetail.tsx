@@ -8,7 +8,7 @@ import {
   ActionBar,
   Button,
   Header,
-  IconButton,
+  MenuButton,
   RowGroup,
   Screen,
   SectionLabel,
@@ -43,7 +43,7 @@ function TargetSection({ label, targets }: { label: string; targets: readonly Ta
 }
 
 export function UnitDetail({ unit }: { unit: Unit }) {
-  const { t } = useTranslation(['organization', 'catalog', 'common']);
+  const { t } = useTranslation(['organization', 'catalog']);
   const navigation = useRootNavigation();
   const records = useCompanyRecords();
   const role = useRole();
@@ -57,9 +57,7 @@ export function UnitDetail({ unit }: { unit: Unit }) {
   );
 
   const menuButton = canEditUnits(role) && (
-    <IconButton
-      icon="ellipsis-horizontal"
-      accessibilityLabel={t('common:actions.more')}
+    <MenuButton
       onPress={() =>
         showMenu({ title: unit.name, actions: listEditActions(unit, navigation.goBack) })
       }

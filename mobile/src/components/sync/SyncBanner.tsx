@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useSyncStatus } from '@/hooks/data';
 import { useFormats } from '@/i18n/useFormats';
+import { joinDetails } from '@/lib/equipment/targetDisplay';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 /** Says when work has not reached the server, or when the records may be out of date. */
@@ -33,12 +34,10 @@ export function SyncBanner() {
   if (isOffline || errorCode) {
     const lastSyncedText =
       lastSyncedAt && t('banner.lastSynced', { time: formatRecentInstant(lastSyncedAt) });
-    const title = [
+    const title = joinDetails(
       t(isOffline ? 'banner.offline' : 'banner.failing'),
       waitingText || lastSyncedText,
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
     return <Notice tone="warning" icon="cloud-offline-outline" title={title} onPress={openSync} />;
   }
   return (

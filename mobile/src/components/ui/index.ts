@@ -23,6 +23,7 @@ export { Input } from './Input';
 export { joinClassNames } from './joinClassNames';
 export { List, SectionList, type ListSection } from './List';
 export { ListRow } from './ListRow';
+export { MenuButton } from './MenuButton';
 export { Notice } from './Notice';
 export { OverlayProvider } from './overlay/OverlayProvider';
 export { Sheet } from './overlay/Sheet';

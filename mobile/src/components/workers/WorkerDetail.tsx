@@ -6,7 +6,7 @@ import { HistorySection } from '@/components/history/HistorySection';
 import { IncrementalRows } from '@/components/organization/IncrementalRows';
 import { UNIT_ICONS } from '@/components/organization/unitIcons';
 import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
-import { Deferred, Header, IconButton, Row, RowGroup, Screen, SectionLabel } from '@/components/ui';
+import { Deferred, Header, MenuButton, Row, RowGroup, Screen, SectionLabel } from '@/components/ui';
 import { WorkerWorkwearSection } from '@/components/workwear/WorkerWorkwearSection';
 import { useCompanyView, useRefresh, useRole } from '@/hooks/data';
 import { useHeldEquipment } from '@/hooks/workers/useHoldings';
@@ -19,7 +19,7 @@ import { HeldEquipmentRow } from './HeldEquipmentRow';
 import { WorkerSummary } from './WorkerSummary';
 
 export function WorkerDetail({ worker }: { worker: Worker }) {
-  const { t } = useTranslation(['workers', 'catalog', 'common']);
+  const { t } = useTranslation(['workers', 'catalog']);
   const navigation = useRootNavigation();
   const role = useRole();
   const { refresh } = useRefresh();
@@ -31,13 +31,7 @@ export function WorkerDetail({ worker }: { worker: Worker }) {
     label: t('actions.inspect'),
     onPress: () => navigation.navigate('BatchSetup', { workerId: worker.id }),
   };
-  const menuButton = canEditWorkers(role) && (
-    <IconButton
-      icon="ellipsis-horizontal"
-      accessibilityLabel={t('common:actions.more')}
-      onPress={openMenu}
-    />
-  );
+  const menuButton = canEditWorkers(role) && <MenuButton onPress={openMenu} />;
   return (
     <Screen
       header={<Header label={t('detail.label')} title={worker.fullName} actions={menuButton} />}

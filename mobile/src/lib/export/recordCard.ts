@@ -7,7 +7,7 @@ import { getLatestInspectedOn } from '@/lib/dueDate';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
 import { html, type Html } from '@/lib/pdf/html';
 import { renderBanner, renderFacts, renderPdfPage, type PdfFact } from '@/lib/pdf/page';
-import { summarizeItemStatus, type StatusWindow } from '@/lib/status';
+import { isUsable, summarizeItemStatus, type StatusWindow } from '@/lib/status';
 import { getItemLabel } from '@/lib/targets';
 import { foldText } from '@/lib/text';
 
@@ -32,15 +32,14 @@ export interface RecordCard {
 function renderStatus(locale: CardLocale, { records, item, window }: RecordCard): Html {
   const { t, translateReport, translateCatalog, formats } = locale;
   const { status, label, cause } = summarizeItemStatus(records, item, window);
-  const isUsable = status === 'inService' || status === 'due';
   const inspectedOn = getLatestInspectedOn(item);
   const sentences = [
-    !isUsable && t('card.doNotUse'),
+    !isUsable(status) && t('card.doNotUse'),
     t('card.statusOn', { date: formats.formatDate(window.today) }),
     cause?.targetType === 'fallSystem' && t('card.systemCause', { name: cause.record.name }),
   ];
   return renderBanner({
-    tone: isUsable ? 'success' : 'danger',
+    tone: isUsable(status) ? 'success' : 'danger',
     title: translateCatalog(`status.${label}`),
     message: sentences.filter(Boolean).join(' '),
     figures: [
@@ -52,7 +51,7 @@ function renderStatus(locale: CardLocale, { records, item, window }: RecordCard)
       },
       {
         label: translateReport('nextDue'),
-        value: isUsable || status === 'overdue' ? formats.formatDate(item.nextDueOn) : null,
+        value: isUsable(status) || status === 'overdue' ? formats.formatDate(item.nextDueOn) : null,
       },
     ],
   });

@@ -7,6 +7,7 @@ import {
   checkInteger,
   checkItemDates,
   INTERVAL_MONTHS_RANGE,
+  MAX_NOTE_LENGTH,
   type IntegerRange,
 } from '@/lib/fieldRules';
 import {
@@ -108,7 +109,7 @@ export class ItemForm {
   @OptionalText(300)
   manufacturerContact = '';
 
-  @OptionalText(2000)
+  @OptionalText(MAX_NOTE_LENGTH)
   notes = '';
 }
 

@@ -10,7 +10,7 @@ import { ItemFacts } from '@/components/items/ItemFacts';
 import { ItemLinks } from '@/components/items/ItemLinks';
 import { RecallCheckNotices } from '@/components/recalls/RecallCheckNotices';
 import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
-import { Deferred, Header, IconButton, Screen } from '@/components/ui';
+import { Deferred, Header, MenuButton, Screen } from '@/components/ui';
 import { GarmentCareCard } from '@/components/workwear/GarmentCareCard';
 import { useCompanyView, useRefresh } from '@/hooks/data';
 import { useItemMenu } from '@/hooks/items/useItemMenu';
@@ -18,7 +18,6 @@ import { getCategoryName } from '@/lib/categories';
 import type { RootScreenProps } from '@/navigation/types';
 
 function ItemDetail({ item }: { item: Item }) {
-  const { t } = useTranslation();
   const { t: tCatalog } = useTranslation('catalog');
   const { refresh } = useRefresh();
   const openMenu = useItemMenu(item);
@@ -29,13 +28,7 @@ function ItemDetail({ item }: { item: Item }) {
         <Header
           label={getCategoryName(tCatalog, item.category)}
           title={item.serial}
-          actions={
-            <IconButton
-              icon="ellipsis-horizontal"
-              accessibilityLabel={t('actions.more')}
-              onPress={openMenu}
-            />
-          }
+          actions={<MenuButton onPress={openMenu} />}
         />
       }
       footer={!item.retiredOn && <ItemActionBar item={item} />}

@@ -6,6 +6,7 @@ import { Header, Screen } from '@/components/ui';
 import { WorkerEditor } from '@/components/workers/WorkerEditor';
 import { useCompanyView, useRole } from '@/hooks/data';
 import { useEditedRecord } from '@/hooks/equipment/useEditedRecord';
+import { getOnlyUnitId } from '@/lib/items/itemForm';
 import { canEditWorkers } from '@/lib/permissions';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -28,6 +29,5 @@ export function WorkerFormScreen({ route }: RootScreenProps<'WorkerForm'>) {
     );
   }
 
-  const onlyUnitId = units.size === 1 ? units.toArray()[0]?.id : undefined;
-  return <WorkerEditor worker={worker} unitId={unitId ?? onlyUnitId} />;
+  return <WorkerEditor worker={worker} unitId={unitId ?? getOnlyUnitId(units)} />;
 }

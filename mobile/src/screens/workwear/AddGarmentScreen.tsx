@@ -1,18 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FormScreen } from '@/components/feedback/FormScreen';
 import { RoleGate } from '@/components/feedback/RoleGate';
-import { SubmitBar } from '@/components/feedback/SubmitBar';
-import {
-  Button,
-  Card,
-  Header,
-  IconButton,
-  NumberField,
-  Screen,
-  SectionLabel,
-  TextField,
-} from '@/components/ui';
+import { Button, Card, IconButton, NumberField, SectionLabel, TextField } from '@/components/ui';
 import { useGarmentForm } from '@/hooks/workwear/useGarmentForm';
 import { canEditStock } from '@/lib/permissions';
 import { SizeLine } from '@/lib/workwear/workwearForms';
@@ -26,13 +17,10 @@ const SIZE_RANGES = [
 ];
 
 function GarmentEditor({ title, garmentType }: { title: string; garmentType?: string }) {
-  const { t } = useTranslation(['workwear', 'common']);
+  const { t } = useTranslation('workwear');
   const { control, sizeLines, addSizes, submission } = useGarmentForm(garmentType);
   return (
-    <Screen
-      header={<Header leading="close" title={title} />}
-      footer={<SubmitBar label={t('common:actions.save')} submission={submission} />}
-    >
+    <FormScreen title={title} submission={submission}>
       <TextField
         control={control}
         name="garmentType"
@@ -100,7 +88,7 @@ function GarmentEditor({ title, garmentType }: { title: string; garmentType?: st
           onPress={() => sizeLines.append({ ...new SizeLine() })}
         />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }
 

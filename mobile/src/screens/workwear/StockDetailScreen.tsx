@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { WorkwearStock } from '@/api/types';
 import { RoleGate } from '@/components/feedback/RoleGate';
-import { ActionBar, Button, Header, IconButton, Screen, useActionMenu } from '@/components/ui';
+import { ActionBar, Button, Header, MenuButton, Screen, useActionMenu } from '@/components/ui';
 import { CorrectionSheet } from '@/components/workwear/CorrectionSheet';
 import { EditStockSheet } from '@/components/workwear/EditStockSheet';
 import { MovementList } from '@/components/workwear/MovementList';
@@ -15,7 +15,7 @@ import type { RootScreenProps } from '@/navigation/types';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 function StockMenuButton({ stock }: { stock: WorkwearStock }) {
-  const { t } = useTranslation(['workwear', 'common']);
+  const { t } = useTranslation('workwear');
   const navigation = useRootNavigation();
   const showMenu = useActionMenu();
   const deleteStock = useDeleteStock(stock);
@@ -46,11 +46,7 @@ function StockMenuButton({ stock }: { stock: WorkwearStock }) {
     });
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        accessibilityLabel={t('common:actions.more')}
-        onPress={openMenu}
-      />
+      <MenuButton onPress={openMenu} />
       {openSheet === 'correction' && <CorrectionSheet stock={stock} onClose={closeSheet} />}
       {openSheet === 'edit' && <EditStockSheet stock={stock} onClose={closeSheet} />}
     </>
