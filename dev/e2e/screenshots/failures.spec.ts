@@ -35,8 +35,9 @@ test('storage that cannot be read', async ({ company, openDevice }) => {
   const device = await openDevice(company);
   await muteErrorLog(device);
   await device.page.addInitScript(() => {
-    Storage.prototype.getItem = (key) => {
-      if (key === 'holdfast.preview.settings') return null;
+    const { getAllKeys } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.getAllKeys = function () {
+      if (this.transaction.db.name !== 'holdfast-key-values') return getAllKeys.call(this);
       throw new DOMException('Test failure', 'UnknownError');
     };
   });

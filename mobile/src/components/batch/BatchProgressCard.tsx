@@ -27,7 +27,7 @@ export function BatchProgressCard({ batch, children }: { batch: Batch; children?
     <SummaryCard>
       <View accessible className="flex-row items-center gap-3">
         <Text variant="verdict">{readyEntries.length}</Text>
-        <Text variant="bodyStrong" className="flex-1">
+        <Text variant="secondaryStrong" className="flex-1">
           {progress}
         </Text>
       </View>

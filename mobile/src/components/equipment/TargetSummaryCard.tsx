@@ -46,13 +46,12 @@ export function TargetSummaryCard({ target }: { target: Target }) {
   return (
     <SummaryCard tone={chip.tone}>
       <View className="flex-row gap-3">
-        <View className="flex-1 gap-0.5">
-          <View className="mb-2 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="flex-1 justify-between gap-2.5">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <StatusChip {...chip} />
             {summary.isNeverInspected && <Text variant="caption">{t('row.neverInspected')}</Text>}
           </View>
           <Text variant="title">{getSummaryTitle(t, tCatalog, target)}</Text>
-          <Text variant="secondary">{getSummaryDescription(t, records, ruleSet, target)}</Text>
         </View>
         {photoRef ? (
           <PhotoView
@@ -65,6 +64,9 @@ export function TargetSummaryCard({ target }: { target: Target }) {
           <Pictogram name={pictogram} size={PICTOGRAM_SIZE} />
         )}
       </View>
+      <Text variant="secondary" className="-mt-2.5">
+        {getSummaryDescription(t, records, ruleSet, target)}
+      </Text>
       <SummaryFacts facts={listSummaryFacts(t, formats, records, target, statusWindow)} />
     </SummaryCard>
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { InspectionResult, Outcome } from '@/api/types';
 import { PhotoView } from '@/components/equipment/PhotoView';
-import { Row, RowGroup } from '@/components/ui';
+import { Row, RowGroup, Text } from '@/components/ui';
 
 import { VERDICT_APPEARANCES, type VerdictState } from './verdictAppearance';
 
@@ -22,13 +22,12 @@ export function ResultList({ results }: { results: readonly InspectionResult[] }
         const { icon, tone } = VERDICT_APPEARANCES[OUTCOME_STATES[outcome]];
         return (
           <View key={key}>
-            <Row
-              icon={icon}
-              iconColor={tone}
-              title={text}
-              subtitle={note ?? undefined}
-              value={t(`outcome.${outcome}`)}
-            />
+            <Row icon={icon} iconColor={tone} title={text} value={t(`outcome.${outcome}`)} />
+            {!!note && (
+              <Text variant="secondary" className="-mt-3 pb-3 pl-9">
+                {note}
+              </Text>
+            )}
             {photos.length > 0 && (
               <View className="pb-4 pl-9">
                 <PhotoStrip photos={photos} />

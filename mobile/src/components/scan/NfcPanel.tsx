@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/tokens';
@@ -6,6 +7,9 @@ import { useDeviceAdapters } from '@/device/DeviceAdaptersContext';
 import type { TagScanner, TagScannerStatus } from '@/hooks/scan/useTagScanner';
 
 import { RESULT_PULSE_SIZE, ScanMessage } from './ScanMessage';
+
+/** Leaves a short window room for the instructions and the last scanned record. */
+const MAX_PULSE_HEIGHT_FRACTION = 0.33;
 
 const APPEARANCES: Record<TagScannerStatus, { icon: IconName; tone: Tone }> = {
   waiting: { icon: 'nfc', tone: 'success' },
@@ -31,6 +35,7 @@ interface NfcPanelProps {
 
 /** Shows what the NFC reader is doing, and how to go on when it has stopped. */
 export function NfcPanel({ scanner, title, message, size = 300, onSearch }: NfcPanelProps) {
+  const maximumSize = useWindowDimensions().height * MAX_PULSE_HEIGHT_FRACTION;
   const { t } = useTranslation(['scan', 'common']);
   const { nfcReader } = useDeviceAdapters();
   const { isScanning, restart } = scanner;
@@ -42,7 +47,7 @@ export function NfcPanel({ scanner, title, message, size = 300, onSearch }: NfcP
     <ScanMessage
       {...APPEARANCES[status]}
       isActive={isScanning}
-      size={isStopped ? Math.min(size, RESULT_PULSE_SIZE) : size}
+      size={Math.min(size, isStopped ? RESULT_PULSE_SIZE : maximumSize)}
       title={(isWaiting && title) || t(`nfc.${status}.title`)}
       message={(isWaiting && message) || t(`nfc.${status}.message`)}
     >

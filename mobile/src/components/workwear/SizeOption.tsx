@@ -36,7 +36,7 @@ export function SizeOption({ stock, isSelected, onSelect }: SizeOptionProps) {
       accessibilityLabel={joinLabelParts(stock.size, quantityText, levelText)}
       onPress={onSelect}
       className={joinClassNames(
-        'basis-[31%] items-center justify-center rounded-control border px-2 py-2.5',
+        'min-w-[31%] max-w-full items-center justify-center rounded-control border px-2 py-2.5',
         isSelected ? 'border-surfaceInverse bg-surfaceInverse' : 'border-borderControl bg-surface',
       )}
     >

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import { ExpiredSessionNotice } from '@/components/auth/ExpiredSessionNotice';
 import { WelcomeIllustration } from '@/components/auth/WelcomeIllustration';
 import { BrandMark, Button, Screen, Text } from '@/components/ui';
+import { useExpiredEmail } from '@/hooks/auth/useExpiredEmail';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation('auth');
+  const expiredEmail = useExpiredEmail();
   return (
     <Screen
       surface="inverse"
@@ -30,9 +32,9 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
         </View>
       }
     >
-      <ExpiredSessionNotice />
+      {/* The notice of an expired session needs the illustration's space on a small phone. */}
       <View className="grow justify-center">
-        <WelcomeIllustration />
+        {expiredEmail ? <ExpiredSessionNotice /> : <WelcomeIllustration />}
       </View>
       <Text variant="display" role="heading">
         {t('welcome.title')}

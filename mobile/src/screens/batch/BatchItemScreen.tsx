@@ -30,13 +30,13 @@ function Checklist({ item }: { item: Item }) {
           label={t('title')}
           {...getTargetTitle(target)}
           actions={
-            isStored && (
-              <IconButton
-                icon="trash-outline"
-                accessibilityLabel={t('remove.action')}
-                onPress={entry.remove}
-              />
-            )
+            // Always drawn: appearing later would rewrap the title and move the answers.
+            <IconButton
+              icon="trash-outline"
+              accessibilityLabel={t('remove.action')}
+              disabled={!isStored}
+              onPress={entry.remove}
+            />
           }
         />
       }

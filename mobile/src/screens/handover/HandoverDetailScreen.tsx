@@ -48,7 +48,7 @@ function HandoverDetail({ handover, isJustSigned, isUnsent }: HandoverDetailProp
     >
       <SummaryCard tone="success">
         <StatusChip label={t('detail.signed')} icon="checkmark-circle" tone="success" />
-        <Text variant="display">{snapshot.workerName}</Text>
+        <Text variant="title">{snapshot.workerName}</Text>
         <Text variant="secondary">{joinDetails(snapshot.employeeCode, snapshot.unitName)}</Text>
         <SummaryFacts
           facts={[

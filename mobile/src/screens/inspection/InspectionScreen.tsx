@@ -70,7 +70,8 @@ function Checklists({ route, navigation, target, onDiscard }: ChecklistsProps) {
         leading="close"
         label={t('title')}
         {...getTargetTitle(target)}
-        helpTopic="inspection"
+        // A second button would rewrap the title, and move the answers while the user taps them.
+        helpTopic={onDiscard ? undefined : 'inspection'}
         actions={
           onDiscard && (
             <IconButton

@@ -58,7 +58,7 @@ export function WorkwearHistoryScreen({ route }: RootScreenProps<'WorkwearHistor
   const { t } = useTranslation('workwear');
   const worker = useCompanyView((view) => view.records.workers.get(route.params.workerId));
   return (
-    <RoleGate title={t('history.title')} isAllowed={canReadWorkwear}>
+    <RoleGate kind="list" title={t('history.title')} isAllowed={canReadWorkwear}>
       {worker && <WorkwearHistory worker={worker} />}
     </RoleGate>
   );
