@@ -1,9 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
 /** Renders an unselected tab in the background once Home is painted, so that it opens at once. */
 export function PreloadedTab({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
-  const isHomePainted = useDeferredValue(true, false);
-  return (isFocused || isHomePainted) && children;
+  const [isMounted, setIsMounted] = useState(false);
+  // A tab that is opened before its background render ends must keep its state when it is left.
+  if (isFocused && !isMounted) setIsMounted(true);
+  useEffect(() => startTransition(() => setIsMounted(true)), []);
+  return isMounted && children;
 }

@@ -16,6 +16,7 @@ import { getTargetTitle } from '@/lib/equipment/targetTitle';
 import type { Assessment } from '@/lib/inspection/assessment';
 import type { FindingsUpdate } from '@/lib/inspection/findings';
 import type { Target } from '@/lib/targets';
+import { PausedWhileCovered } from '@/navigation/PausedWhileCovered';
 import type { RootScreenProps } from '@/navigation/types';
 
 type InspectionScreenProps = RootScreenProps<'Inspection'>;
@@ -86,47 +87,49 @@ function Checklists({ route, navigation, target, onDiscard }: ChecklistsProps) {
 
   // `scrollKey` returns to the top for each step, and for a change or defect that appears there.
   return (
-    <Screen
-      scrollKey={`${step.target.record.id}/${changes.length}/${step.openDefects.length}`}
-      header={header}
-      footer={
-        <ChecklistActionBar
-          assessment={step}
-          isDraftSaved={draft !== undefined && !writeErrorMessage}
-          isBusy={isRunning}
-          errorMessage={errorMessage ?? writeErrorMessage}
-          nextAction={{
-            label: t(nextStep ? 'nextItem' : 'reviewAndSign'),
-            icon: 'arrow-forward',
-            onPress: nextStep ? () => openStep(nextStep) : openReview,
-          }}
-          onAcceptChanges={changes.length > 0 ? () => runAction(acceptChanges) : undefined}
-          onChange={changeFindings}
-        />
-      }
-    >
-      <ChangesNotice changes={changes} />
-      {!!startedOn && startedOn < formats.today && (
-        <Notice
-          tone="warning"
-          icon="time"
-          message={t('startedEarlier', { date: formats.formatShortDate(startedOn) })}
-        />
-      )}
-      {step !== own && (
-        <RowGroup>
-          <SwitchRow
-            title={t('absent.title')}
-            isChecked={step.findings.isAbsent}
-            onChange={(isAbsent) => changeFindings((findings) => ({ ...findings, isAbsent }))}
+    <PausedWhileCovered>
+      <Screen
+        scrollKey={`${step.target.record.id}/${changes.length}/${step.openDefects.length}`}
+        header={header}
+        footer={
+          <ChecklistActionBar
+            assessment={step}
+            isDraftSaved={draft !== undefined && !writeErrorMessage}
+            isBusy={isRunning}
+            errorMessage={errorMessage ?? writeErrorMessage}
+            nextAction={{
+              label: t(nextStep ? 'nextItem' : 'reviewAndSign'),
+              icon: 'arrow-forward',
+              onPress: nextStep ? () => openStep(nextStep) : openReview,
+            }}
+            onAcceptChanges={changes.length > 0 ? () => runAction(acceptChanges) : undefined}
+            onChange={changeFindings}
           />
-        </RowGroup>
-      )}
-      {step.findings.isAbsent ? (
-        <Notice tone="danger" message={t('absent.message')} />
-      ) : (
-        <FindingsForm assessment={step} onChange={changeFindings} />
-      )}
-    </Screen>
+        }
+      >
+        <ChangesNotice changes={changes} />
+        {!!startedOn && startedOn < formats.today && (
+          <Notice
+            tone="warning"
+            icon="time"
+            message={t('startedEarlier', { date: formats.formatShortDate(startedOn) })}
+          />
+        )}
+        {step !== own && (
+          <RowGroup>
+            <SwitchRow
+              title={t('absent.title')}
+              isChecked={step.findings.isAbsent}
+              onChange={(isAbsent) => changeFindings((findings) => ({ ...findings, isAbsent }))}
+            />
+          </RowGroup>
+        )}
+        {step.findings.isAbsent ? (
+          <Notice tone="danger" message={t('absent.message')} />
+        ) : (
+          <FindingsForm assessment={step} onChange={changeFindings} />
+        )}
+      </Screen>
+    </PausedWhileCovered>
   );
 }

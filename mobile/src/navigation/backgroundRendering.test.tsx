@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { renderAsync, screen } from '@testing-library/react-native';
+import { Suspense, use } from 'react';
+import { Text } from 'react-native';
+
+import { PausedWhileCovered } from './PausedWhileCovered';
+import { PreloadedTab } from './PreloadedTab';
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
+
+/** Renders `buildElement(index)` once for each of `focusStates`. */
+async function renderWithFocus(focusStates, buildElement) {
+  for (const [index, isFocused] of focusStates.entries()) {
+    useIsFocused.mockReturnValue(isFocused);
+    if (index === 0) await renderAsync(buildElement(index));
+    else await screen.rerenderAsync(buildElement(index));
+  }
+}
+
+describe('PreloadedTab', () => {
+  it('mounts a tab that was never selected', async () => {
+    await renderWithFocus([false], () => (
+      <PreloadedTab>
+        <Text>Deadlines</Text>
+      </PreloadedTab>
+    ));
+
+    expect(screen.getByText('Deadlines')).toBeOnTheScreen();
+  });
+
+  it('keeps a tab that is opened and left before its background render ends', async () => {
+    const pendingForever = new Promise(() => {});
+    const Tab = ({ isSlow }) => (isSlow ? use(pendingForever) : <Text>Deadlines</Text>);
+
+    await renderWithFocus([false, true, false], (index) => (
+      <Suspense>
+        <PreloadedTab>
+          <Tab isSlow={index === 0} />
+        </PreloadedTab>
+      </Suspense>
+    ));
+
+    expect(screen.getByText('Deadlines')).toBeOnTheScreen();
+  });
+});
+
+describe('PausedWhileCovered', () => {
+  const buildScreen = (index) => (
+    <PausedWhileCovered>
+      <Text>Render {index}</Text>
+    </PausedWhileCovered>
+  );
+
+  it('keeps its content while it is covered', async () => {
+    await renderWithFocus([true, false], buildScreen);
+
+    expect(screen.getByText('Render 0')).toBeOnTheScreen();
+  });
+
+  it('shows the latest content when it is uncovered', async () => {
+    await renderWithFocus([true, false, true], buildScreen);
+
+    expect(screen.getByText('Render 2')).toBeOnTheScreen();
+  });
+});
