@@ -2,20 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import {
   BUILD_TIMEOUT_MS,
+  CONTRACT_SERVERS,
   createCompany,
-  startFakeServer,
-  startRealServer,
-} from '../../test/contract/contractServers';
+} from '../../../test/contract/contractServers';
 import {
   buildInspectionCreate,
   buildItemCreate,
   buildItemUpdate,
-} from '../../test/fakeApi/testPhone';
+} from '../../../test/fakeApi/testPhone';
 
-describe.each([
-  ['the fake API', startFakeServer],
-  ['the real server', startRealServer],
-])('%s', (_, startServer) => {
+describe.each(CONTRACT_SERVERS)('%s', (_, startServer) => {
   let server;
 
   beforeEach(async () => {
