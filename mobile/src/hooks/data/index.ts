@@ -5,6 +5,7 @@ export {
   useCompanyRecords,
   useCompanyView,
   useCompanyViews,
+  useReadyRecord,
   useRole,
   useToday,
   useTodayByCompanyId,

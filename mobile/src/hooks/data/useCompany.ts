@@ -28,6 +28,11 @@ export function useCompanyRecords(): CompanyRecords {
   return useCompanyView((view) => view.records);
 }
 
+/** Undefined until the records are complete, since a partial pull may lack what makes the record unsafe. */
+export function useReadyRecord<Found>(find: (records: CompanyRecords) => Found): Found | undefined {
+  return useCompanyView(({ status, records }) => (status === 'ready' ? find(records) : undefined));
+}
+
 export function useCompany(): Company {
   return useCompanyView((view) => view.company);
 }

@@ -15,7 +15,7 @@ import {
   SectionLabel,
   Text,
 } from '@/components/ui';
-import { useCompanyView } from '@/hooks/data';
+import { useReadyRecord } from '@/hooks/data';
 import { useRecordCard } from '@/hooks/export/useRecordCard';
 import { countInspections } from '@/lib/export/recordCardEntries';
 import type { RootScreenProps } from '@/navigation/types';
@@ -80,8 +80,6 @@ function RecordCard({ item }: { item: Item }) {
 }
 
 export function RecordCardScreen({ route }: RootScreenProps<'RecordCard'>) {
-  const item = useCompanyView((view) =>
-    view.status === 'ready' ? view.records.items.get(route.params.itemId) : undefined,
-  );
+  const item = useReadyRecord((records) => records.items.get(route.params.itemId));
   return item ? <RecordCard item={item} /> : <MissingTargetScreen targetType="item" />;
 }

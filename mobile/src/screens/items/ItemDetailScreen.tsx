@@ -12,7 +12,7 @@ import { RecallCheckNotices } from '@/components/recalls/RecallCheckNotices';
 import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
 import { Deferred, Header, MenuButton, Screen } from '@/components/ui';
 import { GarmentCareCard } from '@/components/workwear/GarmentCareCard';
-import { useCompanyView, useRefresh } from '@/hooks/data';
+import { useReadyRecord, useRefresh } from '@/hooks/data';
 import { useItemMenu } from '@/hooks/items/useItemMenu';
 import { getCategoryName } from '@/lib/categories';
 import type { RootScreenProps } from '@/navigation/types';
@@ -49,10 +49,7 @@ function ItemDetail({ item }: { item: Item }) {
 }
 
 export function ItemDetailScreen({ route }: RootScreenProps<'ItemDetail'>) {
-  // Part of a first pull may lack the system that puts the item out of service.
-  const item = useCompanyView((view) =>
-    view.status === 'ready' ? view.records.items.get(route.params.itemId) : undefined,
-  );
+  const item = useReadyRecord((records) => records.items.get(route.params.itemId));
   return item ? (
     <ItemDetail key={item.id} item={item} />
   ) : (

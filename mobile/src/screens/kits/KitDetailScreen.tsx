@@ -14,7 +14,7 @@ import { HistorySection } from '@/components/history/HistorySection';
 import { KitLinks } from '@/components/kits/KitLinks';
 import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
 import { ActionBar, Button, Deferred, Screen } from '@/components/ui';
-import { useCompanyView, useRefresh, useRole } from '@/hooks/data';
+import { useReadyRecord, useRefresh, useRole } from '@/hooks/data';
 import { canAssignEquipment } from '@/lib/permissions';
 import type { RootScreenProps } from '@/navigation/types';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -74,9 +74,6 @@ function KitDetail({ kit }: { kit: Kit }) {
 }
 
 export function KitDetailScreen({ route }: RootScreenProps<'KitDetail'>) {
-  // Part of a first pull may lack the member that puts the kit out of service.
-  const kit = useCompanyView((view) =>
-    view.status === 'ready' ? view.records.kits.get(route.params.kitId) : undefined,
-  );
+  const kit = useReadyRecord((records) => records.kits.get(route.params.kitId));
   return kit ? <KitDetail key={kit.id} kit={kit} /> : <MissingTargetScreen targetType="kit" />;
 }

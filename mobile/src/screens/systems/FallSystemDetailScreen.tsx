@@ -13,7 +13,7 @@ import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
 import { AddComponentButton } from '@/components/systems/AddComponentButton';
 import { FallSystemFacts } from '@/components/systems/FallSystemFacts';
 import { ActionBar, Button, Deferred, Row, Screen } from '@/components/ui';
-import { useCompanyRecords, useCompanyView, useRefresh } from '@/hooks/data';
+import { useCompanyRecords, useReadyRecord, useRefresh } from '@/hooks/data';
 import { getUnitPath } from '@/lib/unitTree';
 import type { RootScreenProps } from '@/navigation/types';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -62,10 +62,7 @@ function FallSystemDetail({ system }: { system: FallSystem }) {
 }
 
 export function FallSystemDetailScreen({ route }: RootScreenProps<'FallSystemDetail'>) {
-  // Part of a first pull may lack the component that puts the system out of service.
-  const system = useCompanyView((view) =>
-    view.status === 'ready' ? view.records.fallSystems.get(route.params.fallSystemId) : undefined,
-  );
+  const system = useReadyRecord((records) => records.fallSystems.get(route.params.fallSystemId));
   if (!system) return <MissingTargetScreen targetType="fallSystem" />;
   return <FallSystemDetail key={system.id} system={system} />;
 }
