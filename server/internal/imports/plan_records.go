@@ -37,7 +37,7 @@ func (r *rowPlanner) planWorker() (entity model.Entity, isExisting bool) {
 func (r *rowPlanner) planKit() (entity model.Entity, isExisting bool) {
 	name, code := r.readKitName()
 	unitID := r.resolveUnitID()
-	if kits := r.directory.listKits(unitID, name, code); len(kits) > 0 {
+	if kits := r.names.listKits(unitID, name, code); len(kits) > 0 {
 		return kits[0], true
 	}
 	kit := r.createKit(unitID, name, code, r.readTagUID())
@@ -58,7 +58,7 @@ func (r *rowPlanner) planFallSystem() (entity model.Entity, isExisting bool) {
 			IntervalMonths: r.readIntervalMonths(kind), LocationNote: r.readOptionalText(api.ImportFieldNotes),
 		},
 	}
-	if storedSystems := r.directory.listSystems(system.UnitID, system.Name); len(storedSystems) > 0 {
+	if storedSystems := r.names.listSystems(system.UnitID, system.Name); len(storedSystems) > 0 {
 		r.checkStoredCondition(storedSystems[0], system)
 		return storedSystems[0], true
 	}
@@ -97,7 +97,7 @@ func (r *rowPlanner) planItem(storedItem *model.Item) (entity model.Entity, isEx
 		if holder != nil && kit.HolderWorkerID == nil {
 			r.registrar.AssignEmptyKit(r.batch, kit, holder)
 		}
-		r.directory.hasMembersByKitID[kit.ID] = true
+		r.names.hasMembersByKitID[kit.ID] = true
 	}
 	r.registrar.AddItem(r.batch, item, holder, kit, system)
 	return item, false
@@ -183,7 +183,7 @@ func (r *rowPlanner) resolveItemOwners(item *model.Item) (holder *model.Worker, 
 	}
 	kit, system = r.resolveKit(item.UnitID, holder), r.findFallSystem(item.UnitID)
 	if kit != nil && kit.HolderWorkerID != nil {
-		holder = r.directory.workersByID[*kit.HolderWorkerID]
+		holder = r.names.workersByID[*kit.HolderWorkerID]
 	}
 	switch {
 	case system != nil && (kit != nil || holder != nil):

@@ -45,7 +45,7 @@ func (r *rowPlanner) acceptRow() (isAccepted bool) {
 		return false
 	}
 	for _, entity := range r.newEntities {
-		r.directory.addEntity(entity)
+		r.names.addEntity(entity)
 		switch entity := entity.(type) {
 		case *model.Kit:
 			r.registrar.AddKit(r.batch, entity)
@@ -62,7 +62,7 @@ func (r *rowPlanner) acceptRow() (isAccepted bool) {
 // A path may leave out its leading units while it stays unique.
 func (r *rowPlanner) findUnit(names []string) (*model.Unit, []string) {
 	for length := len(names); length > 0; length-- {
-		units, wholePathUnits := r.directory.listUnitsEndingIn(names[:length])
+		units, wholePathUnits := r.names.listUnitsEndingIn(names[:length])
 		units = filterValues(units, func(unit *model.Unit) bool { return r.op.Branch.ContainsUnit(unit.ID) })
 		wholePathUnits = filterValues(wholePathUnits, func(unit *model.Unit) bool { return slices.Contains(units, unit) })
 		if len(wholePathUnits) > 0 || r.isExport {
@@ -106,7 +106,7 @@ func (r *rowPlanner) resolveUnitID() string {
 	if !r.op.Actor.HasPermission(policy.EditUnits) {
 		r.fail(api.ImportErrorCodeUnitNotAllowed, api.ImportFieldUnit)
 	}
-	parentDepth := len(r.directory.listPathNames(unit))
+	parentDepth := len(r.names.listPathNames(unit))
 	for index, name := range newNames {
 		payload := api.UnitCreatePayload{Name: name, Kind: unitKindsByDepth[min(parentDepth+index, len(unitKindsByDepth)-1)]}
 		if unit != nil {
@@ -122,7 +122,7 @@ func (r *rowPlanner) resolveUnitID() string {
 // findWorker looks in the actor's branch: by code, then by name in the row's unit and, unless isUnitExact, in any unit.
 func (r *rowPlanner) findWorker(fullName, code string, isUnitExact bool, nameField api.ImportField) *model.Worker {
 	isInBranch := func(worker *model.Worker) bool { return r.op.Branch.ContainsUnit(worker.UnitID) }
-	if codeOwners := r.directory.workersByCode[register.BuildNameKey(code)]; code != "" && len(codeOwners) > 0 {
+	if codeOwners := r.names.workersByCode[register.BuildNameKey(code)]; code != "" && len(codeOwners) > 0 {
 		if !slices.ContainsFunc(codeOwners, isInBranch) {
 			r.fail(api.ImportErrorCodeExistsOutsideBranch, api.ImportFieldEmployeeCode)
 		}
@@ -137,7 +137,7 @@ func (r *rowPlanner) findWorker(fullName, code string, isUnitExact bool, nameFie
 		}
 		return nil
 	}
-	workers := filterValues(r.directory.workersByName[buildPersonKey(fullName)], func(worker *model.Worker) bool {
+	workers := filterValues(r.names.workersByName[buildPersonKey(fullName)], func(worker *model.Worker) bool {
 		return isInBranch(worker) && (code == "" || worker.EmployeeCode == nil)
 	})
 	unitID := r.findUnitID()
@@ -168,7 +168,7 @@ func (r *rowPlanner) resolveHolder() *model.Worker {
 	if fullName == "" && code == "" {
 		return nil
 	}
-	if code == "" && len(r.directory.workersByCode[register.BuildNameKey(fullName)]) > 0 {
+	if code == "" && len(r.names.workersByCode[register.BuildNameKey(fullName)]) > 0 {
 		fullName, code = "", fullName
 	}
 	if holder := r.findWorker(fullName, code, r.isExport, api.ImportFieldHolder); holder != nil {
@@ -191,10 +191,10 @@ func (r *rowPlanner) resolveKit(unitID string, holder *model.Worker) *model.Kit 
 	if holder != nil {
 		holderID = holder.ID
 	}
-	kits := r.directory.listKits(unitID, name, code)
+	kits := r.names.listKits(unitID, name, code)
 	index := slices.IndexFunc(kits, func(kit *model.Kit) bool { return model.GetText(kit.HolderWorkerID) == holderID })
 	if index < 0 {
-		index = slices.IndexFunc(kits, func(kit *model.Kit) bool { return !r.directory.hasMembersByKitID[kit.ID] })
+		index = slices.IndexFunc(kits, func(kit *model.Kit) bool { return !r.names.hasMembersByKitID[kit.ID] })
 	}
 	switch {
 	case index >= 0:
@@ -223,7 +223,7 @@ func (r *rowPlanner) findFallSystem(unitID string) *model.FallSystem {
 	if name == "" {
 		return nil
 	}
-	systems := filterValues(r.directory.listSystems(unitID, name), func(system *model.FallSystem) bool { return r.isExport || !system.IsRetired() })
+	systems := filterValues(r.names.listSystems(unitID, name), func(system *model.FallSystem) bool { return r.isExport || !system.IsRetired() })
 	if len(systems) == 0 {
 		r.fail(api.ImportErrorCodeUnknownFallSystem, api.ImportFieldFallSystem)
 		return nil

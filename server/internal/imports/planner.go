@@ -22,10 +22,10 @@ type planner struct {
 	// rowOrder lists row indexes, with kits and systems before the items that name them.
 	rowOrder  []int
 	op        *operation.Operation
-	directory *directory
+	names     *nameIndex
 	registrar *equipment.Registrar
 	ruleSet   api.RuleSet
-	// lastSequence is the company's sequence number at which directory, registrar and ruleSet are current.
+	// lastSequence is the company's sequence number at which names, registrar and ruleSet are current.
 	lastSequence int64
 }
 
@@ -57,7 +57,7 @@ func getPermission(kind api.ImportKind) policy.Permission {
 	return policy.EditEquipment
 }
 
-// attachOperation prepares for planning in op's transaction. It reloads the directory if another writer has changed
+// attachOperation prepares for planning in op's transaction. It reloads the name index if another writer has changed
 // the company since the last chunk.
 func (p *planner) attachOperation(op *operation.Operation) (err error) {
 	if err := op.Actor.RequirePermission(getPermission(p.source.kind)); err != nil {
@@ -69,11 +69,11 @@ func (p *planner) attachOperation(op *operation.Operation) (err error) {
 		}
 	}
 	p.op = op
-	if p.directory != nil && p.lastSequence == op.GetLastSequence() {
+	if p.names != nil && p.lastSequence == op.GetLastSequence() {
 		p.registrar = p.registrar.WithOperation(op)
 		return nil
 	}
-	if p.directory, err = loadDirectory(op); err != nil {
+	if p.names, err = loadNameIndex(op); err != nil {
 		return err
 	}
 	if p.ruleSet, err = rulesets.LoadApplied(op.Tx, op.CompanyID); err != nil {

@@ -34,7 +34,7 @@ func buildPreview(op *operation.Operation, s *source) (api.ImportPreview, error)
 		addToCounts(&preview.Counts, outcomes)
 		addRows(&preview, s, outcomes)
 		for _, unit := range operation.ListCreated[*model.Unit](batch) {
-			addName(&preview.NewUnits, register.FormatUnitPath(p.directory.listPathNames(unit)))
+			addName(&preview.NewUnits, register.FormatUnitPath(p.names.listPathNames(unit)))
 		}
 		addNames[*model.Worker](&preview.NewWorkers, batch)
 		addNames[*model.Kit](&preview.NewKits, batch)

@@ -10,9 +10,9 @@ import (
 	"holdfast/server/internal/serials"
 )
 
-// directory finds by name the company's units, workers, kits and systems: the stored ones and those of accepted rows.
+// nameIndex finds by name the company's units, workers, kits and systems: the stored ones and those of accepted rows.
 // It covers every branch.
-type directory struct {
+type nameIndex struct {
 	unitsByID     map[string]*model.Unit
 	unitsByName   map[string][]*model.Unit
 	workersByID   map[string]*model.Worker
@@ -24,8 +24,8 @@ type directory struct {
 	hasMembersByKitID map[string]bool
 }
 
-func loadDirectory(op *operation.Operation) (*directory, error) {
-	d := &directory{
+func loadNameIndex(op *operation.Operation) (*nameIndex, error) {
+	n := &nameIndex{
 		unitsByID: map[string]*model.Unit{}, unitsByName: map[string][]*model.Unit{},
 		workersByID: map[string]*model.Worker{}, workersByName: map[string][]*model.Worker{}, workersByCode: map[string][]*model.Worker{},
 		kitsByName: map[string][]*model.Kit{}, systemsByName: map[string][]*model.FallSystem{}, hasMembersByKitID: map[string]bool{},
@@ -34,44 +34,44 @@ func loadDirectory(op *operation.Operation) (*directory, error) {
 	err := op.Tx.Raw("SELECT id FROM kits WHERE company_id = ? AND EXISTS (SELECT 1 FROM items WHERE kit_id = kits.id)", op.CompanyID).
 		Scan(&kitIDs).Error
 	for _, kitID := range kitIDs {
-		d.hasMembersByKitID[kitID] = true
+		n.hasMembersByKitID[kitID] = true
 	}
-	return d, operation.GetFirstError(err, loadAll[model.Unit](op, d), loadAll[model.Worker](op, d),
-		loadAll[model.Kit](op, d), loadAll[model.FallSystem](op, d))
+	return n, operation.GetFirstError(err, loadAll[model.Unit](op, n), loadAll[model.Worker](op, n),
+		loadAll[model.Kit](op, n), loadAll[model.FallSystem](op, n))
 }
 
-func loadAll[T any, P operation.EntityPointer[T]](op *operation.Operation, d *directory) error {
+func loadAll[T any, P operation.EntityPointer[T]](op *operation.Operation, n *nameIndex) error {
 	entities, err := operation.FindAll[T](op, "TRUE")
 	for _, entity := range entities {
-		d.addEntity(P(entity))
+		n.addEntity(P(entity))
 	}
 	return err
 }
 
-func (d *directory) addEntity(entity model.Entity) {
+func (n *nameIndex) addEntity(entity model.Entity) {
 	switch entity := entity.(type) {
 	case *model.Unit:
-		d.unitsByID[entity.ID] = entity
-		appendByKey(d.unitsByName, register.BuildNameKey(entity.Name), entity)
+		n.unitsByID[entity.ID] = entity
+		appendByKey(n.unitsByName, register.BuildNameKey(entity.Name), entity)
 	case *model.Worker:
-		d.workersByID[entity.ID] = entity
-		appendByKey(d.workersByName, buildPersonKey(entity.FullName), entity)
+		n.workersByID[entity.ID] = entity
+		appendByKey(n.workersByName, buildPersonKey(entity.FullName), entity)
 		if entity.EmployeeCode != nil {
-			appendByKey(d.workersByCode, register.BuildNameKey(*entity.EmployeeCode), entity)
+			appendByKey(n.workersByCode, register.BuildNameKey(*entity.EmployeeCode), entity)
 		}
 	case *model.Kit:
-		appendByKey(d.kitsByName, entity.UnitID+register.BuildNameKey(entity.Name), entity)
+		appendByKey(n.kitsByName, entity.UnitID+register.BuildNameKey(entity.Name), entity)
 	case *model.FallSystem:
-		appendByKey(d.systemsByName, entity.UnitID+register.BuildNameKey(entity.Name), entity)
+		appendByKey(n.systemsByName, entity.UnitID+register.BuildNameKey(entity.Name), entity)
 	}
 }
 
 // listUnitsEndingIn returns the units whose path ends in names, and those of them whose whole path it is.
-func (d *directory) listUnitsEndingIn(names []string) (units, wholePathUnits []*model.Unit) {
-	for _, candidate := range d.unitsByName[register.BuildNameKey(names[len(names)-1])] {
-		ancestor, remainingNames := d.getParent(candidate), names[:len(names)-1]
+func (n *nameIndex) listUnitsEndingIn(names []string) (units, wholePathUnits []*model.Unit) {
+	for _, candidate := range n.unitsByName[register.BuildNameKey(names[len(names)-1])] {
+		ancestor, remainingNames := n.getParent(candidate), names[:len(names)-1]
 		for ancestor != nil && len(remainingNames) > 0 && register.BuildNameKey(ancestor.Name) == register.BuildNameKey(remainingNames[len(remainingNames)-1]) {
-			ancestor, remainingNames = d.getParent(ancestor), remainingNames[:len(remainingNames)-1]
+			ancestor, remainingNames = n.getParent(ancestor), remainingNames[:len(remainingNames)-1]
 		}
 		if len(remainingNames) > 0 {
 			continue
@@ -84,26 +84,26 @@ func (d *directory) listUnitsEndingIn(names []string) (units, wholePathUnits []*
 	return units, wholePathUnits
 }
 
-func (d *directory) getParent(unit *model.Unit) *model.Unit {
-	return d.unitsByID[model.GetText(unit.ParentID)]
+func (n *nameIndex) getParent(unit *model.Unit) *model.Unit {
+	return n.unitsByID[model.GetText(unit.ParentID)]
 }
 
-func (d *directory) listPathNames(unit *model.Unit) []string {
+func (n *nameIndex) listPathNames(unit *model.Unit) []string {
 	if unit == nil {
 		return nil
 	}
-	return append(d.listPathNames(d.getParent(unit)), unit.Name)
+	return append(n.listPathNames(n.getParent(unit)), unit.Name)
 }
 
 // listKits takes an empty code to match any.
-func (d *directory) listKits(unitID, name, code string) []*model.Kit {
-	return filterValues(d.kitsByName[unitID+register.BuildNameKey(name)], func(kit *model.Kit) bool {
+func (n *nameIndex) listKits(unitID, name, code string) []*model.Kit {
+	return filterValues(n.kitsByName[unitID+register.BuildNameKey(name)], func(kit *model.Kit) bool {
 		return code == "" || register.BuildNameKey(model.GetText(kit.Code)) == register.BuildNameKey(code)
 	})
 }
 
-func (d *directory) listSystems(unitID, name string) []*model.FallSystem {
-	return d.systemsByName[unitID+register.BuildNameKey(name)]
+func (n *nameIndex) listSystems(unitID, name string) []*model.FallSystem {
+	return n.systemsByName[unitID+register.BuildNameKey(name)]
 }
 
 // buildPersonKey ignores letter case and the order of the names: "Rossi, Ada" is "Ada Rossi".
