@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ExpiredSessionNotice } from '@/components/auth/ExpiredSessionNotice';
 import { WelcomeIllustration } from '@/components/auth/WelcomeIllustration';
-import { BrandMark, Button, Screen, Text } from '@/components/ui';
+import { BrandMark, Button, EmptyState, Screen, Text } from '@/components/ui';
 import { useExpiredEmail } from '@/hooks/auth/useExpiredEmail';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -32,9 +31,17 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
         </View>
       }
     >
-      {/* The notice of an expired session needs the illustration's space on a small phone. */}
       <View className="grow justify-center">
-        {expiredEmail ? <ExpiredSessionNotice /> : <WelcomeIllustration />}
+        {expiredEmail ? (
+          <EmptyState
+            icon="key-outline"
+            tone="warning"
+            title={t('expired.title')}
+            message={t('expired.message', { email: expiredEmail })}
+          />
+        ) : (
+          <WelcomeIllustration />
+        )}
       </View>
       <Text variant="display" role="heading">
         {t('welcome.title')}
