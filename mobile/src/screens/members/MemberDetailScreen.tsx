@@ -8,8 +8,8 @@ import { useMemberships } from '@/hooks/members/useMemberships';
 import { isLastAdmin } from '@/lib/members/memberships';
 import type { RootScreenProps } from '@/navigation/types';
 
-export function MemberDetailScreen({ route }: RootScreenProps<'MemberDetail'>) {
-  const { t } = useTranslation('members');
+export function MemberDetailScreen({ route, navigation }: RootScreenProps<'MemberDetail'>) {
+  const { t } = useTranslation(['members', 'common']);
   const { membershipId, isEmailSent } = route.params;
   const query = useMemberships();
   const memberships = query.isAllowed ? query.memberships : undefined;
@@ -19,7 +19,16 @@ export function MemberDetailScreen({ route }: RootScreenProps<'MemberDetail'>) {
     return (
       <Screen header={<Header title={t('member.label')} />}>
         {memberships ? (
-          <EmptyState icon="person-outline" title={t('gone.title')} message={t('gone.message')} />
+          <EmptyState
+            icon="person-outline"
+            title={t('gone.title')}
+            message={t('gone.message')}
+            action={{
+              label: t('common:actions.goBack'),
+              icon: 'arrow-back',
+              onPress: navigation.goBack,
+            }}
+          />
         ) : (
           <MembershipsFallback query={query} />
         )}
