@@ -27,9 +27,9 @@ export function SyncSummaryCard() {
   return (
     <>
       <SummaryCard tone={tone}>
-        <View className="flex-row items-center gap-2.5">
+        <View className="flex-row flex-wrap items-center gap-x-2.5">
           <Icon name={icon} size={32} color={color} />
-          <Text variant="title" color={color} role="heading" className="flex-1">
+          <Text variant="title" color={color} role="heading" className="shrink">
             {t(`summary.${state}.title`)}
           </Text>
         </View>

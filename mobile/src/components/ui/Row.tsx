@@ -20,16 +20,32 @@ interface RowContentProps {
   isDestructive?: boolean;
 }
 
-function RowContent({ title, subtitle, icon, iconColor, leading, isDestructive }: RowContentProps) {
+/** A value that would leave the title too little width wraps under it. */
+function RowContent({
+  title,
+  subtitle,
+  value,
+  icon,
+  iconColor,
+  leading,
+  isDestructive,
+}: RowContentProps & { value?: string }) {
   const color = isDestructive ? 'danger' : 'primary';
   return (
     <>
       {icon ? <Icon name={icon} color={iconColor ?? color} /> : leading}
-      <View className="min-w-24 flex-1">
-        <Text variant="secondaryStrong" color={color}>
-          {title}
-        </Text>
-        {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="min-w-[116px] flex-1">
+          <Text variant="secondaryStrong" color={color}>
+            {title}
+          </Text>
+          {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+        </View>
+        {!!value && (
+          <Text variant="secondary" className="shrink">
+            {value}
+          </Text>
+        )}
       </View>
     </>
   );
@@ -56,15 +72,7 @@ export function Row({
 }: RowProps) {
   const content = (
     <>
-      <RowContent {...contentProps} />
-      {!!value && (
-        <Text
-          variant="secondary"
-          className={joinClassNames('shrink text-right', onPress ? 'max-w-[42%]' : 'max-w-[55%]')}
-        >
-          {value}
-        </Text>
-      )}
+      <RowContent value={value} {...contentProps} />
       {trailing === undefined && onPress ? <Icon name="chevron-forward" size={18} /> : trailing}
     </>
   );

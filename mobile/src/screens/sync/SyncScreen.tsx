@@ -53,7 +53,8 @@ export function SyncScreen({ navigation }: RootScreenProps<'Sync'>) {
       header={
         <Header
           title={t('title')}
-          helpTopic="sync"
+          // The one-word title leaves room for one button.
+          helpTopic={rejectedCount > 1 ? undefined : 'sync'}
           actions={
             rejectedCount > 1 && (
               <IconButton
