@@ -1,8 +1,9 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { listAccessibilityViolations } from './accessibility';
 import { SCREENSHOT_DIRECTORY, VIEWPORT } from './display';
 
 const MAX_HEIGHT = 2600;
@@ -25,6 +26,7 @@ export function prepareScreenshotPath(name: string): string {
 function getScrollOverflow(page: Page): Promise<number> {
   return page.evaluate(() => {
     const overflows = [...document.querySelectorAll('div')]
+      .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
       .filter((element) => ['auto', 'scroll'].includes(getComputedStyle(element).overflowY))
       .map((element) => element.scrollHeight - element.clientHeight);
     return Math.max(0, ...overflows);
@@ -43,6 +45,13 @@ async function waitForLayout(page: Page): Promise<void> {
   });
 }
 
+/** The failure is soft, so that one run lists the violations of every screen. */
+export async function checkAccessibility(page: Page, screenName: string): Promise<void> {
+  await waitForLayout(page);
+  const violations = await listAccessibilityViolations(page);
+  expect.soft(violations, `accessibility violations on ${screenName}`).toEqual([]);
+}
+
 export async function captureScreen(
   page: Page,
   name: string,
@@ -55,5 +64,6 @@ export async function captureScreen(
     await waitForLayout(page);
   }
   await page.screenshot({ path: `${prepareScreenshotPath(name)}.png`, animations: 'disabled' });
+  await checkAccessibility(page, name);
   if (fullHeight) await page.setViewportSize(VIEWPORT);
 }

@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { Barcode, NfcScanEnd, Reminder } from '@/device/types';
 
 import type { PreviewControl, PreviewSettings } from '../../preview/previewControl.types';
-import { captureScreen, type CaptureOptions } from './captureScreen';
+import { captureScreen, checkAccessibility, type CaptureOptions } from './captureScreen';
 import { t } from './display';
 import { PdfDocument } from './pdfDocument';
 
@@ -177,7 +177,15 @@ export class Device {
     return this.page.evaluate((id) => window.holdfastPreview.tapReminder(id), reminderId);
   }
 
-  /** Writes `<name>.png` among the screenshots. Assert first that the state to show is visible. */
+  /** Fails the test at its end if the screen has a violation. Assert first that the screen is open. */
+  checkAccessibility(screenName: string): Promise<void> {
+    return checkAccessibility(this.page, screenName);
+  }
+
+  /**
+   * Writes `<name>.png` among the screenshots, and checks the screen's accessibility.
+   * Assert first that the state to show is visible.
+   */
   captureScreen(name: string, options?: CaptureOptions): Promise<void> {
     return captureScreen(this.page, name, options);
   }
