@@ -2028,7 +2028,7 @@ components:
         message: { type: string, description: 'The cause for the user, in options.language' }
     ImportErrorCode:
       type: string
-      enum: [required, invalid, tooLong, outOfRange, futureDate, beforeManufacture, notAfterManufacture, invalidDate, invalidNumber, unknownResult, damagedNumber, damagedText, unclosedQuote, extraCells, duplicateRow, existsOutsideBranch, existsInService, dueDateMismatch, unitNotAllowed, ambiguousName, holderNotAllowed, workerInactive, employeeCodeInUse, unknownFallSystem, componentConflict, tagInUse, notImported]
+      enum: [required, invalid, tooLong, outOfRange, futureDate, beforeManufacture, notAfterManufacture, invalidDate, invalidNumber, unknownResult, damagedNumber, damagedText, unclosedQuote, extraCells, duplicateRow, existsOutsideBranch, existsInService, unsafeRowSkipped, dueDateMismatch, unitNotAllowed, ambiguousName, holderNotAllowed, workerInactive, employeeCodeInUse, unknownFallSystem, componentConflict, tagInUse, notImported]
     ImportNames:
       type: object
       required: [count, names]

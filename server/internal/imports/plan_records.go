@@ -41,6 +41,7 @@ func (r *rowPlanner) planKit() (entity model.Entity, isExisting bool) {
 		return kits[0], true
 	}
 	kit := r.createKit(unitID, name, code, r.readTagUID())
+	r.checkGroup()
 	r.acceptRow()
 	return kit, false
 }
@@ -68,6 +69,9 @@ func (r *rowPlanner) planFallSystem() (entity model.Entity, isExisting bool) {
 	}
 	r.checkRule(r.registrar.PrepareFallSystem(system), api.ImportFieldFallSystem)
 	r.checkDueDate(system.NextDueOn)
+	if r.isUsable(system) {
+		r.checkGroup()
+	}
 	r.newEntities = append(r.newEntities, system)
 	r.acceptRow()
 	return system, false
@@ -76,10 +80,11 @@ func (r *rowPlanner) planFallSystem() (entity model.Entity, isExisting bool) {
 func (r *rowPlanner) planItem(storedItem *model.Item) (entity model.Entity, isExisting bool) {
 	item := r.readItem()
 	if storedItem != nil {
-		if !r.op.Branch.ContainsUnit(storedItem.UnitID) {
+		if r.op.Branch.ContainsUnit(storedItem.UnitID) {
+			r.checkStoredCondition(storedItem, item)
+		} else {
 			r.fail(api.ImportErrorCodeExistsOutsideBranch, api.ImportFieldSerial)
 		}
-		r.checkStoredCondition(storedItem, item)
 		return storedItem, true
 	}
 	holder, kit, system := r.resolveItemOwners(item)
@@ -90,6 +95,9 @@ func (r *rowPlanner) planItem(storedItem *model.Item) (entity model.Entity, isEx
 	r.completeSchedule(item)
 	r.checkRule(r.registrar.PrepareItem(item), "")
 	r.checkDueDate(item.NextDueOn)
+	if r.isUsable(item) {
+		r.checkGroup()
+	}
 	if !r.acceptRow() {
 		return nil, false
 	}
@@ -103,11 +111,16 @@ func (r *rowPlanner) planItem(storedItem *model.Item) (entity model.Entity, isEx
 	return item, false
 }
 
-func (r *rowPlanner) readItem() *model.Item {
+func (r *rowPlanner) readCategory() string {
 	category := cmp.Or(r.readText(api.ImportFieldCategory), r.options.DefaultCategory)
 	if builtInCategory, isKnown := register.Categories.Parse(category); isKnown {
-		category = builtInCategory
+		return builtInCategory
 	}
+	return category
+}
+
+func (r *rowPlanner) readItem() *model.Item {
+	category := r.readCategory()
 	item := &model.Item{
 		Record: operation.NewRecord(),
 		ItemCreatePayload: api.ItemCreatePayload{
@@ -148,26 +161,13 @@ func (r *rowPlanner) readCondition() model.Condition {
 	if status == duedate.Retired && condition.RetiredOn == nil {
 		condition.RetiredOn = new(r.op.GetOccurredOn())
 	}
-	if status == duedate.OutOfService || note != "" || r.identity.hasUnfitDuplicate {
+	if status == duedate.OutOfService || note != "" || r.hasUnfitDuplicate(r.op.GetOccurredOn()) {
 		condition.OpenDefects = []api.Defect{{
 			ID: uuid.NewString(), Kind: api.DefectKindImportedUnfit, At: r.op.LimitToNow(r.op.OccurredAt),
 			Note: getPointerUnlessEmpty(truncateText(note, maxDefectNoteLength)),
 		}}
 	}
 	return condition
-}
-
-// checkStoredCondition keeps a failed result from being skipped in silence. An import never changes a stored record,
-// so the user has to act, unless the record was inspected in the app after the date that the row gives.
-func (r *rowPlanner) checkStoredCondition(stored, imported model.Equipment) {
-	isUsable := func(condition *model.Condition) bool {
-		return !condition.IsRetired() && len(condition.OpenDefects) == 0
-	}
-	failedOn := max(model.GetText(imported.GetSchedule().PriorInspectedOn), model.GetText(imported.GetCondition().RetiredOn))
-	isSuperseded := failedOn != "" && model.GetText(stored.GetCondition().LastInspectedOn) > failedOn
-	if isUsable(stored.GetCondition()) && !isUsable(imported.GetCondition()) && !isSuperseded {
-		r.fail(api.ImportErrorCodeExistsInService, api.ImportFieldSerial)
-	}
 }
 
 // resolveItemOwners sets the item's unit, which is its holder's if it has one. A retired item has no owner.
@@ -202,9 +202,7 @@ func (r *rowPlanner) completeSchedule(item *model.Item) {
 	if r.isExport {
 		return
 	}
-	if lifeMonthCount := r.readMonthCount(api.ImportFieldServiceLifeYears); item.ExpiresOn == nil && lifeMonthCount != nil {
-		item.ExpiresOn = new(calendar.AddMonths(item.ManufacturedOn, *lifeMonthCount))
-	}
+	item.ExpiresOn = r.readExpiresOn()
 	statedDueOn := r.readDate(api.ImportFieldNextDueOn)
 	if statedDueOn == nil {
 		return

@@ -1,6 +1,7 @@
 package imports
 
 import (
+	"cmp"
 	"slices"
 
 	"holdfast/server/api"
@@ -225,6 +226,9 @@ func (r *rowPlanner) findFallSystem(unitID string) *model.FallSystem {
 	}
 	systems := filterValues(r.names.listSystems(unitID, name), func(system *model.FallSystem) bool { return r.isExport || !system.IsRetired() })
 	if len(systems) == 0 {
+		// The system's row may have been refused because of this row, whose own error is then the one to correct.
+		r.err = cmp.Or(r.err, r.unsafeGroups.errorsByLine[r.row.Line])
+		r.checkGroup()
 		r.fail(api.ImportErrorCodeUnknownFallSystem, api.ImportFieldFallSystem)
 		return nil
 	}

@@ -18,7 +18,8 @@ const chunkRowCount = 1000
 // planner decides what each row does, chunk by chunk. A preview discards each chunk's batch and a commit stores it, so
 // both reach the same outcome.
 type planner struct {
-	source *source
+	source       *source
+	unsafeGroups *unsafeGroups
 	// rowOrder lists row indexes, with kits and systems before the items that name them.
 	rowOrder  []int
 	op        *operation.Operation
@@ -38,7 +39,7 @@ type outcome struct {
 	isExisting bool
 }
 
-func newPlanner(s *source) *planner {
+func newPlanner(s *source, groups *unsafeGroups) *planner {
 	var parentIndexes, otherIndexes []int
 	for index := range s.Rows {
 		if s.isExport && s.newRowReader(index).readRecordType() != api.TargetTypeItem {
@@ -47,7 +48,22 @@ func newPlanner(s *source) *planner {
 			otherIndexes = append(otherIndexes, index)
 		}
 	}
-	return &planner{source: s, rowOrder: slices.Concat(parentIndexes, otherIndexes)}
+	return &planner{source: s, unsafeGroups: groups, rowOrder: slices.Concat(parentIndexes, otherIndexes)}
+}
+
+// loadPlanner returns a planner that knows the unsafe groups of the whole file, attached to op.
+func loadPlanner(op *operation.Operation, s *source) (*planner, error) {
+	groups, err := findUnsafeGroups(op, s)
+	if err != nil {
+		return nil, err
+	}
+	p := newPlanner(s, groups)
+	return p, p.attachOperation(op)
+}
+
+// newRowPlanner takes a nil batch for a row that is only read.
+func (p *planner) newRowPlanner(rowIndex int, batch *operation.Batch) *rowPlanner {
+	return &rowPlanner{planner: p, rowReader: p.source.newRowReader(rowIndex), batch: batch}
 }
 
 func getPermission(kind api.ImportKind) policy.Permission {
@@ -92,7 +108,7 @@ func (p *planner) planChunk(offset int) ([]outcome, *operation.Batch, error) {
 	}
 	batch, outcomes := p.op.NewBatch(), make([]outcome, len(rowIndexes))
 	for position, rowIndex := range rowIndexes {
-		row := &rowPlanner{planner: p, rowReader: p.source.newRowReader(rowIndex), batch: batch}
+		row := p.newRowPlanner(rowIndex, batch)
 		entity, isExisting := row.planRow(storedItemsByKey[row.identity.key])
 		outcomes[position] = outcome{rowIndex, row.err, entity, isExisting}
 	}

@@ -26,13 +26,16 @@ func buildPreview(op *operation.Operation, s *source) (api.ImportPreview, error)
 	for _, column := range s.columns {
 		preview.Fields = append(preview.Fields, column.Field)
 	}
-	p := newPlanner(s)
-	if err := p.attachOperation(op); err != nil || !s.isReady() {
+	if !s.isReady() {
+		return preview, newPlanner(s, nil).attachOperation(op)
+	}
+	p, err := loadPlanner(op, s)
+	if err != nil {
 		return preview, err
 	}
-	err := p.planAll(func(outcomes []outcome, batch *operation.Batch) {
+	err = p.planAll(func(outcomes []outcome, batch *operation.Batch) {
 		addToCounts(&preview.Counts, outcomes)
-		addRows(&preview, s, outcomes)
+		addRows(&preview, p, outcomes)
 		for _, unit := range operation.ListCreated[*model.Unit](batch) {
 			addName(&preview.NewUnits, register.FormatUnitPath(p.names.listPathNames(unit)))
 		}
@@ -60,16 +63,16 @@ func (s *source) describeColumns() []api.ImportColumn {
 	return columns
 }
 
-func addRows(preview *api.ImportPreview, s *source, outcomes []outcome) {
+func addRows(preview *api.ImportPreview, p *planner, outcomes []outcome) {
 	for _, outcome := range outcomes {
 		rows := &preview.NewRows
 		if outcome.isExisting {
 			rows = &preview.ExistingRows
 		}
 		if outcome.err != nil && len(preview.Errors) < maxListedErrorCount {
-			preview.Errors = append(preview.Errors, s.describeError(outcome.rowIndex, *outcome.err))
+			preview.Errors = append(preview.Errors, p.describeError(outcome.rowIndex, *outcome.err))
 		} else if outcome.err == nil && len(*rows) < maxListedCount {
-			*rows = append(*rows, describeRow(s.Rows[outcome.rowIndex].Line, outcome.entity))
+			*rows = append(*rows, describeRow(p.source.Rows[outcome.rowIndex].Line, outcome.entity))
 		}
 	}
 }

@@ -18,6 +18,14 @@ type rowError struct {
 	code api.ImportErrorCode
 	// field is empty when the whole row is at fault.
 	field api.ImportField
+	// skippedLine is the cause of an unsafeRowSkipped error.
+	skippedLine int
+}
+
+// unsafeGroupWarning follows the message of a row that may make its kit or fall system unsafe, which may be stored already.
+var unsafeGroupWarning = register.Term{
+	English: "Its kit or fall system may be unsafe: do not use it until this row is imported.",
+	Italian: "Il suo kit o sistema anticaduta potrebbe non essere sicuro: non usarlo finché questa riga non è importata.",
 }
 
 // messagesByCode is on the server because the workbook of failed rows holds the same text as the preview.
@@ -53,6 +61,9 @@ var messagesByCode = map[api.ImportErrorCode][2]string{
 	api.ImportErrorCodeExistsInService: {
 		"The file says that this must not be used, but it is already registered as usable. Open it and take it out of service.",
 		"Secondo il file non va usato, ma è già registrato come utilizzabile. Aprilo e mettilo fuori servizio."},
+	api.ImportErrorCodeUnsafeRowSkipped: {
+		"This kit or fall system may be unsafe because of line %d, which is not imported. Correct that line and import them together.",
+		"Questo kit o sistema anticaduta potrebbe non essere sicuro a causa della riga %d, non importata. Correggila e importale insieme."},
 	api.ImportErrorCodeDueDateMismatch: {
 		"The last inspection and the interval give a later due date than the file states. Correct the dates or the interval.",
 		"L'ultima ispezione e l'intervallo danno una scadenza successiva a quella del file. Correggi le date o l'intervallo."},
@@ -103,13 +114,19 @@ func (r *rowReader) checkRule(err error, fallbackField api.ImportField) {
 }
 
 // describeError returns an error of the row at rowIndex in the user's terms.
-func (s *source) describeError(rowIndex int, err rowError) api.ImportRowError {
+func (p *planner) describeError(rowIndex int, err rowError) api.ImportRowError {
+	s := p.source
 	row, messages := s.Rows[rowIndex], messagesByCode[err.code]
 	description := api.ImportRowError{
 		Line: row.Line, Code: err.code, Message: register.Term{English: messages[0], Italian: messages[1]}.GetText(s.options.Language),
 	}
 	if err.code == api.ImportErrorCodeDuplicateRow {
 		description.Message = fmt.Sprintf(description.Message, s.identities[rowIndex].firstLine)
+	}
+	if err.code == api.ImportErrorCodeUnsafeRowSkipped {
+		description.Message = fmt.Sprintf(description.Message, err.skippedLine)
+	} else if p.unsafeGroups.errorsByLine[row.Line] != nil && err.code != api.ImportErrorCodeExistsInService {
+		description.Message += " " + unsafeGroupWarning.GetText(s.options.Language)
 	}
 	if index, isMatched := s.indexesByField[err.field]; isMatched {
 		description.Header, description.Value = shortenText(s.Header.GetCell(index)), shortenText(row.GetCell(index))

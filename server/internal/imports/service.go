@@ -103,7 +103,11 @@ func (s *Service) commitImport(ctx context.Context, userID, id string) (api.Impo
 	if err != nil {
 		return api.ImportProgress{}, err
 	}
-	p := newPlanner(source)
+	var p *planner
+	err = s.runReadOnly(ctx, row, func(op *operation.Operation) error {
+		p, err = loadPlanner(op, source)
+		return err
+	})
 	for err == nil && !row.isCommitted() {
 		err = s.db.Write(ctx, func(tx *gorm.DB) error {
 			// Another request may have stored chunks, or replaced the options, since the last transaction.

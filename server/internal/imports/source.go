@@ -22,7 +22,7 @@ type source struct {
 	questions          api.ImportQuestions
 	// isExport marks a register that this server wrote. Its names are exact, so none is matched loosely.
 	isExport bool
-	// hasOwnCauseBySystemKey marks the systems with a row, their own or a component's, that states a defect or retirement.
+	// hasOwnCauseBySystemKey marks the systems with a row, their own or a component's, that states a cause of the system's status.
 	hasOwnCauseBySystemKey map[string]bool
 	// identities has an entry for each row.
 	identities []rowIdentity
@@ -34,8 +34,8 @@ type rowIdentity struct {
 	key string
 	// firstLine is the line of an earlier row with this key, or 0.
 	firstLine int
-	// hasUnfitDuplicate says that a later row with this key does not show the item as usable.
-	hasUnfitDuplicate bool
+	// duplicateIndexes lists the later rows with this key, on the first row only.
+	duplicateIndexes []int
 }
 
 func parseSource(content []byte, kind api.ImportKind, options api.ImportOptions) (*source, error) {
@@ -83,16 +83,14 @@ func (s *source) identifyRows() {
 	firstIndexesByKey := make(map[string]int, len(s.Rows))
 	for index := range s.Rows {
 		reader := s.newRowReader(index)
-		if systemKey := reader.readSystemKey(); systemKey != "" && reader.hasOwnCause() {
+		if systemKey := reader.readSystemKey(); systemKey != "" && reader.hasCauseOfSystemStatus() {
 			s.hasOwnCauseBySystemKey[systemKey] = true
 		}
 		key := reader.readIdentityKey()
 		s.identities[index].key = key
 		if firstIndex, isDuplicate := firstIndexesByKey[key]; isDuplicate {
 			s.identities[index].firstLine = s.Rows[firstIndex].Line
-			if !reader.isPass() {
-				s.identities[firstIndex].hasUnfitDuplicate = true
-			}
+			s.identities[firstIndex].duplicateIndexes = append(s.identities[firstIndex].duplicateIndexes, index)
 		} else if key != "" {
 			firstIndexesByKey[key] = index
 		}

@@ -46,24 +46,25 @@ func buildTemplate(kind api.ImportKind, language api.Language) ([]byte, error) {
 // listFailedRows returns the rows that are in error now. After a commit it also returns a valid row that is still not
 // stored, because its cause of failure has gone since.
 func listFailedRows(op *operation.Operation, s *source, isCommitted bool) ([][]string, error) {
-	p := newPlanner(s)
-	if err := p.attachOperation(op); err != nil {
+	p, err := loadPlanner(op, s)
+	if err != nil {
 		return nil, err
 	}
 	var rows [][]string
-	err := p.planAll(func(outcomes []outcome, _ *operation.Batch) {
+	err = p.planAll(func(outcomes []outcome, _ *operation.Batch) {
 		for _, outcome := range outcomes {
 			if outcome.err != nil {
-				rows = append(rows, s.buildFailedRow(outcome.rowIndex, *outcome.err))
+				rows = append(rows, p.buildFailedRow(outcome.rowIndex, *outcome.err))
 			} else if isCommitted && !outcome.isExisting {
-				rows = append(rows, s.buildFailedRow(outcome.rowIndex, rowError{code: api.ImportErrorCodeNotImported}))
+				rows = append(rows, p.buildFailedRow(outcome.rowIndex, rowError{code: api.ImportErrorCodeNotImported}))
 			}
 		}
 	})
 	return rows, err
 }
 
-func (s *source) buildFailedRow(rowIndex int, err rowError) []string {
+func (p *planner) buildFailedRow(rowIndex int, err rowError) []string {
+	s := p.source
 	cells := slices.Clone(s.Rows[rowIndex].Cells)
 	reader := s.newRowReader(rowIndex)
 	for _, column := range s.columns {
@@ -71,7 +72,7 @@ func (s *source) buildFailedRow(rowIndex int, err rowError) []string {
 			cells[index] = cmp.Or(reader.formatPortableCell(column), reader.readOriginalText(column.Field))
 		}
 	}
-	description := s.describeError(rowIndex, err)
+	description := p.describeError(rowIndex, err)
 	problem := strings.TrimPrefix(description.Header+": "+description.Message, ": ")
 	return append([]string{strconv.Itoa(description.Line), problem}, cells...)
 }

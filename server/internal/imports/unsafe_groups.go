@@ -1,0 +1,146 @@
+package imports
+
+import (
+	"cmp"
+	"slices"
+
+	"holdfast/server/api"
+	"holdfast/server/internal/model"
+	"holdfast/server/internal/operation"
+	"holdfast/server/internal/register"
+)
+
+// maxDryRunCount bounds the search of findUnsafeGroups, since each refusal can make further rows fail.
+const maxDryRunCount = 4
+
+// groupKey identifies the kit or fall system that a row names. It has no unit, because the unit may be the wrong cell.
+type groupKey struct {
+	targetType api.TargetType
+	nameKey    string
+}
+
+// unsafeGroups holds the kits and fall systems that a skipped row may make unsafe. A group shows the worst status of
+// its parts, so it would appear usable without that row.
+type unsafeGroups struct {
+	// linesByGroup has the skipped line for each holder key, which is empty for a row without a holder.
+	linesByGroup map[groupKey]map[string]int
+	// firstLinesByGroup has the first skipped line of any holder.
+	firstLinesByGroup map[groupKey]int
+	// errorsByLine has an entry for each skipped line, which is nil for a record that is stored already.
+	errorsByLine map[int]*rowError
+}
+
+// findUnsafeGroups plans the whole file without storing it, because the skipped row may come after the other rows of
+// its group. It repeats that until no further row is skipped.
+func findUnsafeGroups(op *operation.Operation, s *source) (*unsafeGroups, error) {
+	groups := &unsafeGroups{map[groupKey]map[string]int{}, map[groupKey]int{}, map[int]*rowError{}}
+	if !s.hasColumn(api.ImportFieldKit, api.ImportFieldKitCode, api.ImportFieldFallSystem) {
+		return groups, nil
+	}
+	for runCount := 1; runCount <= maxDryRunCount; runCount++ {
+		p := newPlanner(s, groups)
+		if err := p.attachOperation(op); err != nil {
+			return nil, err
+		}
+		var unsafeOutcomes []outcome
+		err := p.planAll(func(outcomes []outcome, _ *operation.Batch) {
+			for _, result := range outcomes {
+				row := p.newRowPlanner(result.rowIndex, nil)
+				// The last run takes every row for skipped, which leaves nothing for a further run to find.
+				if (runCount == maxDryRunCount || row.isMissingFromGroup(result)) && row.mayMakeGroupUnsafe() {
+					unsafeOutcomes = append(unsafeOutcomes, outcome{rowIndex: result.rowIndex, err: result.err})
+				}
+			}
+		})
+		if err != nil {
+			return nil, err
+		}
+		previousLineCount := len(groups.errorsByLine)
+		for _, result := range unsafeOutcomes {
+			groups.addRow(p.newRowPlanner(result.rowIndex, nil), result.err)
+		}
+		if len(groups.errorsByLine) == previousLineCount {
+			break
+		}
+	}
+	return groups, nil
+}
+
+func (g *unsafeGroups) addRow(row *rowPlanner, err *rowError) {
+	line := row.row.Line
+	g.errorsByLine[line] = cmp.Or(g.errorsByLine[line], err)
+	for key, holderKey := range row.readHolderKeysByGroup() {
+		if g.linesByGroup[key] == nil {
+			g.linesByGroup[key], g.firstLinesByGroup[key] = map[string]int{}, line
+		}
+		g.linesByGroup[key][holderKey] = cmp.Or(g.linesByGroup[key][holderKey], line)
+	}
+}
+
+// findSkippedLine returns the line that may make the row's group unsafe, or 0. A row without a holder matches any holder.
+func (g *unsafeGroups) findSkippedLine(row *rowPlanner) (line int) {
+	if len(g.errorsByLine) == 0 {
+		return 0
+	}
+	for key, holderKey := range row.readHolderKeysByGroup() {
+		if holderKey == "" {
+			line = max(line, g.firstLinesByGroup[key])
+		} else {
+			line = max(line, cmp.Or(g.linesByGroup[key][holderKey], g.linesByGroup[key][""]))
+		}
+	}
+	return line
+}
+
+// checkGroup refuses the row if a skipped row may make its kit or fall system unsafe.
+func (r *rowPlanner) checkGroup() {
+	if line := r.unsafeGroups.findSkippedLine(r); line != 0 && r.err == nil {
+		r.err = &rowError{code: api.ImportErrorCodeUnsafeRowSkipped, skippedLine: line}
+	}
+}
+
+// readHolderKeysByGroup returns the groups that the row names. The holder key tells apart kits of one name.
+func (r *rowPlanner) readHolderKeysByGroup() map[groupKey]string {
+	holderKeysByGroup := map[groupKey]string{}
+	if name := r.readText(api.ImportFieldFallSystem); name != "" {
+		holderKeysByGroup[groupKey{api.TargetTypeFallSystem, register.BuildNameKey(name)}] = ""
+	}
+	if name, _ := r.readKitName(); name != "" {
+		fullName := r.readText(api.ImportFieldHolder)
+		// The holder's column may have a code in place of a name.
+		if workers := r.names.workersByCode[register.BuildNameKey(cmp.Or(fullName, r.readCode(api.ImportFieldEmployeeCode)))]; len(workers) > 0 {
+			fullName = workers[0].FullName
+		}
+		holderKeysByGroup[groupKey{api.TargetTypeKit, register.BuildNameKey(name)}] = buildPersonKey(fullName)
+	}
+	return holderKeysByGroup
+}
+
+// isMissingFromGroup reports whether the row has failed, or is about a stored, unusable item that is not in the row's group.
+func (r *rowPlanner) isMissingFromGroup(result outcome) bool {
+	if result.err != nil {
+		return true
+	}
+	item, isItem := result.entity.(*model.Item)
+	if !result.isExisting || !isItem || item.IsRetired() || r.isUsable(item) {
+		return false
+	}
+	kitName, kitCode := r.readKitName()
+	return !containsID(r.names.listKits(item.UnitID, kitName, kitCode), item.KitID) &&
+		!containsID(r.names.listSystems(item.UnitID, r.readText(api.ImportFieldFallSystem)), item.SystemID)
+}
+
+// mayMakeGroupUnsafe reports whether the row names a group, and does not show its own equipment as usable. A kit has
+// no state of its own.
+func (r *rowPlanner) mayMakeGroupUnsafe() bool {
+	if len(r.readHolderKeysByGroup()) == 0 || r.readRecordType() == api.TargetTypeKit {
+		return false
+	}
+	today := r.op.GetOccurredOn()
+	// isPass is last, because it also refuses a cell that the other checks could not read.
+	return r.hasUnfitDuplicate(today) || r.isPastServiceLife(today) || r.readEarliestDueOn() < today || !r.isPass()
+}
+
+func containsID[Entity model.Entity](entities []Entity, id *string) bool {
+	return slices.ContainsFunc(entities, func(entity Entity) bool { return entity.GetRecord().ID == model.GetText(id) })
+}
