@@ -131,6 +131,8 @@ func fillEveryTable(t *testing.T, f *roleFixture) storedDataExpectations {
 		f.Push(f.buildCaseMutation(mutationType)).RequireStatus(http.StatusOK)
 	}
 	f.Edit("item.update", f.CreateItem(nil), object{"unitId": f.DepartmentBID})
+	f.Apply("item.quarantine", f.CreateItem(object{"manufacturerContact": "service@example.com"}),
+		object{"reason": "recall", "recallId": f.Create("recall.create", buildRecall())})
 	f.Company.Invite(api.RoleManager, f.DepartmentBID)
 	f.Server.RequestCode(uuid.NewString() + "@example.com")
 	paths := []string{"/me", "/memberships?companyId=" + f.CompanyID, "/sync?companyId=" + f.CompanyID, f.createImportPath()}
