@@ -1,6 +1,8 @@
 package equipment
 
 import (
+	"slices"
+
 	"holdfast/server/api"
 	"holdfast/server/internal/model"
 	"holdfast/server/internal/operation"
@@ -128,27 +130,37 @@ func takeOutComponent(op *operation.Operation, item *model.Item) error {
 }
 
 // inheritSystemDefects opens the defects of an item's system on the item, so that leaving the system cannot return it
-// to service. A componentRemoved defect says nothing of the other components.
+// to service.
 func inheritSystemDefects(op *operation.Operation, item *model.Item) error {
-	if item.SystemID == nil {
-		return nil
-	}
-	system, err := operation.LoadReferenced[model.FallSystem](op, *item.SystemID)
+	defects, err := listSystemDefects(op, item)
 	if err != nil {
 		return err
 	}
-	for _, defect := range system.OpenDefects {
-		if defect.Kind == api.DefectKindComponentRemoved {
-			continue
-		}
+	for _, defect := range defects {
 		if err := quarantineEquipment(op, item, defect, ""); err != nil {
 			return err
 		}
 	}
-	if !system.IsRetired() {
-		return nil
+	return nil
+}
+
+// listSystemDefects returns the defects that an item takes from its system when it leaves. A componentRemoved defect
+// of the system says nothing of the other components.
+func listSystemDefects(op *operation.Operation, item *model.Item) ([]api.Defect, error) {
+	if item.SystemID == nil {
+		return nil, nil
 	}
-	return quarantineEquipment(op, item, newRetiredSystemDefect(op, system), "")
+	system, err := operation.LoadReferenced[model.FallSystem](op, *item.SystemID)
+	if err != nil {
+		return nil, err
+	}
+	defects := slices.DeleteFunc(system.OpenDefects, func(defect api.Defect) bool {
+		return defect.Kind == api.DefectKindComponentRemoved
+	})
+	if system.IsRetired() {
+		defects = append(defects, newRetiredSystemDefect(op, system))
+	}
+	return defects, nil
 }
 
 // newRetiredSystemDefect keeps a former component of a retired system out of service until it is inspected.

@@ -22,7 +22,7 @@ func CreateItem(op *operation.Operation, id string, payload api.ItemCreatePayloa
 	if err := linkAttachments(op, item, item.PhotoRef, item.Documents); err != nil {
 		return err
 	}
-	if err := inheritPredecessorDefects(op, item); err != nil {
+	if err := InheritPredecessorDefects(op, item); err != nil {
 		return err
 	}
 	return ApplyRecalls(op, item, nil)
@@ -34,7 +34,7 @@ func UpdateItem(op *operation.Operation, id string, patch operation.Patch) error
 	if err != nil {
 		return err
 	}
-	oldFields := item.ItemCreatePayload
+	oldFields, oldSerialKey := item.ItemCreatePayload, item.SerialKey
 	changes, err := operation.ApplyPatch(op, item, &item.ItemCreatePayload, patch)
 	if err != nil || len(changes) == 0 {
 		return err
@@ -51,6 +51,11 @@ func UpdateItem(op *operation.Operation, id string, patch operation.Patch) error
 	if err := linkAttachments(op, item, item.PhotoRef, item.Documents); err != nil {
 		return err
 	}
+	if item.SerialKey != oldSerialKey {
+		if err := InheritPredecessorDefects(op, item); err != nil {
+			return err
+		}
+	}
 	return ApplyRecalls(op, item, &oldFields)
 }
 
@@ -58,6 +63,9 @@ func UpdateItem(op *operation.Operation, id string, patch operation.Patch) error
 func DeleteItem(op *operation.Operation, id string) error {
 	return operation.Delete(op, id, func(item *model.Item) error {
 		if err := prepareDeletion(item); err != nil {
+			return err
+		}
+		if err := storeDefectsForSuccessor(op, item); err != nil {
 			return err
 		}
 		return detachItem(op, item)

@@ -142,3 +142,69 @@ func TestItemKeepsItsDefectWhenDeletedAndRegisteredAgain(t *testing.T) {
 
 	assert.Equal(t, expectedDefects, org.GetItem(successorID).OpenDefects)
 }
+
+func TestComponentKeepsItsSystemsDefectWhenDeletedAndRegisteredAgain(t *testing.T) {
+	org, systemID, itemID := startWithComponent(t)
+	serial := org.GetItem(itemID).Serial
+	org.Apply("fallSystem.quarantine", systemID, buildFallArrest(itemID))
+	org.Edit("item.delete", itemID, nil)
+
+	successorID := org.CreateItem(apitest.Object{"serial": serial})
+
+	assert.Equal(t, []api.DefectKind{api.DefectKindFallArrest}, listDefectKinds(org.GetItem(successorID).OpenDefects))
+}
+
+func createDeletedUnsafeItem(org *apitest.Organization, serial string) {
+	itemID := org.CreateItem(apitest.Object{"serial": serial})
+	org.Apply("item.quarantine", itemID, apitest.Object{"reason": "fallArrest"})
+	org.Edit("item.delete", itemID, nil)
+}
+
+func TestItemTakesTheDefectOfADeletedItemWhenItsSerialIsCorrected(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	createDeletedUnsafeItem(org, "A-1")
+	successorID := org.CreateItem(apitest.Object{"serial": "A-11"})
+
+	org.Edit("item.update", successorID, apitest.Object{"serial": "A-1"})
+
+	assert.Equal(t, []api.DefectKind{api.DefectKindFallArrest}, listDefectKinds(org.GetItem(successorID).OpenDefects))
+}
+
+func TestRestoredItemTakesTheDefectOfItsDeletedSuccessor(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(apitest.Object{"serial": "A-1"})
+	org.Edit("item.delete", itemID, nil)
+	createDeletedUnsafeItem(org, "A-1")
+
+	org.InspectItem(itemID, api.VerdictFit, nil)
+
+	assert.Equal(t, []api.DefectKind{api.DefectKindFallArrest}, listDefectKinds(org.GetItem(itemID).OpenDefects))
+}
+
+func TestRetirementOfADeletedItemReachesTheItemWithItsSerial(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(apitest.Object{"serial": "A-1"})
+	org.Edit("item.delete", itemID, nil)
+	successorID := org.CreateItem(apitest.Object{"serial": "A-1"})
+
+	org.Apply("item.retire", itemID, apitest.Object{"reason": "fallArrest"})
+
+	assert.NotNil(t, org.GetItem(successorID).RetiredOn)
+}
+
+func TestItemThatWasRetiredAsUnsafeHasADefectWhenDeletedAndRegisteredAgain(t *testing.T) {
+	t.Parallel()
+	for reason, expectedKinds := range map[string][]api.DefectKind{"fallArrest": {api.DefectKindFallArrest}, "other": nil} {
+		org := apitest.StartOrganization(t)
+		itemID := org.CreateItem(apitest.Object{"serial": "A-1"})
+		org.Apply("item.retire", itemID, apitest.Object{"reason": reason})
+		org.Edit("item.delete", itemID, nil)
+
+		successorID := org.CreateItem(apitest.Object{"serial": "A-1"})
+
+		assert.Equal(t, expectedKinds, listDefectKinds(org.GetItem(successorID).OpenDefects), reason)
+	}
+}

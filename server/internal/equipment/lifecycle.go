@@ -9,9 +9,15 @@ import (
 
 // RetireItem takes an item out of use for good. It loses its holder, kit and system, and keeps its tag.
 func RetireItem(op *operation.Operation, id string, payload api.RetirePayload) error {
-	item, err := operation.Load[model.Item](op, id)
-	if err != nil || item.IsRetired() {
+	item, err := LoadItemOrSuccessor(op, id)
+	if err != nil {
 		return err
+	}
+	if operation.IsDeleted(item) {
+		return operation.RefuseUnknownRecord(id)
+	}
+	if item.IsRetired() {
+		return nil
 	}
 	if err := detachItem(op, item); err != nil {
 		return err

@@ -27,9 +27,39 @@ func LoadItemOrSuccessor(op *operation.Operation, id string) (*model.Item, error
 	return successor, op.RequireInScope(successor)
 }
 
-// inheritPredecessorDefects opens the defects of the deleted items with a new item's serial, so that deleting an item
-// and registering it again cannot return it to service.
-func inheritPredecessorDefects(op *operation.Operation, item *model.Item) error {
+// storeDefectsForSuccessor opens a defect on an item that is being deleted for each other reason that makes it unsafe:
+// its system's defects, or its retirement. It writes no event.
+func storeDefectsForSuccessor(op *operation.Operation, item *model.Item) error {
+	listDefects := listSystemDefects
+	if item.IsRetired() {
+		listDefects = listRetirementDefects
+	}
+	defects, err := listDefects(op, item)
+	if err != nil {
+		return err
+	}
+	for _, defect := range defects {
+		if _, err := OpenDefect(op, item, defect); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// listRetirementDefects returns one defect if the item was retired for a reason that is also a quarantine's, or none.
+func listRetirementDefects(op *operation.Operation, item *model.Item) ([]api.Defect, error) {
+	var kinds []api.DefectKind
+	err := op.Tx.Raw(`SELECT reason FROM events WHERE target_id = ? AND kind = 'retired'
+		AND reason IN ('fallArrest', 'damage', 'recall', 'missing')`, item.ID).Scan(&kinds).Error
+	if err != nil || len(kinds) == 0 {
+		return nil, err
+	}
+	return []api.Defect{{ID: op.MutationID, Kind: kinds[0], At: op.OccurredAt}}, nil
+}
+
+// InheritPredecessorDefects opens the defects of the deleted items with item's serial, so that deleting an item and
+// registering it again cannot return it to service. Call it whenever a live item takes a serial.
+func InheritPredecessorDefects(op *operation.Operation, item *model.Item) error {
 	defectsBySerialKey, err := loadDeletedItemDefects(op, "serial_key = ?", item.SerialKey)
 	if err != nil {
 		return err

@@ -86,6 +86,9 @@ func loadInspectedTarget(op *operation.Operation, targetType api.TargetType, id 
 	if err := op.Restore(target); err != nil || !isItem {
 		return target, err
 	}
+	if err := equipment.InheritPredecessorDefects(op, item); err != nil {
+		return nil, err
+	}
 	return item, equipment.ApplyRecalls(op, item, nil)
 }
 

@@ -206,3 +206,15 @@ func TestSuccessorOutsideTheBranchIsRefused31DaysAfterTheDeletion(t *testing.T) 
 
 	org.AddManager(org.DepartmentAID).RequireRefusal(org.NewMutation("item.quarantine", itemID, damage), api.ErrorCodeForbidden)
 }
+
+func TestKitInspectionRevealsNoUnitOrHolderOfAMemberOutsideTheBranch(t *testing.T) {
+	org, manager, itemID := startWithMovedItem(t)
+	org.Apply("item.assign", itemID, apitest.Object{"workerId": org.CreateWorker(org.DepartmentBID)})
+
+	inspectionID := manager.Create("inspection.create",
+		buildKitInspection(org, org.CreateKit(), api.VerdictUnfit, apitest.BuildMemberInspection(itemID, api.VerdictUnfit)))
+
+	member := apitest.Decode[api.InspectionDetail](manager.Get("/inspections/"+inspectionID), http.StatusOK).Children[0]
+	assert.Nil(t, member.Snapshot.Target.UnitName)
+	assert.Nil(t, member.Snapshot.Target.HolderName)
+}

@@ -66,6 +66,10 @@ func buildTargetSnapshot(op *operation.Operation, target model.Target) (api.Targ
 		snapshot = api.TargetSnapshot{Name: target.Name, Serial: target.Code}
 	}
 	snapshot.TagUID = target.GetInspectable().TagUID
+	// The actor can read a member's snapshot through its parent, so it must not name another branch's unit or worker.
+	if !op.Branch.ContainsUnit(target.GetIdentity().UnitID) {
+		return snapshot, nil
+	}
 	err := op.Tx.Raw("SELECT (SELECT name FROM units WHERE id = ?), (SELECT full_name FROM workers WHERE id = ?)",
 		target.GetIdentity().UnitID, holderWorkerID).Row().Scan(&snapshot.UnitName, &snapshot.HolderName)
 	return snapshot, err
