@@ -128,13 +128,13 @@ describe("discarding a kit's or system's refused create", () => {
     },
   };
 
-  async function saveAndDiscard(create, input) {
+  async function saveAndDiscard(create, ...inputs) {
     const { phone, server } = await setUpSyncedPhone({ records: { items: [harness] } });
     const { id: recordId, ...payload } = unit;
     server.applyMutations([{ type: 'unit.create', recordId, payload }]);
     await phone.sync();
     server.applyMutations([{ type: 'unit.delete', recordId, baseVersion: 1, payload: {} }]);
-    await phone.enqueue({ ...create, recordId: parentId }, input);
+    await phone.enqueue({ ...create, recordId: parentId }, ...inputs);
     return { server, discardedTypes: await syncAndDiscardFailures(phone) };
   }
 
@@ -205,4 +205,17 @@ describe("discarding a kit's or system's refused create", () => {
 
     expect(getServerHarness(server).openDefects).toMatchObject([{ kind }]);
   });
+
+  it.each(['fallSystem.quarantine', 'fallSystem.retire'])(
+    'quarantines a component when a stored %s has no componentIds',
+    async (type) => {
+      const { server } = await saveAndDiscard(
+        systemCreate,
+        { type: 'fallSystem.addComponent', recordId: parentId, payload: { itemId: harness.id } },
+        { type, recordId: parentId, payload: { reason: 'fallArrest' } },
+      );
+
+      expect(getServerHarness(server).openDefects).toMatchObject([{ kind: 'fallArrest' }]);
+    },
+  );
 });

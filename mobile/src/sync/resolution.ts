@@ -72,10 +72,10 @@ export function createResolutions({
 
   /** Replaces a report on a kit or system with one for each of its items. */
   async function splitEntry({ companyId, companyName, mutation: report }: OutboxEntry) {
-    const mutations = splitByMember(report, () => uuidGenerator.createUuid());
-    const { items } = (await views.loadView(companyId)).records;
+    const { records } = await views.loadView(companyId);
+    const mutations = splitByMember(records, report, () => uuidGenerator.createUuid());
     const entries = mutations.map((mutation) => {
-      const item = items.get(
+      const item = records.items.get(
         mutation.type === 'inspection.create' ? mutation.payload.targetId : mutation.recordId,
       );
       const recordLabel = item ? getItemLabel(item) : null;

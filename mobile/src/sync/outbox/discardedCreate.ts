@@ -4,6 +4,8 @@ import type {
   MutationByType,
   QuarantinePayload,
 } from '@/api/types';
+import type { CompanyRecords } from '@/lib/companyRecords';
+import { listComponentIds } from '@/lib/safety/quarantine';
 
 import { getReferencedIds } from '../reducers';
 import { hasOwnFailure } from '../reducers/inspectionParts';
@@ -93,8 +95,16 @@ export function isReportOnParent(mutation: Mutation, parentId: string): boolean 
   );
 }
 
-/** Returns the mutations that say of each member or component what a report on their parent said. */
-export function splitByMember(mutation: Mutation, createUuid: CreateUuid): Mutation[] {
+/**
+ * Returns the mutations that say of each member or component what a report on their parent said. A system's
+ * report without `componentIds`, as an earlier release stored it, covers its components in `records`.
+ */
+export function splitByMember(
+  records: CompanyRecords,
+  mutation: Mutation,
+  createUuid: CreateUuid,
+): Mutation[] {
+  const currentIds = listComponentIds(records, mutation.recordId);
   switch (mutation.type) {
     case 'inspection.create':
       return splitInspection(mutation, createUuid);
@@ -103,11 +113,11 @@ export function splitByMember(mutation: Mutation, createUuid: CreateUuid): Mutat
       return buildItemQuarantines(mutation, memberIds, payload, createUuid);
     }
     case 'fallSystem.quarantine': {
-      const { componentIds = [], ...payload } = mutation.payload;
+      const { componentIds = currentIds, ...payload } = mutation.payload;
       return buildItemQuarantines(mutation, componentIds, payload, createUuid);
     }
     case 'fallSystem.retire': {
-      const { componentIds = [], reason, note } = mutation.payload;
+      const { componentIds = currentIds, reason, note } = mutation.payload;
       const quarantineReason = reason === 'endOfLife' || reason === 'other' ? 'damage' : reason;
       const payload = { reason: quarantineReason, note };
       return buildItemQuarantines(mutation, componentIds, payload, createUuid);

@@ -18,11 +18,12 @@ export function leaveKit(records: CompanyRecords, item: Item): CompanyRecords {
 
 /** Keeps a former component of a retired system out of service until it is inspected. */
 export function buildRetiredSystemDefect(
-  system: FallSystem,
+  system: FallSystem | undefined,
   { id, occurredAt }: MutationEnvelope,
   context: MutationContext,
 ): Defect {
-  return { id, kind: 'componentRemoved', at: clampToNow(occurredAt, context), note: system.name };
+  const note = system?.name ?? null;
+  return { id, kind: 'componentRemoved', at: clampToNow(occurredAt, context), note };
 }
 
 /**

@@ -6,7 +6,10 @@ import {
   buildItem,
   buildMemberInspection,
   buildMutation,
+  buildMutationContext,
 } from '../../../test/builders';
+
+import { applyMutation } from '.';
 
 const system = buildFallSystem();
 const anchor = buildItem({ systemId: system.id });
@@ -35,6 +38,14 @@ describe.each([
 
   it('opens a defect on a component that was removed before it arrived', () => {
     expect(listAnchorDefects(removal, mutation)).toMatchObject([{ kind }]);
+  });
+
+  it('opens a defect on a component of a system that was deleted before it arrived', () => {
+    const pulled = buildCompanyRecords({ items: [{ ...anchor, systemId: null }] });
+
+    const { items } = applyMutation(pulled, mutation, buildMutationContext());
+
+    expect(items.get(anchor.id).openDefects).toMatchObject([{ kind }]);
   });
 
   it('opens no defect on a component that stays', () => {

@@ -52,11 +52,10 @@ export const lifecycleHandlers: MutationHandlers<
     check: (records, { recordId }) => checkExists(records, 'fallSystems', recordId),
     apply(records, mutation, context) {
       const system = records.fallSystems.get(mutation.recordId);
-      if (!system) return records;
       const { componentIds = [] } = mutation.payload;
       const defect = buildRetiredSystemDefect(system, mutation, context);
-      const updated = quarantineFormerComponents(records, system.id, componentIds, defect);
-      if (system.retiredOn) return updated;
+      const updated = quarantineFormerComponents(records, mutation.recordId, componentIds, defect);
+      if (!system || system.retiredOn) return updated;
       return patchRecords(updated, 'fallSystems', [system.id], {
         retiredOn: getMutationDate(records, mutation, context),
       });
