@@ -19,7 +19,7 @@ interface RefusalSheetProps {
 /** Gives the reason for each refused assignment, and offers to go on with the rest. */
 export function RefusalSheet({ refused, assignableCount, onAnswer }: RefusalSheetProps) {
   const { t } = useTranslation('assignment');
-  const { t: tErrors } = useTranslation('errors');
+  const { t: translateErrors } = useTranslation('errors');
   const workers = useCompanyView((view) => view.records.workers);
   const close = () => onAnswer(false);
 
@@ -29,7 +29,7 @@ export function RefusalSheet({ refused, assignableCount, onAnswer }: RefusalShee
       return t('refusal.heldBy', { name: holder.fullName });
     // The row's title names the target; only a kit's member at fault needs naming again.
     const namesTarget = refusal.relatedRecord?.id === target.record.id;
-    return getRefusalMessage(tErrors, namesTarget ? { code: refusal.code } : refusal);
+    return getRefusalMessage(translateErrors, namesTarget ? { code: refusal.code } : refusal);
   }
 
   return (

@@ -21,7 +21,7 @@ interface WorkerActionBarProps {
 /** Assign and Return on a worker's detail. An inactive worker receives nothing. */
 export function WorkerActionBar({ worker, holdsEquipment }: WorkerActionBarProps) {
   const { t } = useTranslation(['assignment', 'workers']);
-  const { t: tErrors } = useTranslation('errors');
+  const { t: translateErrors } = useTranslation('errors');
   const records = useCompanyRecords();
   const today = useToday();
   const { assignEquipment } = useAssignment();
@@ -32,7 +32,7 @@ export function WorkerActionBar({ worker, holdsEquipment }: WorkerActionBarProps
 
   function getRefusal(target: Target): string | undefined {
     const refusal = isHoldable(target) ? checkTargetAssignable(records, target, today) : undefined;
-    return refusal && getRefusalMessage(tErrors, refusal);
+    return refusal && getRefusalMessage(translateErrors, refusal);
   }
 
   function renderMainButton() {

@@ -16,7 +16,7 @@ const THUMBNAIL_SIZE = 40;
 /** Offers the company's models that match what is typed. Choosing one fills in the form. */
 export function ModelSuggestions({ form }: { form: UseFormReturn<ItemForm> }) {
   const { t } = useTranslation('bulk');
-  const { t: tCatalog } = useTranslation('catalog');
+  const { t: translateCatalog } = useTranslation('catalog');
   const { control, getValues, setValue } = form;
   const records = useCompanyRecords();
   const [manufacturer, model] = useWatch({ control, name: ['manufacturer', 'model'] });
@@ -48,7 +48,7 @@ export function ModelSuggestions({ form }: { form: UseFormReturn<ItemForm> }) {
             key={getModelKey(template)}
             title={getModelName(template)}
             subtitle={joinDetails(
-              getCategoryName(tCatalog, template.category),
+              getCategoryName(translateCatalog, template.category),
               t('models.itemCount', { count: itemCount }),
             )}
             leading={<Thumbnail pictogram={template.category} size={THUMBNAIL_SIZE} />}

@@ -24,7 +24,7 @@ interface PointsFieldProps {
 
 export function PointsField({ control, category }: PointsFieldProps) {
   const { t } = useTranslation('compliance');
-  const { t: tCatalog } = useTranslation('catalog');
+  const { t: translateCatalog } = useTranslation('catalog');
   const { uuidGenerator } = useDeviceAdapters();
   const { field, fieldState } = useController({ control, name: 'points' });
   const { value: points, onChange } = field;
@@ -51,7 +51,7 @@ export function PointsField({ control, category }: PointsFieldProps) {
               <PointRow
                 key={point.key}
                 index={index}
-                text={getPointText(tCatalog, category, point)}
+                text={getPointText(translateCatalog, category, point)}
                 isLast={index === points.length - 1}
                 onEdit={() => setEditedKey(point.key)}
                 onMove={(toIndex) => onChange(movePoint(points, index, toIndex))}
@@ -69,9 +69,9 @@ export function PointsField({ control, category }: PointsFieldProps) {
       />
       {editedKey !== null && (
         <PointSheet
-          text={editedPoint && getPointText(tCatalog, category, editedPoint)}
+          text={editedPoint && getPointText(translateCatalog, category, editedPoint)}
           onSubmit={(text) =>
-            finishEdit(putPoint(points, buildPoint(tCatalog, category, editedKey, text)))
+            finishEdit(putPoint(points, buildPoint(translateCatalog, category, editedKey, text)))
           }
           onRemove={() => finishEdit(points.filter(({ key }) => key !== editedKey))}
           onClose={() => setEditedKey(null)}

@@ -26,7 +26,7 @@ function RuleFact({ label, value }: { label: string; value: string | undefined }
 
 export function RuleCard({ rule }: { rule: InspectionRule }) {
   const { t } = useTranslation('compliance');
-  const { t: tCatalog } = useTranslation('catalog');
+  const { t: translateCatalog } = useTranslation('catalog');
   const language = useLanguage();
   const { source, edition, force, maxIntervalMonths, defaultIntervalMonths } = rule;
   return (
@@ -49,7 +49,10 @@ export function RuleCard({ rule }: { rule: InspectionRule }) {
       {rule.note && <Text variant="secondary">{rule.note[language]}</Text>}
       <Divider />
       <RuleFact label={t('rule.inspector')} value={rule.inspector?.[language]} />
-      <RuleFact label={t('rule.categories')} value={listCategoryNames(tCatalog, rule.categories)} />
+      <RuleFact
+        label={t('rule.categories')}
+        value={listCategoryNames(translateCatalog, rule.categories)}
+      />
     </Card>
   );
 }

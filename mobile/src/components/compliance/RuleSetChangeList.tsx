@@ -12,7 +12,7 @@ import { RuleCard } from './RuleCard';
 /** How `pending` differs from the applied rule set. */
 export function RuleSetChangeList({ pending }: { pending: RuleSet }) {
   const { t } = useTranslation('compliance');
-  const { t: tCatalog } = useTranslation('catalog');
+  const { t: translateCatalog } = useTranslation('catalog');
   const changes = compareRuleSets(useRuleSet(), pending);
   const formatMonths = (count: number | undefined) =>
     count === undefined ? t('update.none') : t('update.months', { count });
@@ -23,7 +23,7 @@ export function RuleSetChangeList({ pending }: { pending: RuleSet }) {
         key={`interval/${categories.join()}`}
         icon="calendar-outline"
         title={t('update.maxInterval', { from: formatMonths(before), to: formatMonths(after) })}
-        subtitle={listCategoryNames(tCatalog, categories)}
+        subtitle={listCategoryNames(translateCatalog, categories)}
       />
     )),
     ...changes.productStandards.map(({ categories, before, after }) => (
@@ -34,7 +34,7 @@ export function RuleSetChangeList({ pending }: { pending: RuleSet }) {
           from: before ?? t('update.none'),
           to: after ?? t('update.none'),
         })}
-        subtitle={listCategoryNames(tCatalog, categories)}
+        subtitle={listCategoryNames(translateCatalog, categories)}
       />
     )),
     ...changes.removedRules.map((rule, index) => (

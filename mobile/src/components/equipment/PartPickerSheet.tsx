@@ -21,7 +21,7 @@ interface PartPickerSheetProps {
 /** Adds items to a kit or system by continuous scan or by search. */
 export function PartPickerSheet({ parent, isOpen, onClose }: PartPickerSheetProps) {
   const { t } = useTranslation(PARENT_NAMESPACES[parent.targetType]);
-  const { t: tErrors } = useTranslation('errors');
+  const { t: translateErrors } = useTranslation('errors');
   const companyId = useCompanyId();
   const records = useCompanyRecords();
   const { writer } = useSyncEngine();
@@ -32,7 +32,7 @@ export function PartPickerSheet({ parent, isOpen, onClose }: PartPickerSheetProp
     if (findCurrentParent(records, parent, record)?.id === parent.record.id)
       return t('parts.alreadyIncluded');
     const refusal = writer.findRefusal(companyId, toAddPartInput(parent, record));
-    return refusal && getRefusalMessage(tErrors, refusal);
+    return refusal && getRefusalMessage(translateErrors, refusal);
   }
 
   function addTargets(targets: Target[]) {

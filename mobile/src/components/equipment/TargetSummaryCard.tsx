@@ -31,7 +31,7 @@ const PICTOGRAM_SIZE = 60;
 /** The card that opens a detail screen: status, name, picture and three facts. */
 export function TargetSummaryCard({ target }: { target: Target }) {
   const { t } = useTranslation('items');
-  const { t: tCatalog } = useTranslation('catalog');
+  const { t: translateCatalog } = useTranslation('catalog');
   const formats = useFormats();
   const records = useCompanyRecords();
   const ruleSet = useRuleSet();
@@ -51,7 +51,7 @@ export function TargetSummaryCard({ target }: { target: Target }) {
             <StatusChip {...chip} />
             {summary.isNeverInspected && <Text variant="caption">{t('row.neverInspected')}</Text>}
           </View>
-          <Text variant="title">{getSummaryTitle(t, tCatalog, target)}</Text>
+          <Text variant="title">{getSummaryTitle(t, translateCatalog, target)}</Text>
         </View>
         {photoRef ? (
           <PhotoView

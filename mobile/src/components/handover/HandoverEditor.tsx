@@ -44,7 +44,7 @@ interface HandoverEditorProps {
 /** Collects the lines of a handover. Every change is stored, so leaving loses nothing. */
 export function HandoverEditor({ worker, onChangeWorker }: HandoverEditorProps) {
   const { t } = useTranslation('handover');
-  const { t: tErrors } = useTranslation('errors');
+  const { t: translateErrors } = useTranslation('errors');
   const navigation = useRootNavigation();
   const records = useCompanyRecords();
   const today = useToday();
@@ -62,7 +62,7 @@ export function HandoverEditor({ worker, onChangeWorker }: HandoverEditorProps) 
   function getTargetRefusal(target: Target): string | undefined {
     if (draft.targetIds.includes(target.record.id)) return t('alreadyAdded');
     const refusal = checkHandoverTarget(records, target, worker.id, today);
-    return refusal && getRefusalMessage(tErrors, refusal);
+    return refusal && getRefusalMessage(translateErrors, refusal);
   }
 
   function addEquipment(targets: Target[]): void {

@@ -17,7 +17,7 @@ type Picker = 'sheet' | 'unit' | 'category';
 /** The options that apply to the whole file, and the answers given so far. */
 export function FileSettings({ preview, options, disabled, onChange }: ImportOptionsProps) {
   const { t } = useTranslation('transfer');
-  const { t: tCatalog } = useTranslation('catalog');
+  const { t: translateCatalog } = useTranslation('catalog');
   const records = useCompanyRecords();
   const [openPicker, setOpenPicker] = useState<Picker | null>(null);
   const closePicker = () => setOpenPicker(null);
@@ -43,7 +43,10 @@ export function FileSettings({ preview, options, disabled, onChange }: ImportOpt
   const unitRow = renderDefaultRow('unit', getUnitLabel(records, defaultUnitId));
   const categoryRow =
     preview.fields.includes('category') &&
-    renderDefaultRow('category', defaultCategory && getCategoryName(tCatalog, defaultCategory));
+    renderDefaultRow(
+      'category',
+      defaultCategory && getCategoryName(translateCatalog, defaultCategory),
+    );
 
   return (
     <>
@@ -100,7 +103,7 @@ export function FileSettings({ preview, options, disabled, onChange }: ImportOpt
         title={t('import.fields.category')}
         options={listCategoryKeys(records).map((key) => ({
           value: key,
-          label: getCategoryName(tCatalog, key),
+          label: getCategoryName(translateCatalog, key),
           pictogram: key,
         }))}
         value={defaultCategory ?? null}

@@ -11,7 +11,7 @@ import { RejectedWorkwearSheet, type RejectedWorkwearEntry } from './RejectedWor
 /** The issues and handovers that the server refused: all of them, or those for `workerId`. */
 export function RejectedWorkwearNotices({ workerId }: { workerId?: string }) {
   const { t } = useTranslation('workwear');
-  const { t: tErrors } = useTranslation('errors');
+  const { t: translateErrors } = useTranslation('errors');
   const { workers } = useCompanyRecords();
   const companyId = useCompanyId();
   const [openEntry, setOpenEntry] = useState<RejectedWorkwearEntry>();
@@ -29,7 +29,7 @@ export function RejectedWorkwearNotices({ workerId }: { workerId?: string }) {
             key={id}
             tone="danger"
             title={t(type === 'handover.create' ? 'rejected.handover' : 'rejected.issue', { name })}
-            message={entry.failure && getRefusalMessage(tErrors, entry.failure)}
+            message={entry.failure && getRefusalMessage(translateErrors, entry.failure)}
             onPress={() => setOpenEntry(entry)}
           />
         );

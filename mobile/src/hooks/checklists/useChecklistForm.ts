@@ -18,7 +18,7 @@ import { pickChangedFields } from '@/sync/reducers/recordWrites';
 /** Edits the checklist of `category`, or that of a new category when it is empty. */
 export function useChecklistForm(category: string) {
   const { t } = useTranslation(['compliance', 'common']);
-  const { t: tCatalog } = useTranslation('catalog');
+  const { t: translateCatalog } = useTranslation('catalog');
   const navigation = useRootNavigation();
   const { uuidGenerator } = useDeviceAdapters();
   const records = useCompanyRecords();
@@ -58,7 +58,10 @@ export function useChecklistForm(category: string) {
   }
 
   const submission = useFormSubmit(form, async (values) => {
-    if (!category && isCategoryNameTaken(tCatalog, listCategoryKeys(records), values.category))
+    if (
+      !category &&
+      isCategoryNameTaken(translateCatalog, listCategoryKeys(records), values.category)
+    )
       form.setError('category', { message: t('editor.errors.nameTaken') }, { shouldFocus: true });
     else await saveAndClose(buildSaveMutation(values));
   });

@@ -21,11 +21,11 @@ interface SummaryFact {
 /** What the record is. The screen's header already shows its serial or name. */
 export function getSummaryTitle(
   t: TFunction<'items'>,
-  tCatalog: TFunction<'catalog'>,
+  translateCatalog: TFunction<'catalog'>,
   { targetType, record }: Target,
 ): string {
   if (targetType === 'kit') return t('itemCount', { count: record.memberIds.length });
-  return targetType === 'item' ? record.model : tCatalog(`systemKind.${record.kind}`);
+  return targetType === 'item' ? record.model : translateCatalog(`systemKind.${record.kind}`);
 }
 
 export function getSummaryDescription(

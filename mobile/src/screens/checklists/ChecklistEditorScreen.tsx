@@ -8,9 +8,9 @@ import type { RootScreenProps } from '@/navigation/types';
 
 export function ChecklistEditorScreen({ route }: RootScreenProps<'ChecklistEditor'>) {
   const { t } = useTranslation('compliance');
-  const { t: tCatalog } = useTranslation('catalog');
+  const { t: translateCatalog } = useTranslation('catalog');
   const category = route.params?.category ?? '';
-  const title = category ? getCategoryName(tCatalog, category) : t('editor.newTitle');
+  const title = category ? getCategoryName(translateCatalog, category) : t('editor.newTitle');
   return (
     <RoleGate kind="form" title={title} isAllowed={canEditChecklists}>
       <ChecklistEditor title={title} category={category} />

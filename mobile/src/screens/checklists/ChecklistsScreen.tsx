@@ -27,18 +27,18 @@ const SECTION_KEYS = ['own', 'fallProtection', 'generalProtection', 'fixedSystem
 
 export function ChecklistsScreen({ navigation }: RootScreenProps<'Checklists'>) {
   const { t } = useTranslation('compliance');
-  const { t: tCatalog } = useTranslation('catalog');
+  const { t: translateCatalog } = useTranslation('catalog');
   const records = useCompanyRecords();
   const { refresh } = useRefresh();
   const [query, setQuery] = useState('');
 
   const categories = filterByQuery(listCategoryKeys(records), query, (category) => [
-    getCategoryName(tCatalog, category),
+    getCategoryName(translateCatalog, category),
   ]);
   const groups = groupBy(categories, (category) => findBuiltInCategory(category)?.group ?? 'own');
   const sections = SECTION_KEYS.map((key) => ({
     key,
-    label: key === 'own' ? t('checklists.ownCategories') : tCatalog(`categoryGroup.${key}`),
+    label: key === 'own' ? t('checklists.ownCategories') : translateCatalog(`categoryGroup.${key}`),
     items: groups.get(key) ?? [],
   }));
 
@@ -47,7 +47,7 @@ export function ChecklistsScreen({ navigation }: RootScreenProps<'Checklists'>) 
     const count = getChecklistPoints(records, category).length;
     return (
       <ListRow
-        title={getCategoryName(tCatalog, category)}
+        title={getCategoryName(translateCatalog, category)}
         subtitle={joinDetails(
           t('checklists.pointCount', { count }),
           isEdited && t('checklists.edited'),

@@ -11,13 +11,13 @@ import { findProductStandard } from '@/lib/compliance/ruleSets';
 
 export function RuleSetScreen() {
   const { t } = useTranslation('compliance');
-  const { t: tCatalog } = useTranslation('catalog');
+  const { t: translateCatalog } = useTranslation('catalog');
   const { refresh } = useRefresh();
   const ruleSet = useRuleSet();
   const standardRows = BUILT_IN_CATEGORIES.flatMap(({ key }) => {
     const standard = findProductStandard(ruleSet, key);
     return standard ? (
-      <Row key={key} title={getCategoryName(tCatalog, key)} value={standard} />
+      <Row key={key} title={getCategoryName(translateCatalog, key)} value={standard} />
     ) : (
       []
     );

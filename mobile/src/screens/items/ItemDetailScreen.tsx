@@ -18,7 +18,7 @@ import { getCategoryName } from '@/lib/categories';
 import type { RootScreenProps } from '@/navigation/types';
 
 function ItemDetail({ item }: { item: Item }) {
-  const { t: tCatalog } = useTranslation('catalog');
+  const { t: translateCatalog } = useTranslation('catalog');
   const { refresh } = useRefresh();
   const openMenu = useItemMenu(item);
   const target = { targetType: 'item', record: item } as const;
@@ -26,7 +26,7 @@ function ItemDetail({ item }: { item: Item }) {
     <Screen
       header={
         <Header
-          label={getCategoryName(tCatalog, item.category)}
+          label={getCategoryName(translateCatalog, item.category)}
           title={item.serial}
           actions={<MenuButton onPress={openMenu} />}
         />

@@ -8,7 +8,7 @@ import {
   ActionBar,
   Button,
   Header,
-  IconButton,
+  MenuButton,
   Row,
   RowGroup,
   Screen,
@@ -26,7 +26,7 @@ type SyncRow = WaitingChange | Upload;
 
 /** Covers all of the user's companies, and works without any. */
 export function SyncScreen({ navigation }: RootScreenProps<'Sync'>) {
-  const { t } = useTranslation(['sync', 'common']);
+  const { t } = useTranslation('sync');
   const { refresh, isRefreshing } = useRefresh();
   const { rejectedUploads, rejectedCount, openAllMenu, openUploadMenu, errorMessage } =
     useSyncActions();
@@ -55,15 +55,7 @@ export function SyncScreen({ navigation }: RootScreenProps<'Sync'>) {
           title={t('title')}
           // The one-word title leaves room for one button.
           helpTopic={rejectedCount > 1 ? undefined : 'sync'}
-          actions={
-            rejectedCount > 1 && (
-              <IconButton
-                icon="ellipsis-horizontal"
-                accessibilityLabel={t('common:actions.more')}
-                onPress={openAllMenu}
-              />
-            )
-          }
+          actions={rejectedCount > 1 && <MenuButton onPress={openAllMenu} />}
         />
       }
       footer={
