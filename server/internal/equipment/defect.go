@@ -127,9 +127,23 @@ func insertDefect(op *operation.Operation, targetID string, defect api.Defect) (
 	return result.RowsAffected > 0, result.Error
 }
 
-// QuarantineRecalledItem opens the defect of a recall on an item that it matches.
-func QuarantineRecalledItem(op *operation.Operation, item *model.Item, recall *model.Recall) error {
-	return quarantineEquipment(op, item, newRecallDefect(op, recall), "")
+// QuarantineRecalledItems opens the defect of a recall on the live items that it matches, which may be tens of thousands.
+func QuarantineRecalledItems(op *operation.Operation, items []*model.Item, recall *model.Recall) error {
+	defect := newRecallDefect(op, recall)
+	var quarantinedItems []*model.Item
+	for _, item := range items {
+		if item.IsRetired() || !recall.MatchesItem(item.ItemCreatePayload) {
+			continue
+		}
+		isNew, err := OpenDefect(op, item, defect)
+		if err != nil {
+			return err
+		}
+		if isNew {
+			quarantinedItems = append(quarantinedItems, item)
+		}
+	}
+	return operation.SaveColumns(op, quarantinedItems, newQuarantinedEvent(defect, ""), "open_defects")
 }
 
 func newRecallDefect(op *operation.Operation, recall *model.Recall) api.Defect {
@@ -146,7 +160,7 @@ func ApplyRecalls(op *operation.Operation, item *model.Item, oldFields *api.Item
 		if !recall.MatchesItem(item.ItemCreatePayload) || (oldFields != nil && recall.MatchesItem(*oldFields)) {
 			continue
 		}
-		if err := QuarantineRecalledItem(op, item, recall); err != nil {
+		if err := quarantineEquipment(op, item, newRecallDefect(op, recall), ""); err != nil {
 			return err
 		}
 	}

@@ -18,6 +18,10 @@ import (
 // latestFilterDate keeps the day after a filter date within four-digit years.
 const latestFilterDate = "9000-01-01"
 
+// maxBranchTargetCount is the largest branch whose activity is read record by record. A larger one has enough events to
+// fill a page soon from the company's index.
+const maxBranchTargetCount = 5000
+
 const eventJSON = `json_object('id', id, 'companyId', company_id, 'mutationId', mutation_id, 'targetType', target_type,
 	'targetId', target_id, 'targetLabel', target_label, 'kind', kind, 'userId', user_id,
 	'actorName', (SELECT ` + model.UserNameSQL + ` FROM users WHERE users.id = user_id), 'at', at, 'receivedAt', received_at,
@@ -67,7 +71,13 @@ func listEvents(tx *gorm.DB, userID string, filter eventFilter) (*eventPage, err
 		return nil, err
 	}
 	query := tx.Table("events").Select("at, position, " + eventJSON + " AS record").Scopes(ScopeToReadableEvents(actor))
-	if query, err = filterByTime(tx, filterByRecord(query, filter), filter); err != nil {
+	var branchTargetIDs []string
+	if actor.IsBranchLimited() && filter.TargetID == "" && filter.WorkerID == "" {
+		if branchTargetIDs, err = listSmallBranchTargetIDs(tx, actor); err != nil {
+			return nil, err
+		}
+	}
+	if query, err = filterByTime(tx, filterByRecord(query, filter, branchTargetIDs), filter); err != nil {
 		return nil, err
 	}
 	var page eventPage
@@ -93,13 +103,32 @@ func ScopeToReadableEvents(actor policy.Actor) func(*gorm.DB) *gorm.DB {
 	}
 }
 
-func filterByRecord(query *gorm.DB, filter eventFilter) *gorm.DB {
+// listSmallBranchTargetIDs returns the records whose events a manager may read, deleted ones included, or nil if there
+// are more than maxBranchTargetCount. The company-wide tables are those of companyWideTargetTypes.
+func listSmallBranchTargetIDs(tx *gorm.DB, actor policy.Actor) ([]string, error) {
+	branchRecords := tx.Table("record_scopes").Select("id").Where("likely(company_id = ?)", actor.CompanyID).Scopes(actor.ScopeToBranch("unit_id"))
+	var ids []string
+	err := tx.Raw(`SELECT @company UNION ALL SELECT id FROM checklists WHERE company_id = @company
+		UNION ALL SELECT id FROM workwear_stocks WHERE company_id = @company
+		UNION ALL SELECT id FROM recalls WHERE company_id = @company UNION ALL @branchRecords LIMIT @limit`,
+		map[string]any{"company": actor.CompanyID, "branchRecords": branchRecords, "limit": maxBranchTargetCount + 1}).Scan(&ids).Error
+	if err != nil || len(ids) > maxBranchTargetCount {
+		return nil, err
+	}
+	return ids, nil
+}
+
+// filterByRecord takes nil targetIDs for any target.
+func filterByRecord(query *gorm.DB, filter eventFilter, targetIDs []string) *gorm.DB {
 	companyCondition := "company_id = ?"
-	if filter.TargetID != "" || filter.WorkerID != "" {
+	if filter.TargetID != "" || filter.WorkerID != "" || targetIDs != nil {
 		// The unary plus keeps the planner off the company's index, which would scan every event.
 		companyCondition = "+company_id = ?"
 	}
 	query = query.Where(companyCondition, filter.CompanyID)
+	if targetIDs != nil {
+		query = query.Where("target_id IN ?", targetIDs)
+	}
 	if filter.TargetID != "" {
 		query = query.Where("target_id = ?", filter.TargetID)
 	}

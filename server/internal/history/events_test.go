@@ -82,6 +82,20 @@ func TestActivityNamesDeletedItemToManagerOfItsBranchOnly(t *testing.T) {
 	assert.Empty(t, org.AddManager(org.DepartmentBID).ListEvents("kind=deleted"))
 }
 
+func TestActivityOfManagerHasCompanyWideEvents(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	stockID := org.CreateStock(5)
+	recallID := org.Create("recall.create", apitest.Object{"manufacturer": "Petzl", "model": "Avao"})
+
+	var targetIDs []string
+	for _, event := range org.AddManager(org.DepartmentAID).ListEvents("") {
+		targetIDs = append(targetIDs, event.TargetID)
+	}
+
+	assert.Subset(t, targetIDs, []string{org.CompanyID, stockID, recallID, org.DepartmentAID})
+}
+
 func TestActivityFiltersByUser(t *testing.T) {
 	t.Parallel()
 	org := apitest.StartOrganization(t)

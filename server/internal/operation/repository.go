@@ -111,6 +111,19 @@ func (op *Operation) Save(entity model.Entity, events ...changeset.Event) error 
 	return nil
 }
 
+// SaveColumns is Save for many records that changed only in columns and share one event. It rewrites no other column's index.
+func SaveColumns[Entity model.Entity](op *Operation, entities []Entity, event changeset.Event, columns ...string) error {
+	events := make([]changeset.Event, len(entities))
+	for index, entity := range entities {
+		entity.GetRecord().Sequence = op.AllocateSequence()
+		if err := op.Tx.Select("sequence", columns).Updates(entity).Error; err != nil {
+			return err
+		}
+		events[index] = op.completeEvent(entity, event)
+	}
+	return op.RecordEvents(events)
+}
+
 // Delete marks a record as deleted. For an editable record it first checks the base version. It then calls prepare,
 // if not nil, which may refuse or detach other records. Deleting a deleted record changes nothing.
 func Delete[T any, P EntityPointer[T]](op *Operation, id string, prepare func(P) error) error {

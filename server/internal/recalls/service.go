@@ -35,15 +35,7 @@ func CreateRecall(op *operation.Operation, id string, payload api.RecallCreatePa
 	if err != nil {
 		return err
 	}
-	for _, item := range items {
-		if !recall.MatchesItem(item.ItemCreatePayload) {
-			continue
-		}
-		if err := equipment.QuarantineRecalledItem(op, item, recall); err != nil {
-			return err
-		}
-	}
-	return nil
+	return equipment.QuarantineRecalledItems(op, items, recall)
 }
 
 // ExcludeItem records that a manual check found an item not affected. It closes no defect.
