@@ -35,6 +35,8 @@ func CreateRecall(op *operation.Operation, id string, payload api.RecallCreatePa
 	if err != nil {
 		return err
 	}
+	// In id order, consecutive writes share the pages of the indexes that start with the item's id.
+	slices.SortFunc(items, func(first, second *model.Item) int { return cmp.Compare(first.ID, second.ID) })
 	return equipment.QuarantineRecalledItems(op, items, recall)
 }
 
