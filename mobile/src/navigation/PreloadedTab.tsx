@@ -7,6 +7,9 @@ export function PreloadedTab({ children }: { children: ReactNode }) {
   const [isMounted, setIsMounted] = useState(false);
   // A tab that is opened before its background render ends must keep its state when it is left.
   if (isFocused && !isMounted) setIsMounted(true);
-  useEffect(() => startTransition(() => setIsMounted(true)), []);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setIsMounted(true)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
   return isMounted && children;
 }

@@ -25,7 +25,7 @@ describe('PreloadedTab', () => {
       </PreloadedTab>
     ));
 
-    expect(screen.getByText('Deadlines')).toBeOnTheScreen();
+    expect(await screen.findByText('Deadlines')).toBeOnTheScreen();
   });
 
   it('keeps a tab that is opened and left before its background render ends', async () => {

@@ -46,7 +46,7 @@ export const UnitLink = memo(function UnitLink({ unit, counts, hasChevron }: Uni
       className="gap-1.5 py-3"
     >
       <View className="flex-row items-center">
-        <View className="flex-1">
+        <View className={hasChevron ? 'flex-1 pr-3.5' : 'flex-1 pr-8'}>
           <Text variant="bodyStrong" numberOfLines={3}>
             {unit.name}
           </Text>
@@ -54,9 +54,7 @@ export const UnitLink = memo(function UnitLink({ unit, counts, hasChevron }: Uni
             {subtitle}
           </Text>
         </View>
-        <View className="w-8 items-end">
-          {hasChevron && <Icon name="chevron-forward" size={18} />}
-        </View>
+        {hasChevron && <Icon name="chevron-forward" size={18} />}
       </View>
       {chips.length > 0 && (
         <View className="flex-row flex-wrap gap-1.5">

@@ -8,20 +8,20 @@ import { useUnitTree } from '@/hooks/organization/useUnitTree';
 import { canEditUnits } from '@/lib/permissions';
 
 import { Breadcrumbs } from './Breadcrumbs';
-import { TreeRow } from './TreeRow';
+import { TreeRow, type OpenUnitMenu } from './TreeRow';
 
-export function UnitTree({ query, onReset }: { query: string; onReset: () => void }) {
+interface UnitTreeProps {
+  query: string;
+  onReset: () => void;
+}
+
+export function UnitTree(props: UnitTreeProps) {
   const { t } = useTranslation('catalog');
   const role = useRole();
-  const { refresh } = useRefresh();
   const showMenu = useActionMenu();
-  const hasAncestors = useCompanyView((view) => view.scope.ancestorUnits.length > 0);
-  const { rows, countsByUnit, setExpanded } = useUnitTree(query);
   const { listAddActions, listEditActions } = useUnitActions();
 
-  function openMenu(unit: Unit) {
-    // A sub-unit that is added from the menu must be visible afterwards.
-    const expandUnit = () => setExpanded(unit.id, true);
+  function openMenu(unit: Unit, expandUnit: () => void) {
     void showMenu({
       label: t(`unitKind.${unit.kind}`),
       title: unit.name,
@@ -29,6 +29,14 @@ export function UnitTree({ query, onReset }: { query: string; onReset: () => voi
     });
   }
 
+  return <TreeRows {...props} onOpenMenu={canEditUnits(role) ? openMenu : undefined} />;
+}
+
+/** Holds the expansions, so that a change to one keeps `onOpenMenu` and with it the other rows. */
+function TreeRows({ query, onReset, onOpenMenu }: UnitTreeProps & { onOpenMenu?: OpenUnitMenu }) {
+  const { refresh } = useRefresh();
+  const hasAncestors = useCompanyView((view) => view.scope.ancestorUnits.length > 0);
+  const { rows, countsByUnit, setExpanded } = useUnitTree(query);
   return (
     <List
       items={rows}
@@ -40,10 +48,10 @@ export function UnitTree({ query, onReset }: { query: string; onReset: () => voi
       onRefresh={refresh}
       renderItem={(row) => (
         <TreeRow
-          row={row}
+          {...row}
           counts={countsByUnit.get(row.unit.id)}
-          onExpandedChange={(isExpanded) => setExpanded(row.unit.id, isExpanded)}
-          onOpenMenu={canEditUnits(role) ? () => openMenu(row.unit) : undefined}
+          onExpandedChange={setExpanded}
+          onOpenMenu={onOpenMenu}
         />
       )}
     />

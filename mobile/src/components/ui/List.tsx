@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { sizes } from '@/constants/tokens';
 
@@ -21,8 +21,8 @@ import { usePullToRefresh } from './usePullToRefresh';
 const REFERENCE_HEIGHT = 844;
 const DEFAULT_VISIBLE_ROW_COUNT = 9;
 
-/** How many list heights of rows stay mounted: the visible one, and three on each side. */
-const WINDOW_SIZE = 7;
+/** How many list heights of rows stay mounted: the visible one, and two on each side. */
+const WINDOW_SIZE = 5;
 
 /** Few enough that a batch does not delay the next press or keystroke. */
 const ROWS_PER_BATCH = 5;
@@ -94,7 +94,7 @@ export function List<Item>({
       // Android would detach a clipped row, which closes a sheet that the row has opened.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       onEndReached={isResetting ? undefined : onEndReached}
       {...refreshProps}
     />

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useCompanyRecords } from '@/hooks/data';
 import { useStatusWindow } from '@/hooks/equipment/useStatusWindow';
@@ -20,9 +20,9 @@ export function useUnitTree(query: string) {
     [records, statusWindow],
   );
 
-  function setExpanded(unitId: string, isExpanded: boolean) {
+  const setExpanded = useCallback((unitId: string, isExpanded: boolean) => {
     setExpansions((current) => new Map(current).set(unitId, isExpanded));
-  }
+  }, []);
 
   return { rows, countsByUnit, setExpanded };
 }
