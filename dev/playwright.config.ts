@@ -36,8 +36,8 @@ export default defineConfig({
       testDir: './benchmark',
       workers: 1,
       timeout: 1_200_000,
-      expect: { timeout: 180_000 },
-      use: { actionTimeout: 180_000 },
+      expect: { timeout: 60_000 },
+      use: { actionTimeout: 60_000 },
     },
   ],
 });

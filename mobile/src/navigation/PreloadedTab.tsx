@@ -4,12 +4,13 @@ import { startTransition, useEffect, useState, type ReactNode } from 'react';
 /** Renders an unselected tab in the background once Home is painted, so that it opens at once. */
 export function PreloadedTab({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
-  const [isMounted, setIsMounted] = useState(false);
-  // A tab that is opened before its background render ends must keep its state when it is left.
-  if (isFocused && !isMounted) setIsMounted(true);
+  const [isPreloaded, setIsPreloaded] = useState(false);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setIsMounted(true)));
+    const frame = requestAnimationFrame(() => startTransition(() => setIsPreloaded(true)));
     return () => cancelAnimationFrame(frame);
   }, []);
-  return isMounted && children;
+  // A state of its own: React drops an update made during render from a state with a pending transition.
+  const [wasFocused, setWasFocused] = useState(false);
+  if (isFocused && !wasFocused) setWasFocused(true);
+  return (isPreloaded || wasFocused) && children;
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { renderAsync, screen } from '@testing-library/react-native';
-import { Suspense, use } from 'react';
+import { act, render, renderAsync, screen } from '@testing-library/react-native';
+import { createContext, Suspense, use } from 'react';
 import { Text } from 'react-native';
 
 import { PausedWhileCovered } from './PausedWhileCovered';
@@ -28,19 +28,30 @@ describe('PreloadedTab', () => {
     expect(await screen.findByText('Deadlines')).toBeOnTheScreen();
   });
 
-  it('keeps a tab that is opened and left before its background render ends', async () => {
+  it('keeps a tab that is opened and left while the background render is pending', async () => {
+    const FocusContext = createContext(false);
+    useIsFocused.mockImplementation(() => use(FocusContext));
     const pendingForever = new Promise(() => {});
-    const Tab = ({ isSlow }) => (isSlow ? use(pendingForever) : <Text>Deadlines</Text>);
-
-    await renderWithFocus([false, true, false], (index) => (
+    const SlowTab = () => use(pendingForever);
+    const buildTabs = (isFocused) => (
       <Suspense>
+        <FocusContext value={isFocused}>
+          <PreloadedTab>
+            <Text>Equipment</Text>
+          </PreloadedTab>
+        </FocusContext>
         <PreloadedTab>
-          <Tab isSlow={index === 0} />
+          <SlowTab />
         </PreloadedTab>
       </Suspense>
-    ));
+    );
+    render(buildTabs(false));
+    await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
 
-    expect(screen.getByText('Deadlines')).toBeOnTheScreen();
+    await screen.rerenderAsync(buildTabs(true));
+    await screen.rerenderAsync(buildTabs(false));
+
+    expect(screen.getByText('Equipment')).toBeOnTheScreen();
   });
 });
 
