@@ -10,6 +10,7 @@ import { navigationRef } from '@/navigation/navigationRef';
 import { loadBrowserDevice } from './fakes/loadBrowserDevice';
 import { fetchPreviewConfig } from './preview/devServiceClient';
 import { PreviewPage } from './preview/PreviewPage';
+import { APP_START_MARK } from './preview/startMark';
 import { SystemBars } from './preview/SystemBars';
 
 import './preview/preview.css';
@@ -29,6 +30,7 @@ async function loadPage(): Promise<ReactElement> {
   const { deviceAdapters, control } = await loadBrowserDevice();
   window.holdfastNavigation = navigationRef;
   window.holdfastPreview = control;
+  performance.mark(APP_START_MARK);
   return (
     <>
       <App deviceAdapters={deviceAdapters} apiBaseUrl={config.apiUrl} />
