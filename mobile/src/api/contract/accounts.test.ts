@@ -1,22 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  BUILD_TIMEOUT_MS,
-  CONTRACT_SERVERS,
   createCompany,
   createDownloadingFileStore,
   createUser,
 } from '../../../test/contract/contractServers';
+import { describeContract } from '../../../test/contract/describeContract';
 import { buildInspection, setUpItem } from '../../../test/contract/scenarios';
 
-describe.each(CONTRACT_SERVERS)('%s', (_, startServer) => {
-  let server;
-
-  beforeEach(async () => {
-    server = await startServer();
-  }, BUILD_TIMEOUT_MS);
-  afterEach(() => server.stop());
-
+describeContract((server) => {
   describe('accounts', () => {
     const email = 'sam@example.com';
     const createApi = (token = null, onUnauthorized = () => {}) =>

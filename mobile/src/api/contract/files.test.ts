@@ -1,21 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  BUILD_TIMEOUT_MS,
-  CONTRACT_SERVERS,
-  createCompany,
-} from '../../../test/contract/contractServers';
+import { createCompany } from '../../../test/contract/contractServers';
+import { describeContract } from '../../../test/contract/describeContract';
 import { buildInspection, setUpItem } from '../../../test/contract/scenarios';
 import { SAMPLE_PNG_BASE64 } from '../../../test/fakeDevices/sampleFiles';
 
-describe.each(CONTRACT_SERVERS)('%s', (_, startServer) => {
-  let server;
-
-  beforeEach(async () => {
-    server = await startServer();
-  }, BUILD_TIMEOUT_MS);
-  afterEach(() => server.stop());
-
+describeContract((server) => {
   describe('files', () => {
     async function uploadFile({ api, fileStore }, companyId, base64) {
       const fileRef = randomUUID();

@@ -1,24 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  BUILD_TIMEOUT_MS,
-  CONTRACT_SERVERS,
-  createCompany,
-} from '../../../test/contract/contractServers';
+import { createCompany } from '../../../test/contract/contractServers';
+import { describeContract } from '../../../test/contract/describeContract';
 import {
   buildInspectionCreate,
   buildItemCreate,
   buildItemUpdate,
 } from '../../../test/fakeApi/testPhone';
 
-describe.each(CONTRACT_SERVERS)('%s', (_, startServer) => {
-  let server;
-
-  beforeEach(async () => {
-    server = await startServer();
-  }, BUILD_TIMEOUT_MS);
-  afterEach(() => server.stop());
-
+describeContract((server) => {
   async function setUpManagedItem() {
     const { admin, unitId, addMember } = await createCompany(server);
     const otherUnitId = randomUUID();

@@ -1,20 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  BUILD_TIMEOUT_MS,
-  CONTRACT_SERVERS,
-  createCompany,
-} from '../../../test/contract/contractServers';
+import { createCompany } from '../../../test/contract/contractServers';
+import { describeContract } from '../../../test/contract/describeContract';
 import { buildInspection, setUpItem, setUpManager } from '../../../test/contract/scenarios';
 
-describe.each(CONTRACT_SERVERS)('%s', (_, startServer) => {
-  let server;
-
-  beforeEach(async () => {
-    server = await startServer();
-  }, BUILD_TIMEOUT_MS);
-  afterEach(() => server.stop());
-
+describeContract((server) => {
   describe('history', () => {
     it('lists the events of a target newest first, each with its mutation id', async () => {
       const { admin, companyId, item } = await setUpItem(server);

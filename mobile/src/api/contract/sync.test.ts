@@ -1,23 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  BUILD_TIMEOUT_MS,
-  buildMutation,
-  CONTRACT_SERVERS,
-  startSignedInPhone,
-} from '../../../test/contract/contractServers';
+import { buildMutation, startSignedInPhone } from '../../../test/contract/contractServers';
+import { describeContract } from '../../../test/contract/describeContract';
 import { buildInspection, setUpItem, setUpManager } from '../../../test/contract/scenarios';
 import { buildItemUpdate } from '../../../test/fakeApi/testPhone';
 import { SAMPLE_PNG_BASE64 } from '../../../test/fakeDevices/sampleFiles';
 
-describe.each(CONTRACT_SERVERS)('%s', (_, startServer) => {
-  let server;
-
-  beforeEach(async () => {
-    server = await startServer();
-  }, BUILD_TIMEOUT_MS);
-  afterEach(() => server.stop());
-
+describeContract((server) => {
   describe('push', () => {
     it('acknowledges a repeated mutation without a second effect', async () => {
       const { admin, item } = await setUpItem(server);
