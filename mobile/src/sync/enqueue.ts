@@ -82,7 +82,7 @@ function isVersionSource(mutation: Mutation): boolean {
   return /\.(create|update)$/.test(mutation.type);
 }
 
-function findRecordLabel(records: CompanyRecords, mutation: Mutation): string | undefined {
+export function findRecordLabel(records: CompanyRecords, mutation: Mutation): string | undefined {
   const id = mutation.type === 'inspection.create' ? mutation.payload.targetId : mutation.recordId;
   const stock = records.workwearStocks.get(id) ?? records.workwearIssues.get(id);
   const target = findTargetById(records, id);

@@ -1,9 +1,9 @@
 import type { Mutation } from '@/api/types';
 import type { UuidGenerator } from '@/device/types';
-import { getItemLabel } from '@/lib/targets';
 
 import type { DraftStore } from './drafts';
 import type { UploadQueue } from './files/uploadQueue';
+import { findRecordLabel } from './enqueue';
 import { isReportOnParent, omitListedRecord, splitByMember } from './outbox/discardedCreate';
 import type { Outbox } from './outbox/outbox';
 import { isFailedEntry, type OutboxEntry } from './outbox/types';
@@ -75,10 +75,7 @@ export function createResolutions({
     const { records } = await views.loadView(companyId);
     const mutations = splitByMember(records, report, () => uuidGenerator.createUuid());
     const entries = mutations.map((mutation) => {
-      const item = records.items.get(
-        mutation.type === 'inspection.create' ? mutation.payload.targetId : mutation.recordId,
-      );
-      const recordLabel = item ? getItemLabel(item) : null;
+      const recordLabel = findRecordLabel(records, mutation) ?? null;
       return { companyId, companyName, recordLabel, mutation, state: 'pending' as const };
     });
     await uploadQueue.add(companyId, mutations.flatMap(getFileRefs));
