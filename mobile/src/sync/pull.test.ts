@@ -87,7 +87,9 @@ describe('the stored replica', () => {
   );
 
   it('splits large records into values that Android can read', async () => {
-    const largeItems = Array.from({ length: 450 }, () => buildItem({ notes: '€'.repeat(1000) }));
+    const largeItems = Array.from({ length: 450 }, (_, index) =>
+      buildItem({ notes: `${index}`.padEnd(1000, '€') }),
+    );
     const { phone, keyValueStore } = await setUpSyncedPhone({ records: { items: largeItems } });
 
     const sizes = [...keyValueStore.entries.values()].map((value) => Buffer.byteLength(value));

@@ -3,7 +3,7 @@ import type { ChangeLog } from './changeLog';
 import type { Replica } from './types';
 
 const NAMESPACE = 'replica';
-const FORMAT_VERSION = 2;
+const FORMAT_VERSION = 3;
 
 type ReplicaPosition = Omit<Replica, 'records'>;
 
@@ -28,33 +28,22 @@ interface ManifestV1 extends ReplicaPosition {
   shards: Record<string, [revision: number, chunkCount: number]>;
 }
 
-/** The chunks of version 1 are valid as they are. They are many and small, so the next write compacts them. */
-function upgradeManifest({ shards, ...manifest }: ManifestV1): Manifest {
+/** The chunks of version 2 are valid as they are. They are not packed, so the next write compacts them. */
+function upgradeManifestV2(manifest: Omit<Manifest, 'appendedCount'>): Manifest {
+  return { ...manifest, appendedCount: Number.MAX_SAFE_INTEGER };
+}
+
+function upgradeManifestV1({ shards, ...manifest }: ManifestV1): Manifest {
   const chunkNames = Object.entries(shards).flatMap(([shardName, [revision, chunkCount]]) =>
     Array.from({ length: chunkCount }, (_, index) => `${shardName}/${revision}.${index}`),
   );
-  return { ...manifest, chunkNames, journal: {}, appendedCount: Number.MAX_SAFE_INTEGER };
+  return upgradeManifestV2({ ...manifest, chunkNames, journal: {} });
 }
 
 /** Keyed by company id. Reads every format version and writes the current one. */
 export function openManifestStorage(storage: UserStorage) {
-  const { read, write, listKeys, removeMany } = storage.openNamespace<Manifest>(
-    NAMESPACE,
-    FORMAT_VERSION,
-  );
-
-  async function readV1(companyId: string): Promise<Manifest | undefined> {
-    const manifest = await storage.openNamespace<ManifestV1>(NAMESPACE, 1).read(companyId);
-    return manifest && upgradeManifest(manifest);
-  }
-
-  return {
-    read: (companyId: string) =>
-      read(companyId).catch((error: unknown) =>
-        readV1(companyId).catch(() => Promise.reject(error)),
-      ),
-    write,
-    listKeys,
-    removeMany,
-  };
+  return storage.openNamespace<Manifest>(NAMESPACE, FORMAT_VERSION, {
+    1: upgradeManifestV1,
+    2: upgradeManifestV2,
+  });
 }

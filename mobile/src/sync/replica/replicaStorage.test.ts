@@ -6,12 +6,16 @@ import { buildItem, TEST_COMPANY_ID, TEST_USER_ID } from '../../../test/builders
 import { createFakeKeyValueStore } from '../../../test/fakeDevices/fakeKeyValueStore';
 import fixtureV1 from '../../../test/fixtures/phoneStorage.v1.json';
 import fixtureV2 from '../../../test/fixtures/replicaStorage.v2.json';
+import fixtureV3 from '../../../test/fixtures/replicaStorage.v3.json';
 import { createUserStorage } from '../storage/userStorage';
 import { createReplicaStorage } from './replicaStorage';
 
 const POSITION = { scope: { role: 'admin' }, cursor: '0', epoch: 'epoch', appliedMutationIds: [] };
 
 const buildItems = (count) => Array.from({ length: count }, () => buildItem());
+/** Packing does not shrink these, so the journal is small beside them. */
+const buildLargeItems = (count) =>
+  Array.from({ length: count }, (_, index) => buildItem({ model: `${index}`.padEnd(1000, 'x') }));
 const openStorage = (store) => createReplicaStorage(createUserStorage(store, TEST_USER_ID));
 const getStoredText = (store) => [...store.entries.values()].join('');
 const describeReplica = ({ cursor, records }) => ({
@@ -98,7 +102,7 @@ test('one-record pulls write as much on average at ten times the records, compac
 });
 
 test('compaction keeps the stored size near that of the records', async () => {
-  const items = buildItems(200);
+  const items = buildLargeItems(200);
   const { store, storage, stored } = await setUp(items);
   const initialLength = getStoredText(store).length;
 
@@ -108,7 +112,7 @@ test('compaction keeps the stored size near that of the records', async () => {
 });
 
 test('a pull is stored when the disk has no room for compaction', async () => {
-  const items = buildItems(200);
+  const items = buildLargeItems(200);
   const initialLength = getStoredText((await setUp(items)).store).length;
   const { storage, stored } = await setUp(
     items,
@@ -155,12 +159,39 @@ test('the first write replaces the chunks of format 1 and keeps their records', 
   expect([...store.entries.keys()].filter((key) => /\/items\/\d+\//.test(key))).toEqual([]);
 });
 
-// The fixture stands for what users have on their phones. Never regenerate it: add a new one.
-test('format 2 opens with the changes of later chunks and of the journal applied', async () => {
-  const { replica } = (await openFixture(fixtureV2)).stored;
+test('the first write packs the chunks of format 2 and keeps their records', async () => {
+  const { store, storage, stored } = await openFixture(fixtureV2);
+  const { items } = stored.replica.records;
 
-  const items = replica.records.items.toArray().map(({ serial, notes }) => `${serial}: ${notes}`);
+  await storage.write(TEST_COMPANY_ID, { ...stored.replica, cursor: 'next' }, stored);
 
-  expect(items.sort()).toEqual(['H-1: First chunk', 'H-2: Later chunk', 'H-3: Journal']);
-  expect(replica.cursor).toBe('2');
+  const { replica } = await storage.read(TEST_COMPANY_ID);
+  expect(replica.records.items.toArray()).toEqual(items.toArray());
+  expect(
+    [...store.entries.keys()].filter((key) => key in fixtureV2 && key.includes('Chunk')),
+  ).toEqual([]);
+});
+
+// The fixtures stand for what users have on their phones. Never regenerate one: add a new one.
+test.each([
+  [2, fixtureV2],
+  [3, fixtureV3],
+])(
+  'format %i opens with the changes of later chunks and of the journal applied',
+  async (_, fixture) => {
+    const { replica } = (await openFixture(fixture)).stored;
+
+    const items = replica.records.items.toArray().map(({ serial, notes }) => `${serial}: ${notes}`);
+
+    expect(items.sort()).toEqual(['H-1: First chunk', 'H-2: Later chunk', 'H-3: Journal']);
+    expect(replica.cursor).toBe('2');
+  },
+);
+
+test('format 3 opens with each value of an indexed column on its own record', async () => {
+  const { replica } = (await openFixture(fixtureV3)).stored;
+
+  const retiredItems = replica.records.items.toArray().filter(({ retiredOn }) => retiredOn);
+
+  expect(retiredItems.map(({ serial }) => serial)).toEqual(['H-1']);
 });

@@ -13,12 +13,13 @@ import {
   type ChangeLog,
 } from './changeLog';
 import { openManifestStorage, type Manifest, type ReplicaLayout } from './manifest';
+import { packChanges, unpackChanges, type PackedChange } from './recordBlocks';
 import type { Replica } from './types';
 
-const CHUNK_FORMAT_VERSION = 1;
+const CHUNK_FORMAT_VERSION = 2;
 
-/** 250 items are about half of the limit on a stored value. */
-const MAX_CHUNK_CHANGE_COUNT = 250;
+/** 500 packed items are about a third of the limit on a stored value. */
+const MAX_CHUNK_CHANGE_COUNT = 500;
 
 /** In characters of JSON, about 20 items. Every write of the manifest repeats the journal. */
 const MAX_JOURNAL_LENGTH = 20_000;
@@ -69,15 +70,17 @@ function isWithinJournalLimit(log: ChangeLog): boolean {
 
 export function createReplicaStorage(storage: UserStorage): ReplicaStorage {
   const manifestStorage = openManifestStorage(storage);
-  const chunkStorage = storage.openNamespace<readonly Change[]>(
+  const chunkStorage = storage.openNamespace<readonly PackedChange[]>(
     'replicaChunk',
     CHUNK_FORMAT_VERSION,
+    // Version 1 is version 2 without blocks.
+    { 1: (changes: readonly Change[]) => changes },
   );
 
   async function readChunk(companyId: string, chunkName: string): Promise<ChangeLog> {
     const changes = await chunkStorage.read(toChunkKey(companyId, chunkName));
     if (!changes) throw new StorageError('storageRead', `Chunk ${chunkName} is missing`);
-    return { [chunkName.slice(0, chunkName.indexOf('/'))]: changes };
+    return { [chunkName.slice(0, chunkName.indexOf('/'))]: unpackChanges(changes) };
   }
 
   /** Never rejects: chunks that stay are removed as orphans at the next start. */
@@ -103,7 +106,7 @@ export function createReplicaStorage(storage: UserStorage): ReplicaStorage {
         const chunkName = `${collection}/${revision}.${newChunkNames.length}`;
         newChunkNames.push(chunkName);
         try {
-          await chunkStorage.write(toChunkKey(companyId, chunkName), chunk);
+          await chunkStorage.write(toChunkKey(companyId, chunkName), packChanges(chunk));
         } catch (error) {
           const isTooLarge = error instanceof StorageError && error.code === 'storageValueTooLarge';
           if (!isTooLarge || chunk.length === 1) throw error;

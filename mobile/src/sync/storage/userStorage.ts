@@ -31,9 +31,16 @@ interface StorageNamespace<Value> {
   removeMany(keys: readonly string[]): Promise<void>;
 }
 
+/** By earlier format version, the function that turns its value into the current format. */
+type FormatUpgrades<Value> = Record<number, (value: never) => Value>;
+
 /** One user's part of the key-value store: keys are `user/<userId>/<namespace>/<key>`. */
 export interface UserStorage {
-  openNamespace<Value>(name: string, formatVersion: number): StorageNamespace<Value>;
+  openNamespace<Value>(
+    name: string,
+    formatVersion: number,
+    upgrades?: FormatUpgrades<Value>,
+  ): StorageNamespace<Value>;
   /** Refuses later writes and waits for running ones, so a late response cannot touch the next session's data. */
   close(): Promise<void>;
   /** Removes every key of this user. Works after `close`. */
@@ -62,7 +69,11 @@ export function createUserStorage(keyValueStore: KeyValueStore, userId: string):
     return (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
   }
 
-  function openNamespace<Value>(name: string, formatVersion: number): StorageNamespace<Value> {
+  function openNamespace<Value>(
+    name: string,
+    formatVersion: number,
+    upgrades: FormatUpgrades<Value> = {},
+  ): StorageNamespace<Value> {
     const prefix = `${userPrefix}${name}/`;
 
     async function runRead<Result>(read: () => Promise<Result>): Promise<Result> {
@@ -99,11 +110,11 @@ export function createUserStorage(keyValueStore: KeyValueStore, userId: string):
 
     function parseValue(text: string | null): Value {
       if (text === null) throw new Error('The key is missing');
-      const envelope: Envelope<Value> = JSON.parse(text);
-      if (envelope.version !== formatVersion) {
-        throw new Error(`version must be ${formatVersion}, got ${envelope.version}`);
-      }
-      return envelope.value;
+      const { version, value }: Envelope<never> = JSON.parse(text);
+      if (version === formatVersion) return value;
+      const upgradeValue = upgrades[version];
+      if (!upgradeValue) throw new Error(`version must be ${formatVersion}, got ${version}`);
+      return upgradeValue(value);
     }
 
     function listKeys(): Promise<string[]> {
