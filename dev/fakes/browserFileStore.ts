@@ -41,7 +41,14 @@ export async function loadBrowserFileStore(connectivity: Connectivity): Promise<
   return {
     getBlob,
     importFile,
-    writeBase64: (path, base64) => importFile(`data:;base64,${base64}`, path),
+    writeBase64: (path, base64) =>
+      writeBlob(
+        path,
+        new Blob([Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))]),
+      ),
+    async moveFile(sourcePath, path) {
+      await Promise.all([writeBlob(path, getBlob(sourcePath)), deleteBlobs([sourcePath])]);
+    },
     async downloadFile({ url, headers, path }) {
       if (!connectivity.isOnline()) throw new DownloadError(null);
       const response = await fetch(url, { headers }).catch((cause: unknown) => {

@@ -41,6 +41,14 @@ test('writeBase64 keeps the old content when the disk fills up halfway', async (
   expect(await readText(PATH)).toBe('old');
 });
 
+test('moveFile puts the file in a directory that does not exist yet, and leaves no copy', async () => {
+  await writeText('user/incoming/1', 'report');
+
+  await fileStore.moveFile('user/incoming/1', PATH);
+
+  expect([...disk.files]).toEqual([[`file:///documents/${PATH}`, Buffer.from('report')]]);
+});
+
 test('downloadFile sends the headers and stores the body', async () => {
   runDownload.mockImplementation(async (_url, file, { headers }) =>
     file.write(headers.Authorization),

@@ -35,6 +35,11 @@ export function getExistingFile(path: string): File {
   return file;
 }
 
+async function replaceFile(target: File, source: File): Promise<void> {
+  target.parentDirectory.create({ intermediates: true, idempotent: true });
+  await source.move(target, { overwrite: true });
+}
+
 /** No write of the library is atomic, so `writeContent` fills a scratch file that is then renamed. */
 async function writeAtomically(path: string, writeContent: (file: File) => unknown) {
   const target = getFile(path);
@@ -42,8 +47,7 @@ async function writeAtomically(path: string, writeContent: (file: File) => unkno
   try {
     const scratchFile = new File(scratchDirectory, 'content');
     await writeContent(scratchFile);
-    target.parentDirectory.create({ intermediates: true, idempotent: true });
-    await scratchFile.move(target, { overwrite: true });
+    await replaceFile(target, scratchFile);
   } finally {
     scratchDirectory.delete();
   }
@@ -73,6 +77,7 @@ export const fileStore: FileStore = {
   importFile: (sourceUri, path) => writeAtomically(path, (file) => new File(sourceUri).copy(file)),
   writeBase64: (path, base64) =>
     writeAtomically(path, (file) => file.write(base64, { encoding: 'base64' })),
+  moveFile: async (sourcePath, path) => replaceFile(getFile(path), getExistingFile(sourcePath)),
   downloadFile,
   hasFile: async (path) => getFile(path).exists,
   getSizeBytes: async (path) => getExistingFile(path).size,

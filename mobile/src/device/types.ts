@@ -129,6 +129,8 @@ export interface FileStore {
   /** Copies the file at `sourceUri` into the store. */
   importFile(sourceUri: string, path: string): Promise<void>;
   writeBase64(path: string, base64: string): Promise<void>;
+  /** Renames a file of the store, which needs no room for a second copy. */
+  moveFile(sourcePath: string, path: string): Promise<void>;
   /** Rejects with a `DownloadError`. */
   downloadFile(request: DownloadRequest): Promise<void>;
   hasFile(path: string): Promise<boolean>;

@@ -37,6 +37,10 @@ export function createFakeFileStore(): FakeFileStore {
     files,
     importFile: async (sourceUri, path) => writeFile(path, readTemporaryFile(sourceUri)),
     writeBase64: async (path, base64) => writeFile(path, Buffer.from(base64, 'base64')),
+    async moveFile(sourcePath, path) {
+      files.set(path, readFile(sourcePath));
+      files.delete(sourcePath);
+    },
     downloadFile: async (request) => writeFile(request.path, await handleDownload(request)),
     hasFile: async (path) => files.has(path),
     getSizeBytes: async (path) => readFile(path).length,

@@ -22,6 +22,18 @@ export function detectFileType(leadingBytes: Uint8Array): FileType | undefined {
   );
 }
 
+export type FileKind = 'image' | 'pdf';
+
+/** Throws a `FileError` unless the content is of `kind`, or without one, of any supported type. */
+export function requireFileType(leadingBytes: Uint8Array, kind?: FileKind): FileType {
+  const fileType = detectFileType(leadingBytes);
+  if (fileType && (!kind || fileType.mimeType.includes(kind))) return fileType;
+  throw new FileError(
+    'unsupportedFileType',
+    `Content must be ${kind ?? 'JPEG, PNG or PDF'}, got ${fileType?.mimeType ?? 'an unknown type'}`,
+  );
+}
+
 export function findFileTypeByExtension(extension: string | undefined): FileType | undefined {
   return FILE_TYPES.find((fileType) => fileType.extension === extension);
 }

@@ -48,6 +48,8 @@ describe('importFile', () => {
   it.each([
     ['a text file', createPickedDocument('manual.pdf', 'Hello'), 'unsupportedFileType'],
     ['an empty file', createPickedDocument('manual.pdf', ''), 'unsupportedFileType'],
+    ['a signature in place of a PDF', { base64: SAMPLE_PNG_BASE64 }, 'unsupportedFileType'],
+    ['base64 over 20 MB', { base64: btoa(PDF_CONTENT.padEnd(21 * 1024 * 1024)) }, 'fileTooLarge'],
     ['a photo in place of a PDF', createTemporaryFile(SAMPLE_JPEG_BYTES), 'unsupportedFileType'],
     ['a declared size over 20 MB', { uri: 'file:///unread', sizeBytes: 2 ** 31 }, 'fileTooLarge'],
     [
@@ -63,6 +65,14 @@ describe('importFile', () => {
     );
 
     expect(fileStore.files.size).toBe(0);
+  });
+
+  it('stores one copy of a picked document', async () => {
+    const { phone, fileStore } = await setUp();
+
+    const file = await phone.getEngine().files.importFile(createTemporaryFile(PDF_CONTENT));
+
+    expect([...fileStore.files]).toEqual([[file.path, Buffer.from(PDF_CONTENT)]]);
   });
 
   it('reports a full disk', async () => {

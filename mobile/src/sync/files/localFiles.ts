@@ -5,11 +5,12 @@ import type { FileStore, UuidGenerator } from '@/device/types';
 
 import { StorageError } from '../storage/StorageError';
 import {
-  detectFileType,
   FileError,
   findFileTypeByExtension,
   MAX_FILE_BYTES,
+  requireFileType,
   SIGNATURE_BYTE_COUNT,
+  type FileKind,
   type FileType,
 } from './fileTypes';
 
@@ -22,11 +23,13 @@ export interface LocalFile {
   sourceCompanyId: string | null;
 }
 
+type FileIdentity = Pick<LocalFile, 'fileRef' | 'sourceCompanyId'>;
+
 export type FileSource = { uri: string; sizeBytes?: number } | { base64: string };
 
 interface ImportOptions {
   /** The kind of content to accept; by default JPEG, PNG and PDF. */
-  kind?: 'image' | 'pdf';
+  kind?: FileKind;
   /** By default a new one. */
   fileRef?: string;
 }
@@ -67,6 +70,12 @@ export function assertSizeWithinLimit(sizeBytes: number): void {
   }
 }
 
+function throwWriteError(error: unknown): never {
+  if (error instanceof FileError || error instanceof ApiError || error instanceof StorageError)
+    throw error;
+  throw new StorageError('storageWrite', 'Writing a file failed', error);
+}
+
 /** Emptied at each start of the user's session. */
 export function getTemporaryDirectory(userId: string): string {
   return `${userId}/incoming`;
@@ -86,38 +95,45 @@ export async function openLocalFiles({
   const pinnedRefs = new Set<string>();
   const runningDownloads = new Map<string, Promise<LocalFile>>();
 
+  async function registerFile(
+    identity: FileIdentity,
+    { extension, mimeType }: FileType,
+    writeFile: (path: string) => Promise<void>,
+  ): Promise<LocalFile> {
+    const name = [identity.fileRef, identity.sourceCompanyId, extension].filter(Boolean).join('.');
+    const file = { ...identity, path: `${filesDirectory}/${name}`, mimeType };
+    await writeFile(file.path).catch(throwWriteError);
+    filesByRef.set(file.fileRef, file);
+    return file;
+  }
+
   /** The content decides the extension, so `writeContent` fills a temporary file that is checked first. */
   async function addFile(
-    identity: Pick<LocalFile, 'fileRef' | 'sourceCompanyId'>,
+    identity: FileIdentity,
     writeContent: (path: string) => Promise<void>,
-    kind?: ImportOptions['kind'],
+    kind?: FileKind,
   ): Promise<LocalFile> {
     const temporaryPath = `${temporaryDirectory}/${uuidGenerator.createUuid()}`;
     try {
       await writeContent(temporaryPath);
       assertSizeWithinLimit(await fileStore.getSizeBytes(temporaryPath));
-      const fileType = detectFileType(
-        await fileStore.readLeadingBytes(temporaryPath, SIGNATURE_BYTE_COUNT),
+      const leadingBytes = await fileStore.readLeadingBytes(temporaryPath, SIGNATURE_BYTE_COUNT);
+      return await registerFile(identity, requireFileType(leadingBytes, kind), (path) =>
+        fileStore.moveFile(temporaryPath, path),
       );
-      if (!fileType || (kind && !fileType.mimeType.includes(kind))) {
-        throw new FileError(
-          'unsupportedFileType',
-          `Content must be ${kind ?? 'JPEG, PNG or PDF'}, got ${fileType?.mimeType ?? 'an unknown type'}`,
-        );
-      }
-      const name = [identity.fileRef, identity.sourceCompanyId, fileType.extension]
-        .filter(Boolean)
-        .join('.');
-      const file = { ...identity, path: `${filesDirectory}/${name}`, mimeType: fileType.mimeType };
-      await fileStore.importFile(fileStore.getUri(temporaryPath), file.path);
-      filesByRef.set(file.fileRef, file);
-      return file;
     } catch (error) {
-      if (error instanceof FileError || error instanceof ApiError) throw error;
-      throw new StorageError('storageWrite', 'Writing a file failed', error);
-    } finally {
       await fileStore.deleteFile(temporaryPath);
+      throwWriteError(error);
     }
+  }
+
+  function addBase64File(identity: FileIdentity, base64: string, kind?: FileKind) {
+    assertSizeWithinLimit(Math.floor((base64.length * 3) / 4));
+    const leadingText = atob(base64.slice(0, Math.ceil(SIGNATURE_BYTE_COUNT / 3) * 4));
+    const leadingBytes = Uint8Array.from(leadingText, (character) => character.charCodeAt(0));
+    return registerFile(identity, requireFileType(leadingBytes, kind), (path) =>
+      fileStore.writeBase64(path, base64),
+    );
   }
 
   async function downloadFile(companyId: string, fileRef: string): Promise<LocalFile> {
@@ -144,13 +160,11 @@ export async function openLocalFiles({
   return {
     findFile: (fileRef) => filesByRef.get(fileRef),
     async importFile(source, { kind, fileRef = uuidGenerator.createUuid() } = {}) {
-      if ('uri' in source) assertSizeWithinLimit(source.sizeBytes ?? 0);
+      const identity = { fileRef, sourceCompanyId: null };
       pinnedRefs.add(fileRef);
-      const writeContent = (path: string) =>
-        'uri' in source
-          ? fileStore.importFile(source.uri, path)
-          : fileStore.writeBase64(path, source.base64);
-      return addFile({ fileRef, sourceCompanyId: null }, writeContent, kind);
+      if ('base64' in source) return addBase64File(identity, source.base64, kind);
+      assertSizeWithinLimit(source.sizeBytes ?? 0);
+      return addFile(identity, (path) => fileStore.importFile(source.uri, path), kind);
     },
     async fetchFile(companyId, fileRef) {
       pinnedRefs.add(fileRef);
