@@ -1,5 +1,5 @@
 import { buildCompanyRecords, buildItem } from '../../test/builders';
-import { searchItems } from './itemSearch';
+import { createItemTextMatcher, searchItems } from './itemSearch';
 
 function searchSerials(items, query) {
   return searchItems(buildCompanyRecords({ items }), query).map(({ serial }) => serial);
@@ -29,5 +29,18 @@ describe('searchItems', () => {
 
   it('matches nothing for a blank query', () => {
     expect(searchSerials([buildItem()], '  ')).toEqual([]);
+  });
+});
+
+describe('createItemTextMatcher', () => {
+  it.each([
+    ['B-', ['B-1']],
+    ['A-', ['A-1', 'A-2', 'A-3']],
+  ])('matches the serials that contain "%s", be they few or most', (query, expectedSerials) => {
+    const items = ['A-1', 'A-2', 'A-3', 'B-1'].map((serial) => buildItem({ serial }));
+
+    const isMatch = createItemTextMatcher(buildCompanyRecords({ items }), query);
+
+    expect(items.filter(isMatch).map(({ serial }) => serial)).toEqual(expectedSerials);
   });
 });

@@ -1,6 +1,7 @@
 import type { Item } from '@/api/types';
 
 import type { CompanyRecords } from './companyRecords';
+import { indexSerials } from './lookups';
 import { memoizeByIdentity, type RecordShard } from './records';
 import { compactSerial } from './serial';
 import { compareStrings } from './text';
@@ -20,6 +21,12 @@ const getSearchEntries = memoizeByIdentity((shard: RecordShard<Item>): SearchEnt
   })),
 );
 
+/** Builds what a search reads of `shard`, ahead of its first use. */
+export function indexItemShard(shard: RecordShard<Item>): void {
+  getSearchEntries(shard);
+  indexSerials(shard);
+}
+
 function containsEveryWord({ serial, description }: SearchEntry, words: readonly string[]) {
   for (const word of words) {
     if (!description.includes(word) && !serial.includes(word)) return false;
@@ -27,19 +34,18 @@ function containsEveryWord({ serial, description }: SearchEntry, words: readonly
   return true;
 }
 
-function listMatches(records: CompanyRecords, query: string): SearchEntry[] {
+function partitionEntries(records: CompanyRecords, query: string) {
   const serialQuery = compactSerial(query);
-  if (!serialQuery) return [];
   const words = toSearchText(query).split(/\s+/);
-
   const matches: SearchEntry[] = [];
+  const others: SearchEntry[] = [];
   for (const shard of records.items.shards) {
     for (const entry of getSearchEntries(shard)) {
-      if (containsEveryWord(entry, words) || entry.serial.includes(serialQuery))
-        matches.push(entry);
+      const isMatch = containsEveryWord(entry, words) || entry.serial.includes(serialQuery);
+      (isMatch ? matches : others).push(entry);
     }
   }
-  return matches;
+  return { matches, others };
 }
 
 /** Lower is better. */
@@ -55,15 +61,26 @@ function rankSerial(serial: string, serialQuery: string): number {
  */
 export function searchItems(records: CompanyRecords, query: string): Item[] {
   const serialQuery = compactSerial(query);
-  return listMatches(records, query)
-    .map(({ item, serial }) => ({ item, serial, rank: rankSerial(serial, serialQuery) }))
+  if (!serialQuery) return [];
+  return partitionEntries(records, query)
+    .matches.map(({ item, serial }) => ({ item, serial, rank: rankSerial(serial, serialQuery) }))
     .sort(
       (first, second) => first.rank - second.rank || compareStrings(first.serial, second.serial),
     )
     .map(({ item }) => item);
 }
 
-/** The matches of `searchItems` without the cost of sorting them, for a list that has its own order. */
-export function findMatchingItems(records: CompanyRecords, query: string): ReadonlySet<Item> {
-  return new Set(listMatches(records, query).map(({ item }) => item));
+/**
+ * Returns a test of whether an item of `records` is a result of `searchItems`, for a list that has its own order.
+ * `query` must not be blank.
+ */
+export function createItemTextMatcher(
+  records: CompanyRecords,
+  query: string,
+): (item: Item) => boolean {
+  const { matches, others } = partitionEntries(records, query);
+  // Filling the set is most of the cost, so it holds the smaller part.
+  const holdsMatches = matches.length <= others.length;
+  const items = new Set((holdsMatches ? matches : others).map(({ item }) => item));
+  return (item) => items.has(item) === holdsMatches;
 }

@@ -25,6 +25,8 @@ const issuesByWorker = createRecordIndex<WorkwearIssue>((issue) => issue.workerI
 const issuesByStock = createRecordIndex<WorkwearIssue>((issue) => issue.stockId);
 const handoversByWorker = createRecordIndex<Handover>((handover) => handover.workerId);
 
+export const indexSerials = itemsBySerial.indexShard;
+
 /** Exact match, ignoring case and spaces. Different models may share a serial. */
 export function findItemsBySerial(records: CompanyRecords, serial: string): readonly Item[] {
   return itemsBySerial.findAll(records.items, compactSerial(serial));

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { FloatingTabBar, useTabBarHeight } from '@/components/navigation/FloatingTabBar';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { TabChromeContext } from '@/components/ui/screenContexts';
+import { useSearchIndexing } from '@/hooks/items/useSearchIndexing';
 import { DeadlinesScreen } from '@/screens/deadlines/DeadlinesScreen';
 import { EquipmentScreen } from '@/screens/equipment/EquipmentScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -15,6 +16,7 @@ import type { RootScreenProps, TabParamList } from './types';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function MainTabs({ navigation }: RootScreenProps<'Tabs'>) {
+  useSearchIndexing();
   const tabBarHeight = useTabBarHeight();
   const tabChrome = useMemo(() => ({ banner: <SyncBanner />, tabBarHeight }), [tabBarHeight]);
   return (

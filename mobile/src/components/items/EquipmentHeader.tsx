@@ -1,19 +1,27 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, LargeHeader, useActionMenu } from '@/components/ui';
+import { IconButton, LargeHeader, SegmentedControl, useActionMenu } from '@/components/ui';
 import { useCompanyView } from '@/hooks/data';
-import type { EquipmentSegment } from '@/hooks/items/useEquipmentFilters';
+import { EQUIPMENT_SEGMENTS, type EquipmentSegment } from '@/hooks/items/useEquipmentFilters';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 interface EquipmentHeaderProps {
   segment: EquipmentSegment;
+  onSegmentChange: (segment: EquipmentSegment) => void;
   /** The unit that new equipment starts in. */
   unitId: string | undefined;
   /** Undefined when there is nothing to select. */
   onStartSelection: (() => void) | undefined;
 }
 
-export function EquipmentHeader({ segment, unitId, onStartSelection }: EquipmentHeaderProps) {
+/** Memoized, so that a keystroke in the search below does not draw it again. */
+export const EquipmentHeader = memo(function EquipmentHeader({
+  segment,
+  onSegmentChange,
+  unitId,
+  onStartSelection,
+}: EquipmentHeaderProps) {
   const { t } = useTranslation(['items', 'common', 'transfer']);
   const navigation = useRootNavigation();
   const showMenu = useActionMenu();
@@ -58,27 +66,38 @@ export function EquipmentHeader({ segment, unitId, onStartSelection }: Equipment
   }
 
   return (
-    <LargeHeader
-      label={companyName}
-      title={t('common:tabs.equipment')}
-      helpTopic={segment === 'fallSystems' ? 'systems' : segment}
-      actions={
-        <>
-          {onStartSelection && (
+    <>
+      <LargeHeader
+        label={companyName}
+        title={t('common:tabs.equipment')}
+        helpTopic={segment === 'fallSystems' ? 'systems' : segment}
+        actions={
+          <>
+            {onStartSelection && (
+              <IconButton
+                icon="checkbox-outline"
+                accessibilityLabel={t('selection.start')}
+                onPress={onStartSelection}
+              />
+            )}
             <IconButton
-              icon="checkbox-outline"
-              accessibilityLabel={t('selection.start')}
-              onPress={onStartSelection}
+              variant="primary"
+              icon="add"
+              accessibilityLabel={t('add.title')}
+              onPress={openAddMenu}
             />
-          )}
-          <IconButton
-            variant="primary"
-            icon="add"
-            accessibilityLabel={t('add.title')}
-            onPress={openAddMenu}
-          />
-        </>
-      }
-    />
+          </>
+        }
+      />
+      <SegmentedControl
+        accessibilityLabel={t('common:tabs.equipment')}
+        options={EQUIPMENT_SEGMENTS.map((value) => ({
+          value,
+          label: t(`list.segments.${value}`),
+        }))}
+        value={segment}
+        onChange={onSegmentChange}
+      />
+    </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import type { ItemFilters } from '@/lib/items/itemList';
 import type { TabScreenProps } from '@/navigation/types';
@@ -38,10 +38,10 @@ export function useEquipmentFilters({ route, navigation }: TabScreenProps<'Equip
     setQuery('');
   }
 
-  function changeSegment(nextSegment: EquipmentSegment) {
+  const changeSegment = useCallback((nextSegment: EquipmentSegment) => {
     setSegment(nextSegment);
     setQuery('');
-  }
+  }, []);
 
   return { segment, changeSegment, query, setQuery, filters, setFilters, reset };
 }

@@ -15,6 +15,7 @@ export function useItemSelection() {
     [selectedIds, itemTable],
   );
 
+  const startSelection = useCallback(() => setSelectedIds(new Set()), []);
   const endSelection = useCallback(() => setSelectedIds(undefined), []);
 
   /** Starts selecting if needed. */
@@ -34,5 +35,13 @@ export function useItemSelection() {
 
   useAndroidBack(isSelecting ? endSelection : undefined);
 
-  return { isSelecting, selectedIds, selectedItems, selectItems, toggleItem, endSelection };
+  return {
+    isSelecting,
+    selectedIds,
+    selectedItems,
+    startSelection,
+    selectItems,
+    toggleItem,
+    endSelection,
+  };
 }

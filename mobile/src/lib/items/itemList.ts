@@ -1,6 +1,6 @@
 import type { Item, ItemType, Worker } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
-import { findMatchingItems } from '@/lib/itemSearch';
+import { createItemTextMatcher } from '@/lib/itemSearch';
 import { findItemsBySerial } from '@/lib/lookups';
 import { memoizeByIdentity, type RecordTable } from '@/lib/records';
 import { isItemDue, type Status, type StatusWindow } from '@/lib/status';
@@ -41,13 +41,13 @@ const getWorkerSearchEntries = memoizeByIdentity((workers: RecordTable<Worker>) 
 function createItemMatcher(records: CompanyRecords, query: string): (item: Item) => boolean {
   if (isBlank(query)) return () => true;
   const isMatch = createQueryMatcher(query);
-  const matchingItems = findMatchingItems(records, query);
+  const matchesText = createItemTextMatcher(records, query);
   const workerIds = new Set<string | null>(
     getWorkerSearchEntries(records.workers)
       .filter(({ text }) => isMatch(text))
       .map(({ id }) => id),
   );
-  return (item) => matchingItems.has(item) || workerIds.has(item.holderWorkerId);
+  return (item) => matchesText(item) || workerIds.has(item.holderWorkerId);
 }
 
 function isDueInWindow(item: Item, status: Status, window: StatusWindow): boolean {

@@ -6,6 +6,8 @@ interface RecordIndex<T extends IdentifiedRecord> {
   /** Probes every shard. To look up hundreds of keys in one table, call `groupAll` instead. */
   findAll(table: RecordTable<T>, key: string): readonly T[];
   groupAll(table: RecordTable<T>): ReadonlyMap<string, readonly T[]>;
+  /** Indexes `shard` ahead of its first use. */
+  indexShard(shard: RecordShard<T>): void;
 }
 
 /**
@@ -25,6 +27,7 @@ export function createRecordIndex<T extends IdentifiedRecord>(
   });
 
   return {
+    indexShard: groupShard,
     findAll(table, key) {
       const matches: T[] = [];
       for (const shard of table.shards) {

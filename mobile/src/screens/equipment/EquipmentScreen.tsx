@@ -11,12 +11,8 @@ import { ItemSelectionHeader } from '@/components/items/ItemSelectionHeader';
 import { ItemStatusChips } from '@/components/items/ItemStatusChips';
 import { KitList } from '@/components/kits/KitList';
 import { FallSystemList } from '@/components/systems/FallSystemList';
-import { IconButton, ListSkeleton, Screen, SearchField, SegmentedControl } from '@/components/ui';
-import {
-  EQUIPMENT_SEGMENTS,
-  useEquipmentFilters,
-  type EquipmentSegment,
-} from '@/hooks/items/useEquipmentFilters';
+import { IconButton, ListSkeleton, Screen, SearchField } from '@/components/ui';
+import { useEquipmentFilters, type EquipmentSegment } from '@/hooks/items/useEquipmentFilters';
 import { useItemList } from '@/hooks/items/useItemList';
 import { useItemSelection } from '@/hooks/items/useItemSelection';
 import { countSheetFilters, type ItemFilters } from '@/lib/items/itemList';
@@ -40,22 +36,12 @@ export function EquipmentScreen(screenProps: TabScreenProps<'Equipment'>) {
       {isSelecting ? (
         <ItemSelectionHeader selection={selection} visibleItems={list.items ?? []} />
       ) : (
-        <>
-          <EquipmentHeader
-            segment={segment}
-            unitId={filters.unitId}
-            onStartSelection={showsItems ? () => selection.selectItems([]) : undefined}
-          />
-          <SegmentedControl
-            accessibilityLabel={t('common:tabs.equipment')}
-            options={EQUIPMENT_SEGMENTS.map((value) => ({
-              value,
-              label: t(`list.segments.${value}`),
-            }))}
-            value={segment}
-            onChange={changeSegment}
-          />
-        </>
+        <EquipmentHeader
+          segment={segment}
+          onSegmentChange={changeSegment}
+          unitId={filters.unitId}
+          onStartSelection={showsItems ? selection.startSelection : undefined}
+        />
       )}
       <SearchField
         placeholder={t(`list.search.${segment}`)}
