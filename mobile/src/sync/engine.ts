@@ -31,6 +31,9 @@ const LAST_SYNC_KEY = 'pull';
 /** The clean-up reads every record and lists every stored key, so the screen is drawn first. */
 const CLEAN_UP_DELAY_MS = 1000;
 
+/** The screen that follows a save is drawn before the request is built and its answer is stored. */
+export const SEND_DELAY_MS = 200;
+
 export type SyncDevices = Pick<
   DeviceAdapters,
   'fileStore' | 'connectivity' | 'appLifecycle' | 'crashReporter' | 'clock' | 'uuidGenerator'
@@ -60,6 +63,7 @@ export async function openSyncEngine({
   let me = initialMe;
   let isStopped = false;
   let cleanUpTimer: ReturnType<typeof setTimeout> | undefined;
+  let sendTimer: ReturnType<typeof setTimeout> | undefined;
 
   function reportError(error: unknown): void {
     if (!isStopped && !(error instanceof ApiError)) devices.crashReporter.recordError(error);
@@ -147,6 +151,14 @@ export async function openSyncEngine({
     scheduler.requestRun('push', 'upload');
   }
 
+  function scheduleSend(): void {
+    if (isStopped) return;
+    sendTimer ??= setTimeout(() => {
+      sendTimer = undefined;
+      requestSend();
+    }, SEND_DELAY_MS);
+  }
+
   function requestPull(companyId: string): void {
     staleCompanyIds.add(companyId);
     scheduler.requestRun('pull');
@@ -210,7 +222,12 @@ export async function openSyncEngine({
     queryClient,
     views,
     drafts,
-    writer: createMutationWriter({ ...services, uuidGenerator, reportError, onSaved: requestSend }),
+    writer: createMutationWriter({
+      ...services,
+      uuidGenerator,
+      reportError,
+      onSaved: scheduleSend,
+    }),
     resolutions: createResolutions({ ...services, uuidGenerator, onResolved: requestSend }),
     files: {
       findFile: localFiles.findFile,
@@ -247,6 +264,7 @@ export async function openSyncEngine({
       isStopped = true;
       scheduler.stop();
       clearTimeout(cleanUpTimer);
+      clearTimeout(sendTimer);
       try {
         for (const companyId of shouldPurge ? listCompanyIds() : []) await purgeCompany(companyId);
       } finally {

@@ -159,8 +159,8 @@ export function createMutationWriter(options: MutationWriterOptions): MutationWr
         // Uploads first: a file without its mutation is harmless, a mutation without its file is not.
         await uploadQueue.add(companyId, mutations.flatMap(getFileRefs));
         await outbox.append(entries);
-        await drafts.removeInstances(completedDraftIds).catch(reportError);
-        onSaved();
+        // The caller does not wait: until the entry is sent, a start also removes its drafts.
+        void drafts.removeInstances(completedDraftIds).catch(reportError).then(onSaved);
         return mutations;
       }),
 

@@ -5,10 +5,12 @@ import {
   buildItemUpdate,
   setUpSyncedPhone,
 } from '../../test/fakeApi/testPhone';
+import { SEND_DELAY_MS } from './engine';
 import { computeRetryDelayMs } from './syncLoop';
 
 const item = buildItem();
 const finishRunningWork = () => jest.advanceTimersByTimeAsync(0);
+const finishSend = () => jest.advanceTimersByTimeAsync(SEND_DELAY_MS);
 const countRequests = (server, name) =>
   server.requests.filter(({ operation }) => operation === name).length;
 
@@ -29,10 +31,21 @@ it('pushes and pulls after a write', async () => {
   const { phone, server } = await setUp();
 
   await phone.enqueue(buildInspectionCreate(item.id));
-  await finishRunningWork();
+  await finishSend();
 
   expect(server.listInspections()).toHaveLength(1);
   expect(phone.getEntries()).toEqual([]);
+});
+
+it('does not put off a push for the saves that follow it', async () => {
+  const { phone, server } = await setUp();
+  await phone.enqueue(buildInspectionCreate(item.id));
+  await jest.advanceTimersByTimeAsync(SEND_DELAY_MS - 1);
+
+  await phone.enqueue(buildInspectionCreate(item.id));
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(server.listInspections()).toHaveLength(2);
 });
 
 it('pushes on reconnect without waiting for the backoff', async () => {
@@ -53,7 +66,7 @@ it('is offline from a request without an answer until a retry succeeds', async (
   const { phone, server } = await setUp();
   server.setOffline(true);
   await phone.enqueue(buildInspectionCreate(item.id));
-  await finishRunningWork();
+  await finishSend();
   expect(phone.getStatus().isOffline).toBe(true);
 
   server.setOffline(false);
@@ -107,6 +120,7 @@ it('runs one push at a time', async () => {
   server.intercept('pushMutations', () => new Promise(() => {}));
 
   await phone.enqueue(buildInspectionCreate(item.id));
+  await finishSend();
   await phone.enqueue(buildInspectionCreate(item.id));
   await jest.advanceTimersByTimeAsync(120_000);
 
@@ -117,7 +131,7 @@ it('replays by itself after a restore', async () => {
   const { phone, server } = await setUp();
   const backup = server.createBackup();
   await phone.enqueue(buildInspectionCreate(item.id));
-  await finishRunningWork();
+  await finishSend();
 
   server.restoreBackup(backup);
   await jest.advanceTimersByTimeAsync(60_000);

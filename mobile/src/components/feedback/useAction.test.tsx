@@ -10,12 +10,12 @@ import { useFormSubmit } from './useAction';
 
 function SerialForm({ save }) {
   const form = useForm({ defaultValues: { serial: 'H-1' } });
-  const { submit, errorMessage } = useFormSubmit(form, save);
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, save);
   return (
     <>
       <TextField control={form.control} name="serial" label="Serial" />
       <ActionBar errorMessage={errorMessage}>
-        <Button label="Save" onPress={submit} />
+        <Button label="Save" isLoading={isSubmitting} onPress={submit} />
       </ActionBar>
     </>
   );
@@ -44,6 +44,14 @@ describe('useFormSubmit', () => {
     pressSave();
 
     await waitFor(() => expect(save.mock.calls).toEqual([[{ serial: 'H-1' }]]));
+  });
+
+  it('shows a slow save as busy', async () => {
+    renderUi(<SerialForm save={() => new Promise(() => {})} />);
+
+    pressSave();
+
+    expect(await screen.findByRole('button', { name: 'Save', busy: true })).toBeOnTheScreen();
   });
 
   it('explains an unreachable server', async () => {

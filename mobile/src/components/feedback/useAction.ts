@@ -8,6 +8,9 @@ import { useErrorMessage } from '@/hooks/data';
 import { MutationRefusedError } from '@/sync/enqueue';
 import { getErrorCode } from '@/sync/errorCode';
 
+/** A save to the phone ends sooner, so its form is not drawn again for a spinner that would only flash. */
+const SUBMIT_SPINNER_DELAY_MS = 200;
+
 function getFieldErrors(error: unknown): FieldErrors {
   const isRefusal = error instanceof MutationRefusedError || error instanceof ApiError;
   return (isRefusal && error.fields) || {};
@@ -16,8 +19,9 @@ function getFieldErrors(error: unknown): FieldErrors {
 /**
  * Runs one asynchronous user action at a time, and keeps the message of its failure.
  * `runAction` never rejects, and ignores a call while another action is running.
+ * `isRunning` turns true once an action has run for `runningDelayMs`.
  */
-export function useAction() {
+export function useAction({ runningDelayMs = 0 } = {}) {
   const { crashReporter } = useDeviceAdapters();
   const getErrorMessage = useErrorMessage();
   const [isRunning, setIsRunning] = useState(false);
@@ -28,7 +32,9 @@ export function useAction() {
   async function runAction(action: () => Promise<unknown>): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    setIsRunning(true);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    if (runningDelayMs > 0) timer = setTimeout(() => setIsRunning(true), runningDelayMs);
+    else setIsRunning(true);
     setErrorMessage(null);
     try {
       await action();
@@ -36,6 +42,7 @@ export function useAction() {
       if (getErrorCode(error) === 'unknown') crashReporter.recordError(error);
       setErrorMessage(getErrorMessage(error));
     } finally {
+      clearTimeout(timer);
       isRunningRef.current = false;
       setIsRunning(false);
     }
@@ -52,7 +59,9 @@ export function useFormSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   save: (values: Values) => Promise<unknown>,
 ) {
-  const { runAction, isRunning, errorMessage } = useAction();
+  const { runAction, isRunning, errorMessage } = useAction({
+    runningDelayMs: SUBMIT_SPINNER_DELAY_MS,
+  });
 
   function isFormField(name: string): name is FieldPath<Values> {
     return name in form.getValues();

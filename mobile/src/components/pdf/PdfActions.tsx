@@ -24,7 +24,9 @@ export function PdfActions({ pdf, name, openLabel, isPreparedOnMount = false }: 
   const openPdf = useOpenPdf();
   const { runAction, isRunning, errorMessage } = useAction();
 
-  const preparePdf = useEffectEvent(() => runAction(() => providePdf(pdf)));
+  const preparePdf = useEffectEvent(() =>
+    runAction(() => providePdf({ ...pdf, isJustSigned: true })),
+  );
   useEffect(() => {
     if (isPreparedOnMount) void preparePdf();
   }, [isPreparedOnMount]);

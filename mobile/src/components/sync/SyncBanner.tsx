@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
@@ -12,11 +10,8 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 export function SyncBanner() {
   const { t } = useTranslation('sync');
   const { formatRecentInstant } = useFormats();
-  const status = useSyncStatus();
-  // Every tab has a banner. A save is painted before those that are out of view.
-  const deferredStatus = useDeferredValue(status);
   const { waitingCount, failedCount, failedUploadCount, isOffline, errorCode, lastSyncedAt } =
-    useIsFocused() ? status : deferredStatus;
+    useSyncStatus();
   const navigation = useRootNavigation();
   const openSync = () => navigation.navigate('Sync');
 

@@ -30,6 +30,7 @@ export { Sheet } from './overlay/Sheet';
 export { useToast } from './overlay/Toast';
 export { useActionMenu, type MenuAction } from './overlay/useActionMenu';
 export { useConfirm } from './overlay/useConfirm';
+export { Paused } from './Paused';
 export { Pictogram } from './Pictogram';
 export { QuantityStepper } from './QuantityStepper';
 export { CheckboxRow, RadioRow, Row, SwitchRow } from './Row';

@@ -1,6 +1,7 @@
 import { act, render, waitFor } from '@testing-library/react-native';
 
 import { DeviceAdaptersContext } from '@/device/DeviceAdaptersContext';
+import { SEND_DELAY_MS } from '@/sync/engine';
 
 import { buildItem, buildKit, buildWorker, createTestId, TEST_NOW } from '../../../test/builders';
 import {
@@ -70,7 +71,7 @@ async function setUp() {
     await advanceTime(10);
     async function save(input) {
       await act(() => app.enqueue(input));
-      await advanceTime(10);
+      await advanceTime(SEND_DELAY_MS + 10);
     }
     return Object.assign(app, { unmount, save });
   }

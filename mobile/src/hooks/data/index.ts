@@ -21,6 +21,7 @@ export {
   useInspectionBatch,
   useInspectionLoader,
 } from './useHistory';
+export { useScreenScopedStore } from './useScreenStore';
 export {
   useApi,
   useSession,

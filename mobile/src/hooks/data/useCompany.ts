@@ -6,6 +6,7 @@ import type { CompanyRecords } from '@/lib/companyRecords';
 import type { CompanyView } from '@/sync/view/companyView';
 
 import { TodayContext, useDataContext } from './contexts';
+import { useScreenStore } from './useScreenStore';
 import { useSignedInSession, useSyncEngine } from './useSession';
 
 export function useCompanyId(): string {
@@ -21,7 +22,7 @@ export function useCompanyId(): string {
 export function useCompanyView<Selected>(select: (view: CompanyView) => Selected): Selected {
   const companyId = useCompanyId();
   const { views } = useSyncEngine();
-  return useStore(views.store, () => select(views.getView(companyId)));
+  return useScreenStore(views.store, () => select(views.getView(companyId)));
 }
 
 export function useCompanyRecords(): CompanyRecords {
@@ -43,7 +44,7 @@ export function useRole(): Role {
 
 /** The view of each company that the user belongs to. */
 export function useCompanyViews(): readonly CompanyView[] {
-  return useStore(useSyncEngine().views.store, (state) => state.views);
+  return useScreenStore(useSyncEngine().views.store, (state) => state.views);
 }
 
 /** The calendar date in the current company's time zone. Changes at its midnight. */

@@ -1,6 +1,5 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDeferredValue, useMemo } from 'react';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { HoldfastApi } from '@/api/holdfastApi';
@@ -16,6 +15,7 @@ import {
 } from '@/sync/view/localHistory';
 
 import { useCompanyId, useCompanyView } from './useCompany';
+import { useScreenStore } from './useScreenStore';
 import { useApi, useSyncEngine, useUser } from './useSession';
 
 /** A server read that is cached for offline use, fetched again after a pull and purged with the company. */
@@ -37,8 +37,8 @@ function useLocalHistorySources(): LocalHistorySources {
   const user = useUser();
   const view = useCompanyView((companyView) => companyView);
   const { outboxStore, retentionStore } = useSyncEngine();
-  const outboxEntries = useStore(outboxStore, (state) => state.entries);
-  const retainedEntries = useStore(retentionStore, (state) => state.entries);
+  const outboxEntries = useScreenStore(outboxStore, (state) => state.entries);
+  const retainedEntries = useScreenStore(retentionStore, (state) => state.entries);
   return useMemo(
     () => ({ user, view, outboxEntries, retainedEntries }),
     [user, view, outboxEntries, retainedEntries],

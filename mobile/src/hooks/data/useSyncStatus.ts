@@ -1,11 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { DataErrorCode } from '@/sync/errorCode';
 import { isWaitingUpload, type Upload } from '@/sync/files/uploadQueue';
 import { isFailedEntry, type OutboxEntry } from '@/sync/outbox/types';
 
+import { useScreenStore } from './useScreenStore';
 import { useSessionActions, useSyncEngine } from './useSession';
 
 /** Counts cover all of the user's companies. */
@@ -24,7 +24,7 @@ export interface SyncStatus {
 
 /** The entries that the server has not acknowledged, in the order of saving. */
 export function useWaitingEntries(): readonly OutboxEntry[] {
-  return useStore(
+  return useScreenStore(
     useSyncEngine().outboxStore,
     useShallow(({ entries }) => entries.filter((entry) => entry.state !== 'acknowledged')),
   );
@@ -32,7 +32,7 @@ export function useWaitingEntries(): readonly OutboxEntry[] {
 
 /** The files that are pending or were rejected. */
 export function useWaitingUploads(): readonly Upload[] {
-  return useStore(
+  return useScreenStore(
     useSyncEngine().uploadsStore,
     useShallow(({ uploadsByRef }) => [...uploadsByRef.values()].filter(isWaitingUpload)),
   );
@@ -42,9 +42,9 @@ export function useSyncStatus(): SyncStatus {
   const entries = useWaitingEntries();
   const uploads = useWaitingUploads();
   const { statusStore } = useSyncEngine();
-  const isOffline = useStore(statusStore, (state) => state.isOffline);
-  const lastSyncedAt = useStore(statusStore, (state) => state.lastSyncedAt);
-  const errorCode = useStore(
+  const isOffline = useScreenStore(statusStore, (state) => state.isOffline);
+  const lastSyncedAt = useScreenStore(statusStore, (state) => state.lastSyncedAt);
+  const errorCode = useScreenStore(
     statusStore,
     ({ errorCodes }) => errorCodes.push ?? errorCodes.pull ?? errorCodes.upload,
   );

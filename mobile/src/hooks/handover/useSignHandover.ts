@@ -15,8 +15,8 @@ export function useSignHandover(worker: Worker) {
   const navigation = useRootNavigation();
   const records = useCompanyRecords();
   const { assessment, address } = useHandoverDraft(worker.id);
+  const lines = buildReceiptLines(records, assessment);
   const signing = useSignAndSave({
-    work: { lines: buildReceiptLines(records, assessment), blocker: assessment.blocker },
     completedDrafts: [address],
     buildMutations: (context, recordId) => [
       {
@@ -36,8 +36,8 @@ export function useSignHandover(worker: Worker) {
 
   // A sync can change a kit's members. A signature covers only the list that the worker saw.
   const { padRef } = signing.signature;
-  const serializedLines = JSON.stringify(signing.shownWork.lines);
+  const serializedLines = JSON.stringify(lines);
   useEffect(() => padRef.current?.clear(), [padRef, serializedLines]);
 
-  return signing;
+  return { ...signing, lines, blocker: assessment.blocker };
 }

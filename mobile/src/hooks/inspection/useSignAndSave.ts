@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/components/feedback/useAction';
@@ -15,8 +14,7 @@ import type { MutationInput } from '@/sync/enqueue';
 /** The screen on which the work was done, and the one on which it is signed. */
 const FLOW_SCREEN_COUNT = 2;
 
-interface SignAndSaveOptions<Work> {
-  work: Work;
+interface SignAndSaveOptions {
   completedDrafts: readonly DraftAddress[];
   buildMutations(context: SigningContext, recordId: string): MutationInput[];
   /** Called after the flow's screens have closed. */
@@ -24,8 +22,11 @@ interface SignAndSaveOptions<Work> {
 }
 
 /** Signs an inspection or a batch, and saves it in place of its drafts. */
-export function useSignAndSave<Work>(options: SignAndSaveOptions<Work>) {
-  const { work, completedDrafts, buildMutations, openResult } = options;
+export function useSignAndSave({
+  completedDrafts,
+  buildMutations,
+  openResult,
+}: SignAndSaveOptions) {
   const { t } = useTranslation('inspection');
   const language = useLanguage();
   const navigation = useRootNavigation();
@@ -36,7 +37,6 @@ export function useSignAndSave<Work>(options: SignAndSaveOptions<Work>) {
   const enqueue = useEnqueue();
   const signature = useSignature();
   const { runAction, isRunning, errorMessage } = useAction();
-  const [signedWork, setSignedWork] = useState<Work>();
   const inspector = { ...user, name: user.name ?? user.email };
 
   async function saveWork(): Promise<void> {
@@ -53,13 +53,7 @@ export function useSignAndSave<Work>(options: SignAndSaveOptions<Work>) {
       createUuid: () => uuidGenerator.createUuid(),
     };
     const recordId = context.createUuid();
-    setSignedWork(work);
-    try {
-      await enqueue(buildMutations(context, recordId), { completedDrafts });
-    } catch (error) {
-      setSignedWork(undefined);
-      throw error;
-    }
+    await enqueue(buildMutations(context, recordId), { completedDrafts });
     haptics.play('success');
     if (!navigation.isFocused()) return;
     navigation.pop(FLOW_SCREEN_COUNT);
@@ -67,8 +61,6 @@ export function useSignAndSave<Work>(options: SignAndSaveOptions<Work>) {
   }
 
   return {
-    /** Saving removes the drafts, while the screen must keep showing what was signed. */
-    shownWork: signedWork ?? work,
     signature,
     signerCaption: joinDetails(inspector.name, inspector.qualification),
     save: () => runAction(saveWork),

@@ -13,6 +13,8 @@ export interface GeneratedPdf {
   fileRef: string;
   /** An inspection in it was voided, which the file that was stored at signing does not say. */
   hasVoidInspection?: boolean;
+  /** The server cannot have the file yet, so a weak connection need not delay it. */
+  isJustSigned?: boolean;
   renderHtml(loadImage: ImageLoader): Promise<string>;
 }
 
@@ -57,7 +59,7 @@ export function useGeneratedPdf() {
 
     async function fetchOrGenerate(pdf: GeneratedPdf): Promise<LocalFile> {
       try {
-        if (connectivity.isOnline()) return await fetchFile(pdf.fileRef);
+        if (!pdf.isJustSigned && connectivity.isOnline()) return await fetchFile(pdf.fileRef);
       } catch (error) {
         if (!isFileUnavailable(error)) throw error;
       }

@@ -12,13 +12,12 @@ import type { RootScreenProps } from '@/navigation/types';
 export function BatchReviewScreen({ navigation }: RootScreenProps<'BatchReview'>) {
   const { t } = useTranslation(['batch', 'inspection']);
   const batch = useBatch();
-  const { shownWork, ...saving } = useSignAndSave({
-    work: batch,
+  const saving = useSignAndSave({
     completedDrafts: batch.draftAddresses,
     buildMutations: (context, batchId) => buildBatchMutations(context, batchId, batch.entries),
     openResult: (batchId) => navigation.navigate('BatchDetail', { batchId, isJustSaved: true }),
   });
-  const { entries, notFoundItems, removedLabels, scope } = shownWork;
+  const { entries, notFoundItems, removedLabels, scope } = batch;
   const unfinished = entries.filter(({ isReady }) => !isReady);
   const unfit = entries.filter(({ isReady, verdict }) => isReady && verdict === 'unfit');
   const fit = entries.filter(({ isReady, verdict }) => isReady && verdict === 'fit');

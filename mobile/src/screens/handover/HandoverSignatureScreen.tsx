@@ -15,8 +15,7 @@ import type { RootScreenProps } from '@/navigation/types';
 
 function HandoverSignature({ worker }: { worker: Worker }) {
   const { t } = useTranslation('handover');
-  const { shownWork, ...signing } = useSignHandover(worker);
-  const { lines, blocker } = shownWork;
+  const { lines, blocker, ...signing } = useSignHandover(worker);
   return (
     <SigningScreen
       {...signing}

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { CompanySwitcher } from '@/components/company/CompanySwitcher';
 import { LostCompanyNotice } from '@/components/company/LostCompanyNotice';
 import { HandoverDraftNotices } from '@/components/handover/HandoverDraftNotices';
@@ -14,11 +12,7 @@ import { useDashboard } from '@/hooks/home/useDashboard';
 import type { Dashboard } from '@/lib/home/dashboard';
 
 export function HomeScreen() {
-  return <Home dashboard={useDashboard()} />;
-}
-
-/** Memoized, because `useDashboard` also renders on each change of focus. */
-const Home = memo(function Home({ dashboard }: { dashboard: Dashboard | undefined }) {
+  const dashboard = useDashboard();
   const { refresh } = useRefresh();
   return (
     <Screen header={<HomeHeader isFirstRun={!!dashboard?.setupStep} />} onRefresh={refresh}>
@@ -29,7 +23,7 @@ const Home = memo(function Home({ dashboard }: { dashboard: Dashboard | undefine
       <HomeContent dashboard={dashboard} />
     </Screen>
   );
-});
+}
 
 function HomeContent({ dashboard }: { dashboard: Dashboard | undefined }) {
   if (!dashboard) return <FirstPullSection />;

@@ -62,6 +62,18 @@ describe('report', () => {
     await waitFor(() => expect(environment.devices.pdfViewer.openPdf).toHaveBeenCalledTimes(1));
   });
 
+  it('is printed after signing while the server does not answer', async () => {
+    const item = buildItem();
+    const { server, devices } = await renderApp({ records: { items: [item] } });
+    server.intercept('downloadFile', () => new Promise(() => {}));
+    await navigateTo('Inspection', { targetType: 'item', targetId: item.id });
+    await passRemaining();
+
+    await signAndSave();
+
+    await waitFor(() => expect(devices.pdfPrinter.printToPdf).toHaveBeenCalledTimes(1));
+  });
+
   it('is generated and uploaded by a reader while the server lacks it', async () => {
     const { server, payload } = await openColleagueInspection();
 

@@ -55,37 +55,41 @@ export function InspectionDetailScreen({ route, navigation }: RootScreenProps<'I
       {inspection.verdict === 'fit' && <CurrentWarnings targetId={inspection.targetId} />}
       <SignedVerdict detail={detail} />
       <SyncStateNotice syncState={syncState} />
-      <RowGroup>
-        {isJustSaved ? (
-          <Row icon="nfc" title={t('detail.scanNext')} onPress={() => navigation.replace('Scan')} />
-        ) : (
-          <Row
-            icon="cube-outline"
-            title={t(`detail.openTarget.${inspection.targetType}`)}
-            onPress={() => openTarget(inspection.targetType, inspection.targetId)}
-          />
-        )}
-        {!!parentInspectionId && (
-          <Row
-            icon="briefcase-outline"
-            title={t('detail.openParent')}
-            onPress={() =>
-              navigation.push('InspectionDetail', { inspectionId: parentInspectionId })
-            }
-          />
-        )}
-        {!!batchId && (
-          <Row
-            icon="layers-outline"
-            title={t('detail.openBatch')}
-            onPress={() => navigation.navigate('BatchDetail', { batchId })}
-          />
-        )}
-      </RowGroup>
       <Deferred>
+        <RowGroup>
+          {isJustSaved ? (
+            <Row
+              icon="nfc"
+              title={t('detail.scanNext')}
+              onPress={() => navigation.replace('Scan')}
+            />
+          ) : (
+            <Row
+              icon="cube-outline"
+              title={t(`detail.openTarget.${inspection.targetType}`)}
+              onPress={() => openTarget(inspection.targetType, inspection.targetId)}
+            />
+          )}
+          {!!parentInspectionId && (
+            <Row
+              icon="briefcase-outline"
+              title={t('detail.openParent')}
+              onPress={() =>
+                navigation.push('InspectionDetail', { inspectionId: parentInspectionId })
+              }
+            />
+          )}
+          {!!batchId && (
+            <Row
+              icon="layers-outline"
+              title={t('detail.openBatch')}
+              onPress={() => navigation.navigate('BatchDetail', { batchId })}
+            />
+          )}
+        </RowGroup>
         <SignedFindings detail={detail} />
+        <VoidAction inspection={inspection} isSynced={syncState === 'synced'} />
       </Deferred>
-      <VoidAction inspection={inspection} isSynced={syncState === 'synced'} />
     </Screen>
   );
 }

@@ -29,12 +29,7 @@ function Review({ target }: { target: Target }) {
   const { t } = useTranslation(['inspection', 'catalog']);
   const navigation = useRootNavigation();
   const { assessment, address, updateFindings, writeErrorMessage } = useInspectionDraft(target);
-  const {
-    shownWork: shownAssessment,
-    errorMessage,
-    ...saving
-  } = useSignAndSave({
-    work: assessment,
+  const { errorMessage, ...saving } = useSignAndSave({
     completedDrafts: [address],
     buildMutations: (context, recordId) => [
       { type: 'inspection.create', recordId, payload: buildInspectionPayload(context, assessment) },
@@ -43,7 +38,7 @@ function Review({ target }: { target: Target }) {
       navigation.navigate('InspectionDetail', { inspectionId, isJustSaved: true }),
   });
   const [isAskingReason, setIsAskingReason] = useState(false);
-  const { own, members, steps, changes, verdict } = shownAssessment;
+  const { own, members, steps, changes, verdict } = assessment;
   const blocker = changes.length > 0 ? 'changed' : steps.find((step) => step.blocker)?.blocker;
   const canChooseVerdict =
     target.targetType !== 'kit' &&
@@ -70,7 +65,7 @@ function Review({ target }: { target: Target }) {
       <ScrollView contentContainerClassName="gap-3 px-gutter pb-3">
         <ChangesNotice changes={changes} />
         <ReviewSummary
-          assessment={shownAssessment}
+          assessment={assessment}
           isBlocked={blocker !== undefined}
           onOpenStep={openStep}
         >
