@@ -1,15 +1,30 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Item } from '@/api/types';
 import { TargetRow } from '@/components/equipment/TargetRow';
 import { List, NoMatchState, SegmentedControl, Text } from '@/components/ui';
 import type { Batch } from '@/hooks/batch/useBatch';
 import { useCompanyRecords } from '@/hooks/data';
+import type { AssessedEntry } from '@/lib/batch/batchEntries';
 import { searchItems } from '@/lib/itemSearch';
 import { isBlank } from '@/lib/text';
 
 import { BatchEntryRow } from './BatchEntryRow';
+
+interface BatchRowProps {
+  item: Item;
+  /** Undefined for an item that is not in the batch. */
+  entry: AssessedEntry | undefined;
+  onPick: (item: Item) => void;
+}
+
+const BatchRow = memo(function BatchRow({ item, entry, onPick }: BatchRowProps) {
+  const pickItem = () => onPick(item);
+  if (entry) return <BatchEntryRow entry={entry} onPress={pickItem} />;
+  return <TargetRow isCompact target={{ targetType: 'item', record: item }} onPress={pickItem} />;
+});
 
 interface BatchListProps {
   batch: Batch;
@@ -35,17 +50,7 @@ export function BatchList({ batch, query, candidates, header, onPick }: BatchLis
   const matches = useMemo(() => searchItems(records, deferredQuery), [records, deferredQuery]);
   const choices = isBlank(deferredQuery) ? candidates : matches;
 
-  function renderItem(item: Item) {
-    const entry = entries.find((candidate) => candidate.item.id === item.id);
-    if (entry) return <BatchEntryRow entry={entry} onPress={() => onPick(item)} />;
-    return (
-      <TargetRow
-        isCompact
-        target={{ targetType: 'item', record: item }}
-        onPress={() => onPick(item)}
-      />
-    );
-  }
+  const pickItem = useLatestCallback(onPick);
 
   const overview = (
     <>
@@ -68,7 +73,7 @@ export function BatchList({ batch, query, candidates, header, onPick }: BatchLis
     <List
       items={choices ?? batchItems}
       getKey={({ id }) => id}
-      renderItem={renderItem}
+      renderItem={(item) => <BatchRow item={item} entry={entries.find((entry) => entry.item.id === item.id)} onPick={pickItem} />}
       header={!choices && overview}
       emptyState={
         choices ? (

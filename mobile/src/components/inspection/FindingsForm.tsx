@@ -1,5 +1,6 @@
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { Field, Input, Notice, RowGroup, SectionLabel, SwitchRow } from '@/components/ui';
 import { groupDefects } from '@/lib/defectGroups';
@@ -16,7 +17,7 @@ import {
 import { requiresClearanceNote } from '@/lib/verdict';
 
 import { DefectCard } from './DefectCard';
-import { PointCard } from './PointCard';
+import { PointCard, type PointUpdate } from './PointCard';
 
 /** The points that a large phone shows without scrolling. */
 const VISIBLE_POINT_COUNT = 5;
@@ -26,7 +27,10 @@ interface FindingsFormProps {
   onChange: (update: FindingsUpdate) => void;
 }
 
-/** The open defects, checklist and remarks of one item or fall system. */
+/**
+ * The open defects, checklist and remarks of one item or fall system. Mount it again for another record, or a photo
+ * that is still being stored would be added to that one.
+ */
 export function FindingsForm({ assessment, onChange }: FindingsFormProps) {
   const { t } = useTranslation('inspection');
   const navigation = useRootNavigation();
@@ -39,6 +43,9 @@ export function FindingsForm({ assessment, onChange }: FindingsFormProps) {
   );
   const changeFields = (fields: Partial<Findings>) =>
     onChange((current) => ({ ...current, ...fields }));
+  const changePoint = useLatestCallback((pointKey: string, getChanges: PointUpdate) =>
+    onChange((current) => updatePoint(current, pointKey, getChanges)),
+  );
 
   const noteLabel = t(needsClearanceNote ? 'remarks.clearanceLabel' : 'remarks.label');
   const noteField = (
@@ -85,9 +92,7 @@ export function FindingsForm({ assessment, onChange }: FindingsFormProps) {
         <PointCard
           key={point.key}
           point={point}
-          onChange={(getChanges) =>
-            onChange((current) => updatePoint(current, point.key, getChanges))
-          }
+          onChange={changePoint}
         />
       ))}
       <RowGroup>

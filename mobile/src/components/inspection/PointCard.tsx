@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,15 +17,18 @@ const ANSWERS: ({ outcome: Outcome } & AnswerAppearance)[] = [
   { outcome: 'na', icon: 'remove', tone: 'neutral' },
 ];
 
+export type PointUpdate = (point: PointFinding) => Partial<PointFinding>;
+
 interface PointCardProps {
   point: PointFinding;
-  onChange: (getChanges: (point: PointFinding) => Partial<PointFinding>) => void;
+  onChange: (pointKey: string, getChanges: PointUpdate) => void;
 }
 
-export function PointCard({ point, onChange }: PointCardProps) {
+/** Memoized, so that an answer draws only its own point again. */
+export const PointCard = memo(function PointCard({ point, onChange }: PointCardProps) {
   const { t } = useTranslation('inspection');
   const [isNoteRequested, setIsNoteRequested] = useState(point.note !== '');
-  const { text, outcome, note, photos } = point;
+  const { key, text, outcome, note, photos } = point;
   const showsEvidence = isNoteRequested || outcome === 'fail' || note !== '' || photos.length > 0;
   return (
     <Card outline={outcome === 'fail' ? 'danger' : 'hairline'}>
@@ -52,26 +55,26 @@ export function PointCard({ point, onChange }: PointCardProps) {
             label={t(`answer.${answer.outcome}`)}
             question={text}
             isSelected={outcome === answer.outcome}
-            onSelect={() => onChange(() => ({ outcome: answer.outcome }))}
+            onSelect={() => onChange(key, () => ({ outcome: answer.outcome }))}
           />
         ))}
       </View>
       {showsEvidence && <PointEvidence point={point} onChange={onChange} />}
     </Card>
   );
-}
+});
 
-function PointEvidence({ point: { text, outcome, note, photos }, onChange }: PointCardProps) {
+function PointEvidence({ point: { key, text, outcome, note, photos }, onChange }: PointCardProps) {
   const { t } = useTranslation('inspection');
   const addPhoto = useAddPhoto();
 
   async function attachPhoto(): Promise<void> {
     const fileRef = await addPhoto();
-    if (fileRef) onChange((current) => ({ photos: [...current.photos, fileRef] }));
+    if (fileRef) onChange(key, (current) => ({ photos: [...current.photos, fileRef] }));
   }
 
   function removePhoto(fileRef: string): void {
-    onChange((current) => ({ photos: current.photos.filter((photo) => photo !== fileRef) }));
+    onChange(key, (current) => ({ photos: current.photos.filter((photo) => photo !== fileRef) }));
   }
 
   return (
@@ -84,7 +87,7 @@ function PointEvidence({ point: { text, outcome, note, photos }, onChange }: Poi
           maxLength={MAX_NOTE_LENGTH}
           returnKeyType="done"
           value={note}
-          onChangeText={(value) => onChange(() => ({ note: value }))}
+          onChangeText={(value) => onChange(key, () => ({ note: value }))}
         />
         <IconButton
           icon="camera-outline"

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +11,12 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { STOCK_LEVEL_APPEARANCE } from './stockAppearance';
 
-export function StockRow({ stock, barMaximum }: { stock: WorkwearStock; barMaximum: number }) {
+interface StockRowProps {
+ stock: WorkwearStock;
+ barMaximum: number;
+}
+
+export const StockRow = memo(function StockRow({ stock, barMaximum }: StockRowProps) {
   const { t } = useTranslation('workwear');
   const { formatNumber } = useFormats();
   const navigation = useRootNavigation();
@@ -43,4 +49,4 @@ export function StockRow({ stock, barMaximum }: { stock: WorkwearStock; barMaxim
       </View>
     </Touchable>
   );
-}
+});

@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Draft, DraftType } from '@/sync/drafts';
 
 import { useCompanyId } from './useCompany';
+import { useScreenStore } from './useScreenStore';
 import { useSyncEngine } from './useSession';
 
 /** One draft of the current company. Declare `type` at module level. */
@@ -32,7 +33,7 @@ export function useDraft<Value>(type: DraftType<Value>, id: string) {
 export function useDrafts<Value>(type: DraftType<Value>): readonly Draft<Value>[] {
   const companyId = useCompanyId();
   const { drafts } = useSyncEngine();
-  return useStore(
+  return useScreenStore(
     drafts.store,
     useShallow(() => drafts.list(type, companyId)),
   );

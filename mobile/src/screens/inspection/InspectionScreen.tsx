@@ -127,7 +127,7 @@ function Checklists({ route, navigation, target, onDiscard }: ChecklistsProps) {
         {step.findings.isAbsent ? (
           <Notice tone="danger" message={t('absent.message')} />
         ) : (
-          <FindingsForm assessment={step} onChange={changeFindings} />
+          <FindingsForm key={step.target.record.id} assessment={step} onChange={changeFindings} />
         )}
       </Screen>
     </PausedWhileCovered>
