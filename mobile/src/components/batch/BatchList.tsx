@@ -73,7 +73,14 @@ export function BatchList({ batch, query, candidates, header, onPick }: BatchLis
     <List
       items={choices ?? batchItems}
       getKey={({ id }) => id}
-      renderItem={(item) => <BatchRow item={item} entry={entries.find((entry) => entry.item.id === item.id)} onPick={pickItem} />}
+      scrollResetKey={deferredQuery}
+      renderItem={(item) => (
+        <BatchRow
+          item={item}
+          entry={entries.find((entry) => entry.item.id === item.id)}
+          onPick={pickItem}
+        />
+      )}
       header={!choices && overview}
       emptyState={
         choices ? (

@@ -27,6 +27,7 @@ export function ManualResults({ query, onReset }: { query: string; onReset: () =
         </ListRow>
       )}
       emptyState={<NoMatchState onReset={onReset} />}
+      scrollResetKey={query}
     />
   );
 }

@@ -89,11 +89,7 @@ export function FindingsForm({ assessment, onChange }: FindingsFormProps) {
       {needsClearanceNote && noteField}
       {openDefects.length > 0 && <SectionLabel label={t('checklist')} />}
       {findings.points.slice(0, pointLimit).map((point) => (
-        <PointCard
-          key={point.key}
-          point={point}
-          onChange={changePoint}
-        />
+        <PointCard key={point.key} point={point} onChange={changePoint} />
       ))}
       <RowGroup>
         <SwitchRow

@@ -42,6 +42,7 @@ function TreeRows({ query, onReset, onOpenMenu }: UnitTreeProps & { onOpenMenu?:
       items={rows}
       isSpaced={false}
       visibleRowCount={6}
+      scrollResetKey={query}
       getKey={({ unit }) => unit.id}
       header={hasAncestors && <Breadcrumbs />}
       emptyState={<NoMatchState onReset={onReset} />}

@@ -1,5 +1,7 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { TargetRow } from '@/components/equipment/TargetRow';
 import {
@@ -30,22 +32,24 @@ function EquipmentPicker({ title, label, ...options }: EquipmentPickerProps) {
   const { t } = useTranslation('scan');
   const confirmDiscard = useConfirmDiscard();
   const picker = useEquipmentPicker(options);
-  const { mode, feedback, selectedTargets } = picker;
+  const { mode, feedback, selectedIds, selectedTargets } = picker;
   const count = selectedTargets.length;
 
   async function closeSheet() {
     if (count === 0 || (await confirmDiscard())) onClose();
   }
 
-  function renderRow(target: Target) {
-    return (
+  const toggleTarget = useLatestCallback(picker.toggleTarget);
+  const renderRow = useCallback(
+    (target: Target) => (
       <TargetRow
         target={target}
-        isSelected={isMultiple ? picker.selectedIds.includes(target.record.id) : undefined}
-        onPress={() => picker.toggleTarget(target)}
+        isSelected={isMultiple ? selectedIds.includes(target.record.id) : undefined}
+        onPress={() => toggleTarget(target)}
       />
-    );
-  }
+    ),
+    [isMultiple, selectedIds, toggleTarget],
+  );
 
   return (
     <Sheet

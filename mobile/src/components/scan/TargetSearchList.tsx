@@ -13,6 +13,7 @@ interface TargetSearchListProps {
   query: string;
   /** Pass a constant: a new array repeats the search. */
   targetTypes: readonly TargetType[];
+  /** Memoize it: a new function draws every row again. */
   renderRow: (target: Target) => ReactElement;
   header?: ReactNode;
   noMatchState?: ReactNode;
@@ -52,6 +53,8 @@ export function TargetSearchList({
       items={targets}
       getKey={(target) => target.record.id}
       renderItem={renderRow}
+      visibleRowCount={6}
+      scrollResetKey={deferredQuery}
       header={header}
       emptyState={renderEmptyState()}
     />

@@ -47,6 +47,7 @@ export function WorkerList({ query, unitId, onClearQuery, onAdd }: WorkerListPro
       items={groups[filter]}
       getKey={({ id }) => id}
       visibleRowCount={7}
+      scrollResetKey={`${filter}/${query}`}
       header={
         hasWorkers && (
           <FilterChips

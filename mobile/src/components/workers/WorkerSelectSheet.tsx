@@ -61,6 +61,8 @@ function OpenWorkerSelectSheet({
       <List
         items={workers}
         getKey={({ id }) => id}
+        visibleRowCount={7}
+        scrollResetKey={query}
         emptyState={
           isBlank(query) ? (
             <NoWorkersState onAdd={openForm} closeSheet={onClose} />

@@ -12,8 +12,8 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { STOCK_LEVEL_APPEARANCE } from './stockAppearance';
 
 interface StockRowProps {
- stock: WorkwearStock;
- barMaximum: number;
+  stock: WorkwearStock;
+  barMaximum: number;
 }
 
 export const StockRow = memo(function StockRow({ stock, barMaximum }: StockRowProps) {

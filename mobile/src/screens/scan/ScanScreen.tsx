@@ -16,9 +16,12 @@ import { useScanMode, type ScanMode } from '@/hooks/scan/useScanMode';
 import { useScanResult } from '@/hooks/scan/useScanResult';
 import { useTagScanner } from '@/hooks/scan/useTagScanner';
 import { ALL_TARGET_TYPES } from '@/lib/scan/targetSearch';
+import type { Target } from '@/lib/targets';
 import type { RootScreenProps } from '@/navigation/types';
 
 const LAYOUTS = { nfc: 'scroll', camera: 'fixed', serial: 'list' } as const;
+
+const renderTargetRow = (target: Target) => <TargetRow target={target} />;
 
 export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
   const { t } = useTranslation('scan');
@@ -70,7 +73,7 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
         <TargetSearchList
           query={query}
           targetTypes={ALL_TARGET_TYPES}
-          renderRow={(target) => <TargetRow target={target} />}
+          renderRow={renderTargetRow}
           header={isNfcUnsupported && !query && <Notice message={t('search.noNfc')} />}
           noMatchState={
             <EmptyState

@@ -136,6 +136,7 @@ function StockList() {
       <SectionList
         sections={sections}
         getKey={({ stock }) => stock.id}
+        scrollResetKey={`${filter}/${query}`}
         renderItem={(row) => <StockRow {...row} />}
         header={
           <>

@@ -103,6 +103,7 @@ function OpenSelectSheet<Value extends string | number | null>({
         isSpaced={false}
         getKey={(option) => String(option.value)}
         emptyState={<NoMatchState />}
+        scrollResetKey={query}
         renderItem={(option, index) => (
           <View
             className={joinClassNames(
