@@ -15,6 +15,20 @@ describe('searchItems', () => {
     expect(searchSerials(items, '42')).toEqual(['42', '420', '1-42', 'A']);
   });
 
+  it('orders equally good matches by serial', () => {
+    const items = ['K-3', 'K-1', 'K-4', 'K-2'].map((serial) => buildItem({ serial }));
+
+    expect(searchSerials(items, 'K-')).toEqual(['K-1', 'K-2', 'K-3', 'K-4']);
+  });
+
+  it('ranks an exact serial first among thousands of matches', () => {
+    const items = Array.from({ length: 3_000 }, (_, index) => buildItem({ serial: `7${index}` }));
+
+    const serials = searchSerials([...items, buildItem({ serial: '7' })], '7');
+
+    expect([serials[0], serials.length]).toEqual(['7', 3_001]);
+  });
+
   it('ignores case and spaces in serials', () => {
     expect(searchSerials([buildItem({ serial: '16 C 2368951 124' })], '16c2368 951')).toHaveLength(
       1,

@@ -1,11 +1,15 @@
 import type { Item } from '@/api/types';
 
 import type { CompanyRecords } from './companyRecords';
+import { groupBy } from './groupBy';
 import { indexSerials } from './lookups';
 import { memoizeByIdentity, type RecordShard } from './records';
 import { compactSerial } from './serial';
 import { compareStrings } from './text';
 import { toSearchText } from './textSearch';
+
+/** More equally good matches than this stay unsorted: the user types on, and sorting would delay that. */
+const MAX_SORTED_COUNT = 2_000;
 
 interface SearchEntry {
   item: Item;
@@ -55,6 +59,11 @@ function rankSerial(serial: string, serialQuery: string): number {
   return serial.includes(serialQuery) ? 2 : 3;
 }
 
+function sortBySerial(entries: SearchEntry[]): SearchEntry[] {
+  if (entries.length > MAX_SORTED_COUNT) return entries;
+  return entries.sort((first, second) => compareStrings(first.serial, second.serial));
+}
+
 /**
  * Returns the items whose serial contains `query`, ignoring case and spaces, then those that have each of its words
  * in their serial, manufacturer, model or batch number. An exact serial comes first. A blank query matches nothing.
@@ -62,12 +71,12 @@ function rankSerial(serial: string, serialQuery: string): number {
 export function searchItems(records: CompanyRecords, query: string): Item[] {
   const serialQuery = compactSerial(query);
   if (!serialQuery) return [];
-  return partitionEntries(records, query)
-    .matches.map(({ item, serial }) => ({ item, serial, rank: rankSerial(serial, serialQuery) }))
-    .sort(
-      (first, second) => first.rank - second.rank || compareStrings(first.serial, second.serial),
-    )
-    .map(({ item }) => item);
+  const { matches } = partitionEntries(records, query);
+  const matchesByRank = groupBy(matches, ({ serial }) => rankSerial(serial, serialQuery));
+  const groups = [...matchesByRank.keys()]
+    .sort()
+    .map((rank) => sortBySerial(matchesByRank.get(rank) ?? []));
+  return ([] as SearchEntry[]).concat(...groups).map(({ item }) => item);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
@@ -46,9 +46,8 @@ export function BatchList({ batch, query, candidates, header, onPick }: BatchLis
   const segment = hasScope ? chosenSegment : 'inspected';
   const batchItems = segment === 'notFound' ? notFoundItems : entries.map(({ item }) => item);
 
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(() => searchItems(records, deferredQuery), [records, deferredQuery]);
-  const choices = isBlank(deferredQuery) ? candidates : matches;
+  const matches = useMemo(() => searchItems(records, query), [records, query]);
+  const choices = isBlank(query) ? candidates : matches;
 
   const pickItem = useLatestCallback(onPick);
 
@@ -73,7 +72,7 @@ export function BatchList({ batch, query, candidates, header, onPick }: BatchLis
     <List
       items={choices ?? batchItems}
       getKey={({ id }) => id}
-      scrollResetKey={deferredQuery}
+      scrollResetKey={query}
       renderItem={(item) => (
         <BatchRow
           item={item}

@@ -1,7 +1,5 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
 import { TargetRow } from '@/components/equipment/TargetRow';
 import {
@@ -32,24 +30,22 @@ function EquipmentPicker({ title, label, ...options }: EquipmentPickerProps) {
   const { t } = useTranslation('scan');
   const confirmDiscard = useConfirmDiscard();
   const picker = useEquipmentPicker(options);
-  const { mode, feedback, selectedIds, selectedTargets } = picker;
+  const { mode, feedback, selectedTargets } = picker;
   const count = selectedTargets.length;
 
   async function closeSheet() {
     if (count === 0 || (await confirmDiscard())) onClose();
   }
 
-  const toggleTarget = useLatestCallback(picker.toggleTarget);
-  const renderRow = useCallback(
-    (target: Target) => (
+  function renderRow(target: Target) {
+    return (
       <TargetRow
         target={target}
-        isSelected={isMultiple ? selectedIds.includes(target.record.id) : undefined}
-        onPress={() => toggleTarget(target)}
+        isSelected={isMultiple ? picker.selectedIds.includes(target.record.id) : undefined}
+        onPress={() => picker.toggleTarget(target)}
       />
-    ),
-    [isMultiple, selectedIds, toggleTarget],
-  );
+    );
+  }
 
   return (
     <Sheet

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TargetType } from '@/api/types';
@@ -13,7 +13,6 @@ interface TargetSearchListProps {
   query: string;
   /** Pass a constant: a new array repeats the search. */
   targetTypes: readonly TargetType[];
-  /** Memoize it: a new function draws every row again. */
   renderRow: (target: Target) => ReactElement;
   header?: ReactNode;
   noMatchState?: ReactNode;
@@ -30,15 +29,14 @@ export function TargetSearchList({
   const { t } = useTranslation('scan');
   const records = useCompanyRecords();
   const isReady = useCompanyView((view) => view.status === 'ready');
-  const deferredQuery = useDeferredValue(query);
   const targets = useMemo(
-    () => (isReady ? searchTargets(records, targetTypes, deferredQuery) : []),
-    [isReady, records, targetTypes, deferredQuery],
+    () => (isReady ? searchTargets(records, targetTypes, query) : []),
+    [isReady, records, targetTypes, query],
   );
 
   function renderEmptyState() {
     if (!isReady) return <RecordsPendingState skeleton={<ListSkeleton />} />;
-    if (!isBlank(deferredQuery)) return noMatchState;
+    if (!isBlank(query)) return noMatchState;
     return (
       <EmptyState
         icon="cube-outline"
@@ -54,7 +52,7 @@ export function TargetSearchList({
       getKey={(target) => target.record.id}
       renderItem={renderRow}
       visibleRowCount={6}
-      scrollResetKey={deferredQuery}
+      scrollResetKey={query}
       header={header}
       emptyState={renderEmptyState()}
     />

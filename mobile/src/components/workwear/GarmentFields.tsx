@@ -1,6 +1,7 @@
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Field, SelectField } from '@/components/ui';
 import { useCompanyRecords } from '@/hooks/data';
@@ -27,10 +28,10 @@ export function GarmentFields({ form }: { form: UseFormReturn<IssueForm> }) {
   const sizes = findGarment(garments, garmentType)?.stocks ?? [];
   const lastIssue = workerId ? findLastIssue(records, workerId, sizes) : undefined;
 
-  function selectSize(selectedStockId: string | null): void {
+  const selectSize = useLatestCallback((selectedStockId: string | null) => {
     selectStock(selectedStockId);
     form.clearErrors('quantity');
-  }
+  });
 
   function suggestSize(selectedType: string): void {
     const selectedSizes = findGarment(garments, selectedType)?.stocks ?? [];
@@ -71,7 +72,7 @@ export function GarmentFields({ form }: { form: UseFormReturn<IssueForm> }) {
                 key={stock.id}
                 stock={stock}
                 isSelected={stock.id === stockId}
-                onSelect={() => selectSize(stock.id)}
+                onSelect={selectSize}
               />
             ))}
           </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,10 +19,14 @@ import { STOCK_LEVEL_APPEARANCE } from './stockAppearance';
 interface SizeOptionProps {
   stock: WorkwearStock;
   isSelected: boolean;
-  onSelect: () => void;
+  onSelect: (stockId: string) => void;
 }
 
-export function SizeOption({ stock, isSelected, onSelect }: SizeOptionProps) {
+export const SizeOption = memo(function SizeOption({
+  stock,
+  isSelected,
+  onSelect,
+}: SizeOptionProps) {
   const { t } = useTranslation('workwear');
   const { formatNumber } = useFormats();
   const level = getStockLevel(stock);
@@ -34,7 +39,7 @@ export function SizeOption({ stock, isSelected, onSelect }: SizeOptionProps) {
       role="radio"
       aria-checked={isSelected}
       accessibilityLabel={joinLabelParts(stock.size, quantityText, levelText)}
-      onPress={onSelect}
+      onPress={() => onSelect(stock.id)}
       className={joinClassNames(
         'min-w-[31%] max-w-full items-center justify-center rounded-control border px-2 py-2.5',
         isSelected ? 'border-surfaceInverse bg-surfaceInverse' : 'border-borderControl bg-surface',
@@ -53,4 +58,4 @@ export function SizeOption({ stock, isSelected, onSelect }: SizeOptionProps) {
       </SurfaceContext>
     </Touchable>
   );
-}
+});

@@ -16,12 +16,9 @@ import { useScanMode, type ScanMode } from '@/hooks/scan/useScanMode';
 import { useScanResult } from '@/hooks/scan/useScanResult';
 import { useTagScanner } from '@/hooks/scan/useTagScanner';
 import { ALL_TARGET_TYPES } from '@/lib/scan/targetSearch';
-import type { Target } from '@/lib/targets';
 import type { RootScreenProps } from '@/navigation/types';
 
 const LAYOUTS = { nfc: 'scroll', camera: 'fixed', serial: 'list' } as const;
-
-const renderTargetRow = (target: Target) => <TargetRow target={target} />;
 
 export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
   const { t } = useTranslation('scan');
@@ -73,7 +70,7 @@ export function ScanScreen({ navigation }: RootScreenProps<'Scan'>) {
         <TargetSearchList
           query={query}
           targetTypes={ALL_TARGET_TYPES}
-          renderRow={renderTargetRow}
+          renderRow={(target) => <TargetRow target={target} />}
           header={isNfcUnsupported && !query && <Notice message={t('search.noNfc')} />}
           noMatchState={
             <EmptyState
