@@ -74,7 +74,7 @@ export function searchItems(records: CompanyRecords, query: string): Item[] {
   const { matches } = partitionEntries(records, query);
   const matchesByRank = groupBy(matches, ({ serial }) => rankSerial(serial, serialQuery));
   const groups = [...matchesByRank.keys()]
-    .sort()
+    .sort((first, second) => first - second)
     .map((rank) => sortBySerial(matchesByRank.get(rank) ?? []));
   return ([] as SearchEntry[]).concat(...groups).map(({ item }) => item);
 }

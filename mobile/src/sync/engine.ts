@@ -31,9 +31,6 @@ const LAST_SYNC_KEY = 'pull';
 /** The clean-up reads every record and lists every stored key, so the screen is drawn first. */
 const CLEAN_UP_DELAY_MS = 1000;
 
-/** The screen that follows a save is drawn before the request is built and its answer is stored. */
-export const SEND_DELAY_MS = 200;
-
 export type SyncDevices = Pick<
   DeviceAdapters,
   'fileStore' | 'connectivity' | 'appLifecycle' | 'crashReporter' | 'clock' | 'uuidGenerator'
@@ -63,7 +60,6 @@ export async function openSyncEngine({
   let me = initialMe;
   let isStopped = false;
   let cleanUpTimer: ReturnType<typeof setTimeout> | undefined;
-  let sendTimer: ReturnType<typeof setTimeout> | undefined;
 
   function reportError(error: unknown): void {
     if (!isStopped && !(error instanceof ApiError)) devices.crashReporter.recordError(error);
@@ -151,14 +147,6 @@ export async function openSyncEngine({
     scheduler.requestRun('push', 'upload');
   }
 
-  function scheduleSend(): void {
-    if (isStopped) return;
-    sendTimer ??= setTimeout(() => {
-      sendTimer = undefined;
-      requestSend();
-    }, SEND_DELAY_MS);
-  }
-
   function requestPull(companyId: string): void {
     staleCompanyIds.add(companyId);
     scheduler.requestRun('pull');
@@ -226,7 +214,7 @@ export async function openSyncEngine({
       ...services,
       uuidGenerator,
       reportError,
-      onSaved: scheduleSend,
+      onSaved: scheduler.scheduleSend,
     }),
     resolutions: createResolutions({ ...services, uuidGenerator, onResolved: requestSend }),
     files: {
@@ -264,7 +252,6 @@ export async function openSyncEngine({
       isStopped = true;
       scheduler.stop();
       clearTimeout(cleanUpTimer);
-      clearTimeout(sendTimer);
       try {
         for (const companyId of shouldPurge ? listCompanyIds() : []) await purgeCompany(companyId);
       } finally {

@@ -159,7 +159,8 @@ export function createMutationWriter(options: MutationWriterOptions): MutationWr
         // Uploads first: a file without its mutation is harmless, a mutation without its file is not.
         await uploadQueue.add(companyId, mutations.flatMap(getFileRefs));
         await outbox.append(entries);
-        // The caller does not wait: until the entry is sent, a start also removes its drafts.
+        // A start also removes the drafts, as long as their entry is in the outbox. So the send waits for
+        // this removal, and the caller need not.
         void drafts.removeInstances(completedDraftIds).catch(reportError).then(onSaved);
         return mutations;
       }),

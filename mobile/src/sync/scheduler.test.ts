@@ -5,7 +5,7 @@ import {
   buildItemUpdate,
   setUpSyncedPhone,
 } from '../../test/fakeApi/testPhone';
-import { SEND_DELAY_MS } from './engine';
+import { SEND_DELAY_MS } from './scheduler';
 import { computeRetryDelayMs } from './syncLoop';
 
 const item = buildItem();
@@ -46,6 +46,27 @@ it('does not put off a push for the saves that follow it', async () => {
   await jest.advanceTimersByTimeAsync(1);
 
   expect(server.listInspections()).toHaveLength(2);
+});
+
+it('pushes a waiting save at once when the app goes to the background', async () => {
+  const { phone, server, appLifecycle } = await setUp();
+  await phone.enqueue(buildInspectionCreate(item.id));
+  await finishRunningWork();
+
+  appLifecycle.setForeground(false);
+  await finishRunningWork();
+
+  expect(server.listInspections()).toHaveLength(1);
+});
+
+it('pushes a save at once that ends in the background', async () => {
+  const { phone, server, appLifecycle } = await setUp();
+  appLifecycle.setForeground(false);
+
+  await phone.enqueue(buildInspectionCreate(item.id));
+  await finishRunningWork();
+
+  expect(server.listInspections()).toHaveLength(1);
 });
 
 it('pushes on reconnect without waiting for the backoff', async () => {

@@ -7,6 +7,9 @@ import { createSyncLoop, type SyncLoop } from './syncLoop';
 
 const POLL_INTERVAL_MS = 60_000;
 
+/** The screen that follows a save is rendered before the request is built and its answer is stored. */
+export const SEND_DELAY_MS = 200;
+
 export interface SchedulerTasks extends Record<SyncTaskName | 'prefetch', () => Promise<void>> {
   /** Makes the next pull cover every company. */
   markAllCompaniesStale(): void;
@@ -20,6 +23,8 @@ export interface Scheduler {
   stop(): void;
   /** Runs the tasks soon, if the scheduler is started. */
   requestRun(...names: (SyncTaskName | 'prefetch')[]): void;
+  /** Pushes and uploads after `SEND_DELAY_MS`, or at once in the background, where Android runs no timers. */
+  scheduleSend(): void;
   /** Pushes, then pulls every company. Never rejects: failures show in the status store. */
   syncRecords(): Promise<void>;
   /** Uploads, and downloads attached documents. Never rejects. */
@@ -43,6 +48,7 @@ export function createScheduler({
   reportError,
 }: SchedulerOptions): Scheduler {
   let unsubscribes: Unsubscribe[] | undefined;
+  let sendTimer: ReturnType<typeof setTimeout> | undefined;
 
   function createTaskLoop(name: SyncTaskName): SyncLoop {
     return createSyncLoop(async () => {
@@ -76,6 +82,17 @@ export function createScheduler({
   };
   const retryingLoops = [loops.push, loops.upload, loops.pull];
 
+  function cancelSendTimer(): void {
+    clearTimeout(sendTimer);
+    sendTimer = undefined;
+  }
+
+  function sendChanges(): void {
+    cancelSendTimer();
+    void loops.push.run();
+    void loops.upload.run();
+  }
+
   function resume(): void {
     tasks.markAllCompaniesStale();
     for (const loop of retryingLoops) void loop.run();
@@ -93,8 +110,10 @@ export function createScheduler({
       const pollTimer = setInterval(poll, POLL_INTERVAL_MS);
       unsubscribes = [
         () => clearInterval(pollTimer),
+        cancelSendTimer,
         appLifecycle.subscribe((isForeground) => {
           if (isForeground) resume();
+          else if (sendTimer !== undefined) sendChanges();
         }),
         connectivity.subscribe((isOnline) => {
           statusStore.setState({ isOffline: !isOnline });
@@ -112,6 +131,11 @@ export function createScheduler({
     requestRun(...names) {
       if (!unsubscribes) return;
       for (const name of names) void loops[name].run();
+    },
+    scheduleSend() {
+      if (!unsubscribes) return;
+      if (appLifecycle.isForeground()) sendTimer ??= setTimeout(sendChanges, SEND_DELAY_MS);
+      else sendChanges();
     },
     async syncRecords() {
       await loops.push.run();

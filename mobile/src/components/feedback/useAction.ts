@@ -8,7 +8,7 @@ import { useErrorMessage } from '@/hooks/data';
 import { MutationRefusedError } from '@/sync/enqueue';
 import { getErrorCode } from '@/sync/errorCode';
 
-/** A save to the phone ends sooner, so its form is not drawn again for a spinner that would only flash. */
+/** A save to the phone ends sooner, so its form does not render again for a spinner that would only flash. */
 const SUBMIT_SPINNER_DELAY_MS = 200;
 
 function getFieldErrors(error: unknown): FieldErrors {

@@ -24,7 +24,7 @@ interface PointCardProps {
   onChange: (pointKey: string, getChanges: PointUpdate) => void;
 }
 
-/** Memoized, so that an answer draws only its own point again. */
+/** Memoized, so that an answer renders only its own point again. */
 export const PointCard = memo(function PointCard({ point, onChange }: PointCardProps) {
   const { t } = useTranslation('inspection');
   const [isNoteRequested, setIsNoteRequested] = useState(point.note !== '');

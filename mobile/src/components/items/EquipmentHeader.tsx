@@ -15,7 +15,7 @@ interface EquipmentHeaderProps {
   onStartSelection: (() => void) | undefined;
 }
 
-/** Memoized, so that a keystroke in the search below does not draw it again. */
+/** Memoized, so that a keystroke in the search below does not render it again. */
 export const EquipmentHeader = memo(function EquipmentHeader({
   segment,
   onSegmentChange,

@@ -1,7 +1,7 @@
 import { act, render, waitFor } from '@testing-library/react-native';
 
 import { DeviceAdaptersContext } from '@/device/DeviceAdaptersContext';
-import { SEND_DELAY_MS } from '@/sync/engine';
+import { SEND_DELAY_MS } from '@/sync/scheduler';
 
 import { buildItem, buildKit, buildWorker, createTestId, TEST_NOW } from '../../../test/builders';
 import {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Worker } from '@/api/types';
@@ -35,9 +35,18 @@ export function useSignHandover(worker: Worker) {
   });
 
   // A sync can change a kit's members. A signature covers only the list that the worker saw.
-  const { padRef } = signing.signature;
+  const {
+    isSaving,
+    signature: { padRef },
+  } = signing;
   const serializedLines = JSON.stringify(lines);
-  useEffect(() => padRef.current?.clear(), [padRef, serializedLines]);
+  const shownLinesRef = useRef(serializedLines);
+  useEffect(() => {
+    // During a save, the screen keeps showing the list that was signed.
+    if (isSaving || shownLinesRef.current === serializedLines) return;
+    shownLinesRef.current = serializedLines;
+    padRef.current?.clear();
+  }, [padRef, isSaving, serializedLines]);
 
   return { ...signing, lines, blocker: assessment.blocker };
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useCompanyId, useReadyRecord, useSyncEngine } from '@/hooks/data';
 import { indexItemShard } from '@/lib/itemSearch';
 
-/** Lets the first screens be drawn first. */
+/** Lets the first screens render first. */
 const START_DELAY_MS = 500;
 
 /** Few enough that a batch does not delay a press. */

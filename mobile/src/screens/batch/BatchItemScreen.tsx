@@ -15,7 +15,11 @@ import type { RootScreenProps } from '@/navigation/types';
 export function BatchItemScreen({ route }: RootScreenProps<'BatchItem'>) {
   const { t } = useTranslation('batch');
   const item = useCompanyView((view) => view.records.items.get(route.params.itemId));
-  return item ? <Checklist item={item} /> : <FallbackScreen kind="list" title={t('title')} />;
+  return item ? (
+    <Checklist key={item.id} item={item} />
+  ) : (
+    <FallbackScreen kind="list" title={t('title')} />
+  );
 }
 
 function Checklist({ item }: { item: Item }) {

@@ -49,6 +49,7 @@ describe('importFile', () => {
     ['a text file', createPickedDocument('manual.pdf', 'Hello'), 'unsupportedFileType'],
     ['an empty file', createPickedDocument('manual.pdf', ''), 'unsupportedFileType'],
     ['a signature in place of a PDF', { base64: SAMPLE_PNG_BASE64 }, 'unsupportedFileType'],
+    ['malformed base64', { base64: '%PDF-1.4' }, 'unsupportedFileType'],
     ['base64 over 20 MB', { base64: btoa(PDF_CONTENT.padEnd(21 * 1024 * 1024)) }, 'fileTooLarge'],
     ['a photo in place of a PDF', createTemporaryFile(SAMPLE_JPEG_BYTES), 'unsupportedFileType'],
     ['a declared size over 20 MB', { uri: 'file:///unread', sizeBytes: 2 ** 31 }, 'fileTooLarge'],

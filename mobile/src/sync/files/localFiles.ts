@@ -4,6 +4,7 @@ import { getFileName } from '@/device/filePaths';
 import type { FileStore, UuidGenerator } from '@/device/types';
 
 import { StorageError } from '../storage/StorageError';
+import { decodeLeadingBytes, getDecodedSizeBytes } from './base64';
 import {
   FileError,
   findFileTypeByExtension,
@@ -128,9 +129,8 @@ export async function openLocalFiles({
   }
 
   function addBase64File(identity: FileIdentity, base64: string, kind?: FileKind) {
-    assertSizeWithinLimit(Math.floor((base64.length * 3) / 4));
-    const leadingText = atob(base64.slice(0, Math.ceil(SIGNATURE_BYTE_COUNT / 3) * 4));
-    const leadingBytes = Uint8Array.from(leadingText, (character) => character.charCodeAt(0));
+    assertSizeWithinLimit(getDecodedSizeBytes(base64));
+    const leadingBytes = decodeLeadingBytes(base64, SIGNATURE_BYTE_COUNT);
     return registerFile(identity, requireFileType(leadingBytes, kind), (path) =>
       fileStore.writeBase64(path, base64),
     );
