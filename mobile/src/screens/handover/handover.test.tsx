@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildDefect,
@@ -179,6 +179,24 @@ describe('a handover', () => {
     await waitFor(() =>
       expect(screen.getByRole('button', { name: 'Complete handover' })).toBeDisabled(),
     );
+  });
+
+  test('clears the signature when its list changes during a save that fails', async () => {
+    const environment = await startHandover();
+    await scanEquipment(environment, [harness]);
+    let failWrite;
+    jest
+      .spyOn(environment.devices.fileStore, 'writeBase64')
+      .mockReturnValueOnce(new Promise((_resolve, reject) => (failWrite = reject)));
+    await drawSignature();
+    await pressControl('Complete handover');
+    await syncRemoteChanges(environment, [
+      { type: 'item.update', recordId: harness.id, baseVersion: 1, payload: { serial: 'H-2' } },
+    ]);
+
+    await act(async () => failWrite(new Error('no space left on device')));
+
+    expect(screen.getByRole('button', { name: 'Complete handover', busy: false })).toBeDisabled();
   });
 });
 
