@@ -1,3 +1,4 @@
+import { createModalStack } from '@/device/modalStack';
 import { appendPageRule } from '@/device/pdfPage';
 import type { DeviceAdapters } from '@/device/types';
 
@@ -95,6 +96,7 @@ export async function loadBrowserDevice() {
     clock,
     uuidGenerator: { createUuid: () => crypto.randomUUID() },
     localization: createBrowserLocalization(settings),
+    modalStack: createModalStack(),
     modalDismissalMs: 0,
   };
 

@@ -12,6 +12,7 @@ import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
 import { keyValueStore } from './keyValueStore';
 import { localization } from './localization';
+import { createModalStack } from './modalStack';
 import { createNfcReader } from './nfc/nfcReader';
 import { createPdfPrinter } from './pdfPrinter';
 import { createPdfViewer } from './pdfViewer';
@@ -62,6 +63,7 @@ export function createDeviceAdapters(apiBaseUrl: string): DeviceAdapters {
     clock: { now: () => new Date() },
     uuidGenerator: { createUuid: () => randomUUID() },
     localization,
+    modalStack: createModalStack(),
     modalDismissalMs: Platform.OS === 'ios' ? IOS_MODAL_DISMISSAL_MS : 0,
   };
 }

@@ -292,6 +292,17 @@ export interface Localization {
 }
 
 /** Everything that needs a phone. The entry point builds it and passes it to `App`. */
+/**
+ * The native modals that are open. On iOS, dismissing a modal that presents another dismisses only
+ * the upper one, so unmounting both in one render leaves the lower one over the app, taking every touch.
+ */
+export interface ModalStack {
+  /** `dismiss` resolves once the system has removed the modal. Returns the function that unregisters it. */
+  register(dismiss: () => Promise<void>): () => void;
+  /** Dismisses all but the lowest modal, topmost first. Await it before unmounting every screen. */
+  dismissStacked(): Promise<void>;
+}
+
 export interface DeviceAdapters {
   nfcReader: NfcReader;
   camera: Camera;
@@ -316,6 +327,7 @@ export interface DeviceAdapters {
   clock: Clock;
   uuidGenerator: UuidGenerator;
   localization: Localization;
+  modalStack: ModalStack;
   /** How long after a modal is unmounted the system can present or dismiss another. */
   modalDismissalMs: number;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { ApiFactory } from '@/api/holdfastApi';
 import type { Item, MutationPayload } from '@/api/types';
+import { createModalStack } from '@/device/modalStack';
 import type { Reminder } from '@/device/types';
 import { isSignedIn } from '@/store/session.store';
 import type { MutationInput } from '@/sync/enqueue';
@@ -35,6 +36,7 @@ export function createSessionDevices(clock = createFakeClock(TEST_NOW)) {
     crashReporter: createFakeCrashReporter(),
     fileStore: createFakeFileStore(),
     keyValueStore: createFakeKeyValueStore(),
+    modalStack: createModalStack(),
     secureStore: createFakeSecureStore(),
     uuidGenerator: createFakeUuidGenerator(),
   };

@@ -1,4 +1,5 @@
 /// <reference types="node" />
+import { createModalStack } from '@/device/modalStack';
 import type {
   AppSettings,
   DeviceAdapters,
@@ -78,6 +79,7 @@ export function createFakeDeviceAdapters() {
       getRegionCode: jest.fn((): string | null => 'IT'),
       getTimeZone: jest.fn(() => 'Europe/Rome'),
     },
+    modalStack: createModalStack(),
     modalDismissalMs: 0,
   } satisfies DeviceAdapters;
 }

@@ -54,7 +54,7 @@ export function createSessionManager({
   devices,
   shouldSyncAutomatically = true,
 }: SessionManagerOptions): SessionManager {
-  const { crashReporter, reminderScheduler, fileStore } = devices;
+  const { crashReporter, reminderScheduler, fileStore, modalStack } = devices;
   const store = createSessionStore();
   const tokenStorage = createTokenStorage(devices);
   // One session opens or closes at a time, so two never use the same storage.
@@ -106,6 +106,7 @@ export function createSessionManager({
       if (reason === 'signedOut') await session.removeToken();
       else await session.removeToken().catch(crashReporter.recordError);
 
+      await modalStack.dismissStacked();
       userSession = undefined;
       store.setState(
         { status: 'signedOut', expiredEmail: reason === 'expired' ? email : null },

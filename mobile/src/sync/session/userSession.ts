@@ -13,7 +13,7 @@ const ACCOUNT_KEY = 'account';
 const TOKEN_REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 export type SessionDevices = SyncDevices &
-  Pick<DeviceAdapters, 'secureStore' | 'keyValueStore'> & {
+  Pick<DeviceAdapters, 'secureStore' | 'keyValueStore' | 'modalStack'> & {
     reminderScheduler: Pick<DeviceAdapters['reminderScheduler'], 'replaceReminders'>;
   };
 
@@ -52,7 +52,7 @@ export async function openUserSession(options: UserSessionOptions) {
   const { storedToken, freshMe, createApi, tokenStorage, devices, onChange, onUnauthorized } =
     options;
   const { userId } = storedToken;
-  const { clock, crashReporter } = devices;
+  const { clock, crashReporter, modalStack } = devices;
   const storage = createUserStorage(devices.keyValueStore, userId);
   const accountStorage = storage.openNamespace<Account>('session', FORMAT_VERSION);
   const runExclusive = createMutex();
@@ -86,6 +86,9 @@ export async function openUserSession(options: UserSessionOptions) {
 
   /** The server has the truth, so a failed write is reported and does not fail the user's action. */
   async function updateAccount(changes: Partial<Account>): Promise<void> {
+    // Another current company unmounts every screen.
+    if (getCurrentCompanyId({ ...account, ...changes }) !== getCurrentCompanyId(account))
+      await modalStack.dismissStacked();
     if (token === null) return;
     account = { ...account, ...changes };
     // In one tick, so that React never renders a current company that has no view.
