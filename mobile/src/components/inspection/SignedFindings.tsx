@@ -15,6 +15,7 @@ import {
 } from '@/components/ui';
 import { useFileUri } from '@/hooks/data';
 import { useFormats } from '@/i18n/useFormats';
+import { getRemarks } from '@/lib/inspection/remarks';
 import { listInspectorDetails, sortFailuresFirst } from '@/lib/report/reportFacts';
 
 import { InspectionRow } from './InspectionRow';
@@ -25,6 +26,7 @@ import { VERDICT_APPEARANCES } from './verdictAppearance';
 export function SignedFindings({ detail: { inspection, children } }: { detail: InspectionDetail }) {
   const { t } = useTranslation(['report', 'catalog']);
   const { absentMembers, clearedDefects } = inspection.snapshot;
+  const remarks = getRemarks(inspection);
   return (
     <>
       {children.length + absentMembers.length > 0 && (
@@ -63,11 +65,11 @@ export function SignedFindings({ detail: { inspection, children } }: { detail: I
           </RowGroup>
         </>
       )}
-      {(!!inspection.note || inspection.photos.length > 0) && (
+      {(remarks !== '' || inspection.photos.length > 0) && (
         <>
           <SectionLabel label={t('remarks')} />
           <Card>
-            {!!inspection.note && <Text>{inspection.note}</Text>}
+            {remarks !== '' && <Text>{remarks}</Text>}
             {inspection.photos.length > 0 && <PhotoStrip photos={inspection.photos} />}
           </Card>
         </>

@@ -2,6 +2,7 @@ import type { Inspection, Item } from '@/api/types';
 import { i18n, type Language } from '@/i18n';
 import type { Formats } from '@/i18n/formats';
 import { describeEvent } from '@/lib/history/eventText';
+import { getRemarks } from '@/lib/inspection/remarks';
 import { html, type Html, type HtmlValue } from '@/lib/pdf/html';
 import { renderTable } from '@/lib/pdf/page';
 import { getNextDueOn } from '@/lib/report/reportFacts';
@@ -31,7 +32,6 @@ function renderRemarks(locale: CardLocale, inspection: Inspection): Html {
         html`<p class="secondary"><b>${translateCatalog(`outcome.${outcome}`)}:</b> ${text}</p>
           <p class="note">${note}</p>`,
     );
-  const isNoteRepeated = inspection.results.some(({ note }) => note === inspection.note);
   const voidText =
     inspection.void &&
     translateReport('voidedBy', {
@@ -40,7 +40,7 @@ function renderRemarks(locale: CardLocale, inspection: Inspection): Html {
       reason: inspection.void.reason,
     });
   return html`${points}
-    <p class="note">${!isNoteRepeated && inspection.note}</p>
+    <p class="note">${getRemarks(inspection)}</p>
     <p class="note">${voidText}</p>`;
 }
 

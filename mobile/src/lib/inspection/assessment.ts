@@ -15,6 +15,7 @@ import {
   type InspectionContext,
   type RecordChange,
 } from './findings';
+import { describeFailedPoints } from './remarks';
 
 type UnfitReason =
   'absent' | 'failedPoint' | 'retired' | ServiceLifeEnd | 'defectPresent' | 'marked';
@@ -109,9 +110,7 @@ export function describeUnfitReason(
   if (!unfitReason) return '';
   if (unfitReason === 'marked') return findings.note.trim();
   if (unfitReason !== 'failedPoint') return t(`reason.${unfitReason}`);
-  return listFailedPoints(findings)
-    .map(({ text, note }) => note.trim() || t('reason.failedPoint', { text }))
-    .join('; ');
+  return describeFailedPoints(t, listFailedPoints(findings));
 }
 
 function getReviewRank({ blocker, verdict }: Assessment): number {

@@ -13,6 +13,7 @@ import { buildTargetQuarantine } from '@/lib/safety/quarantine';
 
 import { describeUnfitReason, type Assessment } from './assessment';
 import { listFailedPoints, type PointFinding } from './findings';
+import { OVERALL_CONDITION_KEY } from './remarks';
 import type { InspectionAssessment } from './inspectionDraft';
 
 export interface SigningContext extends Pick<
@@ -41,7 +42,7 @@ function buildResults(t: TFunction<'inspection'>, { target, findings }: Assessme
   const results = findings.points.map(toResult);
   // Beside an unfit component, a system gets a defect of its own only for a failed point.
   if (target.targetType === 'fallSystem' && findings.isMarkedUnfit)
-    results.push({ key: 'overallCondition', text: t('overallCondition'), outcome: 'fail' });
+    results.push({ key: OVERALL_CONDITION_KEY, text: t('overallCondition'), outcome: 'fail' });
   return results;
 }
 

@@ -35,7 +35,7 @@ export function renderBatchCertificate(
     (key) =>
       groups[key].length > 0 &&
       html`<h2>${t(`certificate.section.${key}`)} (${groups[key].length})</h2>
-        ${renderInspectionTable(locale, groups[key])}`,
+        ${renderInspectionTable(locale, groups[key], { showsPointNotes: true })}`,
   );
 
   return renderPdfPage({

@@ -29,6 +29,15 @@ function buildInspection(
   return { ...inspection!, snapshot: { ...inspection!.snapshot, ...snapshot } };
 }
 
+function buildFailedInspection(): Inspection {
+  const point = { key: 'webbing', text: 'Webbing is intact', outcome: 'fail' as const };
+  return {
+    ...buildInspection('unfit'),
+    results: [{ ...point, note: 'Cut strap' }],
+    note: 'Cut strap',
+  };
+}
+
 const VOIDING = {
   reason: 'Wrong harness',
   at: TEST_NOW,
@@ -83,6 +92,16 @@ describe('renderInspectionReport', () => {
     expect(head).toContain('H-77');
   });
 
+  it('prints the note of a failed point once', () => {
+    expect(renderReport(buildFailedInspection()).match(/Cut strap/g)).toHaveLength(1);
+  });
+
+  it("prints the note of a member's failed point once", () => {
+    const detail = { inspection: buildInspection('unfit'), children: [buildFailedInspection()] };
+
+    expect(renderInspectionReport(detail, new Map()).match(/Cut strap/g)).toHaveLength(1);
+  });
+
   it('names the failed points of a member in the summary before the signature', () => {
     const results = [{ key: 'stitching', text: 'Stitching is intact', outcome: 'fail' as const }];
     const children = [{ ...buildInspection('unfit'), results }];
@@ -97,19 +116,26 @@ describe('renderInspectionReport', () => {
 });
 
 describe('renderBatchCertificate', () => {
+  const batch = {
+    id: createTestId(),
+    companyId: TEST_COMPANY_ID,
+    unitId: null,
+    inspectorUserId: TEST_USER_ID,
+    inspectorName: 'Sam Rivera',
+    doneOn: TEST_NOW,
+    signatureRef: createTestId(),
+    certificateRef: createTestId(),
+    fitCount: 1,
+    unfitCount: 1,
+  };
+
+  it('prints the note of a failed point once', () => {
+    const markup = renderBatchCertificate({ batch, inspections: [buildFailedInspection()] }, '');
+
+    expect(markup.match(/Cut strap/g)).toHaveLength(1);
+  });
+
   it('lists failures before passes', () => {
-    const batch = {
-      id: createTestId(),
-      companyId: TEST_COMPANY_ID,
-      unitId: null,
-      inspectorUserId: TEST_USER_ID,
-      inspectorName: 'Sam Rivera',
-      doneOn: TEST_NOW,
-      signatureRef: createTestId(),
-      certificateRef: createTestId(),
-      fitCount: 1,
-      unfitCount: 1,
-    };
     const inspections = [buildInspection('fit', 'SERIAL-A'), buildInspection('unfit', 'SERIAL-B')];
 
     const markup = renderBatchCertificate({ batch, inspections }, '');

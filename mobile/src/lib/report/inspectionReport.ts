@@ -1,5 +1,6 @@
 import type { Inspection, InspectionDetail, Outcome } from '@/api/types';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
+import { getRemarks } from '@/lib/inspection/remarks';
 import { html, type Html, type HtmlValue } from '@/lib/pdf/html';
 import {
   renderBanner,
@@ -108,6 +109,7 @@ function renderFindings(
   images: ReportImages,
 ): HtmlValue {
   const { t, translateCatalog, formats } = locale;
+  const remarks = getRemarks(inspection);
   const closedDefects = inspection.snapshot.clearedDefects.map(
     ({ kind, at, note }) =>
       html`<p class="note">
@@ -121,9 +123,9 @@ function renderFindings(
     closedDefects.length > 0 &&
       html`<h3>${t('closedDefects')}</h3>
         ${closedDefects}`,
-    !!inspection.note &&
+    remarks !== '' &&
       html`<h3>${t('remarks')}</h3>
-        <p class="note">${inspection.note}</p>`,
+        <p class="note">${remarks}</p>`,
     renderPhotos(locale, inspection, images),
   ];
 }
@@ -139,7 +141,7 @@ export function renderInspectionReport(detail: InspectionDetail, images: ReportI
   const memberSummary =
     members.length + snapshot.absentMembers.length > 0 &&
     html`<h2>${t(targetType === 'kit' ? 'kitItems' : 'components')}</h2>
-      ${renderInspectionTable(locale, members, snapshot.absentMembers)}`;
+      ${renderInspectionTable(locale, members, { absentMembers: snapshot.absentMembers })}`;
   const memberSections = members.map(
     (member) =>
       html`<div class="keep member">

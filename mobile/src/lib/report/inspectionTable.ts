@@ -1,6 +1,7 @@
 import type { AbsentMemberSnapshot, Inspection } from '@/api/types';
 import { getCategoryName } from '@/lib/categories';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
+import { getRemarks } from '@/lib/inspection/remarks';
 import { html, type Html } from '@/lib/pdf/html';
 import { renderTable } from '@/lib/pdf/page';
 
@@ -19,15 +20,21 @@ export function renderVerdictWord(
 }
 
 /** A point's text describes sound equipment, so it is never printed without its outcome. */
-function renderFailedPoints({ translateCatalog }: ReportLocale, { results }: Inspection): Html[] {
+function renderFailedPoints(
+  { translateCatalog }: ReportLocale,
+  { results }: Inspection,
+  showsPointNotes: boolean,
+): Html[] {
   return results
     .filter(({ outcome }) => outcome === 'fail')
     .map(
-      ({ text }) => html`<p><b class="danger">${translateCatalog('outcome.fail')}:</b> ${text}</p>`,
+      ({ text, note }) =>
+        html`<p><b class="danger">${translateCatalog('outcome.fail')}:</b> ${text}</p>
+          <p class="note">${showsPointNotes && note}</p>`,
     );
 }
 
-function buildRow(locale: ReportLocale, inspection: Inspection) {
+function buildRow(locale: ReportLocale, inspection: Inspection, showsPointNotes: boolean) {
   const { t, translateCatalog, formats } = locale;
   const { name, serial, category, holderName, unitName } = inspection.snapshot.target;
   const nextDueOn = getNextDueOn({ inspection, children: [] });
@@ -40,8 +47,8 @@ function buildRow(locale: ReportLocale, inspection: Inspection) {
     cells: [
       html`<b>${name}</b>
         <p class="secondary">${details}</p>
-        ${renderFailedPoints(locale, inspection)}
-        <p class="note">${inspection.note}</p>`,
+        ${renderFailedPoints(locale, inspection, showsPointNotes)}
+        <p class="note">${getRemarks(inspection)}</p>`,
       serial,
       formats.formatDate(formats.getInstantDate(inspection.doneOn)),
       renderVerdictWord(locale, inspection),
@@ -50,11 +57,17 @@ function buildRow(locale: ReportLocale, inspection: Inspection) {
   };
 }
 
+interface InspectionTableOptions {
+  absentMembers?: readonly AbsentMemberSnapshot[];
+  /** For a document without the checklists, which otherwise hold the notes of the failed points. */
+  showsPointNotes?: boolean;
+}
+
 /** One row for each item, with its verdict and due date. Absent members come first. */
 export function renderInspectionTable(
   locale: ReportLocale,
   inspections: readonly Inspection[],
-  absentMembers: readonly AbsentMemberSnapshot[] = [],
+  { absentMembers = [], showsPointNotes = false }: InspectionTableOptions,
 ): Html {
   const { t } = locale;
   const absentRows = absentMembers.map(({ name, serial }) => ({
@@ -75,6 +88,9 @@ export function renderInspectionTable(
       { label: t('column.verdict'), widthPercent: 13 },
       { label: t('column.nextDue'), widthPercent: 14 },
     ],
-    rows: [...absentRows, ...inspections.map((inspection) => buildRow(locale, inspection))],
+    rows: [
+      ...absentRows,
+      ...inspections.map((inspection) => buildRow(locale, inspection, showsPointNotes)),
+    ],
   });
 }
