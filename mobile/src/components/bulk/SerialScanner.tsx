@@ -40,7 +40,7 @@ export function SerialScanner({ registration }: { registration: BulkRegistration
 
   return (
     <>
-      {isFocused && <BarcodePanel onBarcode={addBarcode} />}
+      {isFocused && <BarcodePanel isCompact onBarcode={addBarcode} />}
       <Notice {...(feedback ?? { message: t('serials.scan.hint') })} />
     </>
   );

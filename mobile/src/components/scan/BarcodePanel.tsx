@@ -52,8 +52,14 @@ function CameraProblem({ problem, actionLabel, onAction }: CameraProblemProps) {
   );
 }
 
+interface BarcodePanelProps {
+  onBarcode: (barcode: Barcode) => void;
+  /** Leaves out the hint, which would cover the preview of a panel that shares its screen. */
+  isCompact?: boolean;
+}
+
 /** A code reader that fills the remaining height. Mount it only while its screen has focus. */
-export function BarcodePanel({ onBarcode }: { onBarcode: (barcode: Barcode) => void }) {
+export function BarcodePanel({ onBarcode, isCompact = false }: BarcodePanelProps) {
   const { t } = useTranslation(['scan', 'items', 'common']);
   const { camera, appSettings } = useDeviceAdapters();
   const { status, requestPermission } = useCameraPermission();
@@ -80,6 +86,14 @@ export function BarcodePanel({ onBarcode }: { onBarcode: (barcode: Barcode) => v
       />
     );
   }
+  const torchButton = (
+    <IconButton
+      variant={isTorchOn ? 'primary' : 'secondary'}
+      icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+      accessibilityLabel={t(isTorchOn ? 'items:photo.torchOff' : 'items:photo.torchOn')}
+      onPress={() => setIsTorchOn(!isTorchOn)}
+    />
+  );
   return (
     <SurfaceContext value="inverse">
       <View className="flex-1 overflow-hidden rounded-sheet bg-surfaceInverseRaised">
@@ -92,18 +106,19 @@ export function BarcodePanel({ onBarcode }: { onBarcode: (barcode: Barcode) => v
         )}
         <View className="flex-1 gap-3 p-3">
           <AimingFrame />
-          <View className="flex-row items-center gap-3 rounded-card bg-surfaceInverse p-3 pl-4">
-            <View className="flex-1">
-              <Text variant="secondaryStrong">{t('camera.title')}</Text>
-              <Text variant="caption">{t('camera.message')}</Text>
+          {isCompact ? (
+            <View className="absolute bottom-3 right-3 rounded-full bg-surfaceInverse">
+              {torchButton}
             </View>
-            <IconButton
-              variant={isTorchOn ? 'primary' : 'secondary'}
-              icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-              accessibilityLabel={t(isTorchOn ? 'items:photo.torchOff' : 'items:photo.torchOn')}
-              onPress={() => setIsTorchOn(!isTorchOn)}
-            />
-          </View>
+          ) : (
+            <View className="flex-row items-center gap-3 rounded-card bg-surfaceInverse p-3 pl-4">
+              <View className="flex-1">
+                <Text variant="secondaryStrong">{t('camera.title')}</Text>
+                <Text variant="caption">{t('camera.message')}</Text>
+              </View>
+              {torchButton}
+            </View>
+          )}
         </View>
       </View>
     </SurfaceContext>

@@ -137,6 +137,15 @@ describe('batch inspection', () => {
     expect(await screen.findByRole('heading', { name: 'Summit Pro H-3' })).toBeOnTheScreen();
   });
 
+  it('shows the camera with its torch and no hint over the preview', async () => {
+    await startBatch();
+
+    await pressControl('Scan codes with the camera');
+
+    expect(await screen.findByRole('button', { name: /torch|light/i })).toBeOnTheScreen();
+    expect(screen.queryByText('Point at the code on the label')).toBeNull();
+  });
+
   it('opens the checklist of an item whose code the camera reads', async () => {
     const { devices } = await startBatch();
 

@@ -98,7 +98,7 @@ export function BatchScreen({ navigation }: RootScreenProps<'Batch'>) {
       {isCameraOn && query === '' && !candidates ? (
         <View className="flex-1 gap-3 px-gutter pb-3">
           {!problem && <BatchProgressCard batch={batch} />}
-          {isFocused && <BarcodePanel onBarcode={scanning.handleBarcode} />}
+          {isFocused && <BarcodePanel isCompact onBarcode={scanning.handleBarcode} />}
         </View>
       ) : (
         <BatchList
