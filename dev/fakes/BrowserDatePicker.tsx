@@ -5,10 +5,9 @@ import type { DatePickerProps } from '@/device/types';
 import { isCalendarDate } from '@/lib/calendarDate';
 
 export function BrowserDatePicker(props: DatePickerProps) {
-  const { title, initialDate, minimumDate, maximumDate, onConfirm, onCancel } = props;
+  const { title, initialDate, maximumDate, onConfirm, onCancel } = props;
   const [date, setDate] = useState(initialDate);
-  const isValid =
-    isCalendarDate(date) && date >= (minimumDate ?? date) && date <= (maximumDate ?? date);
+  const isValid = isCalendarDate(date) && date <= (maximumDate ?? date);
 
   return (
     <DatePickerSheet
@@ -23,7 +22,6 @@ export function BrowserDatePicker(props: DatePickerProps) {
         aria-label={title}
         className="fake-date-input"
         value={date}
-        min={minimumDate}
         max={maximumDate}
         onChange={(event) => setDate(event.target.value)}
       />

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { endOfDay, startOfDay } from 'date-fns';
+import { endOfDay } from 'date-fns';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,18 +10,13 @@ import { DatePickerSheet } from './DatePickerSheet';
 import type { DatePickerProps } from './types';
 
 /**
- * The pickers work with local instants, so the limits cover their whole day. They throw on a
- * reversed range, and iOS would confirm an initial date that is out of range.
+ * The pickers work with local instants, so `maximumDate` covers its whole day. iOS would confirm an
+ * initial date that is out of range.
  */
-function toPickerDates({ initialDate, minimumDate, maximumDate }: DatePickerProps) {
-  const lowerLimit =
-    minimumDate && maximumDate && minimumDate > maximumDate ? maximumDate : minimumDate;
-  let date = initialDate;
-  if (lowerLimit && date < lowerLimit) date = lowerLimit;
-  if (maximumDate && date > maximumDate) date = maximumDate;
+function toPickerDates({ initialDate, maximumDate }: DatePickerProps) {
+  const date = maximumDate && initialDate > maximumDate ? maximumDate : initialDate;
   return {
     value: parseCalendarDate(date),
-    minimumDate: lowerLimit ? startOfDay(parseCalendarDate(lowerLimit)) : undefined,
     maximumDate: maximumDate ? endOfDay(parseCalendarDate(maximumDate)) : undefined,
   };
 }

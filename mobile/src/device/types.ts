@@ -196,7 +196,6 @@ export interface SignaturePadProps {
 export interface DatePickerProps {
   title: string;
   initialDate: string;
-  minimumDate?: string;
   maximumDate?: string;
   onConfirm(date: string): void;
   onCancel(): void;

@@ -6,7 +6,7 @@ import type { DatePickerProps } from '@/device/types';
 /** Like the system dialogs, it cannot confirm a date outside the allowed range. */
 export function FakeDatePicker(props: DatePickerProps) {
   const [date, setDate] = useState(props.initialDate);
-  const isInRange = date >= (props.minimumDate ?? date) && date <= (props.maximumDate ?? date);
+  const isInRange = date <= (props.maximumDate ?? date);
   return (
     <View>
       <TextInput testID="date-picker-input" value={date} onChangeText={setDate} />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, SectionLabel, Skeleton, Text } from '@/components/ui';
+import { Button, Card, Deferred, SectionLabel, Skeleton, Text } from '@/components/ui';
 import { useEvents, useSyncStatus } from '@/hooks/data';
 
 import { EventEntry } from './EventEntry';
@@ -16,8 +16,7 @@ interface HistorySectionProps {
   workerId?: string;
 }
 
-/** The timeline of one record, or of what one worker received and returned, newest first. */
-export function HistorySection({ targetId, workerId }: HistorySectionProps) {
+function Timeline({ targetId, workerId }: HistorySectionProps) {
   const { t } = useTranslation('history');
   const { isOffline } = useSyncStatus();
   const history = useEvents({ targetId, workerId });
@@ -64,5 +63,14 @@ export function HistorySection({ targetId, workerId }: HistorySectionProps) {
         />
       )}
     </>
+  );
+}
+
+/** The timeline of one record, or of what one worker received and returned, newest first. */
+export function HistorySection(props: HistorySectionProps) {
+  return (
+    <Deferred>
+      <Timeline {...props} />
+    </Deferred>
   );
 }

@@ -6,7 +6,7 @@ import { HistorySection } from '@/components/history/HistorySection';
 import { IncrementalRows } from '@/components/organization/IncrementalRows';
 import { UNIT_ICONS } from '@/components/organization/unitIcons';
 import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
-import { Deferred, Header, MenuButton, Row, RowGroup, Screen, SectionLabel } from '@/components/ui';
+import { Header, MenuButton, Row, RowGroup, Screen, SectionLabel } from '@/components/ui';
 import { WorkerWorkwearSection } from '@/components/workwear/WorkerWorkwearSection';
 import { useCompanyView, useRefresh, useRole } from '@/hooks/data';
 import { useHeldEquipment } from '@/hooks/workers/useHoldings';
@@ -67,9 +67,7 @@ export function WorkerDetail({ worker }: { worker: Worker }) {
         }
       />
       <WorkerWorkwearSection workerId={worker.id} />
-      <Deferred>
-        <HistorySection workerId={worker.id} />
-      </Deferred>
+      <HistorySection workerId={worker.id} />
     </Screen>
   );
 }

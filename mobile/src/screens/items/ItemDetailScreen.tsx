@@ -40,8 +40,8 @@ function ItemDetail({ item }: { item: Item }) {
       <FailedChangeNotices recordId={item.id} />
       <ItemLinks item={item} />
       <GarmentCareCard item={item} />
+      <HistorySection targetId={item.id} />
       <Deferred>
-        <HistorySection targetId={item.id} />
         <ItemFacts item={item} />
       </Deferred>
     </Screen>

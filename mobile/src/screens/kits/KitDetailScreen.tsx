@@ -13,7 +13,7 @@ import { TargetWarnings } from '@/components/equipment/TargetWarnings';
 import { HistorySection } from '@/components/history/HistorySection';
 import { KitLinks } from '@/components/kits/KitLinks';
 import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
-import { ActionBar, Button, Deferred, Screen } from '@/components/ui';
+import { ActionBar, Button, Screen } from '@/components/ui';
 import { useReadyRecord, useRefresh, useRole } from '@/hooks/data';
 import { canAssignEquipment } from '@/lib/permissions';
 import type { RootScreenProps } from '@/navigation/types';
@@ -61,9 +61,7 @@ function KitDetail({ kit }: { kit: Kit }) {
       <KitLinks kit={kit} />
       <PartSection parent={target} />
       {hasMembers && <Button variant="secondary" icon="add" {...addButtonProps} />}
-      <Deferred>
-        <HistorySection targetId={kit.id} />
-      </Deferred>
+      <HistorySection targetId={kit.id} />
       <PartPickerSheet
         parent={target}
         isOpen={isPickerOpen}

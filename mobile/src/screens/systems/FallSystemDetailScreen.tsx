@@ -12,7 +12,7 @@ import { HistorySection } from '@/components/history/HistorySection';
 import { FailedChangeNotices } from '@/components/sync/FailedChangeNotices';
 import { AddComponentButton } from '@/components/systems/AddComponentButton';
 import { FallSystemFacts } from '@/components/systems/FallSystemFacts';
-import { ActionBar, Button, Deferred, Row, Screen } from '@/components/ui';
+import { ActionBar, Button, Row, Screen } from '@/components/ui';
 import { useCompanyRecords, useReadyRecord, useRefresh } from '@/hooks/data';
 import { getUnitPath } from '@/lib/unitTree';
 import type { RootScreenProps } from '@/navigation/types';
@@ -53,9 +53,7 @@ function FallSystemDetail({ system }: { system: FallSystem }) {
       </DocumentRows>
       <PartSection parent={target} />
       {!system.retiredOn && <AddComponentButton system={system} />}
-      <Deferred>
-        <HistorySection targetId={system.id} />
-      </Deferred>
+      <HistorySection targetId={system.id} />
       <FallSystemFacts system={system} />
     </Screen>
   );

@@ -15,22 +15,19 @@ interface DateFieldProps<Values extends FieldValues> extends ControlledFieldProp
   Values,
   string | null
 > {
-  minimumDate?: string;
   maximumDate?: string;
   /** Also offers a month-and-year picker, for labels that give no day. */
   allowsMonthOnly?: boolean;
 }
 
-function clampDate(date: string, minimumDate = date, maximumDate?: string): string {
-  if (maximumDate !== undefined && date > maximumDate) return maximumDate;
-  return date < minimumDate ? minimumDate : date;
+function clampDate(date: string, maximumDate = date): string {
+  return date > maximumDate ? maximumDate : date;
 }
 
 /** The form value is `YYYY-MM-DD`, or null when empty. An optional field can be cleared. */
 export function DateField<Values extends FieldValues>({
   control,
   name,
-  minimumDate,
   maximumDate,
   allowsMonthOnly = false,
   ...labelProps
@@ -71,8 +68,7 @@ export function DateField<Values extends FieldValues>({
       {openPicker && (
         <Picker
           title={labelProps.label}
-          initialDate={clampDate(value || today, minimumDate, maximumDate)}
-          minimumDate={minimumDate}
+          initialDate={clampDate(value || today, maximumDate)}
           maximumDate={maximumDate}
           onConfirm={(date) => {
             setOpenPicker(null);

@@ -11,13 +11,13 @@ import { Sheet } from '../overlay/Sheet';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
 
+const MIN_YEAR = 1900;
 const MONTH_NUMBERS = ['01', '02', '03', '04', '05', '06', '07', '08', '09', '10', '11', '12'];
 
 /** Picks a month and year, and confirms with the first day of that month. */
 export function MonthSheet({
   title,
   initialDate,
-  minimumDate = '1900-01-01',
   maximumDate = '2200-12-31',
   onConfirm,
   onCancel,
@@ -32,7 +32,7 @@ export function MonthSheet({
         <IconButton
           icon="chevron-back"
           accessibilityLabel={t('field.previousYear')}
-          disabled={`${year}-01-01` <= minimumDate}
+          disabled={year <= MIN_YEAR}
           onPress={() => setYear(year - 1)}
         />
         <Text variant="display">{year}</Text>
@@ -52,7 +52,7 @@ export function MonthSheet({
               variant={initialDate.startsWith(`${year}-${month}`) ? 'primary' : 'secondary'}
               label={formatDate(date, 'shortMonth')}
               accessibilityLabel={formatDate(date, 'monthYear')}
-              disabled={date < minimumDate || date > maximumDate}
+              disabled={date > maximumDate}
               onPress={() => onConfirm(date)}
               className="grow basis-[30%]"
             />
