@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useStatusChip } from '@/components/status/useStatusChip';
-import { ListRow } from '@/components/ui';
+import { ListRow, type StatusChipProps } from '@/components/ui';
 import { useCompanyView } from '@/hooks/data';
 import { useOpenTarget } from '@/hooks/equipment/useOpenTarget';
 import { useStatusWindow } from '@/hooks/equipment/useStatusWindow';
@@ -26,6 +26,8 @@ interface TargetRowProps {
   subtitle?: string;
   /** Replaces the status and its detail while the equipment would otherwise show as usable. */
   warning?: string;
+  /** A fact that matters where the row is shown. It follows the status and never replaces it. */
+  badge?: StatusChipProps;
   /** Puts the status at the right, without its detail. */
   isCompact?: boolean;
   /** Defaults to the user's reminder window. */

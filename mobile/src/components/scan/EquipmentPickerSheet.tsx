@@ -23,15 +23,18 @@ import { TargetSearchList } from './TargetSearchList';
 interface EquipmentPickerProps extends EquipmentPickerOptions {
   title: string;
   label?: string;
+  /** Marks the equipment that already has a tag. */
+  marksTagged?: boolean;
 }
 
-function EquipmentPicker({ title, label, ...options }: EquipmentPickerProps) {
+function EquipmentPicker({ title, label, marksTagged = false, ...options }: EquipmentPickerProps) {
   const { isMultiple, targetTypes, onClose } = options;
   const { t } = useTranslation('scan');
   const confirmDiscard = useConfirmDiscard();
   const picker = useEquipmentPicker(options);
   const { mode, feedback, selectedTargets } = picker;
   const count = selectedTargets.length;
+  const taggedBadge = { label: t('picker.hasTag'), icon: 'nfc', tone: 'neutral' } as const;
 
   async function closeSheet() {
     if (count === 0 || (await confirmDiscard())) onClose();
@@ -41,6 +44,7 @@ function EquipmentPicker({ title, label, ...options }: EquipmentPickerProps) {
     return (
       <TargetRow
         target={target}
+        badge={marksTagged && target.record.tagUid ? taggedBadge : undefined}
         isSelected={isMultiple ? picker.selectedIds.includes(target.record.id) : undefined}
         onPress={() => picker.toggleTarget(target)}
       />

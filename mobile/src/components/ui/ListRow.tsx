@@ -19,6 +19,8 @@ interface ListRowProps {
   /** Follows the chip, such as "by 6 days". */
   statusDetail?: string;
   statusPosition?: 'below' | 'trailing';
+  /** A second chip, under the status. */
+  badge?: StatusChipProps;
   /** Not interactive when the row has `onPress`. */
   trailing?: ReactNode;
   /** When defined, the row is a checkbox of a multiple selection. */
@@ -39,11 +41,12 @@ export function ListRow({
   status,
   statusDetail,
   statusPosition = 'below',
+  badge,
   trailing,
   isSelected,
   onPress,
   onLongPress,
-  accessibilityLabel = joinLabelParts(title, subtitle, status?.label, statusDetail),
+  accessibilityLabel = joinLabelParts(title, subtitle, status?.label, statusDetail, badge?.label),
   children,
 }: ListRowProps) {
   const { width, fontScale } = useWindowDimensions();
@@ -69,6 +72,11 @@ export function ListRow({
           <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <StatusChip {...status} />
             {!!statusDetail && <Text variant="caption">{statusDetail}</Text>}
+          </View>
+        )}
+        {badge && (
+          <View className="mt-1">
+            <StatusChip {...badge} />
           </View>
         )}
         {children}

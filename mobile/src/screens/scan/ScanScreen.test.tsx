@@ -106,6 +106,19 @@ describe('an unknown tag', () => {
     );
   });
 
+  it('marks the equipment that already has a tag in the picker', async () => {
+    const items = [
+      buildItem({ serial: 'H-77', tagUid: '04FFFFFFFFFFFF' }),
+      buildItem({ serial: 'H-78', tagUid: null }),
+    ];
+    await tapTag(await openScan({ records: { items } }), TAG_UID);
+
+    await pressControl('Bind to an existing item');
+
+    expect(await screen.findByRole('button', { name: /H-77/ })).toHaveTextContent(/has a tag/);
+    expect(screen.getByRole('button', { name: /H-78/ })).not.toHaveTextContent(/has a tag/);
+  });
+
   it('asks before it replaces the tag of the chosen item', async () => {
     const items = [buildItem({ serial: 'H-77', tagUid: '04FFFFFFFFFFFF' })];
     await tapTag(await openScan({ records: { items } }), TAG_UID);
