@@ -66,6 +66,11 @@ test('fall systems', async ({ demo, openDevice }) => {
 
   await openFromSegment(device, 'fallSystems', demo.systems.inService);
   await device.captureScreen('systems/detail', { fullHeight: true });
+  await device.press(t('systems:parts.add'));
+  await device.press(new RegExp(`^${t('systems:addComponent.new')}`));
+  await expect(device.getText(t('bulk:models.hint'))).toBeVisible();
+  await device.captureScreen('systems/new-component');
+  await device.press(t('common:actions.close'));
   await chooseItemAction(device, t('common:actions.edit'));
   await device.captureScreen('systems/form', { fullHeight: true });
 });

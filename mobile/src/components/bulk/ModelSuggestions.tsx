@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { ItemType } from '@/api/types';
 import { Icon, Notice, Row, RowGroup, Text, Thumbnail } from '@/components/ui';
 import { useCompanyRecords } from '@/hooks/data';
 import { mergeAttachments, suggestModels, type ModelTemplate } from '@/lib/bulk/modelTemplates';
@@ -13,8 +14,14 @@ import { getModelName } from '@/lib/targets';
 
 const THUMBNAIL_SIZE = 40;
 
+interface ModelSuggestionsProps {
+  form: UseFormReturn<ItemForm>;
+  /** Undefined offers models of every type. */
+  itemTypes: readonly ItemType[] | undefined;
+}
+
 /** Offers the company's models that match what is typed. Choosing one fills in the form. */
-export function ModelSuggestions({ form }: { form: UseFormReturn<ItemForm> }) {
+export function ModelSuggestions({ form, itemTypes }: ModelSuggestionsProps) {
   const { t } = useTranslation('bulk');
   const { t: translateCatalog } = useTranslation('catalog');
   const { control, getValues, setValue } = form;
@@ -23,8 +30,8 @@ export function ModelSuggestions({ form }: { form: UseFormReturn<ItemForm> }) {
   const [initialValues] = useState(() => ({ ...getValues() }));
   const [appliedTemplate, setAppliedTemplate] = useState<ModelTemplate | null>(null);
   const suggestions = useMemo(
-    () => suggestModels(records, { manufacturer, model }),
-    [records, manufacturer, model],
+    () => suggestModels(records, { manufacturer, model }, itemTypes),
+    [records, manufacturer, model, itemTypes],
   );
   const source = appliedTemplate ?? initialValues;
 

@@ -6,6 +6,7 @@ import { TagField } from '@/components/scan/TagField';
 import { Deferred } from '@/components/ui';
 import { useItemForm, type ItemFormOptions } from '@/hooks/items/useItemForm';
 import { isItemUnitReadOnly } from '@/lib/assignment';
+import { COMPONENT_ITEM_TYPES } from '@/lib/items/itemForm';
 
 import { ItemAttachmentFields } from './ItemAttachmentFields';
 import { ItemIdentityFields } from './ItemIdentityFields';
@@ -24,7 +25,11 @@ export function ItemEditor(props: ItemFormOptions) {
       title={t(item ? 'form.editTitle' : 'form.newTitle')}
       submission={submission}
     >
-      <ItemProductFields form={form} isNew={!item} />
+      <ItemProductFields
+        form={form}
+        isNew={!item}
+        suggestedTypes={fallSystemId ? COMPONENT_ITEM_TYPES : undefined}
+      />
       <ItemIdentityFields form={form} />
       <TagField control={control} name="tagUid" binding={tagBinding} />
       <UnitField

@@ -3,6 +3,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { ItemType } from '@/api/types';
 import { ModelSuggestions } from '@/components/bulk/ModelSuggestions';
 import { SectionLabel, SelectField, TextField } from '@/components/ui';
 import { useIntervalRule } from '@/hooks/compliance/useIntervalRule';
@@ -37,12 +38,15 @@ interface ItemProductFieldsProps {
   form: UseFormReturn<ItemForm>;
   /** New items are offered known models and the default interval of their category. */
   isNew: boolean;
+  /** Limits the offered models. Pass a constant. */
+  suggestedTypes?: readonly ItemType[];
 }
 
 /** What all items of one model have in common. */
 export const ItemProductFields = memo(function ItemProductFields({
   form,
   isNew,
+  suggestedTypes,
 }: ItemProductFieldsProps) {
   const { t } = useTranslation(['items', 'catalog']);
   const { control, getValues, setValue } = form;
@@ -75,7 +79,7 @@ export const ItemProductFields = memo(function ItemProductFields({
         autoCapitalize="words"
         autoCorrect={false}
       />
-      {isNew && <ModelSuggestions form={form} />}
+      {isNew && <ModelSuggestions form={form} itemTypes={suggestedTypes} />}
       <SelectField
         control={control}
         name="category"

@@ -1,4 +1,4 @@
-import type { Item } from '@/api/types';
+import type { Item, ItemType } from '@/api/types';
 import type { CompanyRecords } from '@/lib/companyRecords';
 import type { ItemForm } from '@/lib/items/itemForm';
 import { groupItemsByModel } from '@/lib/lookups';
@@ -70,12 +70,19 @@ function suggestModel(items: readonly Item[]): ModelSuggestion[] {
   return [{ template, itemCount: items.length }];
 }
 
-/** The company's most used models among those that contain every word typed so far. */
-export function suggestModels(records: CompanyRecords, typed: ModelIdentity): ModelSuggestion[] {
+/**
+ * The company's most used models among those that contain every word typed so far.
+ * With `itemTypes`, only items of those types count.
+ */
+export function suggestModels(
+  records: CompanyRecords,
+  typed: ModelIdentity,
+  itemTypes?: readonly ItemType[],
+): ModelSuggestion[] {
   const words = foldText(`${typed.manufacturer} ${typed.model}`).split(/\s+/);
   return [...groupItemsByModel(records)]
     .filter(([modelKey]) => words.every((word) => modelKey.includes(word)))
-    .map(([, items]) => items)
+    .map(([, items]) => (itemTypes ? items.filter(({ type }) => itemTypes.includes(type)) : items))
     .sort((first, second) => second.length - first.length)
     .slice(0, MAX_SUGGESTION_COUNT)
     .flatMap(suggestModel);

@@ -22,6 +22,9 @@ import { MAX_SERIAL_LENGTH } from '@/lib/serial';
 
 export const ITEM_TYPES: readonly ItemType[] = ['ppe', 'fallSystem', 'lifeline', 'workwear'];
 
+/** The types that a fall system is built of. */
+export const COMPONENT_ITEM_TYPES: readonly ItemType[] = ['fallSystem', 'lifeline'];
+
 const SERVICE_LIFE_YEARS_RANGE: IntegerRange = { min: 1, max: 50 };
 const WASH_LIMIT_RANGE: IntegerRange = { min: 1, max: 1000 };
 const MONTHS_PER_YEAR = 12;

@@ -117,3 +117,18 @@ test('the list gives the next inspection date, except for a system that is out o
   expect(await screen.findByText(/Inspection due 1 Jul 2027/)).toBeVisible();
   expect(screen.queryByText(/10 May 2027/)).toBeNull();
 });
+
+test('a new component is offered the models of anchors and lifelines only', async () => {
+  const items = [
+    buildItem({ model: 'Summit Pro', category: 'fullBodyHarness', type: 'ppe' }),
+    buildItem({ model: 'Roof Post', category: 'anchorPoint', type: 'fallSystem' }),
+    buildItem({ model: 'Steel Line', category: 'horizontalLifeline', type: 'lifeline' }),
+  ];
+  await openSystem({ items });
+
+  await navigateTo('ItemForm', { fallSystemId: system.id });
+
+  expect(await screen.findByRole('button', { name: /Roof Post/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: /Steel Line/ })).toBeVisible();
+  expect(screen.queryByRole('button', { name: /Summit Pro/ })).toBeNull();
+});
