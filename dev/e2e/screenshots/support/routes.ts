@@ -117,6 +117,7 @@ export function listRecordRoutes(ids: RecordIds) {
     system: ['FallSystemDetail', { fallSystemId }],
     'edit-system': ['FallSystemForm', { fallSystemId }],
     unit: ['UnitDetail', { unitId }],
+    'unit-items': ['UnitItems', { unitId }],
     'edit-unit': ['UnitForm', { unitId }],
     worker: ['WorkerDetail', { workerId }],
     'edit-worker': ['WorkerForm', { workerId }],

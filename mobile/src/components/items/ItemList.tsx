@@ -35,11 +35,13 @@ const ItemRow = memo(function ItemRow({ item, statusWindow, isSelected, onToggle
 interface ItemListProps {
   list: ItemListModel;
   selection: ItemSelection;
-  header: ReactNode;
+  header?: ReactNode;
+  /** The unit that the first item starts in. */
+  unitId?: string;
   onResetFilters: () => void;
 }
 
-export function ItemList({ list, selection, header, onResetFilters }: ItemListProps) {
+export function ItemList({ list, selection, header, unitId, onResetFilters }: ItemListProps) {
   const { t } = useTranslation('items');
   const navigation = useRootNavigation();
   const importLink = useImportLink('items');
@@ -73,7 +75,7 @@ export function ItemList({ list, selection, header, onResetFilters }: ItemListPr
             action={{
               label: t('list.addFirst'),
               icon: 'add',
-              onPress: () => navigation.navigate('ItemForm'),
+              onPress: () => navigation.navigate('ItemForm', { unitId }),
             }}
           />
         )

@@ -30,8 +30,7 @@ export function UnitSummary({ unit, overview }: { unit: Unit; overview: UnitOver
   const scopeHint = childUnits.length > 0 ? t('detail.includesSubUnits') : undefined;
 
   function openItems(status?: Status) {
-    const params = { segment: 'items', unitId: unit.id, status } as const;
-    navigation.popTo('Tabs', { screen: 'Equipment', params });
+    navigation.push('UnitItems', { unitId: unit.id, status });
   }
 
   return (

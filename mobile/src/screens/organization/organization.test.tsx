@@ -245,6 +245,35 @@ describe("a unit's detail", () => {
     expect(screen.queryByText(/IN-B/)).toBeNull();
   });
 
+  it('is shown again on going back from its items', async () => {
+    await openUnit(deptA.id);
+    await pressButton('Items, 1');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Workers, 1' })).toBeVisible();
+  });
+
+  it('opens only the items with the status of the pressed count', async () => {
+    const overdueItem = buildItem({ serial: 'LATE', unitId: deptA.id, nextDueOn: '2027-01-01' });
+    await renderApp({ records: { ...records, items: [...records.items, overdueItem] } });
+    await navigateTo('UnitDetail', { unitId: deptA.id });
+
+    await pressButton(/^(1,? Overdue|Overdue,? 1)$/);
+
+    expect(await screen.findByText(/LATE/)).toBeVisible();
+    expect(screen.queryByText(/IN-A/)).toBeNull();
+  });
+
+  it('offers to add the first item of a unit that has none', async () => {
+    await renderApp({ records: { ...records, items: [buildItem({ unitId: deptB.id })] } });
+    await navigateTo('UnitDetail', { unitId: deptA.id });
+
+    await pressButton('Items, 0');
+
+    expect(await screen.findByRole('button', { name: 'Add an item' })).toBeVisible();
+  });
+
   it('lists the fall systems of its sub-units with their status', async () => {
     await openUnit(TEST_UNIT_ID);
 
