@@ -19,7 +19,7 @@ const FRAME_CORNERS = [
 function AimingFrame() {
   return (
     <View aria-hidden className="flex-1 items-center justify-center">
-      <View className="h-full max-h-52 w-52">
+      <View className="h-full max-h-48 w-48">
         {FRAME_CORNERS.map((corner) => (
           <View key={corner} className={`absolute h-11 w-11 border-surface ${corner}`} />
         ))}
@@ -107,7 +107,7 @@ export function BarcodePanel({ onBarcode, isCompact = false }: BarcodePanelProps
         <View className="flex-1 gap-3 p-3">
           <AimingFrame />
           {isCompact ? (
-            <View className="absolute bottom-3 right-3 rounded-full bg-surfaceInverse">
+            <View className="absolute bottom-3 right-3 rounded-control bg-surfaceInverse">
               {torchButton}
             </View>
           ) : (
