@@ -35,7 +35,8 @@ test('organization', async ({ demo, openDevice }) => {
   await device.press(matchNameStart(depot.name));
   await captureWithText(device, t('organization:detail.subUnits'), 'unit', { fullHeight: true });
   await device.press(matchNameStart(t('organization:detail.items')));
-  await captureWithText(device, t('common:all'), 'unit-items');
+  await expect(device.getField(t('items:list.search.items'))).toBeVisible();
+  await device.captureScreen('people/unit-items');
 });
 
 test("a manager's organization", async ({ demo, openDevice }) => {

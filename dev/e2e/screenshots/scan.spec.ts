@@ -30,6 +30,8 @@ test('NFC states', async ({ demo, openDevice }) => {
   await device.press(t('scan:unknownTag.bindExisting'));
   await expect(device.getField(t('scan:search.placeholder'))).toBeVisible();
   await device.captureScreen('scan/picker');
+  await device.fill(t('scan:search.placeholder'), demo.items.due.serial);
+  await captureState(device, 'picker-tagged', t('scan:picker.hasTag'));
   await device.page.getByRole('dialog').getByLabel(t('common:actions.close')).click();
   await device.press(t('scan:scanAgain'));
   await device.updateSettings({ nfcAvailability: 'disabled' });

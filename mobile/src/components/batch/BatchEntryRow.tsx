@@ -2,12 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { TargetThumbnail } from '@/components/equipment/TargetThumbnail';
 import { VERDICT_APPEARANCES } from '@/components/inspection/verdictAppearance';
-import { ListRow } from '@/components/ui';
+import { ListRow, type StatusChipProps } from '@/components/ui';
 import type { AssessedEntry } from '@/lib/batch/batchEntries';
 import { joinDetails } from '@/lib/equipment/targetDisplay';
 import { describeUnfitReason } from '@/lib/inspection/assessment';
 
-export function BatchEntryRow({ entry, onPress }: { entry: AssessedEntry; onPress: () => void }) {
+interface BatchEntryRowProps {
+  entry: AssessedEntry;
+  badge?: StatusChipProps;
+  onPress: () => void;
+}
+
+export function BatchEntryRow({ entry, badge, onPress }: BatchEntryRowProps) {
   const { t } = useTranslation('inspection');
   const { item, target, blocker, isReady, verdict } = entry;
   const state = isReady ? verdict : 'unfinished';
@@ -21,6 +27,7 @@ export function BatchEntryRow({ entry, onPress }: { entry: AssessedEntry; onPres
       leading={<TargetThumbnail target={target} />}
       status={{ ...VERDICT_APPEARANCES[state], label: t(`state.${state}`) }}
       statusPosition={isReady ? 'trailing' : 'below'}
+      badge={badge}
       onPress={onPress}
     />
   );

@@ -7,6 +7,7 @@ import { TargetRow } from '@/components/equipment/TargetRow';
 import { List, NoMatchState, SegmentedControl, Text } from '@/components/ui';
 import type { Batch } from '@/hooks/batch/useBatch';
 import { useCompanyRecords } from '@/hooks/data';
+import { useTagBadge } from '@/hooks/scan/useTagBadge';
 import type { AssessedEntry } from '@/lib/batch/batchEntries';
 import { searchItems } from '@/lib/itemSearch';
 import { isBlank } from '@/lib/text';
@@ -17,13 +18,23 @@ interface BatchRowProps {
   item: Item;
   /** Undefined for an item that is not in the batch. */
   entry: AssessedEntry | undefined;
+  isBindingTag: boolean;
   onPick: (item: Item) => void;
 }
 
-const BatchRow = memo(function BatchRow({ item, entry, onPick }: BatchRowProps) {
+const BatchRow = memo(function BatchRow({ item, entry, isBindingTag, onPick }: BatchRowProps) {
+  const getTagBadge = useTagBadge(isBindingTag);
+  const badge = getTagBadge(item);
   const pickItem = () => onPick(item);
-  if (entry) return <BatchEntryRow entry={entry} onPress={pickItem} />;
-  return <TargetRow isCompact target={{ targetType: 'item', record: item }} onPress={pickItem} />;
+  if (entry) return <BatchEntryRow entry={entry} badge={badge} onPress={pickItem} />;
+  return (
+    <TargetRow
+      isCompact
+      target={{ targetType: 'item', record: item }}
+      badge={badge}
+      onPress={pickItem}
+    />
+  );
 });
 
 interface BatchListProps {
@@ -33,11 +44,20 @@ interface BatchListProps {
   candidates: readonly Item[] | undefined;
   /** Scrolls with the batch's own items. */
   header: ReactNode;
+  /** Whether a pick binds an unknown tag to the item. */
+  isBindingTag: boolean;
   onPick: (item: Item) => void;
 }
 
 /** The items that are not found yet or are in the batch, or else the matches of a search or code. */
-export function BatchList({ batch, query, candidates, header, onPick }: BatchListProps) {
+export function BatchList({
+  batch,
+  query,
+  candidates,
+  header,
+  isBindingTag,
+  onPick,
+}: BatchListProps) {
   const { t } = useTranslation('batch');
   const records = useCompanyRecords();
   const [chosenSegment, setChosenSegment] = useState<'notFound' | 'inspected'>('notFound');
@@ -77,6 +97,7 @@ export function BatchList({ batch, query, candidates, header, onPick }: BatchLis
         <BatchRow
           item={item}
           entry={entries.find((entry) => entry.item.id === item.id)}
+          isBindingTag={isBindingTag}
           onPick={pickItem}
         />
       )}

@@ -12,6 +12,7 @@ import {
   useConfirmDiscard,
 } from '@/components/ui';
 import { useEquipmentPicker, type EquipmentPickerOptions } from '@/hooks/scan/useEquipmentPicker';
+import { useTagBadge } from '@/hooks/scan/useTagBadge';
 import type { Target } from '@/lib/targets';
 
 import { BarcodePanel } from './BarcodePanel';
@@ -24,17 +25,17 @@ interface EquipmentPickerProps extends EquipmentPickerOptions {
   title: string;
   label?: string;
   /** Marks the equipment that already has a tag. */
-  marksTagged?: boolean;
+  isBindingTag?: boolean;
 }
 
-function EquipmentPicker({ title, label, marksTagged = false, ...options }: EquipmentPickerProps) {
+function EquipmentPicker({ title, label, isBindingTag = false, ...options }: EquipmentPickerProps) {
   const { isMultiple, targetTypes, onClose } = options;
   const { t } = useTranslation('scan');
   const confirmDiscard = useConfirmDiscard();
   const picker = useEquipmentPicker(options);
   const { mode, feedback, selectedTargets } = picker;
   const count = selectedTargets.length;
-  const taggedBadge = { label: t('picker.hasTag'), icon: 'nfc', tone: 'neutral' } as const;
+  const getTagBadge = useTagBadge(isBindingTag);
 
   async function closeSheet() {
     if (count === 0 || (await confirmDiscard())) onClose();
@@ -44,7 +45,7 @@ function EquipmentPicker({ title, label, marksTagged = false, ...options }: Equi
     return (
       <TargetRow
         target={target}
-        badge={marksTagged && target.record.tagUid ? taggedBadge : undefined}
+        badge={getTagBadge(target.record)}
         isSelected={isMultiple ? picker.selectedIds.includes(target.record.id) : undefined}
         onPress={() => picker.toggleTarget(target)}
       />

@@ -86,7 +86,7 @@ export function UnknownTagResult({ tagUid, onScanAgain }: UnknownTagResultProps)
         title={t('unknownTag.bindExisting')}
         targetTypes={ALL_TARGET_TYPES}
         initialMode="serial"
-        marksTagged
+        isBindingTag
         onPick={bindToTarget}
         onClose={() => setIsPickerOpen(false)}
       />

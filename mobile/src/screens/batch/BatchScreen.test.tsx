@@ -155,6 +155,13 @@ describe('batch inspection', () => {
     expect(await screen.findByRole('heading', { name: 'Summit Pro H-3' })).toBeOnTheScreen();
   });
 
+  it('marks the items that already have a tag after an unknown tag', async () => {
+    await tapTag(await startBatch(), '04FFFFFF');
+
+    expect(await screen.findByRole('button', { name: /H-1/ })).toHaveTextContent(/has a tag/);
+    expect(screen.getByRole('button', { name: /H-3/ })).not.toHaveTextContent(/has a tag/);
+  });
+
   it('opens the checklist after an unknown tag is bound to an item', async () => {
     const environment = await startBatch();
     await tapTag(environment, '04FFFFFF');

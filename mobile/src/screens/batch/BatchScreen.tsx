@@ -105,6 +105,7 @@ export function BatchScreen({ navigation }: RootScreenProps<'Batch'>) {
           batch={batch}
           query={query}
           candidates={candidates}
+          isBindingTag={problem?.kind === 'unknownTag'}
           onPick={pickItem}
           header={
             <BatchProgressCard batch={batch}>
