@@ -12,7 +12,7 @@ import (
 	"holdfast/server/internal/rulesets"
 )
 
-// chunkRowCount bounds how long one transaction keeps other writers waiting.
+// chunkRowCount bounds how long one transaction keeps other writers waiting. Only an unsafe group extends it.
 const chunkRowCount = 1000
 
 // planner decides what each row does, chunk by chunk. A preview discards each chunk's batch and a commit stores it, so
@@ -20,7 +20,7 @@ const chunkRowCount = 1000
 type planner struct {
 	source       *source
 	unsafeGroups *unsafeGroups
-	// rowOrder lists row indexes, with kits and systems before the items that name them.
+	// rowOrder lists row indexes, with each kit and system before the items that name it.
 	rowOrder  []int
 	op        *operation.Operation
 	names     *nameIndex
@@ -40,15 +40,7 @@ type outcome struct {
 }
 
 func newPlanner(s *source, groups *unsafeGroups) *planner {
-	var parentIndexes, otherIndexes []int
-	for index := range s.Rows {
-		if s.isExport && s.newRowReader(index).readRecordType() != api.TargetTypeItem {
-			parentIndexes = append(parentIndexes, index)
-		} else {
-			otherIndexes = append(otherIndexes, index)
-		}
-	}
-	return &planner{source: s, unsafeGroups: groups, rowOrder: slices.Concat(parentIndexes, otherIndexes)}
+	return &planner{source: s, unsafeGroups: groups, rowOrder: listRowOrder(s)}
 }
 
 // loadPlanner returns a planner that knows the unsafe groups of the whole file, attached to op.
@@ -99,9 +91,7 @@ func (p *planner) attachOperation(op *operation.Operation) (err error) {
 	return err
 }
 
-// planChunk plans the chunk that starts at offset in rowOrder.
-func (p *planner) planChunk(offset int) ([]outcome, *operation.Batch, error) {
-	rowIndexes := p.rowOrder[offset:min(offset+chunkRowCount, len(p.rowOrder))]
+func (p *planner) planChunk(rowIndexes []int) ([]outcome, *operation.Batch, error) {
 	storedItemsByKey, err := p.loadStoredItems(rowIndexes)
 	if err != nil {
 		return nil, nil, err
@@ -115,16 +105,26 @@ func (p *planner) planChunk(offset int) ([]outcome, *operation.Batch, error) {
 	return outcomes, batch, nil
 }
 
-// planAll plans every row and writes nothing.
-func (p *planner) planAll(visitChunk func([]outcome, *operation.Batch)) error {
-	for offset := 0; offset < len(p.rowOrder); offset += chunkRowCount {
-		outcomes, batch, err := p.planChunk(offset)
+// planRange plans the rows from offset start in rowOrder up to end, and stops at the first error of visitChunk.
+func (p *planner) planRange(start, end int, visitChunk func([]outcome, *operation.Batch) error) error {
+	for rowIndexes := range slices.Chunk(p.rowOrder[start:end], chunkRowCount) {
+		outcomes, batch, err := p.planChunk(rowIndexes)
 		if err != nil {
 			return err
 		}
-		visitChunk(outcomes, batch)
+		if err := visitChunk(outcomes, batch); err != nil {
+			return err
+		}
 	}
 	return nil
+}
+
+// planAll plans every row and writes nothing.
+func (p *planner) planAll(visitChunk func([]outcome, *operation.Batch)) error {
+	return p.planRange(0, len(p.rowOrder), func(outcomes []outcome, batch *operation.Batch) error {
+		visitChunk(outcomes, batch)
+		return nil
+	})
 }
 
 func (p *planner) storeBatch(batch *operation.Batch) error {

@@ -3,6 +3,7 @@ package imports
 
 import (
 	"context"
+	"errors"
 	"path/filepath"
 	"reflect"
 
@@ -89,7 +90,7 @@ func (s *Service) previewContent(ctx context.Context, row *importRow, content []
 	return preview, err
 }
 
-// commitImport stores the remaining chunks, each in its own transaction with the progress.
+// commitImport stores the remaining rows in several transactions, each with the progress.
 func (s *Service) commitImport(ctx context.Context, userID, id string) (api.ImportProgress, error) {
 	row, err := s.getImport(ctx, userID, id)
 	if err != nil {
@@ -108,36 +109,38 @@ func (s *Service) commitImport(ctx context.Context, userID, id string) (api.Impo
 		p, err = loadPlanner(op, source)
 		return err
 	})
-	for err == nil && !row.isCommitted() {
-		err = s.db.Write(ctx, func(tx *gorm.DB) error {
-			// Another request may have stored chunks, or replaced the options, since the last transaction.
-			currentRow, err := loadImport(tx, userID, id)
-			if err != nil {
+	if err != nil {
+		return api.ImportProgress{}, err
+	}
+	for {
+		err = s.db.Write(ctx, func(tx *gorm.DB) (err error) {
+			// Another request may have stored rows, or replaced the options, since the last transaction.
+			if row, err = loadImport(tx, userID, id); err != nil {
 				return err
 			}
-			row = currentRow
-			return operation.Run(tx, userID, row.CompanyID, s.clock.Now(), func(op *operation.Operation) error { return commitChunk(op, p, row) })
+			return operation.Run(tx, userID, row.CompanyID, s.clock.Now(), func(op *operation.Operation) error { return commitRows(op, p, row) })
 		})
+		switch {
+		case errors.Is(err, errUnsafeRowSkipped):
+			continue
+		case err != nil:
+			return api.ImportProgress{}, err
+		case row.isCommitted():
+			return row.getProgress(), nil
+		}
 	}
-	return row.getProgress(), err
 }
 
-func commitChunk(op *operation.Operation, p *planner, row *importRow) error {
+func commitRows(op *operation.Operation, p *planner, row *importRow) error {
 	if !reflect.DeepEqual(row.Options, p.source.options) {
 		return apperror.New(apperror.Conflict, api.ErrorCodeVersionConflict, "options of import %s changed during its commit", row.ID)
 	}
 	if err := p.attachOperation(op); err != nil {
 		return err
 	}
-	outcomes, batch, err := p.planChunk(row.ProcessedRowCount)
-	if err != nil {
+	if err := p.storeTransactionRows(row); err != nil {
 		return err
 	}
-	if err := p.storeBatch(batch); err != nil {
-		return err
-	}
-	row.ProcessedRowCount += len(outcomes)
-	addToCounts(&row.Counts, outcomes)
 	return updateImport(op.Tx, row)
 }
 

@@ -28,42 +28,56 @@ type unsafeGroups struct {
 	firstLinesByGroup map[groupKey]int
 	// errorsByLine has an entry for each skipped line, which is nil for a record that is stored already.
 	errorsByLine map[int]*rowError
+	// groupEnds is the result of findGroupEnds.
+	groupEnds []int
 }
 
 // findUnsafeGroups plans the whole file without storing it, because the skipped row may come after the other rows of
 // its group. It repeats that until no further row is skipped.
 func findUnsafeGroups(op *operation.Operation, s *source) (*unsafeGroups, error) {
-	groups := &unsafeGroups{map[groupKey]map[string]int{}, map[groupKey]int{}, map[int]*rowError{}}
+	groups := &unsafeGroups{map[groupKey]map[string]int{}, map[groupKey]int{}, map[int]*rowError{}, make([]int, len(s.Rows))}
 	if !s.hasColumn(api.ImportFieldKit, api.ImportFieldKitCode, api.ImportFieldFallSystem) {
 		return groups, nil
 	}
-	for runCount := 1; runCount <= maxDryRunCount; runCount++ {
-		p := newPlanner(s, groups)
+	for runCount := 1; ; runCount++ {
+		p, isLastRun := newPlanner(s, groups), runCount == maxDryRunCount
 		if err := p.attachOperation(op); err != nil {
 			return nil, err
 		}
 		var unsafeOutcomes []outcome
 		err := p.planAll(func(outcomes []outcome, _ *operation.Batch) {
-			for _, result := range outcomes {
-				row := p.newRowPlanner(result.rowIndex, nil)
-				// The last run takes every row for skipped, which leaves nothing for a further run to find.
-				if (runCount == maxDryRunCount || row.isMissingFromGroup(result)) && row.mayMakeGroupUnsafe() {
-					unsafeOutcomes = append(unsafeOutcomes, outcome{rowIndex: result.rowIndex, err: result.err})
-				}
-			}
+			// The last run takes every row for skipped, which leaves nothing for a further run to find.
+			unsafeOutcomes = append(unsafeOutcomes, p.listUnsafeOutcomes(outcomes, isLastRun)...)
 		})
 		if err != nil {
 			return nil, err
 		}
-		previousLineCount := len(groups.errorsByLine)
-		for _, result := range unsafeOutcomes {
-			groups.addRow(p.newRowPlanner(result.rowIndex, nil), result.err)
-		}
-		if len(groups.errorsByLine) == previousLineCount {
-			break
+		if hasNewLine := groups.addOutcomes(p, unsafeOutcomes); !hasNewLine || isLastRun {
+			// This planner knows the codes of the workers that the file creates.
+			groups.groupEnds = p.findGroupEnds()
+			return groups, nil
 		}
 	}
-	return groups, nil
+}
+
+// listUnsafeOutcomes returns the outcomes, without their records, of the skipped rows that may make a group unsafe.
+func (p *planner) listUnsafeOutcomes(outcomes []outcome, isEveryRowSkipped bool) []outcome {
+	var unsafeOutcomes []outcome
+	for _, result := range outcomes {
+		row := p.newRowPlanner(result.rowIndex, nil)
+		if (isEveryRowSkipped || row.isMissingFromGroup(result)) && row.mayMakeGroupUnsafe() {
+			unsafeOutcomes = append(unsafeOutcomes, outcome{rowIndex: result.rowIndex, err: result.err})
+		}
+	}
+	return unsafeOutcomes
+}
+
+func (g *unsafeGroups) addOutcomes(p *planner, unsafeOutcomes []outcome) (hasNewLine bool) {
+	previousLineCount := len(g.errorsByLine)
+	for _, result := range unsafeOutcomes {
+		g.addRow(p.newRowPlanner(result.rowIndex, nil), result.err)
+	}
+	return len(g.errorsByLine) > previousLineCount
 }
 
 func (g *unsafeGroups) addRow(row *rowPlanner, err *rowError) {
