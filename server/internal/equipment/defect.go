@@ -127,25 +127,6 @@ func insertDefect(op *operation.Operation, targetID string, defect api.Defect) (
 	return result.RowsAffected > 0, result.Error
 }
 
-// QuarantineRecalledItems opens the defect of a recall on the live items that it matches, which may be tens of thousands.
-func QuarantineRecalledItems(op *operation.Operation, items []*model.Item, recall *model.Recall) error {
-	defect := newRecallDefect(op, recall)
-	var quarantinedItems []*model.Item
-	for _, item := range items {
-		if item.IsRetired() || !recall.MatchesItem(item.ItemCreatePayload) {
-			continue
-		}
-		isNew, err := OpenDefect(op, item, defect)
-		if err != nil {
-			return err
-		}
-		if isNew {
-			quarantinedItems = append(quarantinedItems, item)
-		}
-	}
-	return operation.SaveColumns(op, quarantinedItems, newQuarantinedEvent(defect, ""), "open_defects")
-}
-
 func newRecallDefect(op *operation.Operation, recall *model.Recall) api.Defect {
 	return api.Defect{ID: recall.ID, Kind: api.DefectKindRecall, At: op.OccurredAt, Note: recall.Note}
 }

@@ -114,6 +114,15 @@ func (op *Operation) RecordEventOn(entity model.Entity, event changeset.Event) e
 	return op.RecordEvent(op.completeEvent(entity, event))
 }
 
+// RecordEventOnEach is RecordEventOn for many records, with few statements.
+func RecordEventOnEach[Entity model.Entity](op *Operation, entities []Entity, event changeset.Event) error {
+	events := make([]changeset.Event, len(entities))
+	for index, entity := range entities {
+		events[index] = op.completeEvent(entity, event)
+	}
+	return op.RecordEvents(events)
+}
+
 func (op *Operation) completeEvent(entity model.Entity, event changeset.Event) changeset.Event {
 	identity := entity.GetIdentity()
 	event.TargetType, event.TargetLabel, event.UnitID = identity.Type, identity.Label, identity.UnitID

@@ -1,6 +1,8 @@
 package operation
 
 import (
+	"gorm.io/gorm"
+
 	"holdfast/server/api"
 	"holdfast/server/internal/changeset"
 	"holdfast/server/internal/instant"
@@ -51,12 +53,16 @@ func IsDeleted(entity model.Entity) bool {
 	return entity.GetRecord().DeletedAt != nil
 }
 
-// FindAll returns the company's live records that match the SQL condition, in every branch.
+// SelectLive returns a query for the company's live records that match the SQL condition, in every branch.
+func (op *Operation) SelectLive(condition string, args ...any) *gorm.DB {
+	// likely() keeps the planner on the condition's index instead of one that starts with company_id.
+	return op.Tx.Where("likely(company_id = ?) AND deleted_at IS NULL AND ("+condition+")", append([]any{op.CompanyID}, args...)...)
+}
+
+// FindAll returns the records of SelectLive.
 func FindAll[T any](op *Operation, condition string, args ...any) ([]*T, error) {
 	var entities []*T
-	// likely() keeps the planner on the condition's index instead of one that starts with company_id.
-	err := op.Tx.Where("likely(company_id = ?) AND deleted_at IS NULL AND ("+condition+")",
-		append([]any{op.CompanyID}, args...)...).Find(&entities).Error
+	err := op.SelectLive(condition, args...).Find(&entities).Error
 	return entities, err
 }
 
@@ -109,19 +115,6 @@ func (op *Operation) Save(entity model.Entity, events ...changeset.Event) error 
 		}
 	}
 	return nil
-}
-
-// SaveColumns is Save for many records that changed only in columns and share one event. It rewrites no other column's index.
-func SaveColumns[Entity model.Entity](op *Operation, entities []Entity, event changeset.Event, columns ...string) error {
-	events := make([]changeset.Event, len(entities))
-	for index, entity := range entities {
-		entity.GetRecord().Sequence = op.AllocateSequence()
-		if err := op.Tx.Select("sequence", columns).Updates(entity).Error; err != nil {
-			return err
-		}
-		events[index] = op.completeEvent(entity, event)
-	}
-	return op.RecordEvents(events)
 }
 
 // Delete marks a record as deleted. For an editable record it first checks the base version. It then calls prepare,

@@ -30,14 +30,7 @@ func CreateRecall(op *operation.Operation, id string, payload api.RecallCreatePa
 	if err := op.Create(id, recall); err != nil {
 		return err
 	}
-	// In a serial key, the model key is followed by a digit, and ':' sorts after every digit.
-	items, err := operation.FindAll[model.Item](op, "serial_key > ? AND serial_key < ?", recall.ModelKey, recall.ModelKey+":")
-	if err != nil {
-		return err
-	}
-	// In id order, consecutive writes share the pages of the indexes that start with the item's id.
-	slices.SortFunc(items, func(first, second *model.Item) int { return cmp.Compare(first.ID, second.ID) })
-	return equipment.QuarantineRecalledItems(op, items, recall)
+	return equipment.QuarantineRecalledItems(op, recall)
 }
 
 // ExcludeItem records that a manual check found an item not affected. It closes no defect.

@@ -1,9 +1,11 @@
 package recalls_test
 
 import (
+	"fmt"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"holdfast/server/api"
 	"holdfast/server/internal/apitest"
@@ -36,6 +38,67 @@ func TestRecallQuarantinesOnlyItemsInDateRange(t *testing.T) {
 
 	assert.Len(t, org.GetItem(affectedID).OpenDefects, 1)
 	assert.Empty(t, org.GetItem(unaffectedID).OpenDefects)
+}
+
+func TestRecallKeepsAnItemsEarlierDefects(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(apitest.Object{"serial": "K-0100"})
+	damageID := org.Apply("item.quarantine", itemID, apitest.Object{"reason": "damage"})
+	note := `Stop use: "gate" <opens>`
+
+	recallID := org.Create("recall.create", apitest.Merge(serialRecall, apitest.Object{"note": note}))
+
+	assert.Equal(t, []api.Defect{
+		{ID: damageID, Kind: api.DefectKindDamage, At: apitest.StartTime},
+		{ID: recallID, Kind: api.DefectKindRecall, At: apitest.StartTime, Note: &note},
+	}, org.GetItem(itemID).OpenDefects)
+}
+
+func TestRecallSkipsARetiredItem(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(apitest.Object{"serial": "K-0100"})
+	org.Apply("item.retire", itemID, apitest.Object{"reason": "other"})
+
+	org.Create("recall.create", serialRecall)
+
+	assert.Empty(t, org.GetItem(itemID).OpenDefects)
+}
+
+func TestRecallEventNamesTheItemAndItsUnit(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	itemID := org.CreateItem(apitest.Object{"serial": "K-0100"})
+
+	org.Create("recall.create", serialRecall)
+
+	event := org.GetLatestEvent(itemID)
+	assert.Equal(t, api.EventKindQuarantined, event.Kind)
+	assert.Equal(t, "Petzl Avao · K-0100", event.TargetLabel)
+	assert.Equal(t, org.GetItem(itemID).UnitID, apitest.Query[string](org.Server, "SELECT unit_id FROM events WHERE id = ?", event.ID))
+}
+
+func TestLargeRecallPublishesEveryItemWithItsDefectAndEvent(t *testing.T) {
+	t.Parallel()
+	const itemCount = 501
+	org := apitest.StartOrganization(t)
+	content := []byte("Serial,Make,Model,DOM\n")
+	for index := range itemCount {
+		content = fmt.Appendf(content, "S-%d,Petzl,Avao,2024\n", index)
+	}
+	progress := org.Import(api.ImportKindItems, content, apitest.Object{"defaultUnitId": org.DepartmentAID, "defaultCategory": "harness"})
+	require.Equal(t, itemCount, progress.Counts.NewCount)
+
+	org.Create("recall.create", apitest.Object{"manufacturer": "Petzl", "model": "Avao"})
+
+	for _, query := range []string{
+		"SELECT count(DISTINCT sequence) FROM items WHERE json_array_length(open_defects) = 1 AND sequence > (SELECT sequence FROM recalls)",
+		"SELECT count(*) FROM defects",
+		"SELECT count(*) FROM events WHERE kind = 'quarantined'",
+	} {
+		assert.Equal(t, itemCount, apitest.Query[int](org.Server, query), query)
+	}
 }
 
 func TestRecallLeavesItemsOfAnotherCompany(t *testing.T) {
