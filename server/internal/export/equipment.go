@@ -85,7 +85,14 @@ type equipmentReader struct {
 	// Import finds a kit or system by its name within the unit, so these names are made distinct.
 	groupNamesByID map[string]string
 	usedNameKeys   map[string]bool
-	kitCodesByID   map[string]*string
+	// lastNumbersByLabel spares each of many groups with one name the search from the first number.
+	lastNumbersByLabel map[groupLabel]int
+	kitCodesByID       map[string]*string
+}
+
+type groupLabel struct {
+	targetType      api.EventTargetType
+	unitPath, label string
 }
 
 // visitEquipment visits the fall systems, then the kits, then the items by manufacturer, model and serial.
@@ -95,7 +102,8 @@ func visitEquipment(s *selection, visit func(equipmentRow) error) error {
 		return err
 	}
 	reader := &equipmentReader{
-		selection: s, groupNamesByID: map[string]string{}, usedNameKeys: map[string]bool{}, kitCodesByID: map[string]*string{},
+		selection: s, groupNamesByID: map[string]string{}, usedNameKeys: map[string]bool{},
+		lastNumbersByLabel: map[groupLabel]int{}, kitCodesByID: map[string]*string{},
 	}
 	if reader.statuses, err = status.LoadResolver(s.tx, s.actor, s.getToday(), user.ReminderDays); err != nil {
 		return err
@@ -199,15 +207,18 @@ func (r *equipmentReader) addHolder(row equipmentRow, workerID *string) {
 // allocateName returns the name of a kit or system, with a number if another of its unit has it.
 func (r *equipmentReader) allocateName(group model.Target) string {
 	identity := group.GetIdentity()
+	label := groupLabel{identity.Type, r.unitPathsByID[identity.UnitID], identity.Label}
+	unitNames := register.ParseUnitPath(label.unitPath)
 	buildKey := func(name string) string {
-		return string(identity.Type) + register.BuildPathKey(append(register.ParseUnitPath(r.unitPathsByID[identity.UnitID]), name)...)
+		return string(identity.Type) + register.BuildPathKey(append(unitNames, name)...)
 	}
-	name := identity.Label
-	for number := 2; r.usedNameKeys[buildKey(name)]; number++ {
+	name, number := identity.Label, max(r.lastNumbersByLabel[label], 1)
+	for r.usedNameKeys[buildKey(name)] {
+		number++
 		suffix := fmt.Sprintf(" (%d)", number)
 		name = truncateText(identity.Label, maxNameLength-len(suffix)) + suffix
 	}
-	r.usedNameKeys[buildKey(name)] = true
+	r.usedNameKeys[buildKey(name)], r.lastNumbersByLabel[label] = true, number
 	r.groupNamesByID[group.GetRecord().ID] = name
 	return name
 }

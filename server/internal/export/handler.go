@@ -112,18 +112,11 @@ func (h *handler) buildFile(ctx context.Context, request request, write func(*se
 func (h *handler) streamOutput(write func(io.Writer) error) io.Reader {
 	reader, writer := io.Pipe()
 	go func() {
-		var err error
-		defer func() {
-			// The recover middleware does not cover this goroutine.
-			if value := recover(); value != nil {
-				err = fmt.Errorf("panic: %v", value)
-			}
-			if err != nil {
-				h.logger.Error("export was not sent in full", "error", err)
-			}
-			writer.CloseWithError(err)
-		}()
-		err = write(writer)
+		err := convertPanic(func() error { return write(writer) })
+		if err != nil {
+			h.logger.Error("export was not sent in full", "error", err)
+		}
+		writer.CloseWithError(err)
 	}()
 	return reader
 }

@@ -122,25 +122,6 @@ func (s *selection) parseLocalTime(text string) time.Time {
 	return parsed.In(s.now.Location())
 }
 
-// visitRows passes the rows of query to visit one at a time, and keeps none.
-func visitRows[Row any](query *gorm.DB, visit func(*Row) error) error {
-	rows, err := query.Rows()
-	if err != nil {
-		return err
-	}
-	defer rows.Close()
-	for rows.Next() {
-		var row Row
-		if err := query.ScanRows(rows, &row); err != nil {
-			return err
-		}
-		if err := visit(&row); err != nil {
-			return err
-		}
-	}
-	return rows.Err()
-}
-
 func loadByID[Row any, Entity interface {
 	*Row
 	model.Entity

@@ -224,3 +224,18 @@ func TestExportsLeaveNoTemporaryFile(t *testing.T) {
 		return err == nil && len(entries) == 0
 	}, 10*time.Second, 10*time.Millisecond)
 }
+
+func TestKitsOfOneNameTakeTheNumbersThatAreFree(t *testing.T) {
+	t.Parallel()
+	org := apitest.StartOrganization(t)
+	content := "Holdfast record,Serial,Make,Model,DOM,Category,Kit,Kit code\n" +
+		"Kit,,,,,,rope,A\nKit,,,,,,rope,B\nKit,,,,,,rope,C\nKit,,,,,,rope,D\nKit,,,,,,Rope (3),E\n"
+	org.Import(api.ImportKindItems, []byte(content), object{"defaultUnitId": org.DepartmentAID})
+
+	var names []string
+	for _, cells := range exportRows(t, org.Device, "register", "") {
+		names = append(names, cells["Kit"])
+	}
+
+	assert.Equal(t, []string{"Rope (3)", "rope", "rope (2)", "rope (4)", "rope (5)"}, names)
+}
