@@ -67,6 +67,17 @@ func TestUnsafeComponentThatFailsDuringTheCommitKeepsItsSystemFromImporting(t *t
 	assert.Zero(t, f.countRows("fall_systems"))
 }
 
+func TestHolderWhoIsRenamedDuringTheCommitGetsNoKitWithoutItsUnsafeMember(t *testing.T) {
+	f := startFixture(t)
+	f.Create("worker.create", object{"unitId": f.DepartmentAID, "fullName": "Bo Neri", "employeeCode": "7"})
+	kitRows := []string{"first,K,Oval,2020,Rope kit,7,Pass", "1111,K,Oval,someday,Rope kit,7,Fail"}
+	id := f.previewItems(joinLines(slices.Concat([]string{kitHeaders}, buildLooseItemRows(), kitRows)...), nil).ID
+	f.Server.Exec(`CREATE TRIGGER rename_worker AFTER UPDATE ON companies WHEN EXISTS (SELECT 1 FROM workers WHERE full_name = 'Bo Neri') BEGIN
+		UPDATE workers SET full_name = 'Bo Rossi'; UPDATE companies SET last_sequence = last_sequence + 1; END`)
+
+	assert.Equal(t, api.ImportCounts{NewCount: 1000, FailedCount: 2}, f.CommitImport(id).Counts)
+}
+
 func TestInterruptedCommitStoresNoKitWithoutItsUnsafeMember(t *testing.T) {
 	f := startFixture(t)
 

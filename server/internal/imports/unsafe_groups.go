@@ -52,7 +52,7 @@ func findUnsafeGroups(op *operation.Operation, s *source) (*unsafeGroups, error)
 		if err != nil {
 			return nil, err
 		}
-		if hasNewLine := groups.addOutcomes(p, unsafeOutcomes); !hasNewLine || isLastRun {
+		if hasGrown := groups.addOutcomes(p, unsafeOutcomes); !hasGrown || isLastRun {
 			// This planner knows the codes of the workers that the file creates.
 			groups.groupEnds = p.findGroupEnds()
 			return groups, nil
@@ -72,23 +72,27 @@ func (p *planner) listUnsafeOutcomes(outcomes []outcome, isEveryRowSkipped bool)
 	return unsafeOutcomes
 }
 
-func (g *unsafeGroups) addOutcomes(p *planner, unsafeOutcomes []outcome) (hasNewLine bool) {
-	previousLineCount := len(g.errorsByLine)
+// addOutcomes reports whether it added a line or a kit. A known line names another kit after its holder is renamed.
+func (g *unsafeGroups) addOutcomes(p *planner, unsafeOutcomes []outcome) (hasGrown bool) {
 	for _, result := range unsafeOutcomes {
-		g.addRow(p.newRowPlanner(result.rowIndex, nil), result.err)
+		hasGrown = g.addRow(p.newRowPlanner(result.rowIndex, nil), result.err) || hasGrown
 	}
-	return len(g.errorsByLine) > previousLineCount
+	return hasGrown
 }
 
-func (g *unsafeGroups) addRow(row *rowPlanner, err *rowError) {
+func (g *unsafeGroups) addRow(row *rowPlanner, err *rowError) (hasGrown bool) {
 	line := row.row.Line
-	g.errorsByLine[line] = cmp.Or(g.errorsByLine[line], err)
+	knownErr, isKnownLine := g.errorsByLine[line]
+	g.errorsByLine[line], hasGrown = cmp.Or(knownErr, err), !isKnownLine
 	for key, holderKey := range row.readHolderKeysByGroup() {
 		if g.linesByGroup[key] == nil {
 			g.linesByGroup[key], g.firstLinesByGroup[key] = map[string]int{}, line
 		}
-		g.linesByGroup[key][holderKey] = cmp.Or(g.linesByGroup[key][holderKey], line)
+		if g.linesByGroup[key][holderKey] == 0 {
+			g.linesByGroup[key][holderKey], hasGrown = line, true
+		}
 	}
+	return hasGrown
 }
 
 // findSkippedLine returns the line that may make the row's group unsafe, or 0. A row without a holder matches any holder.
