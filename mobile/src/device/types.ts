@@ -290,7 +290,6 @@ export interface Localization {
   getTimeZone(): string;
 }
 
-/** Everything that needs a phone. The entry point builds it and passes it to `App`. */
 /**
  * The native modals that are open. On iOS, dismissing a modal that presents another dismisses only
  * the upper one, so unmounting both in one render leaves the lower one over the app, taking every touch.
@@ -302,6 +301,7 @@ export interface ModalStack {
   dismissStacked(): Promise<void>;
 }
 
+/** Everything that needs a phone. The entry point builds it and passes it to `App`. */
 export interface DeviceAdapters {
   nfcReader: NfcReader;
   camera: Camera;
