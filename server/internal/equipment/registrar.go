@@ -1,7 +1,9 @@
 package equipment
 
 import (
+	"cmp"
 	"database/sql"
+	"slices"
 
 	"holdfast/server/api"
 	"holdfast/server/internal/changeset"
@@ -76,6 +78,19 @@ func (r *Registrar) PrepareItem(item *model.Item) error {
 		}
 	}
 	return nil
+}
+
+// MayOpenDefect reports whether PrepareItem may open a defect on an item with these fields. An empty ManufacturedOn
+// stands for an unknown date, which may be in the range of any recall.
+func (r *Registrar) MayOpenDefect(item api.ItemCreatePayload) bool {
+	if len(r.defectsBySerialKey[serials.BuildKey(item.Manufacturer, item.Model, item.Serial)]) > 0 {
+		return true
+	}
+	return slices.ContainsFunc(r.recallsByModelKey[serials.BuildKey(item.Manufacturer, item.Model)], func(recall *model.Recall) bool {
+		candidate := item
+		candidate.ManufacturedOn = cmp.Or(item.ManufacturedOn, model.GetText(recall.ManufacturedFrom))
+		return recall.MatchesItem(candidate)
+	})
 }
 
 // PrepareFallSystem checks a system and sets its due date.

@@ -156,7 +156,17 @@ func (r *rowPlanner) mayMakeGroupUnsafe() bool {
 	}
 	today := r.op.GetOccurredOn()
 	// isPass is last, because it also refuses a cell that the other checks could not read.
-	return r.hasUnfitDuplicate(today) || r.isPastServiceLife(today) || r.readEarliestDueOn() < today || !r.isPass()
+	return r.mayInheritDefect() || r.hasUnfitDuplicate(today) || r.isPastServiceLife(today) || r.readEarliestDueOn() < today || !r.isPass()
+}
+
+// mayInheritDefect reports whether a recall, or a deleted item with its serial, may put the row's item out of service.
+func (r *rowPlanner) mayInheritDefect() bool {
+	// A copy, so that a manufacture date that cannot be read does not fail isPass.
+	reader := *r.rowReader
+	return r.registrar.MayOpenDefect(api.ItemCreatePayload{
+		Manufacturer: reader.readText(api.ImportFieldManufacturer), Model: reader.readText(api.ImportFieldModel),
+		Serial: reader.readCode(api.ImportFieldSerial), ManufacturedOn: model.GetText(reader.readDate(api.ImportFieldManufacturedOn)),
+	})
 }
 
 func containsID[Entity model.Entity](entities []Entity, id *string) bool {

@@ -40,6 +40,39 @@ func TestSkippedUsableComponentLetsItsSystemImport(t *testing.T) {
 	assert.Equal(t, api.ImportCounts{NewCount: 1, FailedCount: 1}, counts)
 }
 
+func TestSkippedRecalledComponentKeepsItsSystemFromImporting(t *testing.T) {
+	f := startFixture(t)
+	f.Create("recall.create", object{"manufacturer": "K", "model": "Oval", "manufacturedFrom": "2020-01-01", "manufacturedTo": "2020-12-31"})
+
+	// A date that cannot be read may be in the recall's range.
+	for _, manufacturedOn := range []string{"2020", "someday"} {
+		content := joinLines(systemHeaders, systemRow+",,,,", "Item,2,K,Oval,"+manufacturedOn+",Connector,Roof line,,no tag,,,,")
+
+		assert.Equal(t, api.ImportCounts{FailedCount: 2}, f.importItems(content, nil), manufacturedOn)
+	}
+}
+
+func TestSkippedComponentOutsideARecallLetsItsSystemImport(t *testing.T) {
+	f := startFixture(t)
+	f.Create("recall.create", object{"manufacturer": "K", "model": "Oval", "manufacturedFrom": "2019-01-01", "manufacturedTo": "2019-12-31"})
+
+	counts := f.importItems(joinLines(systemHeaders, systemRow+",,,,", componentRow+"no tag,,,,"), nil)
+
+	assert.Equal(t, api.ImportCounts{NewCount: 1, FailedCount: 1}, counts)
+}
+
+func TestSkippedComponentThatWasDeletedWithADefectKeepsItsSystemFromImporting(t *testing.T) {
+	f := startFixture(t)
+	f.importItems(joinLines(requiredHeaders, "1,K,Oval,2020"), nil)
+	itemID := f.findItem("1").ID
+	f.Apply("item.quarantine", itemID, object{"reason": "fallArrest"})
+	f.Edit("item.delete", itemID, nil)
+
+	counts := f.importItems(joinLines(systemHeaders, systemRow+",,,,", componentRow+"no tag,,,,"), nil)
+
+	assert.Equal(t, api.ImportCounts{FailedCount: 2}, counts)
+}
+
 func TestUnsafeComponentKeepsItsOwnErrorWhenItsSystemIsRefused(t *testing.T) {
 	f := startFixture(t)
 
