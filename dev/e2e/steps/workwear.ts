@@ -25,12 +25,13 @@ async function chooseGarment(device: Device, garment: Garment, quantity = 1): Pr
 /** Goes from the stock list to an issue form that is ready to submit. */
 export async function fillIssue(
   device: Device,
-  worker: { fullName: string },
+  worker: { fullName: string; employeeCode?: string | null },
   garment: Garment,
   quantity = 1,
 ): Promise<void> {
   await device.press(t('workwear:issue.action'));
   await device.press(t('workwear:fields.worker'));
+  if (worker.employeeCode) await device.fill(t('workers:search'), worker.employeeCode);
   await device.press(matchNameStart(worker.fullName));
   await chooseGarment(device, garment, quantity);
 }
