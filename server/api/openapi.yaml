@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Holdfast API
-  version: 1.1.0
+  version: 1.2.0
   description: >-
     Record ids are lower-case UUIDs made by the client. A field named `...On` is a calendar date in the time zone of the
     company, except `doneOn`, which is an instant like every `...At`. An update payload holds only the changed fields, and
