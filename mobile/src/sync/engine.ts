@@ -112,7 +112,7 @@ export async function openSyncEngine({
     ...services,
     isCompanyActive,
     async onFullResync(companyId, hasScopeChanged) {
-      requestSend();
+      scheduler.requestSend();
       if (!hasScopeChanged) return;
       await purgeCachedReads(companyId);
       refreshAccount().catch(reportError);
@@ -142,10 +142,6 @@ export async function openSyncEngine({
       },
     },
   });
-
-  function requestSend(): void {
-    scheduler.requestRun('push', 'upload');
-  }
 
   function requestPull(companyId: string): void {
     staleCompanyIds.add(companyId);
@@ -216,7 +212,11 @@ export async function openSyncEngine({
       reportError,
       onSaved: scheduler.scheduleSend,
     }),
-    resolutions: createResolutions({ ...services, uuidGenerator, onResolved: requestSend }),
+    resolutions: createResolutions({
+      ...services,
+      uuidGenerator,
+      onResolved: scheduler.requestSend,
+    }),
     files: {
       findFile: localFiles.findFile,
       importFile: localFiles.importFile,

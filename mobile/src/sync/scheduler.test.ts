@@ -37,7 +37,7 @@ it('pushes and pulls after a write', async () => {
   expect(phone.getEntries()).toEqual([]);
 });
 
-it('does not put off a push for the saves that follow it', async () => {
+it('does not delay a push for the saves that follow it', async () => {
   const { phone, server } = await setUp();
   await phone.enqueue(buildInspectionCreate(item.id));
   await jest.advanceTimersByTimeAsync(SEND_DELAY_MS - 1);

@@ -21,9 +21,11 @@ export interface Scheduler {
   /** Turns on the triggers: writes, foreground, reconnect, the poll and retries. */
   start(): void;
   stop(): void;
-  /** Runs the tasks soon, if the scheduler is started. */
-  requestRun(...names: (SyncTaskName | 'prefetch')[]): void;
-  /** Pushes and uploads after `SEND_DELAY_MS`, or at once in the background, where Android runs no timers. */
+  /** Runs the task soon, if the scheduler is started. */
+  requestRun(name: SyncTaskName | 'prefetch'): void;
+  /** Pushes and uploads soon, if the scheduler is started. */
+  requestSend(): void;
+  /** Calls `requestSend` after `SEND_DELAY_MS`, or at once in the background, where Android runs no timers. */
   scheduleSend(): void;
   /** Pushes, then pulls every company. Never rejects: failures show in the status store. */
   syncRecords(): Promise<void>;
@@ -87,10 +89,14 @@ export function createScheduler({
     sendTimer = undefined;
   }
 
-  function sendChanges(): void {
+  function requestRun(name: keyof typeof loops): void {
+    if (unsubscribes) void loops[name].run();
+  }
+
+  function requestSend(): void {
     cancelSendTimer();
-    void loops.push.run();
-    void loops.upload.run();
+    requestRun('push');
+    requestRun('upload');
   }
 
   function resume(): void {
@@ -113,7 +119,7 @@ export function createScheduler({
         cancelSendTimer,
         appLifecycle.subscribe((isForeground) => {
           if (isForeground) resume();
-          else if (sendTimer !== undefined) sendChanges();
+          else if (sendTimer !== undefined) requestSend();
         }),
         connectivity.subscribe((isOnline) => {
           statusStore.setState({ isOffline: !isOnline });
@@ -128,14 +134,12 @@ export function createScheduler({
       unsubscribes = undefined;
       for (const loop of retryingLoops) loop.setRetryEnabled(false);
     },
-    requestRun(...names) {
-      if (!unsubscribes) return;
-      for (const name of names) void loops[name].run();
-    },
+    requestRun,
+    requestSend,
     scheduleSend() {
       if (!unsubscribes) return;
-      if (appLifecycle.isForeground()) sendTimer ??= setTimeout(sendChanges, SEND_DELAY_MS);
-      else sendChanges();
+      if (appLifecycle.isForeground()) sendTimer ??= setTimeout(requestSend, SEND_DELAY_MS);
+      else requestSend();
     },
     async syncRecords() {
       await loops.push.run();
