@@ -12,12 +12,12 @@ interface PdfActionsProps {
   /** The file name, without an extension. */
   name: string;
   openLabel: string;
-  /** Makes the PDF without waiting for a press, for a record that has just been signed. */
-  isPreparedOnMount?: boolean;
+  /** Prints the PDF on mount, without asking the server for its copy. */
+  isJustSigned?: boolean;
 }
 
 /** The action bar of a signed record. After a failure, either button tries again. */
-export function PdfActions({ pdf, name, openLabel, isPreparedOnMount = false }: PdfActionsProps) {
+export function PdfActions({ pdf, name, openLabel, isJustSigned = false }: PdfActionsProps) {
   const { t } = useTranslation(['inspection', 'common']);
   const { sharing } = useDeviceAdapters();
   const providePdf = useGeneratedPdf();
@@ -28,8 +28,8 @@ export function PdfActions({ pdf, name, openLabel, isPreparedOnMount = false }: 
     runAction(() => providePdf({ ...pdf, isJustSigned: true })),
   );
   useEffect(() => {
-    if (isPreparedOnMount) void preparePdf();
-  }, [isPreparedOnMount]);
+    if (isJustSigned) void preparePdf();
+  }, [isJustSigned]);
 
   async function openDocument(): Promise<void> {
     const { fileRef } = await providePdf(pdf);

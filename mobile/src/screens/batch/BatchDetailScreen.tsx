@@ -37,7 +37,7 @@ export function BatchDetailScreen({ route }: RootScreenProps<'BatchDetail'>) {
           pdf={getCertificatePdf(detail)}
           name={t('detail.fileName', { date: formats.getInstantDate(batch.doneOn) })}
           openLabel={t('detail.openCertificate')}
-          isPreparedOnMount={isJustSaved}
+          isJustSigned={isJustSaved}
         />
       }
     >

@@ -42,7 +42,7 @@ function HandoverDetail({ handover, isJustSigned, isUnsent }: HandoverDetailProp
           pdf={getReceiptPdf(handover)}
           name={`${t('receipt.title')} ${snapshot.workerName} ${issuedOn}`}
           openLabel={t('detail.open')}
-          isPreparedOnMount={isJustSigned}
+          isJustSigned={isJustSigned}
         />
       }
     >

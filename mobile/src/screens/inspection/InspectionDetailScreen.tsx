@@ -47,7 +47,7 @@ export function InspectionDetailScreen({ route, navigation }: RootScreenProps<'I
             pdf={getReportPdf(reportDetail)}
             name={getReportName(reportDetail)}
             openLabel={t('detail.openReport')}
-            isPreparedOnMount={isJustSaved}
+            isJustSigned={isJustSaved}
           />
         )
       }
